@@ -1,0 +1,110 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.reference.ts', 'test/**', 'e2e/**'];
+
+/** Each layer imports only from the rows below its own. */
+const LAYERS = [
+  ['app'],
+  ['components', 'state'],
+  ['services'],
+  ['i18n', 'rules'],
+  ['types'],
+  ['engine'],
+];
+
+const src = (name) => `./src/${name}`;
+const zones = [
+  ...LAYERS.flatMap((row, depth) =>
+    row.map((layer) => ({
+      target: src(layer),
+      from: [
+        './server',
+        ...LAYERS.slice(0, depth + 1)
+          .flat()
+          .filter((other) => other !== layer)
+          .map(src),
+      ],
+    })),
+  ),
+  { target: src('engine'), from: ['tokens.ts', 'config.ts'].map(src) },
+  { target: './server', from: LAYERS.slice(0, 3).flat().map(src) },
+];
+
+const DEVICE_CALENDAR = "It follows the device's calendar and zone. Use the engine or date-fns.";
+const NOT_IN_HERMES = 'Hermes does not have it.';
+const bannedProperties = [
+  ...['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map((property) => ({
+    property,
+    message: DEVICE_CALENDAR,
+  })),
+  { object: 'Intl', property: 'DateTimeFormat', message: DEVICE_CALENDAR },
+  { property: 'toSorted', message: NOT_IN_HERMES },
+  { object: 'Object', property: 'groupBy', message: NOT_IN_HERMES },
+  { object: 'Map', property: 'groupBy', message: NOT_IN_HERMES },
+  { object: 'Intl', property: 'PluralRules', message: NOT_IN_HERMES },
+  { object: 'Intl', property: 'Segmenter', message: NOT_IN_HERMES },
+];
+
+const bannedImports = [
+  {
+    name: 'date-fns',
+    message: "Import one function, as 'date-fns/format', to keep bundles small.",
+  },
+  { name: '@expo/vector-icons', message: 'Use the Icon component, so that one icon font ships.' },
+  { name: 'react-native', importNames: ['Alert'], message: 'Use the Dialog component.' },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', '.expo/', 'ios/', 'android/', 'test-results/', 'playwright-report/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: {
+      'import/no-unresolved': ['error', { ignore: ['^@test/'] }],
+      'import/no-named-as-default-member': 'off',
+      'import/no-named-as-default': 'off',
+      // The compiler checks this.
+      'import/export': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['src/**', 'server/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...bannedProperties],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [...bannedImports, { name: 'lunar-javascript', message: 'Go through @/engine.' }],
+          patterns: [{ group: ['@/engine/*'], message: 'Import from @/engine.' }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/engine/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...bannedProperties,
+        { object: 'Date', property: 'now', message: 'The engine has no clock.' },
+      ],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['react*', 'expo*', 'date-fns*'], message: 'The engine is pure.' }] },
+      ],
+    },
+  },
+]);

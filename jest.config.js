@@ -1,0 +1,57 @@
+// Without this, jest-expo replaces the global fetch with a silent mock.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+const modulePathIgnorePatterns = ['<rootDir>/dist/'];
+
+const onNode = (displayName, testMatch) => ({
+  displayName,
+  testMatch,
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  setupFiles: ['<rootDir>/test/seed.ts'],
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/{app,components,state,services}/**/*.test.{ts,tsx}'],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+  setupFiles: ['<rootDir>/test/seed.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation))',
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    onNode('node', [
+      '<rootDir>/src/{engine,i18n,rules,types}/**/*.test.ts',
+      '<rootDir>/{server,scripts,plugins}/**/*.test.ts',
+    ]),
+    onPhone('ios'),
+    onPhone('android'),
+    onNode('reference', ['<rootDir>/{src,server}/**/*.reference.ts']),
+    onNode('release', ['<rootDir>/test/release/*.test.ts']),
+  ],
+};
