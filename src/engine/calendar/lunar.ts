@@ -1,0 +1,65 @@
+import { EngineError } from '../errors';
+import { type LunarMonth, monthsAround } from './adapter';
+import {
+  checkYear,
+  dateParts,
+  dayNumberOf,
+  FIRST_YEAR,
+  type IsoDate,
+  isoDate,
+  partsOfDay,
+} from './dates';
+
+export interface LunarDate {
+  lunarYear: number;
+  lunarMonth: number;
+  lunarDay: number;
+  isLeapMonth: boolean;
+}
+
+/** January 1900 still lies in lunar 1899. */
+export const FIRST_LUNAR_YEAR = FIRST_YEAR - 1;
+
+/** The lunar date of a day. `year` says where to look first, which saves loading a second year. */
+export function lunarOfDay(dayNumber: number, year: number): LunarDate {
+  for (const { lunarYear, lunarMonth, isLeapMonth, firstDay, days } of monthsAround(year)) {
+    if (dayNumber >= firstDay && dayNumber < firstDay + days) {
+      return { lunarYear, lunarMonth, lunarDay: dayNumber - firstDay + 1, isLeapMonth };
+    }
+  }
+  return lunarOfDay(dayNumber, partsOfDay(dayNumber).year);
+}
+
+export function toLunar(date: IsoDate): LunarDate {
+  const { year, month, day } = dateParts(date);
+  return lunarOfDay(dayNumberOf(year, month, day), year);
+}
+
+/** The twelve or thirteen months of a lunar year, in order. */
+export function lunarMonthsOf(lunarYear: number): LunarMonth[] {
+  if (lunarYear !== FIRST_LUNAR_YEAR) checkYear(lunarYear);
+  return monthsAround(lunarYear).filter((month) => month.lunarYear === lunarYear);
+}
+
+/** Throws unless the lunar date exists. Its day may lie just outside the supported range. */
+export function dayOfLunar({ lunarYear, lunarMonth, lunarDay, isLeapMonth }: LunarDate): number {
+  const months = lunarMonthsOf(lunarYear);
+  const month = months.find((m) => m.lunarMonth === lunarMonth && m.isLeapMonth === isLeapMonth);
+  if (!month && isLeapMonth) {
+    const leap = months.find((m) => m.isLeapMonth);
+    throw leap
+      ? new EngineError('otherLeapMonth', { year: lunarYear, leapMonth: leap.lunarMonth })
+      : new EngineError('noLeapMonthInYear', { year: lunarYear });
+  }
+  if (!month || !Number.isInteger(lunarDay) || lunarDay < 1 || lunarDay > 30) {
+    throw new EngineError('noSuchLunarDate');
+  }
+  if (lunarDay > month.days) throw new EngineError('shortLunarMonth', { days: month.days });
+  return month.firstDay + lunarDay - 1;
+}
+
+export function toSolar(date: LunarDate): IsoDate {
+  const parts = partsOfDay(dayOfLunar(date));
+  checkYear(parts.year);
+  return isoDate(parts);
+}

@@ -1,0 +1,25 @@
+export type EngineErrorCode =
+  | 'notADate'
+  | 'noSuchSolarDate'
+  | 'outOfRange'
+  | 'noSuchLunarDate'
+  | 'noLeapMonthInYear'
+  | 'otherLeapMonth'
+  | 'shortLunarMonth'
+  | 'notATime'
+  | 'unknownTimeZone'
+  | 'solarTimeNeedsMinute'
+  | 'reversedRange'
+  | 'rangeTooLong'
+  | 'notPositiveWhole';
+
+/** Impossible or unsupported input. Screens translate `code` and fill in `details`. */
+export class EngineError extends Error {
+  constructor(
+    readonly code: EngineErrorCode,
+    readonly details: Readonly<Record<string, string | number>> = {},
+  ) {
+    super(`${code} ${JSON.stringify(details)}`);
+    this.name = 'EngineError';
+  }
+}
