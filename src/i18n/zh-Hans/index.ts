@@ -1,0 +1,43 @@
+import { almanac } from './almanac';
+import { calendar } from './calendar';
+import { chart } from './chart';
+import { common } from './common';
+import { cycle } from './cycle';
+import { errors } from './errors';
+import { explain } from './explain';
+import { hexagrams } from './hexagrams';
+import { holidays } from './holidays';
+import { pairing } from './pairing';
+import { pdf } from './pdf';
+import { places } from './places';
+import { privacy } from './privacy';
+import { profile } from './profile';
+import { reading } from './reading';
+import { refusals } from './refusals';
+import { settings } from './settings';
+import { store } from './store';
+import { terms } from './terms';
+import { tools } from './tools';
+
+export const zhHans = {
+  almanac,
+  calendar,
+  chart,
+  common,
+  cycle,
+  errors,
+  explain,
+  hexagrams,
+  holidays,
+  pairing,
+  pdf,
+  places,
+  privacy,
+  profile,
+  reading,
+  refusals,
+  settings,
+  store,
+  terms,
+  tools,
+};
