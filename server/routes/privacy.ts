@@ -32,7 +32,9 @@ export const privacyRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: { content: { 'text/html': { schema: z.string() } } } },
       },
     },
-    (request, reply) =>
-      reply.type('text/html; charset=utf-8').send(privacyPage(request.query.language)),
+    (request, reply) => {
+      reply.type('text/html; charset=utf-8');
+      return privacyPage(request.query.language);
+    },
   );
 };
