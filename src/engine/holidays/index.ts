@@ -1,1 +1,11 @@
-export {};
+export {
+  type Holiday,
+  HOLIDAY_KINDS,
+  type HolidayKind,
+  isDayOff,
+  type Region,
+  REGIONS,
+  replacesYear,
+} from './holiday';
+export { type HolidayName, holidays } from './holidays';
+export { type OfficialDay, taiwanRowsFromOfficial } from './taiwanOfficial';
