@@ -1,0 +1,112 @@
+import { lunarOfDay } from '../calendar/lunar';
+import { monthPlaceOfJie, yearOfJie } from '../calendar/terms';
+import { dayPlace, ganzhiAt, yearPlace } from '../cycle';
+import { likelierSide, nearestJie, termEdgeOf } from './edge';
+import { luckDirection, luckOf, luckPeriodsOf } from './luck';
+import { type Moment, momentOf } from './moment';
+import { extraPillarsOf, pillarAt } from './pillars';
+import { starsOn, starsOnDay } from './stars/place';
+import { elementShares, strengthOf, weigh } from './strength';
+import { findFollowing, findStructure } from './structure';
+import type {
+  Birth,
+  Chart,
+  ChartCandidate,
+  ChartNote,
+  Four,
+  LuckDirection,
+  Pillar,
+  TermSide,
+} from './types';
+
+/** Raise it whenever a birth would give another chart, so that stored charts are rebuilt. */
+export const CHART_RULES_VERSION = 1;
+
+/** The latest day of February on which a lunar year begins, in the supported range. */
+const LATEST_NEW_YEAR = 20;
+
+/** 時辰 since 23:00 on the eve of the birth date. Twelve make a day, so the day turns at 23:00. */
+function doubleHoursOf({ timing }: Moment): number | null {
+  return timing.localMinutes === null ? null : Math.floor((timing.localMinutes + 60) / 120);
+}
+
+function placesOf(moment: Moment, jie: number): Four<number> {
+  const hours = doubleHoursOf(moment);
+  const day = dayPlace(moment.dayNumber + Math.floor((hours ?? 0) / 12));
+  const hour = hours === null ? null : (day * 12 + ((hours + 12) % 12)) % 60;
+  return [yearPlace(yearOfJie(jie)), monthPlaceOfJie(jie), day, hour];
+}
+
+function pillarsOf(places: Four<number>, direction: LuckDirection): Four<Pillar> {
+  const { stem } = ganzhiAt(places[2]);
+  const at = (position: number, place: number): Pillar =>
+    pillarAt(place, stem, starsOn(places, direction, position, place));
+  const year = at(0, places[0]);
+  const month = at(1, places[1]);
+  const hour = places[3] === null ? null : at(3, places[3]);
+  const dayStars = starsOnDay(places, [year, month, ganzhiAt(places[2]), hour], direction);
+  return [year, month, pillarAt(places[2], stem, dayStars, true), hour];
+}
+
+function isBeforeNewYear({ date, dayNumber }: Moment): boolean {
+  // The lunar months cost far more than the rest of a chart, so they are read only if in doubt.
+  if (date.month !== 2 || date.day >= LATEST_NEW_YEAR) return false;
+  return lunarOfDay(dayNumber, date.year).lunarYear < date.year;
+}
+
+function notesOf(moment: Moment, jie: number, places: Four<number>): ChartNote[] {
+  const notes: ChartNote[] = [];
+  if (yearOfJie(jie) < moment.date.year) {
+    notes.push({ kind: 'beforeSpring', pillar: ganzhiAt(places[0]) });
+  } else if (isBeforeNewYear(moment)) {
+    notes.push({ kind: 'afterSpring', pillar: ganzhiAt(places[0]) });
+  }
+  notes.push(...moment.timing.notes);
+  const hours = doubleHoursOf(moment) ?? 0;
+  if (hours < 0 || hours >= 12) {
+    notes.push({ kind: hours < 0 ? 'previousDay' : 'lateNight', pillar: ganzhiAt(places[2]) });
+  }
+  return notes;
+}
+
+function chartOn(side: TermSide, birth: Birth, moment: Moment, edge?: ChartNote): ChartCandidate {
+  const jie = nearestJie(moment) - (side === 'before' ? 2 : 0);
+  const places = placesOf(moment, jie);
+  const direction = luckDirection(birth.gender, places[0]);
+  const pillars = pillarsOf(places, direction);
+  const luck = luckOf(moment, jie, direction);
+  const weighing = weigh(pillars);
+  const notes = notesOf(moment, jie, places);
+  if (edge) notes.unshift(edge);
+  return {
+    rulesVersion: CHART_RULES_VERSION,
+    pillars,
+    extraPillars: extraPillarsOf(places),
+    luck,
+    luckPeriods: luckPeriodsOf(luck, places[1], pillars[2].stem),
+    elementStrength: elementShares(weighing),
+    score: Math.round(weighing.score * 10) / 10,
+    dayMasterStrength: strengthOf(weighing.score),
+    isProvisional: places[3] === null,
+    structure: findStructure(pillars, weighing).structure,
+    following: findFollowing(pillars, weighing),
+    notes,
+  };
+}
+
+/** Throws an `EngineError` for a birth that is impossible or out of range. */
+export function buildChart(birth: Birth): Chart {
+  const moment = momentOf(birth);
+  const edge = termEdgeOf(moment);
+  const likelier = likelierSide(moment);
+  if (!edge) return chartOn(likelier, birth, moment);
+
+  const kind = birth.termSide ? 'termChosen' : 'termUncertain';
+  const candidate = (side: TermSide): ChartCandidate =>
+    chartOn(side, birth, moment, { kind, ...edge, side });
+  if (birth.termSide) return candidate(birth.termSide);
+  return {
+    ...candidate(likelier),
+    alternative: candidate(likelier === 'after' ? 'before' : 'after'),
+  };
+}
