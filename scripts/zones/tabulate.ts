@@ -2,7 +2,7 @@ import { initTimezoneLarge, Timezone } from '@tubular/time';
 
 import type { ZoneSpan } from '@/engine';
 
-import { EARLY_HISTORIES, type EarlyHistory } from './earlyHistories';
+import { EARLY_HISTORIES, type EarlyHistory, LATE_CHANGES } from './corrections';
 
 initTimezoneLarge();
 
@@ -42,7 +42,8 @@ function ianaSpans(zone: string): ZoneSpan[] {
     if (zone === 'Europe/Dublin' && from > instant('1971-10-01T00:00')) {
       return span(from, 0, utcOffset);
     }
-    const summer = Math.max(dstOffset, 0);
+    // Singapore's twenty minutes of 1933 ran all year and became its standard, as in Malaya.
+    const summer = zone === 'Asia/Singapore' ? 0 : Math.max(dstOffset, 0);
     const plain = span(from, utcOffset - summer, summer);
     return summer && WAR_TIME_NAME.test(name) ? { ...plain, kind: 'wartime' } : plain;
   });
@@ -56,11 +57,18 @@ function startingAt(spans: ZoneSpan[], at: number): ZoneSpan[] {
   return [{ ...spanAt(spans, at), from: at }, ...spans.filter(({ from }) => from > at)];
 }
 
+function standardSpan([offset, from]: readonly [string, string?]): ZoneSpan {
+  const [hours = 0, minutes = 0, seconds = 0] = offset.split(':').map(Number);
+  const east = hours * HOUR + (hours < 0 ? -1 : 1) * (minutes * 60 + seconds);
+  return span(from ? instant(from) : -Infinity, east, 0);
+}
+
+function endingWith(spans: ZoneSpan[], last: ZoneSpan): ZoneSpan[] {
+  return [...spans.filter(({ from }) => from < last.from), last];
+}
+
 function earlySpans({ standards, summers = [] }: EarlyHistory): ZoneSpan[] {
-  const plain = standards.map(([offset, from]) => {
-    const [hours = 0, minutes = 0, seconds = 0] = offset.split(':').map(Number);
-    return span(from ? instant(from) : -Infinity, hours * HOUR + minutes * 60 + seconds, 0);
-  });
+  const plain = standards.map(standardSpan);
   const isSummer = (at: number): boolean =>
     summers.some(([from, until]) => instant(from) <= at && at < instant(until));
   return [...plain.map(({ from }) => from), ...summers.flat().map(instant)]
@@ -81,11 +89,12 @@ function withOccupation(spans: ZoneSpan[], after: string): ZoneSpan[] {
 /** A zone's spans over the supported years. Neighbours may be alike. */
 export function tabulate(zone: string): ZoneSpan[] {
   const early = EARLY_HISTORIES[zone];
-  const spans = early
+  let spans = early
     ? [...earlySpans(early), ...startingAt(ianaSpans(early.since1970), 0)]
     : ianaSpans(zone);
   const occupied = OCCUPIED_AFTER[zone];
-  return startingAt(occupied ? withOccupation(spans, occupied) : spans, FIRST).filter(
-    ({ from }) => from < LAST,
-  );
+  if (occupied) spans = withOccupation(spans, occupied);
+  const late = LATE_CHANGES[zone];
+  if (late) spans = endingWith(spans, standardSpan(late));
+  return startingAt(spans, FIRST).filter(({ from }) => from < LAST);
 }

@@ -1,4 +1,4 @@
-import { EARLY_HISTORIES } from '../../../scripts/zones/earlyHistories';
+import { EARLY_HISTORIES, LATE_CHANGES } from '../../../scripts/zones/corrections';
 import { PLACE_IDS, PLACES, zoneSpans } from '.';
 
 const FIRST = Date.UTC(1899, 11, 15) / 1000;
@@ -21,12 +21,14 @@ test.each(zones)("%s equals Node's ICU on both sides of each change, and between
   // ICU has only the linked history of these zones, which is theirs from 1970.
   const early = EARLY_HISTORIES[zone];
   const first = early ? 0 : FIRST;
+  // ICU may be older than a late change.
+  const last = zone in LATE_CHANGES ? Date.parse(`${LATE_CHANGES[zone][1]}Z`) / 1000 : LAST;
   const icu = icuOffsets(early?.since1970 ?? zone);
   const spans = zoneSpans(zone);
   const instants = [
     ...spans.flatMap(({ from }) => [from - 1, from]),
     ...Array.from({ length: (LAST - FIRST) / STEP }, (_, step) => FIRST + step * STEP),
-  ].filter((at) => at >= first);
+  ].filter((at) => at >= first && at < last);
   const ours = (at) => spans.findLast(({ from }) => from <= at).offset;
   const differences = instants
     .filter((at) => ours(at) !== icu(at))

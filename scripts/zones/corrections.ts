@@ -108,3 +108,12 @@ export const EARLY_HISTORIES: Readonly<Record<string, EarlyHistory>> = {
     ],
   },
 };
+
+/**
+ * Changes from IANA releases newer than that of @tubular/time: the UTC instant from which a zone
+ * keeps one standard offset for good. Drop each row once the package has it.
+ */
+export const LATE_CHANGES: Readonly<Record<string, readonly [offset: string, from: string]>> = {
+  'America/Vancouver': ['-7:00', '2026-11-01T09:00'],
+  'America/Edmonton': ['-6:00', '2026-11-01T08:00'],
+};
