@@ -1,1 +1,9 @@
-export {};
+export {
+  type Bearing,
+  type Divination,
+  divine,
+  type Hexagram,
+  isPositiveWhole,
+  type LinePosition,
+} from './divine';
+export type { HexagramName, Trigram } from './hexagrams';
