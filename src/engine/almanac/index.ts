@@ -1,1 +1,4 @@
-export {};
+export type { DoubleHourLuck } from './adapter';
+export { type DayAlmanac, dayAlmanac } from './dayAlmanac';
+export * from './goodDays';
+export * from './vocabulary';

@@ -1,41 +1,55 @@
-/** The calendar's only door to lunar-javascript, which is slow to ask twice. */
-import { LunarYear, ShouXingUtil } from 'lunar-javascript';
+/**
+ * The calendar's only door to lunar-javascript. It asks for one new moon or one term at a time,
+ * since the library's own years work out 31 exact terms before they give a single date.
+ */
+import { ShouXingUtil } from 'lunar-javascript';
 
 import { remembered } from '../util';
 import { SECONDS_A_DAY } from './dates';
 
-export interface LunarMonth {
-  readonly lunarYear: number;
-  readonly lunarMonth: number;
-  readonly isLeapMonth: boolean;
-  /** The day number of its first day. */
-  readonly firstDay: number;
-  readonly days: number;
-}
-
-const JULIAN_DAY_OF_1970 = 2_440_588;
-const DAYS_FROM_1970_TO_J2000 = 10_957.5;
+/** The library counts days from noon on 2000-01-01. */
+const DAY_OF_J2000 = 10_957;
 /** The library counts the Sun's longitude from 春分 1999, in steps of 15°. */
 const TERM_AT_LONGITUDE_ZERO = 1999 * 24 + 5;
 
-/** Fifteen months from the previous year's month 11: all of the lunar and the Gregorian `year`. */
-export const monthsAround = remembered((year: number): readonly LunarMonth[] =>
-  LunarYear.fromYear(year)
-    .getMonths()
-    .map((month) => ({
-      lunarYear: month.getYear(),
-      lunarMonth: Math.abs(month.getMonth()),
-      isLeapMonth: month.getMonth() < 0,
-      firstDay: month.getFirstJulianDay() - JULIAN_DAY_OF_1970,
-      days: month.getDayCount(),
-    })),
-);
+/** The mean motions by which the library finds the event nearest to a day. */
+const MEAN_MOON = { days: 29.5306, first: 6 };
+const MEAN_TERM = { days: 365.2422 / 24, number: 2000 * 24 + 23, day: 355 };
+
+function longitudeOf(termNumber: number): number {
+  return (termNumber - TERM_AT_LONGITUDE_ZERO) * (Math.PI / 12);
+}
 
 /**
  * When a solar term begins, in whole seconds since 1970-01-01 00:00 on the UTC+8 clock.
  * Terms are numbered `year * 24 + n`, where 小寒 is 0, so the even ones are the twelve 節.
  */
-export const termSeconds = remembered((termNumber: number): number => {
-  const longitude = (termNumber - TERM_AT_LONGITUDE_ZERO) * (Math.PI / 12);
-  return Math.round((ShouXingUtil.qiAccurate(longitude) + DAYS_FROM_1970_TO_J2000) * SECONDS_A_DAY);
-});
+export const termSeconds = remembered((termNumber: number): number =>
+  Math.round(
+    (ShouXingUtil.qiAccurate(longitudeOf(termNumber)) + DAY_OF_J2000 + 0.5) * SECONDS_A_DAY,
+  ),
+);
+
+/** The day of `termSeconds`, from a short series that turns to the full one only near midnight. */
+export const termDay = remembered(
+  (termNumber: number): number =>
+    Math.floor(ShouXingUtil.qiHigh(longitudeOf(termNumber)) + 0.5) + DAY_OF_J2000,
+);
+
+/** A term's day in the calendars issued at the time, which is what placed their leap months. */
+export function issuedTermDay(termNumber: number): number {
+  const near = MEAN_TERM.day + (termNumber - MEAN_TERM.number) * MEAN_TERM.days;
+  return ShouXingUtil.calcQi(near) + DAY_OF_J2000;
+}
+
+/** The day of a new moon. Moons are numbered from that of 2000-01-07. */
+export const newMoonDay = remembered(
+  (moon: number): number =>
+    ShouXingUtil.calcShuo(MEAN_MOON.first + moon * MEAN_MOON.days) + DAY_OF_J2000,
+);
+
+/** The number of the last new moon on or before a day. */
+export function moonOfDay(dayNumber: number): number {
+  const nearest = Math.round((dayNumber - DAY_OF_J2000 - MEAN_MOON.first) / MEAN_MOON.days);
+  return newMoonDay(nearest) <= dayNumber ? nearest : nearest - 1;
+}

@@ -71,6 +71,10 @@ export function weekdayOf(dayNumber: number): number {
   return mod(dayNumber + 4, 7);
 }
 
+export function isWeekend(dayNumber: number): boolean {
+  return weekdayOf(dayNumber) % 6 === 0;
+}
+
 /** `HH:MM` for a count of minutes, which may run past midnight either way. */
 export function clockText(minutes: number): string {
   return `${twoDigits(mod(Math.floor(minutes / 60), 24))}:${twoDigits(mod(minutes, 60))}`;

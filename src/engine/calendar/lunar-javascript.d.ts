@@ -1,17 +1,30 @@
-/** The parts of lunar-javascript that the calendar adapter uses. The package ships no types. */
+/** The parts of lunar-javascript that the two adapters use. The package ships no types. */
 declare module 'lunar-javascript' {
-  interface LibraryMonth {
-    getYear(): number;
-    /** Negative for a leap month. */
-    getMonth(): number;
-    getDayCount(): number;
-    getFirstJulianDay(): number;
-  }
-
-  export const LunarYear: { fromYear(year: number): { getMonths(): LibraryMonth[] } };
-
+  /** Every time is in days from J2000, on the UTC+8 clock. A longitude is in radians. */
   export const ShouXingUtil: {
-    /** Days from J2000 on the UTC+8 clock at which the Sun reaches a longitude, in radians. */
+    /** When the Sun reaches a longitude. */
     qiAccurate(longitude: number): number;
+    /** The same, to within minutes, and exactly when that could change the day. */
+    qiHigh(longitude: number): number;
+    /** The day of the nearest term, as the calendars of its time had it. */
+    calcQi(near: number): number;
+    /** The day of the nearest new moon, likewise. */
+    calcShuo(near: number): number;
+  };
+
+  /** Words are in Simplified Chinese. Lists by stem, and the hour spirits, start at index 1. */
+  export const LunarUtil: {
+    getDayYi(monthPillar: string, dayPillar: string): string[];
+    getDayJi(monthPillar: string, dayPillar: string): string[];
+    getDayJiShen(monthBranchIndex: number, dayPillar: string): string[];
+    getDayXiongSha(monthBranchIndex: number, dayPillar: string): string[];
+    POSITION_XI: readonly string[];
+    POSITION_CAI: readonly string[];
+    POSITION_FU_2: readonly string[];
+    POSITION_DESC: Readonly<Record<string, string>>;
+    SHA: Readonly<Record<string, string>>;
+    TIAN_SHEN: readonly string[];
+    TIAN_SHEN_TYPE: Readonly<Record<string, string>>;
+    ZHI_TIAN_SHEN_OFFSET: Readonly<Record<string, number>>;
   };
 }

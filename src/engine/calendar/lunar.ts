@@ -1,5 +1,5 @@
 import { EngineError } from '../errors';
-import { type LunarMonth, monthsAround } from './adapter';
+import { moonOfDay } from './adapter';
 import {
   checkYear,
   dateParts,
@@ -9,6 +9,7 @@ import {
   isoDate,
   partsOfDay,
 } from './dates';
+import { type LunarMonth, monthOfMoon, monthsAround } from './months';
 
 export interface LunarDate {
   lunarYear: number;
@@ -20,14 +21,10 @@ export interface LunarDate {
 /** January 1900 still lies in lunar 1899. */
 export const FIRST_LUNAR_YEAR = FIRST_YEAR - 1;
 
-/** The lunar date of a day. `year` says where to look first, which saves loading a second year. */
+/** The lunar date of a day of the Gregorian `year`. */
 export function lunarOfDay(dayNumber: number, year: number): LunarDate {
-  for (const { lunarYear, lunarMonth, isLeapMonth, firstDay, days } of monthsAround(year)) {
-    if (dayNumber >= firstDay && dayNumber < firstDay + days) {
-      return { lunarYear, lunarMonth, lunarDay: dayNumber - firstDay + 1, isLeapMonth };
-    }
-  }
-  return lunarOfDay(dayNumber, partsOfDay(dayNumber).year);
+  const { lunarYear, lunarMonth, isLeapMonth, firstDay } = monthOfMoon(moonOfDay(dayNumber), year);
+  return { lunarYear, lunarMonth, lunarDay: dayNumber - firstDay + 1, isLeapMonth };
 }
 
 export function toLunar(date: IsoDate): LunarDate {

@@ -1,6 +1,8 @@
 import { inCycle, mod, twoDigits } from '../util';
-import { termSeconds } from './adapter';
+import { termDay, termSeconds } from './adapter';
 import { checkYear, clockText, fromDayNumber, type IsoDate, SECONDS_A_DAY } from './dates';
+
+export { termDay };
 
 // prettier-ignore
 export const SOLAR_TERMS = [
@@ -27,10 +29,6 @@ export function termNumberOf(year: number, name: SolarTerm): number {
 /** The number of the 節 that falls in a Gregorian month. The month's other term is the next one. */
 export function jieOfMonth(year: number, month: number): number {
   return year * 24 + (month - 1) * 2;
-}
-
-export function termDay(termNumber: number): number {
-  return Math.floor(termSeconds(termNumber) / SECONDS_A_DAY);
 }
 
 export function termInstant(termNumber: number): TermInstant {

@@ -1,5 +1,5 @@
-import { monthsAround } from '../calendar/adapter';
 import { dayNumberOf, FIRST_YEAR, LAST_YEAR, weekdayOf } from '../calendar/dates';
+import { monthsAround } from '../calendar/months';
 import { type SolarTerm, termDay, termNumberOf } from '../calendar/terms';
 import { mod } from '../util';
 import type { Entry, HolidayKind } from './holiday';
@@ -28,10 +28,6 @@ export function nth(count: number, weekday: number, month: number): When {
 
 export function term(name: SolarTerm): When {
   return (year) => [termDay(termNumberOf(year, name))];
-}
-
-export function isWeekend(day: number): boolean {
-  return weekdayOf(day) === SATURDAY || weekdayOf(day) === SUNDAY;
 }
 
 export function isInYear(day: number, year: number): boolean {

@@ -1,7 +1,14 @@
-import { dayNumberOf, FIRST_DATE, type IsoDate, toDayNumber, weekdayOf } from '../calendar/dates';
+import {
+  dayNumberOf,
+  FIRST_DATE,
+  type IsoDate,
+  isWeekend,
+  toDayNumber,
+  weekdayOf,
+} from '../calendar/dates';
 import { keysOf } from '../util';
 import { type Entry, type Holiday, rowsOf } from './holiday';
-import { entriesOf, isInYear, isWeekend, SATURDAY, THURSDAY } from './rules';
+import { entriesOf, isInYear, SATURDAY, THURSDAY } from './rules';
 import {
   ANNOUNCED_YEARS,
   FIRST_OFFICIAL_YEAR,

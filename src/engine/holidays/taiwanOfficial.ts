@@ -1,6 +1,6 @@
-import { checkYear, type IsoDate, toDayNumber } from '../calendar/dates';
+import { checkYear, type IsoDate, isWeekend, toDayNumber } from '../calendar/dates';
 import type { Entry, Holiday } from './holiday';
-import { entriesOf, isInYear, isWeekend } from './rules';
+import { entriesOf, isInYear } from './rules';
 import { withFestivals } from './taiwan';
 import { TAIWAN_HOLIDAYS, TAIWAN_MOVED_DAYS } from './taiwanTables';
 
