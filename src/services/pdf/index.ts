@@ -1,0 +1,1 @@
+export { deleteSharedPdfs, sharePdf } from './sharePdf';
