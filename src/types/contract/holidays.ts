@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { FIRST_YEAR, LAST_YEAR } from '@/engine';
+
+import { holidaySchema } from '../holiday';
+
+export const holidaysQuerySchema = z.object({
+  region: z.enum(['TW', 'JP']),
+  year: z.coerce.number().int().min(FIRST_YEAR).max(LAST_YEAR),
+});
+
+export const holidaysReplySchema = z.array(holidaySchema);

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { refusalSchema } from './refusals';
+
+export const PRODUCT_IDS = ['pass30', 'removeAds'] as const;
+export type ProductId = (typeof PRODUCT_IDS)[number];
+
+/** The `proof` of a receipt that no store issued. Only a backend run with `DEMO=1` accepts it. */
+export const CANNED_PROOF = 'canned';
+
+/** A longer history is restored in several requests. */
+export const RECEIPTS_A_RESTORE = 50;
+
+/** What a pass is bound to. */
+export const targetSchema = z.object({ kind: z.enum(['profile', 'pairing']), id: z.uuid() });
+export type Target = z.infer<typeof targetSchema>;
+
+export const purchaseSchema = z.object({
+  transactionId: z.string().regex(/^[!-~]{1,200}$/),
+  productId: z.enum(PRODUCT_IDS),
+  /** As the store dated it, in UTC: `2027-01-06T07:00:00.000Z`. */
+  purchasedAt: z.iso.datetime().max(30),
+  /** A pass needs one, unless the backend has its transaction already. Ad removal has none. */
+  target: targetSchema.optional(),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+/** The body of `POST /receipts`, which answers with the `Purchase` as first recorded. */
+export const receiptSchema = purchaseSchema.extend({ proof: z.string().min(1).max(8192) });
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const restoreRequestSchema = z.object({
+  receipts: z.array(receiptSchema).max(RECEIPTS_A_RESTORE),
+});
+
+export const restoreReplySchema = z.object({
+  /** Each good transaction once, expired passes too, with the target that it was bought for. */
+  purchases: z.array(purchaseSchema),
+  refused: z.array(refusalSchema.extend({ transactionId: purchaseSchema.shape.transactionId })),
+});
+export type RestoreReply = z.infer<typeof restoreReplySchema>;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { FIRST_DATE, LAST_DATE } from '@/engine';
+
+import { birthSchema, chartSchema } from '../chart';
+import { languageSchema } from '../language';
+import { nameSchema } from '../text';
+
+/** Every POST carries the install's random UUID in this header. */
+export const DEVICE_HEADER = 'x-device-id';
+
+/** The most UTF-16 code units in one professional or plain text. */
+export const LONGEST_TEXT = 4000;
+
+const textSchema = z.string().max(LONGEST_TEXT).regex(/\S/);
+
+/** One thing said twice: in a practitioner's terms, and in everyday words. */
+export const passageSchema = z.object({ pro: textSchema, plain: textSchema });
+export type Passage = z.infer<typeof passageSchema>;
+
+/** Who wrote a reply: a language model, or the built-in writer from rules. */
+export const writerKindSchema = z.enum(['model', 'rules']);
+export type WriterKind = z.infer<typeof writerKindSchema>;
+
+export const personSchema = z.object({ name: nameSchema, birth: birthSchema, chart: chartSchema });
+export type Person = z.infer<typeof personSchema>;
+
+/** What every request for text begins with. `today` is the device's date. */
+export const askingSchema = z.object({
+  language: languageSchema,
+  today: z.iso.date().refine((date) => date >= FIRST_DATE && date <= LAST_DATE),
+});
