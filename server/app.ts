@@ -1,20 +1,58 @@
 import cors from '@fastify/cors';
 import staticFiles from '@fastify/static';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
+import { createGuards, LARGEST_BODY } from './guards';
+import type { Parts } from './parts';
+import { Refusal, sendRefusal } from './refusal';
+import { healthRoutes } from './routes/health';
+import { holidayRoutes } from './routes/holidays';
 import { privacyRoutes } from './routes/privacy';
-import type { Settings } from './settings';
+import { purchaseRoutes } from './routes/purchases';
+import { textRoutes } from './routes/texts';
 
+const ROUTES = [healthRoutes, holidayRoutes, textRoutes, purchaseRoutes, privacyRoutes];
+
+/** A development server for the web build, on any port of the same machine. */
 const LOCAL_PAGE = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-export async function buildApp(settings: Settings): Promise<FastifyInstance> {
-  const app = Fastify();
-  app.setValidatorCompiler(validatorCompiler);
+/** How long a client may take to send its request. */
+const UPLOAD_MS = 30_000;
+
+/** `prepare` runs before the routes are added, for a plugin that must see them. */
+export async function buildApp(
+  parts: Parts,
+  prepare?: (app: FastifyInstance) => PromiseLike<unknown>,
+): Promise<FastifyInstance> {
+  const { settings } = parts;
+  // Fastify's logger stays off: it records addresses, and errors that quote the request.
+  const app = Fastify({
+    bodyLimit: LARGEST_BODY,
+    requestTimeout: UPLOAD_MS,
+    trustProxy: settings.TRUST_PROXY,
+    frameworkErrors: sendRefusal,
+    return503OnClosing: false,
+  });
+  // `validate` stops at the first fault, where `parse` would list every one in a hostile body.
+  app.setValidatorCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        z.validate(schema, data)
+          ? { value: schema.parse(data) }
+          : { error: new Refusal('badRequest') },
+  );
   app.setSerializerCompiler(serializerCompiler);
-  await app.register(cors, { origin: [LOCAL_PAGE], maxAge: 7200 });
-  app.get('/health', () => ({ status: 'ok' }));
-  await app.register(privacyRoutes);
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('notFound');
+  });
+
+  await prepare?.(app);
+  await app.register(cors, { origin: [LOCAL_PAGE, ...settings.ALLOWED_ORIGINS], maxAge: 7200 });
+  const guards = await createGuards(app, settings);
+  for (const routes of ROUTES) await app.register(routes, { parts, guards });
   if (settings.WEB_DIR) await app.register(staticFiles, { root: settings.WEB_DIR });
   return app;
 }

@@ -1,14 +1,18 @@
-import { buildApp } from './app';
-import { readSettings } from './settings';
+import { startBackend } from './backend';
+import { run } from './commands/run';
+import { readSettings, type Settings } from './settings';
 
-async function serve(): Promise<void> {
-  const settings = readSettings(process.env);
-  const app = await buildApp(settings);
-  const address = await app.listen({ port: settings.PORT, host: settings.HOST });
-  console.log(`Listening on ${address}`);
+function describeWriter({ MODEL_NAME, DEMO }: Settings): string {
+  if (MODEL_NAME) return `Readings are written by the model ${MODEL_NAME}.`;
+  if (DEMO) return 'Readings are written from rules, since no model is set.';
+  return 'Readings are refused: set MODEL_URL and MODEL_NAME, or DEMO=1.';
 }
 
-serve().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
+run(async () => {
+  const settings = readSettings(process.env);
+  const backend = await startBackend(settings);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => run(backend.close));
+  console.log(`Listening on ${backend.url}`);
+  console.log(describeWriter(settings));
+  if (settings.DEMO) console.log('DEMO is on: canned receipts are accepted, so passes are free.');
 });

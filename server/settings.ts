@@ -14,16 +14,62 @@ const count = whole(1, 1_000_000_000);
 const flag = z.stringbool({ error: 'must be 1 or 0' });
 const folder = z.string().transform((path) => resolve(path));
 
-const settingsSchema = z.object({
-  PORT: whole(0, 65_535).default(DEFAULT_PORT),
-  HOST: z.string().default('127.0.0.1'),
-  DEMO: flag.default(false),
-  DATA_DIR: folder.prefault('data'),
-  WEB_DIR: folder
-    .refine((path) => existsSync(join(path, 'index.html')), 'must be a folder with an index.html')
-    .optional(),
-  REQUESTS_A_MINUTE_PER_ADDRESS: count.default(600),
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
 });
+const commaList = z.string().transform((list) => list.split(/\s*,\s*/));
+const jsonObject = z.string().transform((text, context) => {
+  try {
+    return z.looseObject({}).parse(JSON.parse(text));
+  } catch {
+    context.addIssue('must be a JSON object');
+    return z.NEVER;
+  }
+});
+
+/** llama.cpp and vLLM read the first, and Ollama the second. */
+const NO_THINKING = { chat_template_kwargs: { enable_thinking: false }, reasoning_effort: 'none' };
+
+const settingsSchema = z
+  .object({
+    PORT: whole(0, 65_535).default(DEFAULT_PORT),
+    HOST: z.string().default('127.0.0.1'),
+    DEMO: flag.default(false),
+    DATA_DIR: folder.prefault('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must begin with postgres://')
+      .optional(),
+    WEB_DIR: folder
+      .refine((path) => existsSync(join(path, 'index.html')), 'must be a folder with an index.html')
+      .optional(),
+    ALLOWED_ORIGINS: commaList
+      .pipe(z.array(webAddress.transform((address) => new URL(address).origin)))
+      .default([]),
+    TRUST_PROXY: commaList.pipe(z.array(network)).optional(),
+
+    ADDRESS_REQUESTS_A_MINUTE: count.default(600),
+    DEVICE_REQUESTS_A_MINUTE: count.default(60),
+    ADDRESS_TEXTS_AN_HOUR: count.default(600),
+    DEVICE_TEXTS_AN_HOUR: count.default(120),
+
+    MODEL_URL: webAddress.optional(),
+    MODEL_NAME: z.string().optional(),
+    MODEL_KEY: z.string().optional(),
+    MODEL_OPTIONS: jsonObject.default(NO_THINKING),
+    MODEL_STREAMS: whole(1, 1000).default(4),
+    MODEL_QUEUE: whole(0, 1000).default(6),
+    MODEL_SECONDS: whole(1, 600).default(55),
+  })
+  .refine((given) => given.MODEL_NAME || !given.MODEL_URL, {
+    path: ['MODEL_NAME'],
+    error: 'must be set when MODEL_URL is',
+  })
+  .refine((given) => given.MODEL_URL || !given.MODEL_NAME, {
+    path: ['MODEL_URL'],
+    error: 'must be set when MODEL_NAME is',
+  });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -34,6 +80,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
     .filter(([, value]) => value);
   const result = settingsSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
-  const faults = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`);
+  const faults = result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
   throw new Error([...new Set(faults)].join('\n'));
 }

@@ -1,8 +1,9 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { wordLists } from '@/i18n/instance';
 import { type Language, languageSchema } from '@/types/language';
+
+import { responses, type Routes } from './routes';
 
 /** Holds only the word lists' own text, so there is nothing to escape. */
 function privacyPage(language: Language): string {
@@ -22,14 +23,15 @@ h2 { font-size: 1.15rem; margin: 1.5rem 0 0; }
 </html>`;
 }
 
-export const privacyRoutes: FastifyPluginAsyncZod = async (app) => {
+export const privacyRoutes: Routes = async (app, { guards }) => {
   app.get(
     '/privacy',
     {
+      onRequest: guards.get,
       schema: {
         summary: 'The privacy statement, as a web page',
         querystring: z.object({ language: languageSchema.default('zh-Hant') }),
-        response: { 200: { content: { 'text/html': { schema: z.string() } } } },
+        response: responses({ content: { 'text/html': { schema: z.string() } } }),
       },
     },
     (request, reply) => {

@@ -1,0 +1,16 @@
+import type { Purchase, Receipt } from '@/types/contract';
+
+import type { Parts } from '../parts';
+import { addPurchase, findPurchase } from '../storage/purchases';
+
+/** The receipt's purchase as it was first recorded, or undefined if the receipt is no good. */
+export async function redeem(
+  { db, verifier, now }: Parts,
+  receipt: Receipt,
+): Promise<Purchase | undefined> {
+  const purchase = await verifier.verify(receipt);
+  if (!purchase) return undefined;
+  const isComplete = (purchase.productId === 'pass30') === (purchase.target !== undefined);
+  if (isComplete) await addPurchase(db, purchase, now());
+  return findPurchase(db, purchase.transactionId);
+}

@@ -1,0 +1,26 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+
+import { refusalSchema } from '@/types/contract';
+
+import { deviceHeadersSchema, type Guards } from '../guards';
+import type { Parts } from '../parts';
+
+export type Routes = FastifyPluginAsyncZod<{ parts: Parts; guards: Guards }>;
+
+interface Responses<Reply> {
+  200: Reply;
+  default: typeof refusalSchema;
+}
+
+export function responses<Reply>(reply: Reply): Responses<Reply> {
+  return { 200: reply, default: refusalSchema };
+}
+
+export function postSchema<Body extends z.ZodType, Reply extends z.ZodType>(
+  summary: string,
+  body: Body,
+  reply: Reply,
+): { summary: string; headers: z.ZodType; body: Body; response: Responses<Reply> } {
+  return { summary, headers: deviceHeadersSchema, body, response: responses(reply) };
+}

@@ -1,0 +1,69 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { Pool } from 'pg';
+
+import type { IsoDate } from '@/engine';
+import type { ProductId, Target } from '@/types/contract';
+
+import type { Settings } from '../settings';
+import { migrations } from './migrations';
+
+export interface PurchaseRow {
+  transaction_id: string;
+  product_id: ProductId;
+  purchased_at: string;
+  recorded_at: string;
+  target_kind: Target['kind'] | null;
+  target_id: string | null;
+}
+
+export type Database = Kysely<{
+  purchases: PurchaseRow;
+  followup_counts: { day: IsoDate; target_kind: Target['kind']; target_id: string; used: number };
+  holiday_years: { region: string; year: number; rows_json: string };
+}>;
+
+const PATIENCE_MS = 10_000;
+
+function sqlite(folder: string): Dialect {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const database = new Sqlite(join(folder, 'backend.sqlite'));
+  database.pragma('journal_mode = WAL');
+  // In WAL mode the default skips the sync, and a power cut could lose an acknowledged receipt.
+  database.pragma('synchronous = FULL');
+  return new SqliteDialect({ database });
+}
+
+function postgres(connectionString: string): Dialect {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: PATIENCE_MS,
+    query_timeout: PATIENCE_MS,
+  });
+  // The pool replaces a connection that breaks while idle, but an unheard error ends the process.
+  pool.on('error', ({ message }) => console.error(`PostgreSQL: ${message}`));
+  return new PostgresDialect({ pool });
+}
+
+/** Opens PostgreSQL when `DATABASE_URL` is set, or else SQLite, and brings it up to date. */
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+  let db: Database | undefined;
+  try {
+    db = new Kysely({ dialect: DATABASE_URL ? postgres(DATABASE_URL) : sqlite(DATA_DIR) });
+    const provider = { getMigrations: async () => migrations };
+    const migrator = new Migrator({ db, provider });
+    // SQLite has no migration lock: of two processes that start together, one must look again.
+    const first = await migrator.migrateToLatest();
+    const { error } = first.error ? await migrator.migrateToLatest() : first;
+    if (error) throw error;
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    const place = DATABASE_URL ? 'at DATABASE_URL' : `in ${DATA_DIR}`;
+    throw new Error(`Cannot open the database ${place}: ${message || code}`);
+  }
+}
