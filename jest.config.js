@@ -37,7 +37,7 @@ const onPhone = (platform) => ({
   setupFiles: ['<rootDir>/test/seed.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/phone.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation))',
+    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid))',
     '/node_modules/react-native-reanimated/plugin/',
   ],
 });

@@ -1,0 +1,5 @@
+import type { Language } from '@/types/language';
+
+export function declareLanguage(language: Language): void {
+  document.documentElement.lang = language;
+}

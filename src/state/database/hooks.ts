@@ -1,0 +1,67 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+
+import type { Database } from './database';
+import { STORED } from './queries';
+import type { Table } from './table';
+
+export const DatabaseContext = createContext<Database | null>(null);
+
+export function useDatabase(): Database {
+  const db = useContext(DatabaseContext);
+  if (!db) throw new Error('The database is not open yet');
+  return db;
+}
+
+/** A query that stays current with the records of `table` whose ids start with `idPrefix`. */
+export function storedQuery<Data>(
+  table: Table<unknown>,
+  idPrefix: string,
+  variant: string,
+  read: () => Promise<Data>,
+): UseQueryOptions<Data> {
+  return {
+    queryKey: [STORED, table.prefix + idPrefix, variant],
+    queryFn: read,
+    staleTime: Infinity,
+    structuralSharing: false,
+    throwOnError: true,
+  };
+}
+
+export function recordQuery<T>(
+  db: Database,
+  table: Table<T>,
+  id: string,
+): UseQueryOptions<T | null> {
+  return storedQuery(table, id, 'record', () => db.get(table, id));
+}
+
+/** `data` is undefined while it loads, and null where there is no such record. */
+export function useRecord<T>(table: Table<T>, id: string): UseQueryResult<T | null> {
+  return useQuery(recordQuery(useDatabase(), table, id));
+}
+
+export function useRecords<T>(table: Table<T>, idPrefix = ''): UseQueryResult<T[]> {
+  const db = useDatabase();
+  return useQuery(storedQuery(table, idPrefix, 'list', () => db.list(table, idPrefix)));
+}
+
+/** Runs a function of the database, with `isPending` and `error` for the screen to show. */
+export function useChange<Input = void, Result = void>(
+  change: (db: Database, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const db = useDatabase();
+  return useMutation({ mutationFn: (input: Input) => change(db, input) });
+}
+
+export function useUnreadableCount(): number {
+  const db = useDatabase();
+  return useSyncExternalStore(db.subscribe, db.unreadableCount);
+}

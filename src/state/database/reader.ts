@@ -1,0 +1,42 @@
+import { parseJson } from '@/types/json';
+
+import type { ReadableStore } from './changes';
+import type { Table } from './table';
+
+/** A record that is missing or cannot be read is null, or left out of a list. */
+export interface Reader {
+  get<T>(table: Table<T>, id: string): Promise<T | null>;
+  getMany<T>(table: Table<T>, ids: readonly string[]): Promise<T[]>;
+  /** The ids that start with `idPrefix`, sorted. No record is read. */
+  ids(table: Table<unknown>, idPrefix?: string): Promise<string[]>;
+  list<T>(table: Table<T>, idPrefix?: string): Promise<T[]>;
+}
+
+export function decode<T>({ schema }: Table<T>, text: string): T | null {
+  return schema.safeParse(parseJson(text)).data ?? null;
+}
+
+type Decoder = <T>(table: Table<T>, key: string, text: string) => T | null;
+
+export function createReader(store: () => ReadableStore, decodeRecord: Decoder): Reader {
+  const reader: Reader = {
+    get: async (table, id) => (await reader.getMany(table, [id]))[0] ?? null,
+    async getMany(table, ids) {
+      const keys = ids.map((id) => table.prefix + id);
+      const texts = await store().read(keys);
+      return keys
+        .map((key, index) => {
+          const text = texts[index];
+          return typeof text === 'string' ? decodeRecord(table, key, text) : null;
+        })
+        .filter((record) => record !== null);
+    },
+    async ids({ prefix }, idPrefix = '') {
+      const start = prefix + idPrefix;
+      const keys = (await store().keys()).filter((key) => key.startsWith(start));
+      return keys.map((key) => key.slice(prefix.length)).sort();
+    },
+    list: async (table, idPrefix) => reader.getMany(table, await reader.ids(table, idPrefix)),
+  };
+  return reader;
+}
