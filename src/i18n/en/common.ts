@@ -28,7 +28,12 @@ export const common: Translation<typeof original> = {
     dayOption: '{{day}}',
     hour: 'Hour',
     minute: 'Minute',
-    noMinute: 'Not sure',
+    noMinute: 'Unsure',
+    hourOption: '{{hour}} h',
+    minuteOption: '{{minute}} min',
+    hourOnly: '{{hour}}:00–{{hour}}:59',
+    optionalMinute: 'Minute (optional)',
+    minuteUnknown: 'Not sure of the minute',
     searchYear: 'Type a year',
     leap: 'Leap month',
     hasLeap: 'This year has {{month}}',
@@ -52,5 +57,6 @@ export const common: Translation<typeof original> = {
     '{{count}} record could not be read. It has been kept as it is, and the rest are unaffected.',
   unreadable_other:
     '{{count}} records could not be read. They have been kept as they are, and the rest are unaffected.',
+  ad: 'Advertisement',
   gone: 'This record has been deleted or cannot be read.',
 };

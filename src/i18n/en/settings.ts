@@ -1,4 +1,50 @@
 import type { Translation } from '../words';
 import type { settings as original } from '../zh-Hant/settings';
 
-export const settings: Translation<typeof original> = {};
+export const settings: Translation<typeof original> = {
+  title: 'Settings',
+  festivals: 'Festivals and holidays',
+  showTW: { label: 'Taiwan', detail: 'Official days off, make-up workdays and festivals' },
+  showCN: { label: 'China', detail: 'Traditional festivals of the lunar year' },
+  showJP: { label: 'Japan', detail: 'Public, substitute and citizens’ holidays' },
+  display: 'Display',
+  language: 'Language',
+  deviceLanguage: 'Same as device',
+  largeText: { label: 'Large text', detail: 'Shows text at 150%' },
+  disclaimer: 'Disclaimer',
+  openInBrowser: 'Open in browser',
+  browserFailed: 'The browser could not be opened. The page says the same as this screen.',
+  creditsTitle: 'Data credits',
+  credits: {
+    taiwan: {
+      title: 'Taiwan’s holidays',
+      body: 'The government office calendar of the Directorate-General of Personnel Administration, Executive Yuan, used under the Open Government Data License 1.0.',
+    },
+    japan: {
+      title: 'Japan’s holidays',
+      body: 'Worked out from the law by japanese-holidays (MIT licence), and checked against the list published by Japan’s Cabinet Office.',
+    },
+    calendar: {
+      title: 'Lunar dates, solar terms and the almanac',
+      body: 'From lunar-javascript (MIT licence), with some spellings and day spirits corrected.',
+    },
+    zones: {
+      title: 'Time zones and summer time',
+      body: 'The IANA Time Zone Database (public domain).',
+    },
+    chart: {
+      title: 'Chart rules',
+      body: 'Drawn from classics such as Sanming Tonghui, Yuanhai Ziping and Ziping Zhenquan, and from common modern practice. Schools differ on some points.',
+    },
+    type: {
+      title: 'Typeface and icons',
+      body: 'Noto Serif SC (SIL Open Font License 1.1) and Ionicons (MIT licence).',
+    },
+  },
+  deleteAll: {
+    action: 'Delete all data',
+    title: 'Delete all data?',
+    body: 'Your profiles, readings, pairings, conversations and settings will be removed from this device for good. Purchase receipts are kept, so Restore Purchases can bring back ad removal.',
+    done: 'All data has been deleted.',
+  },
+};

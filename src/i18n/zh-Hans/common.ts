@@ -28,6 +28,11 @@ export const common: Translation<typeof original> = {
     hour: '时',
     minute: '分',
     noMinute: '不确定',
+    hourOption: '{{hour}} 时',
+    minuteOption: '{{minute}} 分',
+    hourOnly: '{{hour}} 点多',
+    optionalMinute: '分（选填）',
+    minuteUnknown: '不确定几分',
     searchYear: '输入年份',
     leap: '闰月',
     hasLeap: '这一年有{{month}}',
@@ -45,5 +50,6 @@ export const common: Translation<typeof original> = {
   },
   unreadable_one: '有 {{count}} 条数据无法读取，已原样保留；其他数据不受影响。',
   unreadable_other: '有 {{count}} 条数据无法读取，已原样保留；其他数据不受影响。',
+  ad: '广告',
   gone: '这条数据已被删除或无法读取。',
 };

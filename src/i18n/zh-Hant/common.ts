@@ -26,6 +26,11 @@ export const common = {
     hour: '時',
     minute: '分',
     noMinute: '不確定',
+    hourOption: '{{hour}} 時',
+    minuteOption: '{{minute}} 分',
+    hourOnly: '{{hour}} 點多',
+    optionalMinute: '分（可不填）',
+    minuteUnknown: '不確定幾分',
     searchYear: '輸入西元或民國年份',
     leap: '閏月',
     hasLeap: '這一年有{{month}}',
@@ -43,5 +48,6 @@ export const common = {
   },
   unreadable_one: '有 {{count}} 筆資料無法讀取，已原樣保留；其他資料不受影響。',
   unreadable_other: '有 {{count}} 筆資料無法讀取，已原樣保留；其他資料不受影響。',
+  ad: '廣告',
   gone: '這筆資料已經刪除或無法讀取。',
 } as const;

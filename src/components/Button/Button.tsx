@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+import { Tap } from '../Tap/Tap';
+import { Text, type TextProps } from '../Text/Text';
+import { styles } from './Button.styles';
+
+const TONES = {
+  primary: 'onAccent',
+  outline: 'accentText',
+  plain: 'text',
+  danger: 'error',
+} as const;
+
+export interface ButtonProps extends Pick<TextProps, 'maxScale'> {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof TONES;
+  /** Shows a spinner and takes no presses. */
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  busy,
+  disabled,
+  maxScale,
+}: ButtonProps): ReactElement {
+  return (
+    <Tap
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.button, styles[kind]]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={tokens.color[TONES[kind]]} />}
+      <Text bold center tone={TONES[kind]} maxScale={maxScale} style={styles.label}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}

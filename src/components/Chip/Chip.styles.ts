@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const styles = StyleSheet.create({
+  target: {
+    minHeight: tokens.size.touch,
+    minWidth: tokens.size.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: tokens.radius.pill,
+  },
+  pill: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingHorizontal: tokens.space.gutter,
+    paddingVertical: 3,
+    borderRadius: tokens.radius.pill,
+    backgroundColor: tokens.color.field,
+  },
+  roomy: { paddingHorizontal: 12, paddingVertical: 7 },
+  selected: { backgroundColor: tokens.color.selected },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { toLunar } from '@/engine';
+import { lunarDateText, lunarMonthName, solarDateWithWeekday } from '@/i18n/dates';
+import { engineErrorText } from '@/i18n/engineError';
+import { inCalendar, leapMonthOf, resolveDraft, withParts } from '@/rules/dateDraft';
+
+import { CheckRow } from '../CheckRow/CheckRow';
+import { type DateFieldProps, DateLists } from '../DateLists/DateLists';
+import { Field } from '../Field/Field';
+import { Segmented } from '../Segmented/Segmented';
+import { SolarDateField } from '../SolarDateField/SolarDateField';
+import { Stack } from '../Stack/Stack';
+import { Text } from '../Text/Text';
+import { styles } from './DateEntry.styles';
+
+export interface DateEntryProps extends DateFieldProps {
+  /** Says that parts are missing. An impossible date is always named. */
+  isRequired?: boolean;
+}
+
+const CALENDARS = ['solar', 'lunar'] as const;
+
+/** A date in either calendar, with the same day in the other one under it. */
+export function DateEntry({ isRequired, ...field }: DateEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const { label, value, onChange } = field;
+  const { date, error } = resolveDraft(value);
+  const isLunar = value.calendar === 'lunar';
+  const missing = isRequired && !date ? t('common.date.incomplete') : undefined;
+
+  return (
+    <Field label={label} error={error ? engineErrorText(t, error) : missing}>
+      <Segmented
+        label={label}
+        options={CALENDARS.map((kind) => ({
+          value: kind,
+          label: t(`common.calendarKind.${kind}`),
+        }))}
+        value={value.calendar}
+        onChange={(calendar) =>
+          calendar !== value.calendar && onChange(inCalendar(value, calendar))
+        }
+      />
+      {isLunar ? <DateLists {...field} /> : <SolarDateField {...field} />}
+      {isLunar && <LeapMonthRow {...field} />}
+      {date && (
+        <View style={styles.converted} aria-live="polite">
+          <Text>
+            {isLunar
+              ? t('common.date.solarIs', { date: solarDateWithWeekday(t, date) })
+              : t('common.date.lunarIs', { date: lunarDateText(t, toLunar(date)) })}
+          </Text>
+        </View>
+      )}
+    </Field>
+  );
+}
+
+function LeapMonthRow({ value, onChange }: DateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const leapMonth = value.year === undefined ? undefined : leapMonthOf(value.year);
+
+  return (
+    <Stack wrap style={styles.leap}>
+      <CheckRow
+        label={t('common.date.leap')}
+        value={value.isLeapMonth}
+        disabled={leapMonth === undefined || leapMonth !== value.month}
+        onChange={(isLeapMonth) => onChange(withParts(value, { isLeapMonth }))}
+      />
+      {value.year !== undefined && (
+        <Text size="detail" tone="secondary">
+          {leapMonth
+            ? t('common.date.hasLeap', { month: lunarMonthName(t, leapMonth, true) })
+            : t('common.date.noLeap')}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+import { Icon, type IconName } from '../Icon/Icon';
+import { Tap, type TapProps } from '../Tap/Tap';
+import { Text } from '../Text/Text';
+import { styles } from './ListRow.styles';
+
+export interface ListRowProps extends Omit<TapProps, 'children' | 'style'> {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Stands at the right. A row that can be pressed has a chevron there by default. */
+  end?: ReactNode;
+  /** Stands under the detail. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  end,
+  children,
+  ...tap
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={tokens.color.accent} />}
+      <View style={styles.words}>
+        <Text>{title}</Text>
+        {detail !== undefined && (
+          <Text size="detail" tone="secondary">
+            {detail}
+          </Text>
+        )}
+        {children}
+      </View>
+      {end ?? (tap.onPress && <Icon name="chevron-forward" size={18} />)}
+    </>
+  );
+
+  return tap.onPress ? (
+    <Tap style={styles.row} {...tap}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}

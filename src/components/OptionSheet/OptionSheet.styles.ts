@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const styles = StyleSheet.create({
+  search: { marginHorizontal: 12, marginBottom: tokens.space.gutter },
+  list: { paddingHorizontal: tokens.space.gutter, paddingBottom: tokens.space.wide },
+  target: { padding: 2, borderRadius: tokens.radius.field },
+  option: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: tokens.radius.field,
+  },
+  cell: { alignItems: 'center', paddingHorizontal: 0, backgroundColor: tokens.color.field },
+  selected: { backgroundColor: tokens.color.selected },
+});

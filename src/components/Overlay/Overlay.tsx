@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { styles } from './Overlay.styles';
+
+export interface OverlayProps {
+  /** Names it for screen readers. */
+  label: string;
+  place: 'bottom' | 'middle';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the screen while it is mounted. The scrim, Escape and Android's Back close it. */
+export function Overlay({ label, place, onClose, children }: OverlayProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onClose}
+          style={[styles.stage, styles[place], { paddingTop: top }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../Icon/Icon';
+import { Tap } from '../Tap/Tap';
+import { Text } from '../Text/Text';
+import { styles } from './PickerButton.styles';
+
+export interface PickerButtonProps {
+  /** Names the button, and stands in it until something is chosen. */
+  label: string;
+  chosen: string | undefined;
+  placeholder?: string;
+  onPress: () => void;
+}
+
+/** A field that opens a picker. In a row, it shares the width. */
+export function PickerButton({
+  label,
+  chosen,
+  placeholder = label,
+  onPress,
+}: PickerButtonProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Tap
+      aria-label={t('common.labelled', { label, value: chosen ?? t('common.choose') })}
+      onPress={onPress}
+      style={styles.field}
+    >
+      <Text tone={chosen === undefined ? 'secondary' : 'text'} style={styles.text}>
+        {chosen ?? placeholder}
+      </Text>
+      <Icon name="chevron-down" size={16} />
+    </Tap>
+  );
+}

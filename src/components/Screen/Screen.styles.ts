@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', backgroundColor: tokens.color.page },
+  column: { flex: 1, width: '100%', maxWidth: tokens.size.column },
+  content: {
+    flexGrow: 1,
+    padding: tokens.space.gutter,
+    paddingTop: tokens.space.tight,
+    gap: tokens.space.gutter,
+  },
+  list: {
+    flex: 1,
+    paddingHorizontal: tokens.space.gutter,
+    paddingTop: tokens.space.tight,
+    gap: tokens.space.gutter,
+  },
+  footer: { padding: tokens.space.gutter, gap: tokens.space.gutter },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenBar, type ScreenBarProps } from '../ScreenBar/ScreenBar';
+import { styles } from './Screen.styles';
+
+export interface ScreenProps extends Omit<ScreenBarProps, 'onBack'> {
+  children?: ReactNode;
+  /** False where the child is a list that scrolls itself. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Stays under the page, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A page with its top bar, clear of the system's bars and the keyboard. */
+export function Screen({
+  children,
+  scroll = true,
+  scrollRef,
+  footer,
+  ...bar
+}: ScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  const isStacked = navigation.getState()?.type === 'stack';
+
+  return (
+    <View style={[styles.page, { paddingTop: top, paddingBottom: isStacked ? bottom : 0 }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <ScreenBar {...bar} onBack={isStacked ? navigation.goBack : undefined} />
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.list}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../Icon/Icon';
+import { IconButton } from '../IconButton/IconButton';
+import { Tap } from '../Tap/Tap';
+import { Text } from '../Text/Text';
+import { styles } from './ScreenBar.styles';
+
+export interface ScreenBarProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons at the right. */
+  actions?: ReactNode;
+  /** Makes the title a button, marked by a chevron. */
+  onTitlePress?: () => void;
+  onBack?: () => void;
+}
+
+/** The bar stays on screen, so its text grows less than the page's. */
+export const BAR_MAX_SCALE = 1.2;
+
+export function ScreenBar({
+  title,
+  subtitle,
+  actions,
+  onTitlePress,
+  onBack,
+}: ScreenBarProps): ReactElement {
+  const { t } = useTranslation();
+  const words = (
+    <>
+      <View style={styles.titleLine}>
+        <Text
+          size="title"
+          bold
+          role="heading"
+          numberOfLines={2}
+          maxScale={BAR_MAX_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {onTitlePress && <Icon name="chevron-down" size={16} />}
+      </View>
+      {subtitle !== undefined && (
+        <Text size="small" tone="secondary" numberOfLines={2} maxScale={BAR_MAX_SCALE}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <View style={[styles.bar, !onBack && styles.indented]}>
+      {onBack && <IconButton quiet icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+      {onTitlePress ? (
+        <Tap onPress={onTitlePress} style={styles.words}>
+          {words}
+        </Tap>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
+      {actions}
+    </View>
+  );
+}

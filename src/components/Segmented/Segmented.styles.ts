@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: tokens.radius.pill + 2,
+    backgroundColor: tokens.color.field,
+  },
+  target: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    minHeight: tokens.size.touch,
+    padding: 3,
+    borderRadius: tokens.radius.pill + 2,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: tokens.radius.pill,
+  },
+  selected: { backgroundColor: tokens.color.selected },
+});

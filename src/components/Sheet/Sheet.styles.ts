@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: tokens.size.column,
+    maxHeight: '88%',
+    borderTopLeftRadius: tokens.radius.pill,
+    borderTopRightRadius: tokens.radius.pill,
+    backgroundColor: tokens.color.surface,
+  },
+  tall: { height: '88%' },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: tokens.space.gutter,
+    borderRadius: tokens.radius.round,
+    backgroundColor: tokens.color.line,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: tokens.space.wide,
+    paddingRight: tokens.space.tight,
+  },
+  titleLine: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: tokens.space.gutter,
+  },
+  title: { flexShrink: 1 },
+  body: { padding: tokens.space.wide, paddingTop: 0, gap: 12 },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FadeIn } from '../FadeIn/FadeIn';
+import { IconButton } from '../IconButton/IconButton';
+import { Overlay } from '../Overlay/Overlay';
+import { Text } from '../Text/Text';
+import { styles } from './Sheet.styles';
+
+export interface SheetProps {
+  title: string;
+  /** Stands after the title. */
+  badge?: ReactNode;
+  onClose: () => void;
+  /** False where the child is a list that scrolls itself. */
+  scroll?: boolean;
+  /** Keeps its full height whatever it holds, so that it stays put while a search narrows it. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const PULL_TO_CLOSE = 30;
+
+/** A bottom sheet, open while it is mounted. */
+export function Sheet({
+  title,
+  badge,
+  onClose,
+  scroll = true,
+  tall,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const pullDown = Gesture.Pan().runOnJS(true).activeOffsetY(PULL_TO_CLOSE).onStart(onClose);
+
+  return (
+    <Overlay label={title} place="bottom" onClose={onClose}>
+      <FadeIn rise={40} style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+        <GestureDetector gesture={pullDown}>
+          <View>
+            <View style={styles.handle} />
+            <View style={styles.head}>
+              <View style={styles.titleLine}>
+                <Text size="title" bold role="heading" style={styles.title}>
+                  {title}
+                </Text>
+                {badge}
+              </View>
+              <IconButton quiet icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        {scroll ? (
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </FadeIn>
+    </Overlay>
+  );
+}

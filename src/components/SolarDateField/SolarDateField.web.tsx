@@ -1,0 +1,1 @@
+export { DateLists as SolarDateField } from '../DateLists/DateLists';

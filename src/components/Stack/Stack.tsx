@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+import { styles } from './Stack.styles';
+
+export interface StackProps extends ViewProps {
+  /** Side by side and centred, not one under another. */
+  row?: boolean;
+  /** Side by side, flowing on to further lines. */
+  wrap?: boolean;
+  /** Takes the room that its siblings leave. */
+  fill?: boolean;
+  gap?: keyof typeof tokens.space | 'none';
+}
+
+export function Stack({
+  row,
+  wrap,
+  fill,
+  gap = 'gutter',
+  style,
+  ...rest
+}: StackProps): ReactElement {
+  return (
+    <View
+      style={[
+        gap !== 'none' && { gap: tokens.space[gap] },
+        (row || wrap) && styles.row,
+        wrap && styles.wrap,
+        fill && styles.fill,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

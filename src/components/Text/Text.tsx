@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+import { styles } from './Text.styles';
+import { useAppScale } from './textScale';
+
+export interface TextProps extends NativeTextProps {
+  /** A size of the type scale, or a number of points. */
+  size?: Exclude<keyof typeof tokens.font, 'serifFamily'> | number;
+  tone?: 'text' | 'secondary' | 'accentText' | 'onAccent' | 'error' | 'good' | 'caution';
+  bold?: boolean;
+  center?: boolean;
+  /** The bundled face, which holds the stems and branches. */
+  serif?: boolean;
+  /** For a fixed cell: the most that the app's and the system's text sizes may enlarge it. */
+  maxScale?: number;
+}
+
+const LINE_HEIGHT = 1.4;
+
+export function Text({
+  size = 'body',
+  tone = 'text',
+  bold,
+  center,
+  serif,
+  maxScale,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const scale = Math.min(useAppScale(), maxScale ?? Infinity);
+  const fontSize = (typeof size === 'number' ? size : tokens.font[size]) * scale;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale && maxScale / scale}
+      style={[
+        { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT), color: tokens.color[tone] },
+        bold && styles.bold,
+        center && styles.center,
+        serif && styles.serif,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+import { useAppScale } from '../Text/textScale';
+import { styles } from './TextBox.styles';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  /** Names the box for screen readers. Put it in a Field to show a label. */
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextBox({ label, style, ...rest }: TextBoxProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const fontSize = tokens.font.heading * useAppScale();
+
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={tokens.color.secondary}
+      cursorColor={tokens.color.accent}
+      keyboardAppearance="dark"
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[styles.box, { fontSize }, isFocused && styles.focused, style]}
+      {...rest}
+    />
+  );
+}
