@@ -1,0 +1,13 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+/** `CHROMIUM`, or the browser on the PATH. Undefined leaves Playwright to use its own download. */
+function findChromium(): string | undefined {
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
+  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  );
+  return process.env.CHROMIUM ?? candidates.find((path) => existsSync(path));
+}
+
+export const chromiumOptions = { executablePath: findChromium(), args: ['--disable-quic'] };

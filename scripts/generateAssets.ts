@@ -1,0 +1,69 @@
+/** Cuts the bundled font and draws the icons. Run it again after changing either. */
+import { readFile, writeFile } from 'node:fs/promises';
+
+import { chromium } from '@playwright/test';
+import subsetFont from 'subset-font';
+
+import { BRANCHES, STEMS } from '@/engine';
+import { tokens } from '@/tokens';
+
+import { chromiumOptions } from './chromium';
+
+const SOURCE_FONT =
+  require.resolve('@expo-google-fonts/noto-serif-sc/600SemiBold/NotoSerifSC_600SemiBold.ttf');
+const ICON_CHARACTER = '曆';
+
+interface IconSpec {
+  file: string;
+  pixels: number;
+  /** The share of the canvas that the leaf fills. Android masks all but the middle. */
+  scale: number;
+  ground?: string;
+  ink?: string;
+}
+
+const ICONS: IconSpec[] = [
+  { file: 'icon', pixels: 1024, scale: 1, ground: tokens.color.page },
+  { file: 'adaptive', pixels: 1024, scale: 0.66 },
+  { file: 'monochrome', pixels: 1024, scale: 0.66, ink: '#FFFFFF' },
+  { file: 'favicon', pixels: 96, scale: 1.35 },
+];
+
+/** A leaf of a tear-off calendar, hung from four rings: one for each pillar. */
+function drawIcon({ scale, ground = 'none', ink }: IconSpec): string {
+  const rings = [-19.5, -6.5, 6.5, 19.5]
+    .map((x) => `<circle cx="${x}" cy="-26" r="2.8" />`)
+    .join('');
+  const character = `<text y="23.5" font-family="Icon" font-size="42" text-anchor="middle">${ICON_CHARACTER}</text>`;
+  return `<svg viewBox="-50 -50 100 100" style="display:block">
+    <mask id="cut"><rect x="-31" y="-35" width="62" height="70" rx="8" fill="#fff" />${rings}${ink ? character : ''}</mask>
+    <rect x="-50" y="-50" width="100" height="100" fill="${ground}" />
+    <g transform="scale(${scale})"><g mask="url(#cut)">
+      <rect x="-31" y="-35" width="62" height="70" fill="${ink ?? tokens.paper.ground}" />
+      <rect x="-31" y="-35" width="62" height="18" fill="${ink ?? tokens.color.accent}" />
+      <g fill="${tokens.paper.ink}">${character}</g>
+    </g></g>
+  </svg>`;
+}
+
+async function main(): Promise<void> {
+  const source = await readFile(SOURCE_FONT);
+  const cut = (text: string): Promise<Buffer> =>
+    subsetFont(source, text, { targetFormat: 'truetype' });
+  await writeFile(
+    `assets/fonts/${tokens.font.serifFamily}.ttf`,
+    await cut([...STEMS, ...BRANCHES, '—'].join('')),
+  );
+
+  const iconFont = (await cut(ICON_CHARACTER)).toString('base64');
+  const style = `<style>body{margin:0}@font-face{font-family:Icon;src:url(data:font/ttf;base64,${iconFont})}</style>`;
+  const browser = await chromium.launch(chromiumOptions);
+  for (const icon of ICONS) {
+    const page = await browser.newPage({ viewport: { width: icon.pixels, height: icon.pixels } });
+    await page.setContent(style + drawIcon(icon));
+    await page.screenshot({ path: `assets/icons/${icon.file}.png`, omitBackground: !icon.ground });
+  }
+  await browser.close();
+}
+
+void main();

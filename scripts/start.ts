@@ -1,0 +1,43 @@
+/** Runs the backend and the app's development server together, in demo mode. */
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+
+import concurrently from 'concurrently';
+
+import { DEFAULT_PORT } from '@/config';
+
+const LOOPBACK = '127.0.0.1';
+
+function lanAddress(): string {
+  const outward = Object.values(networkInterfaces())
+    .flat()
+    .find((each) => each?.family === 'IPv4' && !each.internal);
+  if (!outward) throw new Error('--phone needs this computer to be on a network.');
+  return outward.address;
+}
+
+const { phone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
+const host = phone ? lanAddress() : LOOPBACK;
+const backendPort = process.env.PORT ?? DEFAULT_PORT;
+const appPort = process.env.APP_PORT ?? 8081;
+const backend = `http://${host}:${backendPort}`;
+
+console.log(`
+  Open the app:  http://localhost:${appPort}
+  On a phone:    ${phone ? `exp://${host}:${appPort} in Expo Go` : 'npm start -- --phone'}
+  Backend:       ${backend}
+`);
+
+concurrently(
+  [
+    { name: 'backend', command: 'npm run --silent server', env: { DEMO: '1', HOST: host } },
+    {
+      name: 'app',
+      command: `expo start --go --port ${appPort} --host ${phone ? 'lan' : 'localhost'}`,
+      env: { EXPO_PUBLIC_DEMO: '1', EXPO_PUBLIC_API_URL: backend, EXPO_NO_TELEMETRY: '1' },
+    },
+  ],
+  { killOthersOn: ['failure', 'success'] },
+).result.catch(() => {
+  process.exitCode = 1;
+});

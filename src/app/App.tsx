@@ -1,0 +1,55 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DatabaseContext } from '@/state/database';
+import { type AppState, launch } from '@/state/launch';
+import { tokens } from '@/tokens';
+
+import { styles } from './App.styles';
+import { LaunchFailure } from './LaunchFailure';
+import { Navigator, type NavigatorProps } from './Navigator';
+import { StoredPreferences } from './Preferences';
+
+const FONTS = { [tokens.font.serifFamily]: require('../../assets/fonts/AlmanacSerif.ttf') };
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ initialState }: NavigatorProps): ReactElement {
+  const [launched, setLaunched] = useState<AppState | Error>();
+  const [hasFonts, fontError] = useFonts(FONTS);
+  const isReady = launched !== undefined && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (launched === undefined) {
+      launch().then(setLaunched, (cause) => setLaunched(new Error('Launch failed', { cause })));
+    }
+  }, [launched]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        {isReady &&
+          (launched instanceof Error ? (
+            <LaunchFailure cause={launched.cause} onRetry={() => setLaunched(undefined)} />
+          ) : (
+            <DatabaseContext value={launched.db}>
+              <QueryClientProvider client={launched.queryClient}>
+                <StoredPreferences>
+                  <Navigator initialState={initialState} />
+                </StoredPreferences>
+              </QueryClientProvider>
+            </DatabaseContext>
+          ))}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { NewerFormatError } from '@/state/database';
+import { DEFAULT_SETTINGS } from '@/types/settings';
+
+import { Preferences } from './Preferences';
+
+interface LaunchFailureProps {
+  cause: unknown;
+  onRetry: () => void;
+}
+
+/** The stored settings are out of reach here, so it speaks the device's language. */
+export function LaunchFailure(props: LaunchFailureProps): ReactElement {
+  return (
+    <Preferences settings={DEFAULT_SETTINGS}>
+      <Message {...props} />
+    </Preferences>
+  );
+}
+
+function Message({ cause, onRetry }: LaunchFailureProps): ReactElement {
+  const { t } = useTranslation();
+  const reason = cause instanceof NewerFormatError ? 'newerFormat' : 'failed';
+
+  return (
+    <EmptyState icon="alert-circle-outline" title={t(`common.launch.${reason}`)}>
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

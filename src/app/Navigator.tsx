@@ -1,0 +1,60 @@
+import { DarkTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { keysOf } from '@/engine';
+import { tokens } from '@/tokens';
+
+import { calendarScreens } from './calendar';
+import { chartScreens } from './chart';
+import { Guarded } from './Guarded';
+import { profileScreens } from './profiles';
+import { readingScreens } from './readings';
+import type { Routes, StackScreens } from './routes';
+import { settingsScreens } from './settings';
+import { Tabs } from './Tabs';
+import { toolScreens } from './tools';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const SCREENS: StackScreens = {
+  Tabs,
+  ...calendarScreens,
+  ...profileScreens,
+  ...chartScreens,
+  ...toolScreens,
+  ...readingScreens,
+  ...settingsScreens,
+};
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: tokens.color.accent, background: tokens.color.page },
+};
+
+export interface NavigatorProps {
+  /** Where to open, in place of the Calendar. */
+  initialState?: InitialState;
+}
+
+export function Navigator({ initialState }: NavigatorProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <NavigationContainer
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Guarded>{children}</Guarded>}
+      >
+        {keysOf(SCREENS).map((name) => (
+          <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

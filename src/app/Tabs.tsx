@@ -1,0 +1,64 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/Icon/Icon';
+import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
+import { Text } from '@/components/Text/Text';
+import { tokens } from '@/tokens';
+
+import { styles } from './App.styles';
+import { CalendarScreen } from './calendar';
+import { Guarded } from './Guarded';
+import { ProfilesScreen } from './profiles';
+import { ToolsScreen } from './tools';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'calendar', icon: 'calendar', screen: CalendarScreen },
+  { name: 'profiles', icon: 'people', screen: ProfilesScreen },
+  { name: 'tools', icon: 'compass', screen: ToolsScreen },
+] as const;
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <Guarded>{children}</Guarded>}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: tokens.color.accent,
+        tabBarInactiveTintColor: tokens.color.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: [styles.tabBar, { height: tokens.size.tabBar + bottom }],
+      }}
+    >
+      {TABS.map(({ name, icon, screen }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+            ),
+            tabBarLabel: ({ focused, children }) => (
+              <Text
+                size="small"
+                tone={focused ? 'accentText' : 'secondary'}
+                maxScale={BAR_MAX_SCALE}
+              >
+                {children}
+              </Text>
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

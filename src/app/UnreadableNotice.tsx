@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice/Notice';
+import { useUnreadableCount } from '@/state/database';
+
+export function UnreadableNotice(): ReactElement {
+  const { t } = useTranslation();
+  const count = useUnreadableCount();
+  return <Notice kind="error">{count > 0 && t('common.unreadable', { count })}</Notice>;
+}

@@ -1,0 +1,5 @@
+import type { StackScreens } from '../routes';
+
+export { CalendarScreen } from './CalendarScreen';
+
+export const calendarScreens: StackScreens = {};

@@ -1,0 +1,11 @@
+import { EngineError } from '@/engine';
+import { engineErrorText } from '@/i18n/engineError';
+import type { Translate } from '@/i18n/instance';
+import { SaveError } from '@/state/database';
+
+/** What to tell the user about an error, or nothing where there is none. */
+export function errorText(t: Translate, error: unknown): string | undefined {
+  if (!error) return undefined;
+  if (error instanceof EngineError) return engineErrorText(t, error);
+  return t(error instanceof SaveError ? 'errors.saveFailed' : 'errors.unexpected');
+}

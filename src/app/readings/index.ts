@@ -1,0 +1,3 @@
+import type { StackScreens } from '../routes';
+
+export const readingScreens: StackScreens = {};

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card/Card';
+import { Field } from '@/components/Field/Field';
+import { Notice } from '@/components/Notice/Notice';
+import { Select } from '@/components/Select/Select';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
+import { useChange } from '@/state/database';
+import { changeSettings, useSettings } from '@/state/settings';
+import { LANGUAGES } from '@/types/language';
+
+import { errorText } from '../errorText';
+
+const REGION_SWITCHES = ['showTW', 'showCN', 'showJP'] as const;
+
+/** Each language names itself, so that a reader can find it from any other. */
+const LANGUAGE_NAMES = { 'zh-Hant': '繁體中文', 'zh-Hans': '简体中文', en: 'English' };
+
+export function PreferenceCards(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { mutate: change, error } = useChange(changeSettings);
+
+  return (
+    <>
+      <Notice kind="error">{errorText(t, error)}</Notice>
+      <Card title={t('settings.festivals')}>
+        {REGION_SWITCHES.map((key) => (
+          <SwitchRow
+            key={key}
+            label={t(`settings.${key}.label`)}
+            detail={t(`settings.${key}.detail`)}
+            value={settings[key]}
+            onChange={(isOn) => change({ [key]: isOn })}
+          />
+        ))}
+      </Card>
+      <Card title={t('settings.display')}>
+        <Field label={t('settings.language')}>
+          <Select
+            label={t('settings.language')}
+            options={[
+              { value: 'device' as const, label: t('settings.deviceLanguage') },
+              ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+            ]}
+            value={settings.language}
+            onChange={(language) => change({ language })}
+          />
+        </Field>
+        <SwitchRow
+          label={t('settings.largeText.label')}
+          detail={t('settings.largeText.detail')}
+          value={settings.largeText}
+          onChange={(largeText) => change({ largeText })}
+        />
+      </Card>
+    </>
+  );
+}
