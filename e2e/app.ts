@@ -1,0 +1,77 @@
+/** Drives the app as a person would. It speaks Traditional Chinese unless a test says otherwise. */
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+import { DEFAULT_SETTINGS } from '@/types/settings';
+
+export { expect };
+
+/** Every test fails if the page throws. */
+export const test = base.extend({
+  pageErrors: [
+    async ({ page }, run) => {
+      const errors = [];
+      page.on('pageerror', (error) => errors.push(error.message));
+      await run(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+/**
+ * Opens a fresh install. `today` sets the clock, which then runs on. `settings` and `records`
+ * (by key, such as `profile.<id>`) are stored before the first launch only.
+ */
+export async function openApp(page, { today, settings, records = {} } = {}) {
+  if (today) await page.clock.install({ time: new Date(`${today}T12:00:00+08:00`) });
+  const seed = {
+    ...records,
+    ...(settings && { 'settings.only': { ...DEFAULT_SETTINGS, ...settings } }),
+  };
+  await page.addInitScript((entries) => {
+    if (sessionStorage.getItem('seeded')) return;
+    sessionStorage.setItem('seeded', '1');
+    for (const [key, value] of entries) {
+      const store = key.startsWith('secure.') ? 'keychain.' : 'almanac.';
+      localStorage.setItem(store + key, typeof value === 'string' ? value : JSON.stringify(value));
+    }
+  }, Object.entries(seed));
+  await page.goto('/');
+  await expect(page.getByRole('tab').first()).toBeVisible();
+}
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
+export const dialog = (page) => page.getByRole('dialog').last();
+/** Text on the screen in front. */
+export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const goBack = (page) => button(page, /^(返回|Back)$/).click();
+
+/** Picks from one of the app's own lists, typing `search` first where it is given. */
+export async function choose(scope, field, option, search) {
+  const page = scope.page?.() ?? scope;
+  await button(scope, new RegExp(`^${field}[：:]`)).click();
+  if (search) await dialog(page).getByRole('textbox').fill(search);
+  await radio(dialog(page), option).first().click();
+}
+
+/** Enters a solar date, `YYYY-MM-DD`, in Chinese. `scope` is the page or one date's group. */
+export async function chooseSolarDate(scope, date) {
+  const [year, month, day] = date.split('-').map(Number);
+  await chooseYear(scope, year);
+  await choose(scope, '月', `${month} 月`);
+  await choose(scope, '日', `${day} 日`);
+}
+
+export function chooseYear(scope, year, field = '年') {
+  return choose(scope, field, new RegExp(`^${year}`), String(year));
+}
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
