@@ -35,6 +35,7 @@ export { spiritsCarried } from './stars/place';
 export { type SpiritReason, spiritReason } from './stars/reason';
 export {
   type Nature,
+  SOURCE_CHAPTERS,
   NATURES,
   type Spirit,
   spiritNature,

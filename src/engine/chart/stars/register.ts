@@ -2,11 +2,21 @@ import { keysOf } from '../../util';
 
 export const NATURES = ['auspicious', 'neutral', 'inauspicious'] as const;
 
+// prettier-ignore
+export const SOURCE_CHAPTERS = [
+  '論天乙貴人', '論太極貴', '論金轝', '論十干祿', '論羊刃', '論驛馬',
+  '論咸池', '論將星華蓋', '論劫煞亡神', '論孤辰寡宿', '論災煞', '論勾絞',
+  '喪弔煞', '論元辰', '論天月德', '論德秀', '四廢日', '天地轉日',
+  '卷六', '陰陽差錯煞', '論十惡大敗', '孤鸞寡鵠煞', '卷三', '論學堂詞館',
+  '論天羅地網', '論空亡', '論三奇', '拱祿拱貴', '比劫祿刃篇',
+] as const;
+
+type Chapter = (typeof SOURCE_CHAPTERS)[number];
 export type Nature = (typeof NATURES)[number];
 
 export interface SpiritSource {
   readonly book: '三命通會' | '千里命稿';
-  readonly chapter: string;
+  readonly chapter: Chapter;
   /** `partly` where the book gives only the principle, or some cells of the table differ. */
   readonly agrees: 'fully' | 'partly';
 }
@@ -18,8 +28,12 @@ interface Entry {
   readonly source?: SpiritSource;
 }
 
-const foundIn = (chapter: string): SpiritSource => ({ book: '三命通會', chapter, agrees: 'fully' });
-const partlyIn = (chapter: string): SpiritSource => ({ ...foundIn(chapter), agrees: 'partly' });
+const foundIn = (chapter: Chapter): SpiritSource => ({
+  book: '三命通會',
+  chapter,
+  agrees: 'fully',
+});
+const partlyIn = (chapter: Chapter): SpiritSource => ({ ...foundIn(chapter), agrees: 'partly' });
 
 /** Every star, in the order that a pillar lists them. */
 // prettier-ignore

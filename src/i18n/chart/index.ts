@@ -1,0 +1,5 @@
+export { explain } from './explain';
+export type { Explanation, Topic } from './explanation';
+export { type NoteText, noteText } from './notes';
+export { relationName, relationText } from './relations';
+export { strengthReason } from './verdicts';

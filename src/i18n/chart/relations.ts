@@ -1,0 +1,51 @@
+import type { Relation } from '@/engine';
+
+import { spelled } from '../dates';
+import type { Translate } from '../instance';
+import type { ExplanationBody } from './explanation';
+import { listed, marked, placeName, sentences } from './phrases';
+
+/** 巳亥相沖, whatever the pillars are labelled by. */
+export function relationName(t: Translate, { kind, members, element }: Relation<unknown>): string {
+  return t(`explain.reasons.relationName.${kind}`, {
+    set: spelled(t, ...members.map(({ character }) => character)),
+    element: element ? t(`cycle.element.${element}`) : '',
+  });
+}
+
+export function relationPillars(t: Translate, { members }: Relation): string {
+  return listed(
+    t,
+    members.map(({ label }) => t(`terms.pillar.${label}`)),
+  );
+}
+
+/** 巳亥相沖（年柱、日柱） */
+export function relationText(t: Translate, relation: Relation): string {
+  return t('explain.reasons.relation.text', {
+    name: relationName(t, relation),
+    pillars: relationPillars(t, relation),
+  });
+}
+
+export function explainRelation(t: Translate, relation: Relation): ExplanationBody {
+  const { kind, element } = relation;
+  const members = relation.members.map(({ label, character }) =>
+    t('explain.reasons.phrase.placed', {
+      place: placeName(t, label, character),
+      character: marked(t, character),
+    }),
+  );
+  return {
+    title: relationName(t, relation),
+    meaning: t(`explain.meanings.relation.${kind}`),
+    reason: sentences(
+      t,
+      t('explain.reasons.relation.reason', {
+        members: listed(t, members),
+        kind: t(`terms.relation.${kind}`),
+      }),
+      element && t('explain.reasons.relation.nominal', { element: t(`cycle.element.${element}`) }),
+    ),
+  };
+}
