@@ -95,6 +95,7 @@ const note = z.discriminatedUnion('kind', [
     term: z.enum(SOLAR_TERMS),
     time,
     side: termSide,
+    isLikelier: z.boolean(),
   }),
 ]);
 

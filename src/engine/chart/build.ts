@@ -103,7 +103,7 @@ export function buildChart(birth: Birth): Chart {
 
   const kind = birth.termSide ? 'termChosen' : 'termUncertain';
   const candidate = (side: TermSide): ChartCandidate =>
-    chartOn(side, birth, moment, { kind, ...edge, side });
+    chartOn(side, birth, moment, { kind, ...edge, side, isLikelier: side === likelier });
   if (birth.termSide) return candidate(birth.termSide);
   return {
     ...candidate(likelier),

@@ -94,7 +94,8 @@ function dominant({ own, month, stems, branches }: Parts): StructureFinding | un
   if (!set) return undefined;
   const outside = branches.filter((branch) => !set.includes(branch));
   if (hasElement([...stems, ...outside], elementOn(own, OFFICER))) return undefined;
-  return { structure: DOMINANT[own], rule: 'dominant', branches: set };
+  const present = [...set].filter((branch) => branches.includes(branch as Branch)).join('');
+  return { structure: DOMINANT[own], rule: 'dominant', branches: present };
 }
 
 function overwhelming(parts: Parts, weighing: Weighing): StructureFinding | undefined {

@@ -112,6 +112,7 @@ export type ChartNote =
       readonly kind: 'termUncertain' | 'termChosen';
       /** The side that this chart takes. */
       readonly side: TermSide;
+      readonly isLikelier: boolean;
     });
 
 export interface ChartCandidate {

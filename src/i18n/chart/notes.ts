@@ -19,6 +19,7 @@ function slotsOf(t: Translate, note: ChartNote): Record<string, string> {
       term: t(`cycle.solarTerm.${note.term}`),
       time: note.time,
       side: t(`explain.notes.side.${note.side}`),
+      odds: t(`explain.notes.odds.${note.isLikelier ? 'likelier' : 'other'}`),
       pillars: t(`explain.notes.turned.${note.term === '立春' ? 'year' : 'month'}`),
     };
   }

@@ -1,4 +1,4 @@
-import type { Relation } from '@/engine';
+import { PILLAR_NAMES, type Relation } from '@/engine';
 
 import { spelled } from '../dates';
 import type { Translate } from '../instance';
@@ -14,9 +14,10 @@ export function relationName(t: Translate, { kind, members, element }: Relation<
 }
 
 export function relationPillars(t: Translate, { members }: Relation): string {
+  const names = PILLAR_NAMES.filter((name) => members.some(({ label }) => label === name));
   return listed(
     t,
-    members.map(({ label }) => t(`terms.pillar.${label}`)),
+    names.map((name) => t(`terms.pillar.${name}`)),
   );
 }
 

@@ -32,7 +32,7 @@ export function strengthReason(t: Translate, chart: ChartCandidate): string {
   return t('explain.reasons.strength.line', {
     master: withElement(t, master),
     month: spelled(t, month),
-    state: t(`terms.seasonState.${seasonStateOf(own, month)}`),
+    state: t(`explain.reasons.state.${seasonStateOf(own, month)}`),
     roots: roots.length
       ? t('explain.reasons.strength.roots', { places: listed(t, roots) })
       : t('explain.reasons.strength.noRoots'),

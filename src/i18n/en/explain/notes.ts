@@ -32,13 +32,17 @@ export const notes: Translation<typeof original> = {
       'The clocks went forward that day and skipped {{clock}}. It is read as a clock not yet changed, so please check the time of birth.',
     repeatedTime: 'The clocks went back that day, so {{clock}} came twice; {{choice}}.',
     termUncertain:
-      '{{term}} came at {{time}} at the birthplace, and the birth could lie on either side, so the {{pillars}} could differ. This chart takes it as {{side}} the term.',
+      '{{term}} came at {{time}} at the birthplace, and the birth could lie on either side, so the {{pillars}} could differ. This chart assumes a birth {{side}} the term, {{odds}}.',
     termChosen:
       '{{term}} came at {{time}} at the birthplace. As you chose, a birth {{side}} it sets the {{pillars}}.',
   },
   side: {
     before: 'before',
     after: 'after',
+  },
+  odds: {
+    likelier: 'which is the likelier',
+    other: 'which is the less likely',
   },
   turned: {
     month: 'month pillar',

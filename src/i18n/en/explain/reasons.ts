@@ -127,13 +127,20 @@ export const reasons: Translation<typeof original> = {
   },
   relation: {
     text: '{{name}} ({{pillars}})',
-    reason: 'The chart holds {{members}}, which the tables list together under “{{kind}}”.',
+    reason: 'This chart has {{members}}, and by tradition they meet in this relation.',
     nominal: 'The result is nominally {{element}}, but it does not change the element strengths.',
   },
   strength: {
-    line: 'The Day Master {{master}} is {{state}} in the {{month}} month and {{roots}}; its support scores {{score}} out of 100: {{verdict}}.',
+    line: 'The Day Master {{master}} is {{state}} in the {{month}} month and {{roots}}; its support scores {{score}} out of 100, which counts as {{verdict}}.',
     roots: 'is rooted in the {{places}}',
     noRoots: 'has no root in any branch',
+  },
+  state: {
+    旺: 'at its height',
+    相: 'rising',
+    休: 'resting',
+    囚: 'held back',
+    死: 'at its lowest',
   },
   structure: {
     dominant:

@@ -28,20 +28,25 @@ export const notes: Translation<typeof original> = {
     skippedTime: '当天时钟拨快，跳过了 {{clock}}。这里视为尚未拨快的时间，请再确认出生时间。',
     repeatedTime: '当天时钟往回拨，{{clock}} 出现过两次；{{choice}}。',
     termUncertain:
-      '{{term}}在出生地时间 {{time}}，无法确定出生在它之前或之后，{{pillars}}因此有两种可能。这张命盘以{{term}}{{side}}排盘。',
-    termChosen: '{{term}}在出生地时间 {{time}}。依你的选择，{{pillars}}以{{term}}{{side}}排盘。',
+      '{{term}}交节于出生地时间 {{time}}，无法确定出生在它之前或之后，{{pillars}}因此有两种可能。这张命盘假设生于{{term}}{{side}}，{{odds}}。',
+    termChosen:
+      '{{term}}交节于出生地时间 {{time}}。按你的选择，以生于{{term}}{{side}}来排{{pillars}}。',
   },
   side: {
     before: '之前',
     after: '之后',
+  },
+  odds: {
+    likelier: '这是较可能的一种',
+    other: '这是可能性较低的一种',
   },
   turned: {
     month: '月柱',
     year: '年柱与月柱',
   },
   choice: {
-    first: '依你的选择，采用第一次',
-    second: '依你的选择，采用第二次',
+    first: '按你的选择，采用第一次',
+    second: '按你的选择，采用第二次',
     assumed: '这里暂以第一次计算',
   },
 };

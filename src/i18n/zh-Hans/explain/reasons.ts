@@ -33,13 +33,13 @@ export const reasons: Translation<typeof original> = {
     reason: '这张命盘没有填出生时间；日后知道了，可以再编辑补上。',
   },
   origin: {
-    year: '年柱以立春为界。出生时正值 {{pillar}} 年，所以{{place}}是 {{character}}。',
-    day: '日柱依六十甲子逐日排列，23:00 换日。出生时正值 {{pillar}} 日，所以{{place}}是 {{character}}。',
+    year: '年柱以立春为界。出生时正值{{pillar}}年，所以{{place}}是 {{character}}。',
+    day: '日柱依六十甲子逐日排列，23:00 换日。出生时正值{{pillar}}日，所以{{place}}是 {{character}}。',
     monthStem:
-      '年干是 {{leader}} 的年份从 {{first}} 月起算，顺数到出生的月份是 {{pillar}}，所以月干是 {{character}}。',
+      '年干是 {{leader}} 的年份从{{first}}月起算，顺数到出生的月份是{{pillar}}，所以月干是 {{character}}。',
     monthBranch: '月柱以节气为界。出生在{{opens}}之后、{{closes}}之前，所以月支是 {{character}}。',
     hourStem:
-      '日干是 {{leader}} 的日子从 {{first}} 时起算，顺数到出生的时辰是 {{pillar}}，所以时干是 {{character}}。',
+      '日干是 {{leader}} 的日子从{{first}}时起算，顺数到出生的时辰是{{pillar}}，所以时干是 {{character}}。',
     hourBranch: '排盘所用的时间落在 {{from}}–{{to}}，所以时支是 {{character}}。',
   },
   god: {
@@ -64,14 +64,13 @@ export const reasons: Translation<typeof original> = {
     yin: '{{stem}} 的长生在 {{start}}，阴干逆数，到{{place}} {{branch}} 是“{{stage}}”。',
   },
   pillar: {
-    nayin:
-      '六十甲子两两配一个纳音，{{first}} 与 {{second}} 是{{nayin}}；{{place}}正是 {{pillar}}。',
+    nayin: '六十甲子两两配一个纳音，{{first}}与{{second}}是{{nayin}}；{{place}}正是{{pillar}}。',
     voidMeaning:
       '十个天干配十二个地支，每一旬都有两个地支轮空，称为空亡。每一柱都有自己的一对，本身不分吉凶。',
-    voidPair: '{{place}} {{pillar}} 在 {{decade}} 旬，这一旬排不到 {{first}} 和 {{second}}。',
-    胎元: '月干 {{stem}} 进一位，月支 {{month}} 进三位，得 {{pillar}}。',
+    voidPair: '{{place}}{{pillar}}在{{decade}}旬，这一旬排不到 {{first}} 和 {{second}}。',
+    胎元: '月干 {{stem}} 进一位，月支 {{month}} 进三位，得{{pillar}}。',
     palace:
-      '由月支 {{month}} 与时支 {{hour}} 推得{{name}}在 {{branch}}，再依年干 {{stem}} 配上天干，得 {{pillar}}。',
+      '由月支 {{month}} 与时支 {{hour}} 推得{{name}}在 {{branch}}，再依年干 {{stem}} 配上天干，得{{pillar}}。',
   },
   star: {
     direct: '{{from}} {{key}} 的{{star}}在 {{targets}}；{{found}}。',
@@ -80,11 +79,11 @@ export const reasons: Translation<typeof original> = {
     trine: '{{from}} {{key}} 属{{group}}一组，{{star}}在 {{targets}}；{{found}}。',
     season: '{{from}} {{key}} 属{{season}}，{{star}}在 {{targets}}；{{found}}。',
     nayin: '年柱纳音{{nayin}}属{{element}}，{{star}}在 {{targets}}；{{found}}。',
-    decade: '{{from}} {{pillar}} 在 {{decade}} 旬，{{star}}在 {{targets}}；{{found}}。',
+    decade: '{{from}}{{pillar}}在{{decade}}旬，{{star}}在 {{targets}}；{{found}}。',
     listed: '{{star}}指 {{targets}} 这几组干支；{{found}}。',
-    flanked: '日柱 {{day}} 与时柱 {{hour}} 天干相同，两个地支正好夹着日主的禄 {{branch}}。',
-    stems: '相邻三柱的天干依序是 {{stems}}，正是三奇之一，记在日柱。',
-    absent: '依目前的规则，这颗星不在这一柱。',
+    flanked: '日柱{{day}}与时柱{{hour}}天干相同，两个地支正好夹着日主的禄 {{branch}}。',
+    stems: '相邻三柱的天干依次是 {{stems}}，正是三奇之一，记在日柱。',
+    absent: '按目前的规则，这颗星不在这一柱。',
     found: '{{place}}正是 {{target}}',
   },
   season: {
@@ -118,9 +117,16 @@ export const reasons: Translation<typeof original> = {
     nominal: '合成的五行名义上属{{element}}，但不计入五行强弱。',
   },
   strength: {
-    line: '日主{{master}}生于{{month}}月，五行处于“{{state}}”，{{roots}}；扶助的力量得 {{score}} 分（满分 100），属{{verdict}}。',
+    line: '日主{{master}}生于{{month}}月，{{state}}，{{roots}}；扶助的力量得 {{score}} 分（满分 100），属{{verdict}}。',
     roots: '在{{places}}有根',
     noRoots: '地支无根',
+  },
+  state: {
+    旺: '正当令',
+    相: '得月令相生',
+    休: '泄气于月令',
+    囚: '耗力于月令',
+    死: '受月令所克',
   },
   structure: {
     dominant:

@@ -26,12 +26,17 @@ export const notes = {
     skippedTime: '當天時鐘往前撥快，跳過了 {{clock}}。這裡視為尚未撥快的時間，請再確認出生時間。',
     repeatedTime: '當天時鐘往回撥，{{clock}} 出現過兩次；{{choice}}。',
     termUncertain:
-      '{{term}}在出生地時間 {{time}}，無法確定出生在它之前或之後，{{pillars}}因此有兩種可能。這張命盤以{{term}}{{side}}排定。',
-    termChosen: '{{term}}在出生地時間 {{time}}。依你的選擇，{{pillars}}以{{term}}{{side}}排定。',
+      '{{term}}交節於出生地時間 {{time}}，無法確定出生在它之前或之後，{{pillars}}因此有兩種可能。這張命盤假設生於{{term}}{{side}}，{{odds}}。',
+    termChosen:
+      '{{term}}交節於出生地時間 {{time}}。依你的選擇，以生於{{term}}{{side}}來排{{pillars}}。',
   },
   side: {
     before: '之前',
     after: '之後',
+  },
+  odds: {
+    likelier: '這是較可能的一種',
+    other: '這是可能性較低的一種',
   },
   turned: {
     month: '月柱',

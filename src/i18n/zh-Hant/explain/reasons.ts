@@ -35,13 +35,13 @@ export const reasons = {
     reason: '這張命盤沒有填出生時間；日後知道了，可以再編輯補上。',
   },
   origin: {
-    year: '年柱以立春為界。出生時正值 {{pillar}} 年，所以{{place}}是 {{character}}。',
-    day: '日柱依六十甲子逐日排列，23:00 換日。出生時正值 {{pillar}} 日，所以{{place}}是 {{character}}。',
+    year: '年柱以立春為界。出生時正值{{pillar}}年，所以{{place}}是 {{character}}。',
+    day: '日柱依六十甲子逐日排列，23:00 換日。出生時正值{{pillar}}日，所以{{place}}是 {{character}}。',
     monthStem:
-      '年干是 {{leader}} 的年份從 {{first}} 月起算，順數到出生的月份是 {{pillar}}，所以月干是 {{character}}。',
+      '年干是 {{leader}} 的年份從{{first}}月起算，順數到出生的月份是{{pillar}}，所以月干是 {{character}}。',
     monthBranch: '月柱以節氣為界。出生在{{opens}}之後、{{closes}}之前，所以月支是 {{character}}。',
     hourStem:
-      '日干是 {{leader}} 的日子從 {{first}} 時起算，順數到出生的時辰是 {{pillar}}，所以時干是 {{character}}。',
+      '日干是 {{leader}} 的日子從{{first}}時起算，順數到出生的時辰是{{pillar}}，所以時干是 {{character}}。',
     hourBranch: '排盤所用的時間落在 {{from}}–{{to}}，所以時支是 {{character}}。',
   },
   god: {
@@ -66,14 +66,13 @@ export const reasons = {
     yin: '{{stem}} 的長生在 {{start}}，陰干逆數，到{{place}} {{branch}} 是「{{stage}}」。',
   },
   pillar: {
-    nayin:
-      '六十甲子兩兩配一個納音，{{first}} 與 {{second}} 是{{nayin}}；{{place}}正是 {{pillar}}。',
+    nayin: '六十甲子兩兩配一個納音，{{first}}與{{second}}是{{nayin}}；{{place}}正是{{pillar}}。',
     voidMeaning:
       '十個天干配十二個地支，每一旬都有兩個地支輪空，稱為空亡。每一柱都有自己的一對，本身不分吉凶。',
-    voidPair: '{{place}} {{pillar}} 在 {{decade}} 旬，這一旬排不到 {{first}} 和 {{second}}。',
-    胎元: '月干 {{stem}} 進一位，月支 {{month}} 進三位，得 {{pillar}}。',
+    voidPair: '{{place}}{{pillar}}在{{decade}}旬，這一旬排不到 {{first}} 和 {{second}}。',
+    胎元: '月干 {{stem}} 進一位，月支 {{month}} 進三位，得{{pillar}}。',
     palace:
-      '由月支 {{month}} 與時支 {{hour}} 推得{{name}}在 {{branch}}，再依年干 {{stem}} 配上天干，得 {{pillar}}。',
+      '由月支 {{month}} 與時支 {{hour}} 推得{{name}}在 {{branch}}，再依年干 {{stem}} 配上天干，得{{pillar}}。',
   },
   star: {
     direct: '{{from}} {{key}} 的{{star}}在 {{targets}}；{{found}}。',
@@ -82,9 +81,9 @@ export const reasons = {
     trine: '{{from}} {{key}} 屬{{group}}一組，{{star}}在 {{targets}}；{{found}}。',
     season: '{{from}} {{key}} 屬{{season}}，{{star}}在 {{targets}}；{{found}}。',
     nayin: '年柱納音{{nayin}}屬{{element}}，{{star}}在 {{targets}}；{{found}}。',
-    decade: '{{from}} {{pillar}} 在 {{decade}} 旬，{{star}}在 {{targets}}；{{found}}。',
+    decade: '{{from}}{{pillar}}在{{decade}}旬，{{star}}在 {{targets}}；{{found}}。',
     listed: '{{star}}指 {{targets}} 這幾組干支；{{found}}。',
-    flanked: '日柱 {{day}} 與時柱 {{hour}} 天干相同，兩個地支正好夾著日主的祿 {{branch}}。',
+    flanked: '日柱{{day}}與時柱{{hour}}天干相同，兩個地支正好夾著日主的祿 {{branch}}。',
     stems: '相鄰三柱的天干依序是 {{stems}}，正是三奇之一，記在日柱。',
     absent: '依目前的規則，這顆星不在這一柱。',
     found: '{{place}}正是 {{target}}',
@@ -120,9 +119,16 @@ export const reasons = {
     nominal: '合成的五行名義上屬{{element}}，但不計入五行強弱。',
   },
   strength: {
-    line: '日主{{master}}生於{{month}}月，五行處於「{{state}}」，{{roots}}；扶助的力量得 {{score}} 分（滿分 100），屬{{verdict}}。',
+    line: '日主{{master}}生於{{month}}月，{{state}}，{{roots}}；扶助的力量得 {{score}} 分（滿分 100），屬{{verdict}}。',
     roots: '在{{places}}有根',
     noRoots: '地支無根',
+  },
+  state: {
+    旺: '正當令',
+    相: '得月令相生',
+    休: '洩氣於月令',
+    囚: '耗力於月令',
+    死: '受月令所剋',
   },
   structure: {
     dominant:
