@@ -32,8 +32,8 @@ export function scratchFolder() {
   return folder;
 }
 
-async function onPostgres(statement) {
-  const client = new Client(postgresUrl);
+export async function onPostgres(statement, url = postgresUrl) {
+  const client = new Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }

@@ -29,8 +29,13 @@ const SPELLINGS = [
   /^(?:西元|(?:中華)?民國)? ?(\d{3,4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)(?: ?日)?(?:[ T]0?0:00(?::00)?)?$/,
 ];
 
+/** Undoes a spreadsheet's number format: 20,280,101 and 2.0. */
+function plainNumber(cell: string): string {
+  return /^[\d,]+(\.0+)?$/.test(cell) ? cell.replace(/,|\.0+$/g, '') : cell;
+}
+
 function dateOf(text: string): IsoDate | undefined {
-  const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean);
+  const match = SPELLINGS.map((spelling) => spelling.exec(plainNumber(text))).find(Boolean);
   if (!match) return undefined;
   const [year = 0, month = 0, day = 0] = match.slice(1).map(Number);
   const date = isoDate({ year: year < 1000 ? year + MINGUO_YEAR_0 : year, month, day });
@@ -53,13 +58,15 @@ function dayOf(line: Line): OfficialDay {
   if (line.weekday && !line.weekday.replace('天', '日').includes(weekday)) {
     throw fault(`${date} is 星期${weekday}, but the file says "${line.weekday}".`);
   }
-  const isDayOff = DAY_OFF.get(line.dayOff.replace(/\.0+$/, ''));
+  const isDayOff = DAY_OFF.get(plainNumber(line.dayOff));
   if (isDayOff === undefined) {
     throw fault(`是否放假 is "${line.dayOff}". It must be 2 for a day off or 0 for a workday.`);
   }
-  if (line.note.length > LONGEST_NOTE) throw fault('the note is too long to be a holiday name.');
   // Tools that export tables write these for an empty cell.
   const note = line.note.replace(/^(n\/?a|nan|null|none|-+)$/i, '').replace(/\s+/g, ' ');
+  if (note.length > LONGEST_NOTE || /\p{Cc}/u.test(note)) {
+    throw fault('the note is too long for a holiday name, or holds a control character.');
+  }
   return { date, isDayOff, note };
 }
 
