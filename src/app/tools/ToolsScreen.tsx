@@ -1,25 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton/IconButton';
+import { Card } from '@/components/Card/Card';
+import { ListRow } from '@/components/ListRow/ListRow';
 import { Screen } from '@/components/Screen/Screen';
 
+import { AdSlot } from '../ads';
 import { useAppNavigation } from '../routes';
+
+const TOOLS = [
+  { route: 'GoodDays', name: 'goodDays', icon: 'today-outline' },
+  { route: 'Converter', name: 'converter', icon: 'swap-horizontal-outline' },
+  { route: 'SolarTerms', name: 'solarTerms', icon: 'sunny-outline' },
+  { route: 'Divination', name: 'divination', icon: 'dice-outline' },
+] as const;
 
 export function ToolsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
   return (
-    <Screen
-      title={t('common.tabs.tools')}
-      actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
-    />
+    <Screen title={t('common.tabs.tools')} footer={<AdSlot />}>
+      {TOOLS.map(({ route, name, icon }) => (
+        <Card key={route} flush>
+          <ListRow
+            icon={icon}
+            title={t(`tools.${name}.title`)}
+            detail={t(`tools.${name}.summary`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        </Card>
+      ))}
+    </Screen>
   );
 }

@@ -6,14 +6,14 @@ export const hexagrams: Translation<typeof original> = {
   doubledTitle: '{{name}}',
   makeUp: 'No. {{number}}: {{upper}} over {{lower}}',
   trigram: {
-    乾: { name: '乾', image: 'Heaven' },
-    兌: { name: '兌', image: 'Lake' },
-    離: { name: '離', image: 'Fire' },
-    震: { name: '震', image: 'Thunder' },
-    巽: { name: '巽', image: 'Wind' },
-    坎: { name: '坎', image: 'Water' },
-    艮: { name: '艮', image: 'Mountain' },
-    坤: { name: '坤', image: 'Earth' },
+    乾: { name: '乾 Heaven', image: 'Heaven' },
+    兌: { name: '兌 Lake', image: 'Lake' },
+    離: { name: '離 Fire', image: 'Fire' },
+    震: { name: '震 Thunder', image: 'Thunder' },
+    巽: { name: '巽 Wind', image: 'Wind' },
+    坎: { name: '坎 Water', image: 'Water' },
+    艮: { name: '艮 Mountain', image: 'Mountain' },
+    坤: { name: '坤 Earth', image: 'Earth' },
   },
   name: {
     乾: '乾 Qián, Initiative',
@@ -148,31 +148,31 @@ export const hexagrams: Translation<typeof original> = {
     未濟: 'The last stretch remains and much is still possible. Sort things out and finish with care.',
   },
   line: {
-    1: {
+    at1: {
       name: 'Line 1 (bottom)',
       meaning:
         'The change is at the very start. Watch and prepare; there is no need to show your hand.',
     },
-    2: {
+    at2: {
       name: 'Line 2',
       meaning:
         'The change is close to home. Do your own part well and those near you are likely to help.',
     },
-    3: {
+    at3: {
       name: 'Line 3',
       meaning:
         'The change is at the threshold between private and public. This step takes effort, so check twice.',
     },
-    4: {
+    at4: {
       name: 'Line 4',
       meaning: 'The change is in a setting new to you, near those who decide. Stay flexible.',
     },
-    5: {
+    at5: {
       name: 'Line 5',
       meaning:
         'The change is at the point of command. Things are ripe: take responsibility and decide fairly.',
     },
-    6: {
+    at6: {
       name: 'Line 6 (top)',
       meaning:
         'The change is at the end. This stage is closing, so stop in good time and look to the next.',

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card/Card';
+import { IconButton } from '@/components/IconButton/IconButton';
+import { ListRow } from '@/components/ListRow/ListRow';
+import { Notice } from '@/components/Notice/Notice';
+import { Screen } from '@/components/Screen/Screen';
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+import { YearSelect } from '@/components/YearSelect/YearSelect';
+import { dateParts, FIRST_YEAR, LAST_YEAR, solarTerms } from '@/engine';
+import { solarDateWithWeekday } from '@/i18n/dates';
+import { useToday } from '@/state/today';
+
+import type { RouteProps } from '../routes';
+
+/** Past this year, forecasts of the Earth's rotation differ by enough to move a minute. */
+const LAST_SETTLED_YEAR = 2050;
+
+export function SolarTermsScreen({ navigation }: RouteProps<'SolarTerms'>): ReactElement {
+  const { t } = useTranslation();
+  const [year, setYear] = useState(dateParts(useToday()).year);
+
+  return (
+    <Screen title={t('tools.solarTerms.title')} subtitle={t('tools.solarTerms.zone')}>
+      <Stack row gap="tight">
+        <IconButton
+          icon="chevron-back"
+          label={t('tools.solarTerms.previous')}
+          disabled={year <= FIRST_YEAR}
+          onPress={() => setYear(year - 1)}
+        />
+        <Stack fill>
+          <YearSelect value={year} onChange={setYear} />
+        </Stack>
+        <IconButton
+          icon="chevron-forward"
+          label={t('tools.solarTerms.next')}
+          disabled={year >= LAST_YEAR}
+          onPress={() => setYear(year + 1)}
+        />
+      </Stack>
+      <Notice>{year > LAST_SETTLED_YEAR && t('tools.solarTerms.forecast')}</Notice>
+      <Card flush>
+        {solarTerms(year).map(({ name, date, time }) => (
+          <ListRow
+            key={name}
+            title={t(`cycle.solarTerm.${name}`)}
+            detail={solarDateWithWeekday(t, date)}
+            end={<Text bold>{time}</Text>}
+            onPress={() => navigation.navigate('DayDetail', { date })}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}
