@@ -61,6 +61,17 @@ export function receipt(target?: Target, changes: Partial<Receipt> = {}): Receip
   };
 }
 
+/** A good body for every POST route. The follow-up is about `target`. */
+export function goodBodies(target = newTarget()) {
+  return {
+    '/readings': readingRequest(),
+    '/pairings': pairingRequest(),
+    '/followups': followupRequest(target),
+    '/receipts': receipt(target),
+    '/restore': { receipts: [receipt()] },
+  };
+}
+
 /** Posts as the app does, from a new device unless the headers name one. A string goes as it is. */
 export async function post(url: string, body: unknown, headers = {}, signal?: AbortSignal) {
   const response = await fetch(url, {

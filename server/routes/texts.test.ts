@@ -9,13 +9,7 @@ import {
   testBackend,
   until,
 } from '@test/backend';
-import {
-  followupRequest,
-  newTarget,
-  pairingRequest,
-  readingRequest,
-  receipt,
-} from '@test/requests';
+import { followupRequest, goodBodies, newTarget, receipt } from '@test/requests';
 
 import { Refusal } from '../refusal';
 
@@ -83,11 +77,7 @@ describe.each(DATABASES)('on %s', (kind) => {
 
 test('with neither a model nor DEMO, every text is refused', async () => {
   const backend = await testBackend({ DEMO: '0' });
-  for (const [route, body] of [
-    ['/readings', readingRequest()],
-    ['/pairings', pairingRequest()],
-    ['/followups', followupRequest(newTarget())],
-  ]) {
-    expect(await backend.post(route, body)).toEqual(refusal(503, 'noWriter'));
+  for (const route of ['/readings', '/pairings', '/followups']) {
+    expect(await backend.post(route, goodBodies()[route])).toEqual(refusal(503, 'noWriter'));
   }
 });
