@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { PLACE_IDS } from '@/engine';
+
 import { languageSchema } from './language';
 
 export const settingsSchema = z.object({
@@ -9,7 +11,7 @@ export const settingsSchema = z.object({
   language: z.union([languageSchema, z.literal('device')]),
   largeText: z.boolean(),
   /** The birthplace that a new profile starts from. */
-  lastPlaceId: z.string().optional(),
+  lastPlaceId: z.enum(PLACE_IDS).optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,5 +1,6 @@
 import type { StackScreens } from '../routes';
+import { ProfileFormScreen } from './ProfileFormScreen';
 
 export { ProfilesScreen } from './ProfilesScreen';
 
-export const profileScreens: StackScreens = {};
+export const profileScreens: StackScreens = { ProfileForm: ProfileFormScreen };

@@ -25,7 +25,7 @@ export const settings = {
       title: '農曆、節氣與宜忌',
       body: '取自 lunar-javascript（MIT 授權），其中部分錯字與神煞已經修正。',
     },
-    zones: { title: '時區與日光節約時間', body: 'IANA 時區資料庫（公有領域）。' },
+    zones: { title: '時區與夏令時間', body: 'IANA 時區資料庫（公有領域）。' },
     chart: {
       title: '命理規則',
       body: '依《三命通會》、《淵海子平》、《子平真詮》等典籍與現代通行排法整理。各家說法不盡相同。',

@@ -1,0 +1,35 @@
+import { button, choose, chooseSolarDate, openTab, radio } from './app';
+
+export { exampleProfile } from '../test/profiles';
+
+/** Profiles as `records` for `openApp`. */
+export const profileRecords = (...profiles) =>
+  Object.fromEntries(profiles.map((profile) => [`profile.${profile.id}`, profile]));
+
+export async function openChart(page, name) {
+  await openTab(page, /命盤|命盘|Profiles/);
+  await button(page, new RegExp(`^${name}`)).click();
+}
+
+export async function startProfile(page, name = '示例', gender = '男') {
+  await openTab(page, '命盤');
+  await button(page, '新增命盤').first().click();
+  await page.getByRole('textbox', { name: '姓名', exact: true }).fill(name);
+  await radio(page, gender).click();
+}
+
+/** `time` is `HH:MM`, or null for an unknown hour. */
+export async function enterBirth(page, date, time) {
+  await chooseSolarDate(page, date);
+  if (!time) return radio(page.getByRole('radiogroup', { name: '出生時間' }), '不確定').click();
+  const [hour, minute] = time.split(':');
+  await choose(page, '時', `${hour} 時`);
+  await choose(page, '分', `${minute} 分`);
+}
+
+/** Fills in the form and ends on the chart. */
+export async function createProfile(page, { name, gender, date, time }) {
+  await startProfile(page, name, gender);
+  await enterBirth(page, date, time);
+  await button(page, '排盤').click();
+}

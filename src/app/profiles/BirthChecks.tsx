@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card/Card';
+import { Notice } from '@/components/Notice/Notice';
+import { Segmented, type SegmentedProps } from '@/components/Segmented/Segmented';
+import { Text } from '@/components/Text/Text';
+import { examineBirth } from '@/engine';
+import { noteText } from '@/i18n/chart';
+import { type BirthData, birthOf } from '@/types/profile';
+
+import type { FormProps } from './form';
+
+interface BirthChecksProps extends Pick<FormProps, 'onChange'> {
+  moment: Omit<BirthData, 'gender'>;
+}
+
+/** Says what will be done to the time, and asks what the time alone cannot settle. */
+export function BirthChecks({ moment, onChange }: BirthChecksProps): ReactElement | null {
+  const { t } = useTranslation();
+  // Gender bears on none of this, and may not be chosen yet.
+  const { notes, asksRepeatedHour, termEdge } = examineBirth(birthOf({ ...moment, gender: 'M' }));
+  if (notes.length === 0 && !termEdge) return null;
+
+  return (
+    <Card aria-live="polite">
+      {notes.map((note) => (
+        <Text key={note.kind}>{noteText(t, note).full}</Text>
+      ))}
+      {asksRepeatedHour && (
+        <Question
+          label={t('profile.repeatedHour.question')}
+          options={(['first', 'second'] as const).map((value) => ({
+            value,
+            label: t(`profile.repeatedHour.${value}`),
+          }))}
+          value={moment.repeatedHour}
+          onChange={(repeatedHour) => onChange({ repeatedHour })}
+        />
+      )}
+      {termEdge && (
+        <>
+          <Question
+            label={t('profile.termEdge.question', {
+              term: t(`cycle.solarTerm.${termEdge.term}`),
+              time: termEdge.time,
+            })}
+            options={(['before', 'after'] as const).map((value) => ({
+              value,
+              label: t(`profile.termEdge.${value}`),
+            }))}
+            value={moment.termSide}
+            onChange={(termSide) => onChange({ termSide })}
+          />
+          <Notice>{!moment.termSide && t('profile.termEdge.both')}</Notice>
+        </>
+      )}
+    </Card>
+  );
+}
+
+interface QuestionProps<Answer> extends Omit<SegmentedProps<Answer>, 'onChange'> {
+  onChange: (answer: Answer | undefined) => void;
+}
+
+function Question<Answer extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: QuestionProps<Answer>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Text bold>{label}</Text>
+      <Segmented<Answer | 'unsure'>
+        label={label}
+        options={[...options, { value: 'unsure', label: t('profile.notSure') }]}
+        value={value ?? 'unsure'}
+        onChange={(answer) => onChange(answer === 'unsure' ? undefined : answer)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/Dialog/Dialog';
+
+import { useAppNavigation } from '../routes';
+
+const WAYS_BACK = ['GO_BACK', 'POP'];
+
+/** Asks before going back throws away what was entered. Saving and deleting pass unasked. */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(hasChanges, ({ data: { action } }) =>
+    WAYS_BACK.includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
+  );
+  if (!leaving) return null;
+
+  return (
+    <Dialog
+      title={t('profile.discard.title')}
+      confirm={{
+        kind: 'danger',
+        label: t('profile.discard.confirm'),
+        onPress: () => navigation.dispatch(leaving),
+      }}
+      cancelLabel={t('profile.discard.keep')}
+      onCancel={() => setLeaving(undefined)}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
+import { DateEntry } from '@/components/DateEntry/DateEntry';
+import { Notice } from '@/components/Notice/Notice';
+import { Screen } from '@/components/Screen/Screen';
+import { languageOf } from '@/i18n/instance';
+import {
+  draftOfProfile,
+  editDraft,
+  newDraft,
+  type ProfileDraft,
+  reviewDraft,
+} from '@/rules/profileDraft';
+import { useChart } from '@/state/profiles';
+import { useSettings } from '@/state/settings';
+import type { Profile } from '@/types/profile';
+
+import { Missing } from '../Missing';
+import type { RouteProps } from '../routes';
+import { BirthChecks } from './BirthChecks';
+import { DeleteProfileButton } from './DeleteProfileButton';
+import { DiscardGuard } from './DiscardGuard';
+import { PersonFields } from './PersonFields';
+import { PlaceFields } from './PlaceFields';
+import { TimeFields } from './TimeFields';
+import { useSaveProfile } from './useSaveProfile';
+
+/** Where the year list opens: most living people's years are within a flick of it. */
+const TYPICAL_BIRTH_YEAR = 1980;
+
+export function ProfileFormScreen({ route }: RouteProps<'ProfileForm'>): ReactElement {
+  return route.params ? <StoredProfileForm id={route.params.profileId} /> : <ProfileForm />;
+}
+
+function StoredProfileForm({ id }: { id: string }): ReactElement {
+  const stored = useChart(id);
+  return stored ? <ProfileForm editing={stored.profile} /> : <Missing record={stored} />;
+}
+
+function ProfileForm({ editing }: { editing?: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const { lastPlaceId = languageOf(t) === 'zh-Hans' ? 'mainland-china' : 'taiwan' } = useSettings();
+  const [start] = useState(() => (editing ? draftOfProfile(editing) : newDraft(lastPlaceId)));
+  const [draft, setDraft] = useState(start);
+  const [hasTried, setHasTried] = useState(false);
+  const page = useRef<ScrollView>(null);
+  const { save, isSaving, error, warning } = useSaveProfile(editing);
+
+  const { problems, moment, fields } = reviewDraft(draft);
+  const form = {
+    draft,
+    problems: hasTried ? problems : { solarTime: problems.solarTime },
+    onChange: (changed: Partial<ProfileDraft>) => setDraft((now) => editDraft(now, changed)),
+  };
+
+  function submit(): void {
+    Keyboard.dismiss();
+    if (fields) return save(fields);
+    setHasTried(true);
+    if (problems.name ?? problems.gender ?? problems.date) page.current?.scrollTo({ y: 0 });
+    else page.current?.scrollToEnd();
+  }
+
+  return (
+    <Screen
+      title={t(editing ? 'profile.edit' : 'profile.add')}
+      actions={editing && <DeleteProfileButton profile={editing} />}
+      scrollRef={page}
+    >
+      <Card>
+        <PersonFields {...form} />
+      </Card>
+      <Card>
+        <DateEntry
+          label={t('profile.birthDate')}
+          value={draft.date}
+          startYear={TYPICAL_BIRTH_YEAR}
+          isRequired={hasTried}
+          onChange={(date) => form.onChange({ date })}
+        />
+      </Card>
+      <Card>
+        <TimeFields {...form} />
+        <PlaceFields {...form} />
+      </Card>
+      {moment && <BirthChecks moment={moment} onChange={form.onChange} />}
+      <Notice kind="error">{error}</Notice>
+      <Button label={t('profile.save')} busy={isSaving} onPress={submit} />
+      {warning}
+      <DiscardGuard hasChanges={JSON.stringify(draft) !== JSON.stringify(start)} />
+    </Screen>
+  );
+}

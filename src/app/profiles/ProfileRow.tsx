@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton/IconButton';
+import { ListRow } from '@/components/ListRow/ListRow';
+import { Stack } from '@/components/Stack/Stack';
+import { birthSummary } from '@/i18n/profile';
+import type { Profile } from '@/types/profile';
+
+interface ProfileRowProps {
+  profile: Profile;
+  onOpen: () => void;
+  onEdit: () => void;
+}
+
+export function ProfileRow({ profile, onOpen, onEdit }: ProfileRowProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Stack row gap="none">
+      <Stack fill>
+        <ListRow
+          title={profile.name}
+          detail={birthSummary(t, profile)}
+          end={false}
+          onPress={onOpen}
+        />
+      </Stack>
+      <IconButton
+        quiet
+        icon="create-outline"
+        label={t('profile.editNamed', { name: profile.name })}
+        onPress={onEdit}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton/IconButton';
+
+import { useAppNavigation } from '../routes';
+
+export function ProfilesActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <IconButton
+      icon="add"
+      label={t('profile.add')}
+      onPress={() => navigation.navigate('ProfileForm')}
+    />
+  );
+}

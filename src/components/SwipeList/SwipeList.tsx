@@ -1,0 +1,66 @@
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+import { SwipeListView } from 'react-native-swipe-list-view';
+
+import { tokens } from '@/tokens';
+
+import { Icon } from '../Icon/Icon';
+import { Tap } from '../Tap/Tap';
+import { ACTION_WIDTH, styles } from './SwipeList.styles';
+
+export interface SwipeListProps<Item> {
+  items: Item[];
+  /** Wrap the row's presses in `unlessSwiped`: a mouse drag also presses what it began on. */
+  renderRow: (item: Item, unlessSwiped: (press: () => void) => () => void) => ReactElement;
+  deleteLabel: (item: Item) => string;
+  onDelete: (item: Item) => void;
+  empty?: ReactElement;
+}
+
+const PRESS_AFTER_SWIPE_MS = 100;
+
+/** Rows that slide left to offer Delete. */
+export function SwipeList<Item extends { id: string }>({
+  items,
+  renderRow,
+  deleteLabel,
+  onDelete,
+  empty,
+}: SwipeListProps<Item>): ReactElement {
+  const quietUntil = useRef(0);
+  const unlessSwiped = (press: () => void) => (): void => {
+    if (performance.now() >= quietUntil.current) press();
+  };
+
+  return (
+    <SwipeListView
+      data={items}
+      keyExtractor={({ id }) => id}
+      disableRightSwipe
+      rightOpenValue={-ACTION_WIDTH}
+      stopRightSwipe={-ACTION_WIDTH}
+      closeOnRowPress={false}
+      swipeGestureBegan={() => (quietUntil.current = Infinity)}
+      swipeGestureEnded={() => (quietUntil.current = performance.now() + PRESS_AFTER_SWIPE_MS)}
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={empty}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item, unlessSwiped)}</View>}
+      renderHiddenItem={({ item }, rows) => (
+        <View style={styles.behind}>
+          <Tap
+            aria-label={deleteLabel(item)}
+            onPress={() => {
+              rows[item.id]?.closeRow();
+              onDelete(item);
+            }}
+            style={styles.action}
+          >
+            <Icon name="trash-outline" color={tokens.color.onAccent} />
+          </Tap>
+        </View>
+      )}
+    />
+  );
+}

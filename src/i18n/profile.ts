@@ -1,0 +1,39 @@
+import { BRANCHES, clockText, inCycle, twoDigits } from '@/engine';
+import type { BirthData } from '@/types/profile';
+
+import { doubleHourName } from './dates';
+import type { Translate } from './instance';
+import { placeName } from './places';
+
+/** The first hour of each 時辰. 子 comes twice, since midnight falls in it. */
+export const DOUBLE_HOUR_STARTS = [0, 1, 3, 5, 7, 9, 11, 13, 15, 17, 19, 21, 23];
+
+export function doubleHourLabel(t: Translate, firstHour: number): string {
+  const name = doubleHourName(t, inCycle(BRANCHES, Math.ceil(firstHour / 2)));
+  if (firstHour === 0) return t('profile.earlyZi', { name });
+  return firstHour === 23 ? t('profile.lateZi', { name }) : name;
+}
+
+export function doubleHourSpan(firstHour: number): string {
+  const lastHour = firstHour === 0 || firstHour === 23 ? firstHour : firstHour + 1;
+  return `${clockText(firstHour * 60)}–${clockText(lastHour * 60 + 59)}`;
+}
+
+export function birthTimeText(
+  t: Translate,
+  { birthHour, birthMinute, byDoubleHour }: BirthData,
+): string {
+  if (birthHour === null) return t('profile.hourUnknown');
+  if (byDoubleHour) return doubleHourLabel(t, birthHour);
+  if (birthMinute === null) return t('common.date.hourOnly', { hour: twoDigits(birthHour) });
+  return clockText(birthHour * 60 + birthMinute);
+}
+
+/** Gender, date, time and place on one line. */
+export function birthSummary(t: Translate, birth: BirthData): string {
+  return [
+    t(`common.gender.${birth.gender}`),
+    `${birth.birthSolar} ${birthTimeText(t, birth)}`,
+    placeName(t, birth.placeId),
+  ].join(' · ');
+}

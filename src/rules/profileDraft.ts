@@ -1,0 +1,106 @@
+import { type PlaceId, PLACES, type RepeatedHour, type TermSide, toLunar } from '@/engine';
+import type { BirthData, Profile, ProfileFields } from '@/types/profile';
+import { nameSchema } from '@/types/text';
+
+import { type DateDraft, draftOf, emptyDraft, resolveDraft } from './dateDraft';
+
+export const TIME_KINDS = ['clock', 'doubleHour', 'unknown'] as const;
+
+/** The profile form as far as it has been filled in. */
+export interface ProfileDraft {
+  name: string;
+  gender?: Profile['gender'];
+  date: DateDraft;
+  timeKind: (typeof TIME_KINDS)[number];
+  clock: { hour?: number; minute?: number };
+  /** The first hour of the 時辰 picked by name. */
+  doubleHour?: number;
+  placeId: PlaceId;
+  trueSolarTime: boolean;
+  termSide?: TermSide;
+  repeatedHour?: RepeatedHour;
+}
+
+export interface DraftProblems {
+  name?: 'empty' | 'tooLong';
+  gender?: 'missing';
+  date?: 'missing';
+  time?: 'missing';
+  solarTime?: 'needsCity' | 'needsMinute';
+}
+
+export interface DraftReview {
+  problems: DraftProblems;
+  /** Present once the date, time and place are whole, whatever the name and gender. */
+  moment?: Omit<BirthData, 'gender'>;
+  /** Present once there is no problem. */
+  fields?: ProfileFields;
+}
+
+export function newDraft(placeId: PlaceId): ProfileDraft {
+  return {
+    name: '',
+    date: emptyDraft(),
+    timeKind: 'clock',
+    clock: {},
+    placeId,
+    trueSolarTime: false,
+  };
+}
+
+export function draftOfProfile(profile: Profile): ProfileDraft {
+  const { name, gender, placeId, trueSolarTime, termSide, repeatedHour, birthHour } = profile;
+  const date = draftOf(profile.birthSolar, profile.inputCalendar);
+  const draft = { ...newDraft(placeId), name, gender, date, trueSolarTime, termSide, repeatedHour };
+  if (birthHour === null) return { ...draft, timeKind: 'unknown' };
+  if (profile.byDoubleHour) return { ...draft, timeKind: 'doubleHour', doubleHour: birthHour };
+  return { ...draft, clock: { hour: birthHour, minute: profile.birthMinute ?? undefined } };
+}
+
+function askedAbout({ date, timeKind, clock, doubleHour, placeId }: ProfileDraft): string {
+  const { timeZone } = PLACES[placeId];
+  return [resolveDraft(date).date, timeKind, clock.hour, clock.minute, doubleHour, timeZone].join();
+}
+
+/** An answer about one moment is dropped when the draft names another. */
+export function editDraft(draft: ProfileDraft, changed: Partial<ProfileDraft>): ProfileDraft {
+  const next = { ...draft, ...changed };
+  if (askedAbout(next) === askedAbout(draft)) return next;
+  return { ...next, termSide: undefined, repeatedHour: undefined };
+}
+
+function solarTimeProblem(draft: ProfileDraft): DraftProblems['solarTime'] {
+  if (draft.timeKind !== 'clock' || !draft.trueSolarTime) return undefined;
+  if (PLACES[draft.placeId].longitude === undefined) return 'needsCity';
+  return draft.clock.minute === undefined ? 'needsMinute' : undefined;
+}
+
+export function reviewDraft(draft: ProfileDraft): DraftReview {
+  const { gender, timeKind, clock, placeId, termSide, repeatedHour } = draft;
+  const name = nameSchema.safeParse(draft.name);
+  const { date } = resolveDraft(draft.date);
+  const birthHour = { clock: clock.hour, doubleHour: draft.doubleHour, unknown: null }[timeKind];
+  const problems: DraftProblems = {
+    name: name.error?.issues[0]?.message as DraftProblems['name'],
+    gender: gender ? undefined : 'missing',
+    date: date ? undefined : 'missing',
+    time: birthHour === undefined ? 'missing' : undefined,
+    solarTime: solarTimeProblem(draft),
+  };
+  if (!date || birthHour === undefined || problems.solarTime) return { problems };
+
+  const moment = {
+    birthSolar: date,
+    birthHour,
+    birthMinute: timeKind === 'clock' ? (clock.minute ?? null) : null,
+    byDoubleHour: timeKind === 'doubleHour',
+    placeId,
+    trueSolarTime: timeKind === 'clock' && draft.trueSolarTime,
+    termSide,
+    repeatedHour,
+  };
+  if (!name.success || !gender) return { problems, moment };
+
+  const entered = { name: name.data, gender, inputCalendar: draft.date.calendar };
+  return { problems, moment, fields: { ...entered, ...toLunar(date), ...moment } };
+}

@@ -1,0 +1,88 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { buildChart, type Chart, CHART_RULES_VERSION } from '@/engine';
+import { chartSchema } from '@/types/chart';
+import { birthOf, type Profile, type ProfileFields, profileSchema } from '@/types/profile';
+
+import { type Database, storedQuery, table, useDatabase, useRecords } from './database';
+import { putSettings } from './settings';
+
+export const profilesTable = table('profile', profileSchema);
+
+/** `birth` is the JSON that the chart was built from. A record that does not fit is just stale. */
+export const chartsTable = table(
+  'chart',
+  z
+    .object({ profileId: z.string(), birth: z.string(), chart: chartSchema.nullable() })
+    .catch({ profileId: '', birth: '', chart: null }),
+);
+
+export interface ChartedProfile {
+  profile: Profile;
+  chart: Chart;
+}
+
+function chartRecord(profile: Profile): { profileId: string; birth: string; chart: Chart } {
+  const birth = birthOf(profile);
+  return { profileId: profile.id, birth: JSON.stringify(birth), chart: buildChart(birth) };
+}
+
+export interface ProfileChange {
+  /** Chosen before the first try, so that trying again never makes a second profile. */
+  id: string;
+  fields: ProfileFields;
+  now: Date;
+}
+
+export function saveProfile(db: Database, { id, fields, now }: ProfileChange): Promise<void> {
+  return db.transact(async (tx) => {
+    const before = await tx.get(profilesTable, id);
+    const updatedAt = now.toISOString();
+    const profile = { id, ...fields, createdAt: before?.createdAt ?? updatedAt, updatedAt };
+    tx.put(profilesTable, id, profile);
+    tx.put(chartsTable, id, chartRecord(profile));
+    if (before?.placeId !== profile.placeId)
+      await putSettings(tx, { lastPlaceId: profile.placeId });
+  });
+}
+
+export function deleteProfile(db: Database, id: string): Promise<void> {
+  return db.transact((tx) => {
+    tx.remove(profilesTable, id);
+    tx.remove(chartsTable, id);
+  });
+}
+
+/** A profile with its chart, which is rebuilt if the rules or the birth have changed since. */
+export async function loadChart(db: Database, id: string): Promise<ChartedProfile | null> {
+  const [profile, cached] = await Promise.all([db.get(profilesTable, id), db.get(chartsTable, id)]);
+  if (!profile) return null;
+  if (
+    cached?.chart?.rulesVersion === CHART_RULES_VERSION &&
+    cached.birth === JSON.stringify(birthOf(profile))
+  ) {
+    return { profile, chart: cached.chart };
+  }
+  const fresh = chartRecord(profile);
+  db.transact(async (tx) => {
+    if ((await tx.get(profilesTable, id)) === profile) tx.put(chartsTable, id, fresh);
+  }).catch(() => undefined); // It is only a cache: a full store still shows the chart.
+  return { profile, chart: fresh.chart };
+}
+
+/** Undefined while it loads, and null where there is no such profile. */
+export function useChart(id: string): ChartedProfile | null | undefined {
+  const db = useDatabase();
+  return useQuery(storedQuery(profilesTable, id, 'charted', () => loadChart(db, id))).data;
+}
+
+/** Newest first, and undefined while they load. */
+export function useProfiles(): Profile[] | undefined {
+  const { data } = useRecords(profilesTable);
+  return useMemo(
+    () => data && [...data].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+    [data],
+  );
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { type Birth, FIRST_DATE, LAST_DATE, PLACE_IDS, PLACES } from '@/engine';
+
+import { birthFields } from './chart';
+
+export const profileSchema = z.object({
+  id: z.uuid(),
+  name: z.string().min(1),
+  gender: birthFields.gender,
+  inputCalendar: z.enum(['solar', 'lunar']),
+  birthSolar: z.iso.date().refine((date) => date >= FIRST_DATE && date <= LAST_DATE),
+  lunarYear: z.int(),
+  lunarMonth: z.int().min(1).max(12),
+  lunarDay: z.int().min(1).max(30),
+  isLeapMonth: z.boolean(),
+  birthHour: z.int().min(0).max(23).nullable(),
+  birthMinute: z.int().min(0).max(59).nullable(),
+  byDoubleHour: z.boolean(),
+  termSide: birthFields.termSide,
+  repeatedHour: birthFields.repeatedHour,
+  placeId: z.enum(PLACE_IDS),
+  trueSolarTime: z.boolean(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** What the user enters. */
+export type ProfileFields = Omit<Profile, 'id' | 'createdAt' | 'updatedAt'>;
+
+/** The part of a profile that decides its chart. */
+export type BirthData = Pick<Profile, (keyof Birth & keyof Profile) | 'placeId' | 'trueSolarTime'>;
+
+export function birthOf(data: BirthData): Birth {
+  const { gender, birthSolar, birthHour, birthMinute, byDoubleHour, termSide, repeatedHour } = data;
+  const place = PLACES[data.placeId];
+  return {
+    gender,
+    birthSolar,
+    birthHour,
+    birthMinute,
+    byDoubleHour,
+    termSide,
+    repeatedHour,
+    timeZone: place.timeZone,
+    longitude: data.trueSolarTime ? place.longitude : undefined,
+  };
+}
