@@ -64,6 +64,13 @@ export function solarDateText(t: Translate, date: IsoDate): string {
   return t('cycle.solarDate', { year, month: monthName(t, month), day });
 }
 
+/** Month and day alone, for any year: `2/4`, or `4 Feb` in English. */
+export function shortDateText(t: Translate, date: IsoDate): string {
+  const month = +date.slice(5, 7);
+  const name = languageOf(t) === 'en' ? monthName(t, month).slice(0, 3) : month;
+  return t('cycle.shortDate', { month: name, day: +date.slice(8) });
+}
+
 export function solarDateWithWeekday(t: Translate, date: IsoDate): string {
   const weekday = weekdayName(t, weekdayOf(toDayNumber(date)));
   return t('cycle.withWeekday', { date: solarDateText(t, date), weekday });

@@ -1,3 +1,4 @@
 import type { StackScreens } from '../routes';
+import { ChartScreen } from './ChartScreen';
 
-export const chartScreens: StackScreens = {};
+export const chartScreens: StackScreens = { Chart: ChartScreen };

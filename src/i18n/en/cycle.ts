@@ -47,6 +47,7 @@ export const cycle: Translation<typeof original> = {
   lunarDays: '1|2|3|4|5|6|7|8|9|10|11|12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29|30',
   leapMonth: 'Leap {{month}}',
   solarDate: '{{day}} {{month}} {{year}}',
+  shortDate: '{{day}} {{month}}',
   withWeekday: '{{weekday}}, {{date}}',
   lunarMonthDay: '{{month}}, Day {{day}}',
   lunarDate: '{{monthDay}}, {{ganzhi}} year',

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Explanation } from '@/i18n/chart';
+
+import { MarkedText } from '../MarkedText/MarkedText';
+import { NaturePill } from '../NaturePill/NaturePill';
+import { Sheet } from '../Sheet/Sheet';
+import { Text } from '../Text/Text';
+import { styles } from './ExplanationSheet.styles';
+
+export interface ExplanationSheetProps {
+  explanation: Explanation;
+  onClose: () => void;
+}
+
+export function ExplanationSheet({ explanation, onClose }: ExplanationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, context, meaning, reason, nature, source } = explanation;
+
+  return (
+    <Sheet
+      title={title}
+      badge={nature && <NaturePill nature={nature} label={t(`terms.nature.${nature}`)} />}
+      onClose={onClose}
+    >
+      <Text size="detail" tone="secondary" style={styles.context}>
+        {context}
+      </Text>
+      <Text>{meaning}</Text>
+      <View style={styles.reason}>
+        <Text size="detail" tone="secondary" bold>
+          {t('chart.why')}
+        </Text>
+        <MarkedText>{reason}</MarkedText>
+      </View>
+      {source !== undefined && (
+        <Text size="detail" tone="secondary">
+          {t('chart.source', { source })}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,177 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  type Branch,
+  elementOf,
+  type Pillar,
+  type PillarName,
+  spiritNature,
+  type Stem,
+} from '@/engine';
+import type { Topic } from '@/i18n/chart';
+import { pinyinOf, spelled } from '@/i18n/dates';
+import { tokens } from '@/tokens';
+
+import { Glyph } from '../Glyph/Glyph';
+import { NaturePill } from '../NaturePill/NaturePill';
+import { Tap } from '../Tap/Tap';
+import { Text } from '../Text/Text';
+import type { ROWS, TableLayout } from './layout';
+import { styles } from './PillarTable.styles';
+
+interface PillarCellProps {
+  row: (typeof ROWS)[number];
+  name: PillarName;
+  pillar: Pillar | null;
+  layout: TableLayout;
+  onExplain: (topic: Topic) => void;
+}
+
+const GLYPH_SIZE = 40;
+const GLYPH_MAX_SCALE = 1.25;
+/** The room that a star's pill needs with its full padding, and with its mark beside its name. */
+const ROOM_FOR_PILL = { padded: 79, han: 60, latin: 76 };
+const ROOM_FOR_SIDE_NOTE = 72;
+
+export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { room, isLatin } = layout;
+  if (!pillar) return <UnknownCell row={row} />;
+
+  function tappable(
+    topic: Topic,
+    value: string,
+    content?: ReactNode,
+    isItem = false,
+  ): ReactElement {
+    const label = `${t(`terms.pillar.${name}`)} ${t(`terms.kind.${row}`)}`;
+    return (
+      <Tap
+        key={value}
+        aria-label={t('common.labelled', { label, value })}
+        onPress={() => onExplain(topic)}
+        style={isItem ? styles.item : styles.whole}
+      >
+        {content ?? (
+          <Text size="detail" center bold={row === 'tenGod' && name === 'day'}>
+            {value}
+          </Text>
+        )}
+      </Tap>
+    );
+  }
+
+  switch (row) {
+    case 'tenGod':
+      return tappable({ kind: row, pillar: name }, t(`terms.tenGod.${pillar.tenGod}`));
+    case 'stem':
+    case 'branch':
+      return tappable(
+        { kind: row, pillar: name },
+        `${spelled(t, pillar[row])} ${t(`cycle.element.${elementOf(pillar[row])}`)}`,
+        <LargeGlyph character={pillar[row]} hasSideNote={!isLatin && room >= ROOM_FOR_SIDE_NOTE} />,
+      );
+    case 'hiddenStem':
+      return pillar.hiddenStems.map(({ stem, tenGod }) =>
+        tappable(
+          { kind: row, pillar: name, stem },
+          `${spelled(t, stem)} ${t(`terms.tenGod.${tenGod}`)}`,
+          <Text size="small" tone="secondary" center style={isLatin && styles.paragraph}>
+            <Glyph character={stem} size="detail" />
+            {isLatin ? ` ${pinyinOf(t, stem)}\n` : room > 44 && ' '}
+            <Text size={isLatin || room < 50 ? 'small' : 'detail'}>
+              {t(`terms.tenGod.${tenGod}`)}
+            </Text>
+          </Text>,
+          true,
+        ),
+      );
+    case 'lifeStage':
+    case 'selfSeat':
+      return tappable({ kind: row, pillar: name }, t(`terms.lifeStage.${pillar[row]}`));
+    case 'voidPair':
+      return tappable(
+        { kind: row, pillar: name },
+        spelled(t, ...pillar.voidPair),
+        <>
+          <Text size="detail">{pillar.voidPair.join('')}</Text>
+          {isLatin && (
+            <Text size="small" tone="secondary" center>
+              {pinyinOf(t, ...pillar.voidPair)}
+            </Text>
+          )}
+        </>,
+      );
+    case 'nayin':
+      return tappable({ kind: row, pillar: name }, t(`terms.nayin.${pillar.nayin}`));
+    case 'spirit':
+      return pillar.spirits.map((spirit) => {
+        const nature = spiritNature(spirit);
+        const label = t(`terms.spirit.${spirit}`);
+        const stacked = room < ROOM_FOR_PILL[isLatin ? 'latin' : 'han'];
+        return tappable(
+          { kind: row, pillar: name, spirit },
+          label + t('common.separator') + t(`terms.nature.${nature}`),
+          <NaturePill
+            nature={nature}
+            label={stacked && !isLatin ? label.replace(/^(..)(..)$/, '$1\n$2') : label}
+            tight={isLatin || room < ROOM_FOR_PILL.padded}
+            stacked={stacked}
+          />,
+          true,
+        );
+      });
+  }
+}
+
+function LargeGlyph({
+  character,
+  hasSideNote,
+}: {
+  character: Stem | Branch;
+  hasSideNote: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const element = elementOf(character);
+  const pinyin = pinyinOf(t, character);
+
+  return (
+    <View style={styles.glyph}>
+      <Glyph serif character={character} size={GLYPH_SIZE} maxScale={GLYPH_MAX_SCALE} />
+      {pinyin !== undefined && (
+        <Text size="small" style={styles.underGlyph}>
+          {pinyin}
+        </Text>
+      )}
+      <Text
+        size="small"
+        style={[
+          { color: tokens.element[element] },
+          hasSideNote ? styles.sideNote : !pinyin && styles.underGlyph,
+        ]}
+      >
+        {t(`cycle.element.${element}`)}
+      </Text>
+    </View>
+  );
+}
+
+function UnknownCell({ row }: Pick<PillarCellProps, 'row'>): ReactElement | null {
+  const { t } = useTranslation();
+  if (row !== 'stem' && row !== 'branch') return null;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('profile.hourUnknown')}
+      aria-hidden={row === 'branch'}
+    >
+      <Text serif center size={GLYPH_SIZE} maxScale={1} tone="secondary">
+        —
+      </Text>
+    </View>
+  );
+}

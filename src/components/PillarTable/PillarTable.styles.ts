@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const ITEM_HEIGHT = 28;
+
+export const styles = StyleSheet.create({
+  grid: { flexDirection: 'row' },
+  column: { flex: 1 },
+  dayColumn: { backgroundColor: tokens.color.highlight },
+  ruled: { borderTopWidth: 1, borderTopColor: tokens.color.line },
+  single: { justifyContent: 'center' },
+  list: { paddingVertical: tokens.space.tight },
+  label: { paddingLeft: 8, alignSelf: 'flex-start' },
+  whole: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  item: {
+    minHeight: ITEM_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+    paddingHorizontal: 1,
+  },
+  paragraph: { paddingVertical: 1 },
+  glyph: { alignItems: 'center' },
+  underGlyph: { marginTop: -6 },
+  sideNote: { position: 'absolute', left: '100%', bottom: 6, marginLeft: 2 },
+});

@@ -1,0 +1,45 @@
+import { tokens } from '@/tokens';
+
+export const ROWS = [
+  'tenGod',
+  'stem',
+  'branch',
+  'hiddenStem',
+  'lifeStage',
+  'selfSeat',
+  'voidPair',
+  'nayin',
+  'spirit',
+] as const;
+
+export type Row = (typeof ROWS)[number] | 'head';
+
+export interface TableLayout {
+  /** How much the table's text is enlarged. */
+  scale: number;
+  /** How many pillars stand side by side. */
+  across: number;
+  labelWidth: number;
+  /** A pillar's width, in points of unenlarged text. */
+  room: number;
+  isLatin: boolean;
+}
+
+const LARGEST_SCALE = 2;
+const TABLET_WIDTH = 600;
+const TABLET_SCALE = 1.2;
+/** Three Chinese characters, or the longest English word, with a little air. */
+const LEAST_ROOM = { han: 40, latin: 60 };
+const LABEL_TEXT = { han: 25, latin: 42 };
+const LABEL_PADDING = 8;
+
+/** All four pillars stand side by side while their words fit, and otherwise two or one. */
+export function tableLayout(windowWidth: number, textScale: number, isLatin: boolean): TableLayout {
+  const script = isLatin ? 'latin' : 'han';
+  const width = Math.min(windowWidth, tokens.size.column) - 2 * tokens.space.gutter;
+  const scale = Math.min(textScale * (width >= TABLET_WIDTH ? TABLET_SCALE : 1), LARGEST_SCALE);
+  const labelWidth = Math.ceil(LABEL_TEXT[script] * scale) + LABEL_PADDING;
+  const roomWith = (across: number): number => (width - labelWidth) / across / scale;
+  const across = [4, 2].find((count) => roomWith(count) >= LEAST_ROOM[script]) ?? 1;
+  return { scale, across, labelWidth, room: roomWith(across), isLatin };
+}
