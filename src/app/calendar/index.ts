@@ -1,5 +1,6 @@
 import type { StackScreens } from '../routes';
+import { DayDetailScreen } from './DayDetailScreen';
 
 export { CalendarScreen } from './CalendarScreen';
 
-export const calendarScreens: StackScreens = {};
+export const calendarScreens: StackScreens = { DayDetail: DayDetailScreen };

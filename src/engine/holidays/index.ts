@@ -8,4 +8,5 @@ export {
   replacesYear,
 } from './holiday';
 export { type HolidayName, holidays } from './holidays';
+export * from './observances';
 export { type OfficialDay, taiwanRowsFromOfficial } from './taiwanOfficial';

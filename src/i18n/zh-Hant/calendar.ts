@@ -1,1 +1,40 @@
-export const calendar = {} as const;
+import { cycle } from './cycle';
+
+export const calendar = {
+  month: '{{year}} 年 {{month}}',
+  year: '{{ganzhi}}{{animal}}年',
+  era: '{{era}} 年',
+  shortMonths: '1|2|3|4|5|6|7|8|9|10|11|12',
+  monthDay: '{{month}}/{{day}}',
+  lunar: '農曆 {{date}}',
+  /** The first day of a lunar month, in its cell. */
+  cellMonths: cycle.lunarMonths,
+  /** A term's name in a cell, where that differs from its full name. */
+  cellTerm: { 驚蟄: '驚蟄', 清明: '清明', 立春: '立春', 立夏: '立夏', 立秋: '立秋', 立冬: '立冬' },
+  today: '今天',
+  todayIs: '今天 {{date}}',
+  previousMonth: '上個月',
+  nextMonth: '下個月',
+  previousYear: '前一年',
+  nextYear: '後一年',
+  previousDay: '前一天',
+  nextDay: '後一天',
+  jump: '前往月份',
+  holidaysOfMonth: '本月節日與假日',
+  weekdays: '星期日|星期一|星期二|星期三|星期四|星期五|星期六',
+  pillar: { year: '年', month: '月', day: '日' },
+  termBegins: '{{term}} {{time}}（UTC+8）',
+  dayOfTerm: '{{term}}第 {{day}} 天',
+  suitable: '宜',
+  avoid: '忌',
+  clash: '日沖',
+  evilDirection: '煞方',
+  luckySpirits: '吉神',
+  balefulSpirits: '凶煞',
+  directions: { joy: '喜神', wealth: '財神', fortune: '福神' },
+  directionsTitle: '吉神方位',
+  hours: '時辰吉凶',
+  hoursNote: '子時從前一晚 23:00 起算。',
+  lucky: '吉',
+  unlucky: '凶',
+} as const;

@@ -1,0 +1,146 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { choose, openApp, press, storedData } from '@test/app';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { holidays } from '@/engine';
+import { holidaysTable } from '@/state/holidays';
+import { changeSettings } from '@/state/settings';
+import { useToday } from '@/state/today';
+import { tokens } from '@/tokens';
+
+jest.mock('@/state/today', () => ({ useToday: jest.fn() }));
+
+let backend;
+beforeEach(() => {
+  backend = jest.spyOn(global, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+});
+afterEach(() => backend.mockRestore());
+
+async function openOn(today, settings = {}) {
+  useToday.mockReturnValue(today);
+  await changeSettings(await storedData(), settings);
+  await openApp();
+}
+const serve = (rows) =>
+  backend.mockImplementation(async () => ({ ok: true, text: async () => JSON.stringify(rows) }));
+const cell = (date) => within(screen.getByLabelText(new RegExp(`^\\w+, ${date}`)));
+const inkOf = (date) => cell(date).getAllByText(date.split(' ')[0])[0];
+const swipe = (translationX) =>
+  act(async () => {
+    fireGestureHandler(getByGestureTestId('swipe'), [{}, { translationX, velocityX: 0 }]);
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+const RED = { color: tokens.paper.red };
+const BLACK = { color: tokens.paper.ink };
+const EXAMPLE = {
+  date: '2028-03-07',
+  region: 'TW',
+  name: 'Example Day',
+  kind: 'holiday',
+  provisional: false,
+  revised: '2027-06-01',
+};
+
+test("opens on today's month with its 宜 and 忌, with no backend", async () => {
+  await openOn('2026-09-16');
+
+  expect(screen.getByText('September 2026')).toBeVisible();
+  expect(
+    screen.getByLabelText('Wed, 16 September 2026, Today, Lunar Month 8, Day 6'),
+  ).toBeVisible();
+  expect(cell('7 September').getByText('White Dew')).toBeVisible();
+  expect(inkOf('25 September')).toHaveStyle(RED);
+  expect(screen.getAllByText('Mid-Autumn Festival')).toHaveLength(1);
+  expect(screen.getByText(/^Open for business/)).toBeVisible();
+  expect(screen.getByText(/^Wedding/)).toBeVisible();
+  expect(inkOf('21 September')).toHaveStyle(BLACK);
+});
+
+test("Japan's holidays are red and marked, with their Japanese names", async () => {
+  await openOn('2026-09-16', { showJP: true });
+
+  expect(inkOf('22 September')).toHaveStyle(RED);
+  expect(cell('22 September').getByText('J')).toBeVisible();
+  expect(screen.getByText('Citizens’ holiday')).toBeVisible();
+
+  await press(/国民の休日/);
+  expect(await screen.findByText('A day between two public holidays')).toBeVisible();
+});
+
+test.each([
+  [{ showJP: true }, BLACK, 1],
+  [{ showTW: false }, RED, 0],
+])('a make-up Saturday with %j', async (settings, ink, tags) => {
+  await openOn('2023-09-01', settings);
+  expect(inkOf('23 September')).toHaveStyle(ink);
+  expect(cell('23 September').queryAllByText('work')).toHaveLength(tags);
+});
+
+test('a swipe, the arrows, the jump and Today all change the month', async () => {
+  await openOn('2026-12-16');
+
+  await swipe(-120);
+  expect(screen.getByText('January 2027')).toBeVisible();
+  await swipe(20);
+  expect(screen.getByText('January 2027')).toBeVisible();
+  await press('Previous month');
+  await press(/^December 2026/);
+  await choose('Year', '1938', /year/i);
+  await press('August', 'radio');
+  expect(screen.getByText('August 1938')).toBeVisible();
+  expect(screen.getByText(/listed from 2017/)).toBeVisible();
+
+  await press('Today');
+  expect(screen.getByText('December 2026')).toBeVisible();
+});
+
+test('a clock set past 2100 opens on the last month', async () => {
+  await openOn('2101-03-01');
+  await swipe(-120);
+  expect(screen.getByText('December 2100')).toBeVisible();
+  expect(screen.getByLabelText('Next month')).toBeDisabled();
+});
+
+test('a provisional year says so, until the announced one is fetched and stored', async () => {
+  await openOn('2028-03-01');
+  expect(screen.getByText(/Taiwan has not announced its holidays for 2028/)).toBeVisible();
+  screen.unmount();
+
+  serve([EXAMPLE]);
+  await openOn('2028-03-01');
+
+  await waitFor(() => expect(inkOf('7 March')).toHaveStyle(RED));
+  expect(screen.queryByText(/has not announced/)).toBeNull();
+  expect(await (await storedData()).get(holidaysTable, 'TW.2028')).toEqual([EXAMPLE]);
+});
+
+test('a fetched year is shown even when it cannot be stored', async () => {
+  await openOn('2027-12-01');
+  serve([{ ...EXAMPLE, date: '2029-03-07' }]);
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await press(/^December 2027/);
+  await choose('Year', '2029', /year/i);
+  await press('March', 'radio');
+
+  await waitFor(() => expect(inkOf('7 March')).toHaveStyle(RED));
+  expect(await (await storedData()).ids(holidaysTable)).toEqual([]);
+});
+
+test.each([
+  ['empty', []],
+  ['older', [{ ...EXAMPLE, date: '2026-09-08', revised: '2024-01-01' }]],
+  ['of another year', [EXAMPLE]],
+  ['malformed', [{ date: 'soon' }]],
+  ['the same', holidays('TW', 2026)],
+])('a fetched year that is %s changes nothing', async (_, rows) => {
+  serve(rows);
+  await openOn('2026-09-16');
+  await waitFor(() => expect(backend).toHaveBeenCalledTimes(1));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+  expect(backend.mock.lastCall[0]).toBe('/holidays?region=TW&year=2026');
+  expect(inkOf('28 September')).toHaveStyle(RED);
+  expect(await (await storedData()).ids(holidaysTable)).toEqual([]);
+});
