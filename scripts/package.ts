@@ -1,0 +1,46 @@
+import { execSync } from 'node:child_process';
+import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import manifest from '../package.json';
+import { bundleBackend } from './bundleBackend';
+
+const ROOT = join(__dirname, '..');
+const STAGE = join(ROOT, 'dist/package');
+const BIN = 'bin.js';
+
+/** Each document's name in the package, and its source. */
+const DOCUMENTS = {
+  'README.md': 'docs/backend.md',
+  'api.md': 'docs/api.md',
+  'privacy.md': 'docs/privacy.md',
+  'openapi.json': 'docs/openapi.json',
+  LICENSE: 'LICENSE',
+  'THIRD-PARTY-NOTICES.md': 'THIRD-PARTY-NOTICES.md',
+};
+
+function installedVersion(name: string): string {
+  return JSON.parse(readFileSync(join(ROOT, 'node_modules', name, 'package.json'), 'utf8')).version;
+}
+
+function exportWeb(): void {
+  // Metro's cache, or a .env file left from development, could carry in the demo flag or an address.
+  execSync('npx expo export --platform web --clear --output-dir dist/package/web', {
+    cwd: ROOT,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '' },
+  });
+}
+
+rmSync(STAGE, { recursive: true, force: true });
+const imported = bundleBackend('server/bin.ts', join(STAGE, BIN));
+const dependencies = Object.fromEntries(imported.map((name) => [name, installedVersion(name)]));
+exportWeb();
+for (const [name, source] of Object.entries(DOCUMENTS)) {
+  if (existsSync(join(ROOT, source))) copyFileSync(join(ROOT, source), join(STAGE, name));
+}
+const { name, version, description, license, engines } = manifest;
+const packaged = { name, version, description, license, engines, bin: BIN, dependencies };
+writeFileSync(join(STAGE, 'package.json'), JSON.stringify(packaged, null, 2));
+execSync('npm pack --silent --pack-destination ..', { cwd: STAGE });
+console.log(`Built dist/${name}-${version}.tgz`);

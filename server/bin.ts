@@ -1,0 +1,19 @@
+import { join } from 'node:path';
+
+import { run } from './commands/run';
+
+const USAGE = `Usage:
+  chinese-almanac-bazi                                         serve the API and the app
+  chinese-almanac-bazi import-holidays FILE [--encoding big5]  load Taiwan's office calendar
+
+Settings are environment variables: see the package's README.md.`;
+
+// The command of the package, where the web build lies beside this file.
+run(async () => {
+  const [command] = process.argv.splice(2, 1);
+  process.env.WEB_DIR ||= join(__dirname, 'web');
+  if (command === undefined) await import('./main');
+  else if (command === 'import-holidays') await import('./commands/importHolidays');
+  else if (command === '--help') console.log(USAGE);
+  else throw new Error(USAGE);
+});
