@@ -5,7 +5,7 @@ import { likelierSide, nearestJie, termEdgeOf } from './edge';
 import { luckDirection, luckOf, luckPeriodsOf } from './luck';
 import { type Moment, momentOf } from './moment';
 import { extraPillarsOf, pillarAt } from './pillars';
-import { starsOn, starsOnDay } from './stars/place';
+import { starsOn } from './stars/place';
 import { elementShares, strengthOf, weigh } from './strength';
 import { findFollowing, findStructure } from './structure';
 import type {
@@ -40,12 +40,9 @@ function placesOf(moment: Moment, jie: number): Four<number> {
 function pillarsOf(places: Four<number>, direction: LuckDirection): Four<Pillar> {
   const { stem } = ganzhiAt(places[2]);
   const at = (position: number, place: number): Pillar =>
-    pillarAt(place, stem, starsOn(places, direction, position, place));
-  const year = at(0, places[0]);
-  const month = at(1, places[1]);
+    pillarAt(place, stem, starsOn(places, direction, position, place), position === 2);
   const hour = places[3] === null ? null : at(3, places[3]);
-  const dayStars = starsOnDay(places, [year, month, ganzhiAt(places[2]), hour], direction);
-  return [year, month, pillarAt(places[2], stem, dayStars, true), hour];
+  return [at(0, places[0]), at(1, places[1]), at(2, places[2]), hour];
 }
 
 function isBeforeNewYear({ date, dayNumber }: Moment): boolean {
@@ -55,13 +52,12 @@ function isBeforeNewYear({ date, dayNumber }: Moment): boolean {
 }
 
 function notesOf(moment: Moment, jie: number, places: Four<number>): ChartNote[] {
-  const notes: ChartNote[] = [];
+  const notes: ChartNote[] = moment.timing.notes.slice();
   if (yearOfJie(jie) < moment.date.year) {
-    notes.push({ kind: 'beforeSpring', pillar: ganzhiAt(places[0]) });
+    notes.unshift({ kind: 'beforeSpring', pillar: ganzhiAt(places[0]) });
   } else if (isBeforeNewYear(moment)) {
-    notes.push({ kind: 'afterSpring', pillar: ganzhiAt(places[0]) });
+    notes.unshift({ kind: 'afterSpring', pillar: ganzhiAt(places[0]) });
   }
-  notes.push(...moment.timing.notes);
   const hours = doubleHoursOf(moment) ?? 0;
   if (hours < 0 || hours >= 12) {
     notes.push({ kind: hours < 0 ? 'previousDay' : 'lateNight', pillar: ganzhiAt(places[2]) });

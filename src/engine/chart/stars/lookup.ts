@@ -2,9 +2,9 @@ import { type Branch, type Ganzhi, ganzhiText, type Stem } from '../../cycle';
 import { keysOf } from '../../util';
 import { nayinElement, nayinOf } from '../nayin';
 import { decadeOf } from '../pillars';
-import type { Four, LuckDirection, PillarName } from '../types';
+import type { LuckDirection, PillarName } from '../types';
 import type { Spirit } from './register';
-import { STAR_TABLES, type StarBasis, THREE_WONDERS } from './tables';
+import { STAR_TABLES, type StarBasis } from './tables';
 
 /** One cell of a star table. */
 export interface StarCell {
@@ -58,13 +58,4 @@ export function cellsFor(basis: StarBasis, key: string, luck: LuckDirection): St
       return { spirit, basis, key, column, targets, direction };
     });
   });
-}
-
-/** The run of stems that makes 三奇貴人, if the chart has one. */
-export function threeWondersIn(pillars: Four<Ganzhi>): string | undefined {
-  const middle = pillars[1].stem + pillars[2].stem;
-  const early = pillars[0].stem + middle;
-  if (THREE_WONDERS.includes(early)) return early;
-  const late = middle + (pillars[3]?.stem ?? '');
-  return THREE_WONDERS.includes(late) ? late : undefined;
 }

@@ -1,8 +1,9 @@
 import { ganzhiText } from '../../cycle';
 import { keysOf } from '../../util';
 import { type ChartCandidate, PILLAR_NAMES, type PillarName } from '../types';
-import { BASES, cellsFor, type StarCell, threeWondersIn } from './lookup';
+import { BASES, cellsFor, type StarCell } from './lookup';
 import type { Spirit } from './register';
+import { THREE_WONDERS } from './tables';
 
 export type SpiritReason =
   | (StarCell & { /** The target that the pillar has. */ readonly matched: string })
@@ -25,6 +26,7 @@ export function spiritReason(
       if (cell.spirit === spirit && matched) return { ...cell, matched };
     }
   }
-  const stems = spirit === '三奇貴人' ? threeWondersIn(chart.pillars) : undefined;
+  const row = chart.pillars.map((each) => each?.stem ?? '').join('');
+  const stems = spirit === '三奇貴人' && THREE_WONDERS.find((run) => row.includes(run));
   return stems ? { basis: 'stems', stems } : undefined;
 }

@@ -179,8 +179,5 @@ export const STAR_TABLES: readonly StarTable[] = [
 /** 三奇貴人: three adjacent stems, in this order. It is shown on the day pillar. */
 export const THREE_WONDERS: readonly string[] = ['甲戊庚', '乙丙丁', '壬癸辛'];
 
-/** The first of each pair takes the place of the second on its pillar. */
-export const TRUE_FORMS: readonly (readonly [Spirit, Spirit])[] = [
-  ['正學堂', '學堂'],
-  ['正詞館', '詞館'],
-];
+/** A true form takes the place of the plain form, whose row must stand above its own. */
+export const TRUE_FORMS: Partial<Record<Spirit, Spirit>> = { 正學堂: '學堂', 正詞館: '詞館' };
