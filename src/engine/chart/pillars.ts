@@ -56,7 +56,12 @@ export const flowsSeenBy = remembered((dayMaster: Stem): readonly Flow[] => {
   }));
 });
 
-export function pillarAt(place: number, dayMaster: Stem, spirits: Spirit[], isDay: boolean): Pillar {
+export function pillarAt(
+  place: number,
+  dayMaster: Stem,
+  spirits: Spirit[],
+  isDay: boolean,
+): Pillar {
   const { stem, branch, nayin, selfSeat, voidPair } = ownFacts(place);
   const { hiddenStems, lifeStage } = inCycle(branchesSeenBy(dayMaster), place);
   const tenGod = isDay ? '日主' : godsOf(dayMaster)[stem];

@@ -1,5 +1,13 @@
 /** Places the stars. Each table column is turned once into bit sets, with a bit for each star. */
-import { BRANCHES, type Branch, type Ganzhi, ganzhiAt, placeOf, type Stem, STEMS } from '../../cycle';
+import {
+  BRANCHES,
+  type Branch,
+  type Ganzhi,
+  ganzhiAt,
+  placeOf,
+  type Stem,
+  STEMS,
+} from '../../cycle';
 import { keysOf, remembered } from '../../util';
 import { type ChartCandidate, type Four, type LuckDirection, PILLAR_NAMES } from '../types';
 import { BASES, cellsFor } from './lookup';
@@ -17,7 +25,7 @@ type StarSets = Int32Array;
 /** Sets or clears a star in one row, or in every `step`th row from it. */
 function setStar(sets: StarSets, spirit: Spirit, isOn: boolean, row: number, step = 60): void {
   const bit = SPIRITS.indexOf(spirit);
-  const mask = 1 << bit % WORD;
+  const mask = 1 << (bit % WORD);
   for (let word = 2 * row + (bit < WORD ? 0 : 1); word < sets.length; word += 2 * step) {
     sets[word] = isOn ? (sets[word] ?? 0) | mask : (sets[word] ?? 0) & ~mask;
   }
