@@ -1,0 +1,59 @@
+import {
+  chartRelations,
+  isHarmony,
+  type PillarName,
+  type Relation,
+  type RelationKind,
+} from '@/engine';
+import type { Passage } from '@/types/contract';
+
+import type { Subject } from './subject';
+import { type Phrase, say, type Voice } from './voice';
+
+/** Relations that are felt alike. */
+// prettier-ignore
+export const MOODS = {
+  五合: 'accord', 六合: 'bond', 三合: 'team', 半合: 'team', 三會: 'team',
+  相沖: 'dispute', 六沖: 'clash', 三刑: 'strain', 相刑: 'strain', 自刑: 'strain',
+  六害: 'slight', 六破: 'slight',
+} as const satisfies Record<RelationKind, string>;
+
+export type Mood = (typeof MOODS)[RelationKind];
+
+export function isOfBranches({ kind }: Relation<unknown>): boolean {
+  return kind !== '五合' && kind !== '相沖';
+}
+
+export function citeRelation<Label>(
+  voice: Voice,
+  { kind, members }: Relation<Label>,
+  seatOf: (label: Label) => string,
+): Passage {
+  return say(voice.words.cite.relation, {
+    kind: voice.t(`terms.relation.${kind}`),
+    characters: members
+      .map(({ character }) => voice.character(character))
+      .join(voice.words.grammar.dash),
+    seats: voice.list(members.map(({ label }) => seatOf(label))),
+  });
+}
+
+/** The relations of the branches that take in all these pillars, and what they mean together. */
+export function palaceFinding(
+  { voice, chart }: Subject,
+  palaces: PillarName[],
+  meanings: Record<'harmony' | 'friction' | 'both' | 'quiet', Phrase>,
+): Passage {
+  const relations = chartRelations(chart)
+    .filter(isOfBranches)
+    .filter(({ members }) => palaces.every((name) => members.some(({ label }) => label === name)));
+  const harmony = relations.find(({ kind }) => isHarmony(kind));
+  const friction = relations.find(({ kind }) => !isHarmony(kind));
+  const cited = voice.list(
+    [harmony, friction].flatMap((relation) =>
+      relation ? citeRelation(voice, relation, (label) => voice.pillar(label)) : [],
+    ),
+  );
+  if (harmony) return say(friction ? meanings.both : meanings.harmony, { cited });
+  return say(friction ? meanings.friction : meanings.quiet, { cited });
+}
