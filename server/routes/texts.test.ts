@@ -81,3 +81,12 @@ test('with neither a model nor DEMO, every text is refused', async () => {
     expect(await backend.post(route, goodBodies()[route])).toEqual(refusal(503, 'noWriter'));
   }
 });
+
+test('with DEMO and no model, every text is written from rules', async () => {
+  const backend = await testBackend();
+  const bodies = goodBodies();
+  await backend.post('/receipts', bodies['/receipts']);
+  for (const route of ['/readings', '/pairings', '/followups']) {
+    expect((await backend.post(route, bodies[route])).body.writer).toBe('rules');
+  }
+});

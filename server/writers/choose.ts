@@ -1,6 +1,12 @@
 import type { Settings } from '../settings';
+import { modelWriter } from './model';
+import { connectModel } from './model/client';
+import { rulesWriter } from './rules';
 import type { Writer } from './writer';
 
-export function chooseWriter(_settings: Settings): Writer | undefined {
-  return undefined;
+/** A model that is set always writes, even under `DEMO=1` and even if it fails. */
+export function chooseWriter(settings: Settings): Writer | undefined {
+  const { MODEL_URL, MODEL_NAME } = settings;
+  if (MODEL_URL && MODEL_NAME) return modelWriter(connectModel(MODEL_URL, MODEL_NAME, settings));
+  return settings.DEMO ? rulesWriter : undefined;
 }
