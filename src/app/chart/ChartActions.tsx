@@ -1,18 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Dialog } from '@/components/Dialog/Dialog';
 import { IconButton } from '@/components/IconButton/IconButton';
 import type { ChartedProfile } from '@/state/profiles';
 
 import { useAppNavigation } from '../routes';
+import { useSharePdf } from './useSharePdf';
 
-export function ChartActions({ profile }: ChartedProfile): ReactElement {
+export function ChartActions({ profile, chart }: ChartedProfile): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const pdf = useSharePdf(profile, chart);
   const params = { profileId: profile.id };
 
   return (
     <>
+      <IconButton
+        icon="share-outline"
+        label={t('chart.actions.share')}
+        disabled={pdf.isSharing}
+        onPress={pdf.share}
+      />
       <IconButton
         icon="heart-outline"
         label={t('chart.actions.pairing')}
@@ -23,6 +32,14 @@ export function ChartActions({ profile }: ChartedProfile): ReactElement {
         label={t('chart.actions.reading')}
         onPress={() => navigation.navigate('Reading', params)}
       />
+      {pdf.error !== undefined && (
+        <Dialog
+          title={t('pdf.failed')}
+          body={pdf.error}
+          confirm={{ label: t('common.retry'), onPress: pdf.share }}
+          onCancel={pdf.dismissError}
+        />
+      )}
     </>
   );
 }

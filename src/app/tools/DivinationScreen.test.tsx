@@ -20,10 +20,10 @@ test.each([
 ])('%j, %j and %j give 晉, changing at the top to 豫', async (...numbers) => {
   await cast(...numbers);
 
-  expect(screen.getByText('晉 Jìn, Advancing')).toBeOnTheScreen();
+  expect(screen.getByText('晉 Jìn Advancing')).toBeOnTheScreen();
   expect(screen.getByLabelText(/: yin, yin, yin, yang, yin, yang$/i)).toBeOnTheScreen();
   expect(screen.getByText('Changing line: Line 6 (top)')).toBeOnTheScreen();
-  expect(screen.getByText('豫 Yù, Good Spirits')).toBeOnTheScreen();
+  expect(screen.getByText('豫 Yù Good Spirits')).toBeOnTheScreen();
   expect(screen.getByText(/For entertainment and reference only/)).toBeOnTheScreen();
 });
 
@@ -40,8 +40,8 @@ test.each([
 
 test('a result never stands beside numbers that did not give it', async () => {
   await cast('1', '1', '1');
-  expect(screen.getByText('乾 Qián, Initiative')).toBeOnTheScreen();
+  expect(screen.getByText('乾 Qián Initiative')).toBeOnTheScreen();
 
   await type(0, '2');
-  expect(screen.queryByText('乾 Qián, Initiative')).toBeNull();
+  expect(screen.queryByText('乾 Qián Initiative')).toBeNull();
 });

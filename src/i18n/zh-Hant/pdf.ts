@@ -1,1 +1,7 @@
-export const pdf = {} as const;
+export const pdf = {
+  title: '八字命盤 {{name}}',
+  heading: '八字命盤',
+  notes: '排盤說明',
+  failed: '無法分享 PDF',
+  failedAdvice: '裝置空間可能不足。請清出空間後再試一次。',
+} as const;

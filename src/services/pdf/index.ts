@@ -1,1 +1,2 @@
+export { chartPdf } from './chartPdf';
 export { deleteSharedPdfs, sharePdf } from './sharePdf';
