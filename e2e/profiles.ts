@@ -1,4 +1,4 @@
-import { button, choose, chooseSolarDate, openTab, radio } from './app';
+import { button, choose, chooseSolarDate, expect, openTab, radio } from './app';
 
 export { exampleProfile } from '../test/profiles';
 
@@ -32,4 +32,12 @@ export async function createProfile(page, { name, gender, date, time }) {
   await startProfile(page, name, gender);
   await enterBirth(page, date, time);
   await button(page, '排盤').click();
+}
+
+/** `pillars` is written as `己巳 丁丑 己亥 己巳`. */
+export async function expectPillars(page, pillars) {
+  const characters = page.getByRole('button', { name: /^.柱 (天干|地支)：/ });
+  await expect(characters).toHaveText(
+    [...pillars.replaceAll(' ', '')].map((character) => new RegExp(`^${character}`)),
+  );
 }

@@ -6,6 +6,11 @@ import { App } from '@/app/App';
 import { deviceStorage } from '@/services/storage';
 import { openDatabase } from '@/state/database';
 
+const wait = setTimeout;
+
+/** The tab navigator sets state again 32 ms after it shows a tab. */
+const tabBarSettled = () => act(() => new Promise((resolve) => wait(resolve, 40)));
+
 /** The device's records, to seed before `openApp` or to inspect after it. */
 export const storedData = () => openDatabase(deviceStorage);
 
@@ -14,6 +19,7 @@ export async function openApp(name, params) {
   const routes = [{ name: 'Tabs' }, ...(name ? [{ name, params }] : [])];
   render(<App initialState={{ routes }} />);
   await screen.findAllByRole('heading');
+  await tabBarSettled();
 }
 
 export async function press(name, role = 'button') {
@@ -23,6 +29,7 @@ export async function press(name, role = 'button') {
 
 export async function openTab(name) {
   await act(async () => fireEvent.press(screen.getAllByText(name).at(-1)));
+  await tabBarSettled();
 }
 
 /** Picks from one of the app's own lists, searching first where the list is long. */

@@ -11,7 +11,6 @@ import { noteText } from '@/i18n/chart';
 import { lunarDateText } from '@/i18n/dates';
 import type { Profile } from '@/types/profile';
 
-import { useAppNavigation } from '../routes';
 import { styles } from './Chart.styles';
 
 interface ChartNotesProps {
@@ -31,7 +30,7 @@ const AS_CHIPS: readonly ChartNote['kind'][] = [
 /** The lunar birthday, and why the chart may differ from what its owner expects. */
 export function ChartNotes({ profile, chart }: ChartNotesProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+
   const [opened, setOpened] = useState<{ short: string; full: string }>();
   const notes = chart.notes.map((note) => ({
     ...noteText(t, note),
@@ -52,11 +51,6 @@ export function ChartNotes({ profile, chart }: ChartNotesProps): ReactElement {
               <Chip key={note.short} label={note.short} onPress={() => setOpened(note)} />
             ),
         )}
-        <Chip
-          tone="accentText"
-          label={t('chart.edit')}
-          onPress={() => navigation.navigate('ProfileForm', { profileId: profile.id })}
-        />
       </Stack>
       {notes.map((note) => !note.isChip && <Notice key={note.short}>{note.full}</Notice>)}
       {opened && (

@@ -9,7 +9,7 @@ import { birthSummary } from '@/i18n/profile';
 import { type ChartedProfile, useChart } from '@/state/profiles';
 
 import { Missing } from '../Missing';
-import type { RouteProps } from '../routes';
+import { type RouteProps, useAppNavigation } from '../routes';
 import { CandidateChoice } from './CandidateChoice';
 import { ChartActions } from './ChartActions';
 import { ChartNotes } from './ChartNotes';
@@ -31,6 +31,7 @@ export function ChartScreen({ route }: RouteProps<'Chart'>): ReactElement {
 
 function ChartPage({ profile, chart }: ChartedProfile): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [shown, setShown] = useState<ChartCandidate>(chart);
   const explanation = useExplanation(shown);
 
@@ -38,6 +39,8 @@ function ChartPage({ profile, chart }: ChartedProfile): ReactElement {
     <Screen
       title={profile.name}
       subtitle={birthSummary(t, profile)}
+      editLabel={t('profile.edit')}
+      onTitlePress={() => navigation.navigate('ProfileForm', { profileId: profile.id })}
       actions={<ChartActions profile={profile} chart={chart} />}
     >
       <ChartNotes profile={profile} chart={shown} />

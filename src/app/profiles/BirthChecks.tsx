@@ -13,17 +13,19 @@ import type { FormProps } from './form';
 
 interface BirthChecksProps extends Pick<FormProps, 'onChange'> {
   moment: Omit<BirthData, 'gender'>;
+  /** The card stands last on the page, which must bring it into view. */
+  onAppear: () => void;
 }
 
 /** Says what will be done to the time, and asks what the time alone cannot settle. */
-export function BirthChecks({ moment, onChange }: BirthChecksProps): ReactElement | null {
+export function BirthChecks({ moment, onChange, onAppear }: BirthChecksProps): ReactElement | null {
   const { t } = useTranslation();
   // Gender bears on none of this, and may not be chosen yet.
   const { notes, asksRepeatedHour, termEdge } = examineBirth(birthOf({ ...moment, gender: 'M' }));
   if (notes.length === 0 && !termEdge) return null;
 
   return (
-    <Card aria-live="polite">
+    <Card aria-live="polite" onLayout={onAppear}>
       {notes.map((note) => (
         <Text key={note.kind}>{noteText(t, note).full}</Text>
       ))}

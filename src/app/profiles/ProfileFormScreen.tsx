@@ -51,11 +51,18 @@ function ProfileForm({ editing }: { editing?: Profile }): ReactElement {
   const { save, isSaving, error, warning } = useSaveProfile(editing);
 
   const { problems, moment, fields } = reviewDraft(draft);
+  const shownFor = useRef(JSON.stringify(moment));
   const form = {
     draft,
     problems: hasTried ? problems : { solarTime: problems.solarTime },
     onChange: (changed: Partial<ProfileDraft>) => setDraft((now) => editDraft(now, changed)),
   };
+
+  function showChecks(): void {
+    const asked = JSON.stringify(moment);
+    if (asked !== shownFor.current) page.current?.scrollToEnd();
+    shownFor.current = asked;
+  }
 
   function submit(): void {
     Keyboard.dismiss();
@@ -70,6 +77,12 @@ function ProfileForm({ editing }: { editing?: Profile }): ReactElement {
       title={t(editing ? 'profile.edit' : 'profile.add')}
       actions={editing && <DeleteProfileButton profile={editing} />}
       scrollRef={page}
+      footer={
+        <>
+          <Notice kind="error">{error}</Notice>
+          <Button label={t('profile.save')} busy={isSaving} onPress={submit} />
+        </>
+      }
     >
       <Card>
         <PersonFields {...form} />
@@ -87,9 +100,8 @@ function ProfileForm({ editing }: { editing?: Profile }): ReactElement {
         <TimeFields {...form} />
         <PlaceFields {...form} />
       </Card>
-      {moment && <BirthChecks moment={moment} onChange={form.onChange} />}
-      <Notice kind="error">{error}</Notice>
-      <Button label={t('profile.save')} busy={isSaving} onPress={submit} />
+      {moment && <BirthChecks moment={moment} onChange={form.onChange} onAppear={showChecks} />}
+
       {warning}
       <DiscardGuard hasChanges={JSON.stringify(draft) !== JSON.stringify(start)} />
     </Screen>

@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     minWidth: tokens.size.touch,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
     borderRadius: tokens.radius.pill,
   },
   pill: {

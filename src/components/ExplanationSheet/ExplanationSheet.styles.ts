@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { tokens } from '@/tokens';
 
 export const styles = StyleSheet.create({
-  context: { marginTop: -tokens.space.tight },
   reason: {
     gap: 2,
     padding: 12,

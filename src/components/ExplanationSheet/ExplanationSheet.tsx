@@ -25,7 +25,7 @@ export function ExplanationSheet({ explanation, onClose }: ExplanationSheetProps
       badge={nature && <NaturePill nature={nature} label={t(`terms.nature.${nature}`)} />}
       onClose={onClose}
     >
-      <Text size="detail" tone="secondary" style={styles.context}>
+      <Text size="detail" tone="secondary">
         {context}
       </Text>
       <Text>{meaning}</Text>

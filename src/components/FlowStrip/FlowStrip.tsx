@@ -23,7 +23,7 @@ export interface FlowStripProps<Item extends Flow> {
   onSelect?: (index: number) => void;
 }
 
-const ITEM_WIDTH = { han: 60, latin: 96 };
+const ITEM_WIDTH = { han: 60, latin: 106 };
 
 /** Luck periods, years or months in a row that scrolls, each with its pillar and ten gods. */
 export function FlowStrip<Item extends Flow>({

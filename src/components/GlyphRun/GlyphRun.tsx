@@ -13,7 +13,7 @@ export interface GlyphRunProps {
   characters: readonly (Stem | Branch)[];
 }
 
-const SIZE = 22;
+const SIZE = 24;
 
 /** A few stems or branches side by side, over their pinyin in English. */
 export function GlyphRun({ characters }: GlyphRunProps): ReactElement {
@@ -28,7 +28,7 @@ export function GlyphRun({ characters }: GlyphRunProps): ReactElement {
         ))}
       </Text>
       {pinyin !== undefined && (
-        <Text size="small" tone="secondary" center>
+        <Text size="small" center>
           {pinyin}
         </Text>
       )}

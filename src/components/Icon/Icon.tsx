@@ -9,13 +9,24 @@ export interface IconProps {
   name: IconName;
   size?: number;
   color?: string;
+  /** Without it the icon is decoration, and whatever holds it carries the label. */
+  label?: string;
 }
 
-/** Decoration only: whatever holds it carries the label. */
 export function Icon({
   name,
   size = tokens.size.icon,
   color = tokens.color.secondary,
+  label,
 }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={color}
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+    />
+  );
 }

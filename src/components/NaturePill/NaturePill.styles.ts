@@ -15,9 +15,10 @@ export const styles = StyleSheet.create({
   },
   tight: { gap: 1, paddingHorizontal: 3 },
   stacked: {
-    width: '100%',
+    width: '98%',
     flexDirection: 'column',
-    paddingHorizontal: 0,
+    gap: 0,
+    paddingHorizontal: 2,
     paddingTop: 5,
     borderRadius: tokens.radius.field,
   },

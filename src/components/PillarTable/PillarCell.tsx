@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   type Branch,
   elementOf,
+  NATURES,
   type Pillar,
   type PillarName,
   spiritNature,
@@ -18,7 +19,7 @@ import { Glyph } from '../Glyph/Glyph';
 import { NaturePill } from '../NaturePill/NaturePill';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
-import type { ROWS, TableLayout } from './layout';
+import { fitPill, type ROWS, type TableLayout } from './layout';
 import { styles } from './PillarTable.styles';
 
 interface PillarCellProps {
@@ -31,13 +32,16 @@ interface PillarCellProps {
 
 const GLYPH_SIZE = 40;
 const GLYPH_MAX_SCALE = 1.25;
-/** The room that a star's pill needs with its full padding, and with its mark beside its name. */
-const ROOM_FOR_PILL = { padded: 79, han: 60, latin: 76 };
 const ROOM_FOR_SIDE_NOTE = 72;
+const ROOM_FOR_DETAIL = { han: 50, latin: 80 };
+
+/** Every English ten god takes two lines, so that hidden stems stay level across the pillars. */
+const twoLines = (name: string): string => `${name} \u00A0`.split(' ').slice(0, 2).join('\n');
 
 export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellProps): ReactNode {
   const { t } = useTranslation();
   const { room, isLatin } = layout;
+  const size = room < ROOM_FOR_DETAIL[isLatin ? 'latin' : 'han'] ? 'small' : 'detail';
   if (!pillar) return <UnknownCell row={row} />;
 
   function tappable(
@@ -55,7 +59,7 @@ export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellP
         style={isItem ? styles.item : styles.whole}
       >
         {content ?? (
-          <Text size="detail" center bold={row === 'tenGod' && name === 'day'}>
+          <Text size={size} center bold={row === 'tenGod' && name === 'day'}>
             {value}
           </Text>
         )}
@@ -78,11 +82,11 @@ export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellP
         tappable(
           { kind: row, pillar: name, stem },
           `${spelled(t, stem)} ${t(`terms.tenGod.${tenGod}`)}`,
-          <Text size="small" tone="secondary" center style={isLatin && styles.paragraph}>
-            <Glyph character={stem} size="detail" />
-            {isLatin ? ` ${pinyinOf(t, stem)}\n` : room > 44 && ' '}
-            <Text size={isLatin || room < 50 ? 'small' : 'detail'}>
-              {t(`terms.tenGod.${tenGod}`)}
+          <Text size="small" tone="secondary" center>
+            <Glyph character={stem} size={size} />
+            {isLatin ? ` ${pinyinOf(t, stem)}\n` : size === 'detail' && ' '}
+            <Text size={size}>
+              {isLatin ? twoLines(t(`terms.tenGod.${tenGod}`)) : t(`terms.tenGod.${tenGod}`)}
             </Text>
           </Text>,
           true,
@@ -96,7 +100,7 @@ export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellP
         { kind: row, pillar: name },
         spelled(t, ...pillar.voidPair),
         <>
-          <Text size="detail">{pillar.voidPair.join('')}</Text>
+          <Text size={size}>{pillar.voidPair.join('')}</Text>
           {isLatin && (
             <Text size="small" tone="secondary" center>
               {pinyinOf(t, ...pillar.voidPair)}
@@ -107,22 +111,19 @@ export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellP
     case 'nayin':
       return tappable({ kind: row, pillar: name }, t(`terms.nayin.${pillar.nayin}`));
     case 'spirit':
-      return pillar.spirits.map((spirit) => {
-        const nature = spiritNature(spirit);
-        const label = t(`terms.spirit.${spirit}`);
-        const stacked = room < ROOM_FOR_PILL[isLatin ? 'latin' : 'han'];
-        return tappable(
-          { kind: row, pillar: name, spirit },
-          label + t('common.separator') + t(`terms.nature.${nature}`),
-          <NaturePill
-            nature={nature}
-            label={stacked && !isLatin ? label.replace(/^(..)(..)$/, '$1\n$2') : label}
-            tight={isLatin || room < ROOM_FOR_PILL.padded}
-            stacked={stacked}
-          />,
-          true,
-        );
-      });
+      return NATURES.flatMap((nature) =>
+        pillar.spirits
+          .filter((spirit) => spiritNature(spirit) === nature)
+          .map((spirit) => {
+            const label = t(`terms.spirit.${spirit}`);
+            return tappable(
+              { kind: row, pillar: name, spirit },
+              label + t('common.separator') + t(`terms.nature.${nature}`),
+              <NaturePill nature={nature} {...fitPill(label, layout)} />,
+              true,
+            );
+          }),
+      );
   }
 }
 
@@ -138,7 +139,7 @@ function LargeGlyph({
   const pinyin = pinyinOf(t, character);
 
   return (
-    <View style={styles.glyph}>
+    <View style={[styles.glyph, !hasSideNote && styles.captioned]}>
       <Glyph serif character={character} size={GLYPH_SIZE} maxScale={GLYPH_MAX_SCALE} />
       {pinyin !== undefined && (
         <Text size="small" style={styles.underGlyph}>

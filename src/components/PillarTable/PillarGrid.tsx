@@ -20,7 +20,7 @@ interface PillarGridProps {
 
 const RULED: readonly Row[] = ['tenGod', 'hiddenStem', 'lifeStage', 'spirit'];
 const LISTS: readonly Row[] = ['hiddenStem', 'spirit'];
-const GLYPH_HEIGHT = 56;
+const GLYPH_HEIGHT = 60;
 const LIST_PADDING = 10;
 
 /**

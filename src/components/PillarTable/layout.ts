@@ -43,3 +43,24 @@ export function tableLayout(windowWidth: number, textScale: number, isLatin: boo
   const across = [4, 2].find((count) => roomWith(count) >= LEAST_ROOM[script]) ?? 1;
   return { scale, across, labelWidth, room: roomWith(across), isLatin };
 }
+
+/** What a pill takes beside its name: the mark, and its full or its tight padding. */
+const PILL_ROOM = { padded: 31, tight: 18 };
+const ROOM_FOR_LATIN_PILL = 125;
+
+/** How a star's name fits its column: on one line, on two, or under its mark. */
+export function fitPill(
+  name: string,
+  { room, isLatin }: TableLayout,
+): { label: string; tight: boolean; stacked: boolean } {
+  if (isLatin) return { label: name, tight: false, stacked: room < ROOM_FOR_LATIN_PILL };
+  const fits = (characters: number, beside: number): boolean =>
+    characters * tokens.font.small + beside <= room;
+  const splits = name.length === 4 && !fits(4, PILL_ROOM.tight);
+  const longest = splits ? 2 : name.length;
+  return {
+    label: splits ? `${name.slice(0, 2)}\n${name.slice(2)}` : name,
+    tight: !fits(longest, PILL_ROOM.padded),
+    stacked: !fits(longest, PILL_ROOM.tight),
+  };
+}

@@ -15,6 +15,8 @@ export interface ScreenBarProps {
   actions?: ReactNode;
   /** Makes the title a button, marked by a chevron. */
   onTitlePress?: () => void;
+  /** For a title that edits what it names: a pencil marks it, and this labels it. */
+  editLabel?: string;
   onBack?: () => void;
 }
 
@@ -26,6 +28,7 @@ export function ScreenBar({
   subtitle,
   actions,
   onTitlePress,
+  editLabel,
   onBack,
 }: ScreenBarProps): ReactElement {
   const { t } = useTranslation();
@@ -42,10 +45,12 @@ export function ScreenBar({
         >
           {title}
         </Text>
-        {onTitlePress && <Icon name="chevron-down" size={16} />}
+        {onTitlePress && (
+          <Icon name={editLabel ? 'create-outline' : 'chevron-down'} label={editLabel} size={18} />
+        )}
       </View>
       {subtitle !== undefined && (
-        <Text size="small" tone="secondary" numberOfLines={2} maxScale={BAR_MAX_SCALE}>
+        <Text size="small" tone="secondary" maxScale={BAR_MAX_SCALE}>
           {subtitle}
         </Text>
       )}

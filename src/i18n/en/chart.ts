@@ -3,7 +3,6 @@ import type { chart as original } from '../zh-Hant/chart';
 
 export const chart: Translation<typeof original> = {
   actions: { share: 'Share PDF', pairing: 'Compatibility', reading: 'Reading' },
-  edit: 'Edit',
   lunarBirthday:
     'The lunar year starts at New Year, and its day at midnight. A chart’s year and month follow the solar terms, and its day starts at 23:00, so the two can differ.',
   candidate: {

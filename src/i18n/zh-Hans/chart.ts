@@ -3,7 +3,6 @@ import type { chart as original } from '../zh-Hant/chart';
 
 export const chart: Translation<typeof original> = {
   actions: { share: '分享 PDF', pairing: '合盘', reading: '命盘解读' },
-  edit: '编辑',
   lunarBirthday:
     '农历的年从正月初一算起，日从午夜算起。八字的年、月则按节气，日从 23:00 算起，所以两者可能不同。',
   candidate: { label: '两种可能的命盘', before: '{{time}} 之前', after: '{{time}} 之后' },

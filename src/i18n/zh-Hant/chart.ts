@@ -1,6 +1,5 @@
 export const chart = {
   actions: { share: '分享 PDF', pairing: '合盤', reading: '命盤解讀' },
-  edit: '編輯',
   lunarBirthday:
     '農曆的年從正月初一算起，日從午夜算起。八字的年、月則依節氣，日從 23:00 算起，所以兩者可能不同。',
   candidate: { label: '兩種可能的命盤', before: '{{time}} 之前', after: '{{time}} 之後' },

@@ -1,0 +1,107 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { choose, openApp, openTab, pickWithSystem, press, storedData } from '@test/app';
+import { exampleProfile } from '@test/profiles';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { profilesTable } from '@/state/profiles';
+
+const storedProfiles = async () => (await storedData()).list(profilesTable);
+
+async function enterPerson(name = 'Example') {
+  await openApp('ProfileForm');
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await press('Male', 'radio');
+}
+
+test("the phone's picker reaches 1938, and the day is stored as picked", async () => {
+  await enterPerson('  Example ');
+  const picker = await pickWithSystem('Date of birth', '1938-08-10T12:00:00Z');
+  await pickWithSystem('Time of birth', '2000-01-01T23:30:00Z');
+  await press('Build chart');
+
+  expect(picker.timeZoneName).toBe('UTC');
+  expect(
+    [picker.minimumDate, picker.maximumDate].map((date) => date.toISOString().slice(0, 10)),
+  ).toEqual(['1900-01-01', '2100-12-31']);
+  expect(await screen.findByLabelText(/^Year Stem: 戊/)).toBeVisible();
+  expect(await storedProfiles()).toMatchObject([
+    {
+      name: 'Example',
+      birthSolar: '1938-08-10',
+      lunarMonth: 7,
+      lunarDay: 15,
+      birthHour: 23,
+      birthMinute: 30,
+      placeId: 'taiwan',
+    },
+  ]);
+});
+
+test('the minute is optional', async () => {
+  await enterPerson();
+  await pickWithSystem('Date of birth', '1990-02-04T12:00:00Z');
+  await pickWithSystem('Time of birth', '2000-01-01T10:30:00Z');
+  expect(screen.queryByText(/Was the birth before or after/)).toBeNull();
+
+  await press('Not sure of the minute', 'checkbox');
+  await press('Before', 'radio');
+  await press('Build chart');
+
+  expect(await screen.findByLabelText(/^Year Stem: 己/)).toBeVisible();
+  expect(await storedProfiles()).toMatchObject([
+    { birthHour: 10, birthMinute: null, termSide: 'before' },
+  ]);
+});
+
+test('lunar entry offers only the days of its month', async () => {
+  await enterPerson();
+  await press('Lunar', 'radio');
+  await choose('Year', '2020', 'Type a year');
+  await choose('Month', 'Month 4');
+  await press('Leap month', 'checkbox');
+  await press(/^Day:/);
+
+  expect(screen.getByRole('radio', { name: '29' })).toBeVisible();
+  expect(screen.queryByRole('radio', { name: '30' })).toBeNull();
+});
+
+test.each([
+  ['   ', 'Enter a name.'],
+  ['𠮷'.repeat(21), 'A name can have 20 characters. This one has 21.'],
+])('the name %j is refused, with the rest that is missing', async (name, message) => {
+  await enterPerson(name);
+  await press('Build chart');
+
+  expect(screen.getByText(message)).toBeVisible();
+  expect(screen.getByText('Choose the year, month and day.')).toBeVisible();
+  expect(await storedProfiles()).toEqual([]);
+});
+
+test('a failed save keeps what was typed, and a second try makes one profile', async () => {
+  await enterPerson();
+  await pickWithSystem('Date of birth', '1990-06-15T12:00:00Z');
+  await press('Unknown', 'radio');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await press('Build chart');
+  expect(await screen.findByText(/Could not save/)).toBeVisible();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Example');
+
+  await press('Build chart');
+  expect(await screen.findByLabelText('hour unknown')).toBeVisible();
+  expect(await storedProfiles()).toHaveLength(1);
+});
+
+test('the list deletes a profile after asking, and then says that it is empty', async () => {
+  const profile = exampleProfile({ name: 'Example' });
+  await (await storedData()).transact((tx) => tx.put(profilesTable, profile.id, profile));
+  await openApp();
+  await openTab('Profiles');
+  expect(await screen.findByText('Male · 1990-02-03 10:00 · Taiwan')).toBeVisible();
+
+  await press('Delete Example');
+  await press('Delete');
+
+  expect(await screen.findByText('No profiles yet')).toBeVisible();
+  expect(await storedProfiles()).toEqual([]);
+});
