@@ -6,9 +6,10 @@ import {
   type Person,
 } from '@/types/contract';
 
-import { followupFindings, pairingFindings, readingFindings } from '../../findings';
+import { followupFindings, pairingFindings, PLACEHOLDERS, readingFindings } from '../../findings';
 import type { Writer } from '../writer';
 import type { AskModel } from './client';
+import { withDoubts, withNames } from './finish';
 import { type Part, promptFor } from './prompts';
 
 /** Written side by side, since all eleven in one call would outlast the app's patience. */
@@ -19,11 +20,13 @@ const GROUPS: Aspect[][] = [
   ['relationships', 'trend'],
 ];
 
+const NAMING = `Call persons a and b ${PLACEHOLDERS.a} and ${PLACEHOLDERS.b}, as the facts do.`;
+
 const TASKS = {
   reading: 'Write these aspects of one person’s reading, addressed to that person.',
   pairing:
-    'Write this part of a comparison of persons a and b, for the given type of relationship. ' +
-    'Cite both charts. The score is settled: explain it, and give no other.',
+    'Write this part of a comparison of two people, for the given type of relationship. ' +
+    `Cite both charts. The score is settled: explain it, and give no other. ${NAMING}`,
   followup:
     'Answer "question" about the person or pair. "earlier" and "messages" hold the beginnings of ' +
     'what was already said. If the facts do not settle the question, say so.',
@@ -69,10 +72,11 @@ export function modelWriter(ask: AskModel): Writer {
         return promptFor(TASKS.reading, request.language, facts, context);
       });
       const replies = await ask(prompts, signal);
-      return {
-        aspects: ASPECTS.map((key) => ({ key, ...passageIn(replies, key) })),
-        writer: 'model',
-      };
+      const aspects = ASPECTS.map((key) => {
+        const passage = passageIn(replies, key);
+        return { key, ...(key === 'overview' ? withDoubts(passage, request) : passage) };
+      });
+      return { aspects, writer: 'model' };
     },
 
     async pairing(request, signal) {
@@ -85,23 +89,26 @@ export function modelWriter(ask: AskModel): Writer {
       const replies = await ask(prompts, signal);
       return {
         score,
-        strengths: passageIn(replies, 'strengths'),
-        challenges: passageIn(replies, 'challenges'),
-        advice: passageIn(replies, 'advice'),
+        strengths: withNames(withDoubts(passageIn(replies, 'strengths'), request), request),
+        challenges: withNames(passageIn(replies, 'challenges'), request),
+        advice: withNames(passageIn(replies, 'advice'), request),
         writer: 'model',
       };
     },
 
     async followup(request, signal) {
-      const { language, today, question } = request;
+      const { language, today, target, question } = request;
       const messages = request.messages.map((message) => ({
         role: message.role,
         text: beginning(message.role === 'user' ? message.text : message.plain, KEPT.message),
       }));
       const facts = { answer: followupFindings(request) };
       const context = { today, ...subjectOf(request), messages, question };
-      const replies = await ask([promptFor(TASKS.followup, language, facts, context)], signal);
-      return { ...passageIn(replies, 'answer'), writer: 'model' };
+      const isPair = target.kind === 'pairing';
+      const task = isPair ? `${TASKS.followup} ${NAMING}` : TASKS.followup;
+      const replies = await ask([promptFor(task, language, facts, context)], signal);
+      const answer = passageIn(replies, 'answer');
+      return { ...(isPair ? withNames(answer, target) : answer), writer: 'model' };
     },
   };
 }

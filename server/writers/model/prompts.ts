@@ -44,7 +44,7 @@ Reply with one JSON object that has each key of "facts". Each key holds:
 - "pro": for a practitioner, citing the stems, branches and terms of those facts.
 - "plain": the same meaning in everyday words, with no jargon.
 
-Write each text in ${style.language}, in ${style.length}, without Markdown or ids. Where a fact says that the birth hour is unknown or the chart is uncertain, say so. Speak of tendencies, not certainties. Give no medical diagnosis, no date of death or length of life, and no instruction to buy, sell or invest: if asked, decline and suggest a qualified professional.`;
+Write each text in ${style.language}, in ${style.length}, without Markdown or ids. Speak of tendencies, not certainties. Give no medical diagnosis, no date of death or length of life, and no instruction to buy, sell or invest: if asked, decline and suggest a qualified professional.`;
 }
 
 function partSchema(facts: Finding[], language: Language): z.ZodType<Part> {
