@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useRef, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
@@ -24,46 +22,42 @@ export function DivinationScreen(): ReactElement {
   const { t } = useTranslation();
   const page = useRef<ScrollView>(null);
   const [result, setResult] = useState<Divination>();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(divinationSchema),
-    defaultValues: BLANK,
-  });
-  const cast = handleSubmit(({ upper, lower, line }) => {
+  const [typed, setTyped] = useState(BLANK);
+  const [hasTried, setHasTried] = useState(false);
+  const numbers = divinationSchema.safeParse(typed);
+  const wrong = hasTried ? numbers.error?.issues.map(({ path }) => path[0]) : undefined;
+
+  function cast(): void {
+    setHasTried(true);
+    if (!numbers.success) return;
     Keyboard.dismiss();
-    setResult(divine(upper, lower, line));
-  });
+    setResult(divine(numbers.data.upper, numbers.data.lower, numbers.data.line));
+  }
 
   return (
     <Screen title={t('tools.divination.title')} scrollRef={page}>
       <Card>
         <Text>{t('tools.divination.prompt')}</Text>
         {keysOf(BLANK).map((name) => (
-          <Controller
+          <Field
             key={name}
-            control={control}
-            name={name}
-            render={({ field: { ref, value, onChange }, fieldState: { invalid } }) => (
-              <Field
-                label={t(`tools.divination.number.${name}`)}
-                error={invalid ? t('errors.engine.notPositiveWhole') : undefined}
-              >
-                <TextBox
-                  ref={ref}
-                  label={t(`tools.divination.number.${name}`)}
-                  inputMode="numeric"
-                  value={value}
-                  onChangeText={(text) => {
-                    setResult(undefined);
-                    onChange(text);
-                  }}
-                  onSubmitEditing={() => void cast()}
-                />
-              </Field>
-            )}
-          />
+            label={t(`tools.divination.number.${name}`)}
+            error={wrong?.includes(name) ? t('errors.engine.notPositiveWhole') : undefined}
+          >
+            <TextBox
+              label={t(`tools.divination.number.${name}`)}
+              inputMode="numeric"
+              value={typed[name]}
+              onChangeText={(text) => {
+                setResult(undefined);
+                setTyped((now) => ({ ...now, [name]: text }));
+              }}
+              onSubmitEditing={cast}
+            />
+          </Field>
         ))}
       </Card>
-      <Button label={t('tools.divination.cast')} onPress={() => void cast()} />
+      <Button label={t('tools.divination.cast')} onPress={cast} />
       {result && (
         <Stack
           onLayout={({ nativeEvent }) =>
