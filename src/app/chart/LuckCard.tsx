@@ -13,6 +13,7 @@ import {
   monthlyFlows,
   monthlyFlowStart,
 } from '@/engine';
+import { luckKey, luckSummary } from '@/i18n/chart';
 import { shortDateText } from '@/i18n/dates';
 import { useToday } from '@/state/today';
 
@@ -22,17 +23,12 @@ interface LuckProps {
 
 export function LuckCard({ chart }: LuckProps): ReactElement {
   const { t } = useTranslation();
-  const { years, months, direction, isApproximate, startDate } = chart.luck;
-  const summary = t(isApproximate ? 'chart.luck.roughStart' : 'chart.luck.start', {
-    years,
-    months,
-    direction: t(`terms.direction.${direction}`),
-  });
+  const { startDate, direction } = chart.luck;
 
   return (
-    <FoldCard title={t('chart.luck.title')} summary={summary}>
+    <FoldCard title={t('chart.luck.title')} summary={luckSummary(t, chart)}>
       <Flows key={startDate + direction} chart={chart} />
-      <Notice>{t(isApproximate ? 'chart.luck.roughKey' : 'chart.luck.key', { startDate })}</Notice>
+      <Notice>{luckKey(t, chart)}</Notice>
     </FoldCard>
   );
 }

@@ -3,3 +3,4 @@ export type { Explanation, Topic } from './explanation';
 export { type NoteText, noteText } from './notes';
 export { relationName, relationText } from './relations';
 export { strengthReason } from './verdicts';
+export { luckKey, luckSummary, strengthSummary } from './summaries';
