@@ -11,6 +11,8 @@ import { chromiumOptions } from './chromium';
 
 const SOURCE_FONT =
   require.resolve('@expo-google-fonts/noto-serif-sc/600SemiBold/NotoSerifSC_600SemiBold.ttf');
+/** The entries of a font's name table that hold its licence. */
+const LICENCE_NAMES = [13, 14];
 const ICON_CHARACTER = '曆';
 
 interface IconSpec {
@@ -49,7 +51,7 @@ function drawIcon({ scale, ground = 'none', ink }: IconSpec): string {
 async function main(): Promise<void> {
   const source = await readFile(SOURCE_FONT);
   const cut = (text: string): Promise<Buffer> =>
-    subsetFont(source, text, { targetFormat: 'truetype' });
+    subsetFont(source, text, { targetFormat: 'truetype', preserveNameIds: LICENCE_NAMES });
   await writeFile(
     `assets/fonts/${tokens.font.serifFamily}.ttf`,
     await cut([...STEMS, ...BRANCHES, '—'].join('')),

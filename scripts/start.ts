@@ -34,7 +34,16 @@ concurrently(
     {
       name: 'app',
       command: `expo start --go --port ${appPort} --host ${phone ? 'lan' : 'localhost'}`,
-      env: { EXPO_PUBLIC_DEMO: '1', EXPO_PUBLIC_API_URL: backend, EXPO_NO_TELEMETRY: '1' },
+      // Expo draws its QR code only when it has the terminal to itself.
+      raw: true,
+      env: {
+        EXPO_PUBLIC_DEMO: '1',
+        EXPO_PUBLIC_API_URL: backend,
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_OFFLINE: '1',
+        // A browser needs neither Expo's debugger, which it would download, nor its adverts on the LAN.
+        EXPO_UNSTABLE_HEADLESS: phone ? '0' : '1',
+      },
     },
   ],
   { killOthersOn: ['failure', 'success'] },

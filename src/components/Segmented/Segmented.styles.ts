@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: 6,
+    paddingVertical: 4,
     borderRadius: tokens.radius.pill,
   },
   selected: { backgroundColor: tokens.color.selected },
