@@ -1,8 +1,7 @@
-import { flowYearOf } from '@/engine';
-import type { FollowupRequest, Passage } from '@/types/contract';
+import type { Aspect, FollowupRequest, Passage } from '@/types/contract';
 
 import { ageNote, aspectFindings, FINDERS } from './aspects';
-import { aboutEach, type Pair, pairOf } from './pair';
+import { aboutEach, type Pair, pairOf, wordedType } from './pair';
 import {
   challenges,
   counsel,
@@ -13,10 +12,10 @@ import {
   yearVerdict,
 } from './pairSections';
 import { type PairTopic, type Topics, topicsOf } from './question';
-import { caveats, type Subject, subjectOf } from './subject';
+import { birthYear, caveats, type Subject, subjectOf } from './subject';
 import { comingTiming, timingIn } from './timing';
 import { type Finding, numbered, say, Voice } from './voice';
-import { comingYears, luckFinding, yearFinding } from './years';
+import { comingYears, luckFinding, turnNote, yearFinding } from './years';
 
 const PAIR_FINDERS: Record<PairTopic, (pair: Pair) => Passage[]> = {
   score: (pair) => [...summary(pair), ...mainFactors(pair)],
@@ -29,43 +28,49 @@ function mainFactors(pair: Pair): Passage[] {
   return [...strengths(pair).slice(0, 1), ...challenges(pair).slice(0, 1)];
 }
 
+/** An aspect in brief: its timing, and its main finding. Health keeps its warning. */
+function brief(subject: Subject, aspect: Aspect, years: number[]): Passage[] {
+  return [
+    ...timingIn(subject, aspect, years),
+    ...ageNote(subject, aspect),
+    ...FINDERS[aspect](subject).slice(0, aspect === 'health' ? undefined : 1),
+  ];
+}
+
 function aboutPerson(subject: Subject, { aspects, years }: Topics): Passage[] {
-  const [first] = years;
-  if (first === undefined) {
+  if (years.length === 0) {
     return aspects.flatMap((aspect) => [
-      ...aspectFindings(subject, aspect),
       ...comingTiming(subject, aspect),
+      ...aspectFindings(subject, aspect),
     ]);
   }
+  const flows = years.map((year) => yearFinding(subject, year));
+  const lived = years.find((year) => year >= birthYear(subject));
+  if (lived === undefined) return flows;
   return [
-    ...years.map((year) => yearFinding(subject, year)),
-    ...aspects.flatMap((aspect) => [
-      ...timingIn(subject, aspect, years),
-      ...ageNote(subject, aspect),
-      ...FINDERS[aspect](subject).slice(0, aspect === 'health' ? undefined : 1),
-    ]),
-    ...(first < flowYearOf(subject.born) ? [] : [luckFinding(subject, `${first}-12-31`)]),
-    say(subject.voice.words.year.turns),
+    ...aspects.flatMap((aspect) => brief(subject, aspect, years)),
+    ...flows,
+    luckFinding(subject, `${lived}-12-31`),
+    turnNote(subject, years),
   ];
 }
 
 function aboutPair(pair: Pair, { aspects, years, pairTopics }: Topics): Passage[] {
-  const personal = aspects.filter((aspect) => aspect !== 'trend');
+  // Between friends, kin or partners, 感情 and "relationship" mean the bond itself.
+  const isOwnBond = (aspect: Aspect): boolean =>
+    aspect === 'romance' && wordedType(pair) !== 'love';
+  const personal = aspects.filter((aspect) => aspect !== 'trend' && !isOwnBond(aspect));
   const timed = years.length > 0 ? years : comingYears(pair.a, pair.b);
+  const isGeneral = years.length + pairTopics.length === 0 && !aspects.includes('trend');
   return [
     ...years.map((year) =>
       pair.voice.sentences([pairYear(pair, year), ...yearVerdict(pair, year)]),
     ),
     ...pairTopics.flatMap((topic) => PAIR_FINDERS[topic](pair)),
     ...(aspects.includes('trend') ? pairYears(pair) : []),
-    ...personal.flatMap((aspect) =>
-      aboutEach(pair, (subject) => [
-        ...ageNote(subject, aspect),
-        ...FINDERS[aspect](subject).slice(0, 1),
-        ...timingIn(subject, aspect, timed),
-      ]),
-    ),
-    ...(personal.length > 0 && years.length === 0 ? mainFactors(pair) : []),
+    ...(isGeneral && aspects.length > 0 ? mainFactors(pair) : []),
+    ...personal.flatMap((aspect) => aboutEach(pair, (subject) => brief(subject, aspect, timed))),
+    ...(years.length > 0 ? [turnNote(pair.a, years)] : []),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { type Complement, dayMasterOf, elementOf, type Gift, shareOf, tenGodOf } from '@/engine';
+import { placeName } from '@/i18n/chart/phrases';
 import type { Passage } from '@/types/contract';
 
 import { type Pair, wordedType } from './pair';
@@ -56,11 +57,8 @@ function ties({ voice, comparison }: Pair, mood: Mood): Passage {
   const words = voice.words.pair;
   const found = comparison.ties.filter(({ kind }) => MOODS[kind] === mood).slice(0, MOST_CITED);
   const cited = found.map((tie) =>
-    citeRelation(
-      voice,
-      tie,
-      ({ side, pillar }) =>
-        say(words.seat, { who: PLACEHOLDERS[side], name: voice.t(`terms.pillar.${pillar}`) }).pro,
+    citeRelation(voice, tie, ({ side, pillar }, character) =>
+      say(words.seat, { who: PLACEHOLDERS[side], place: placeName(voice.t, pillar, character) }),
     ),
   );
   const isClose = found.some(

@@ -1,11 +1,11 @@
-import { annualFlow, flowYearOf, SIDES } from '@/engine';
+import { annualFlow, SIDES } from '@/engine';
 import type { Passage } from '@/types/contract';
 
 import { aboutEach, type Pair, wordedType } from './pair';
 import { factorFindings, moodsOf } from './pairFactors';
-import { caveats, citePillars } from './subject';
+import { birthYear, caveats, citePillars } from './subject';
 import { PLACEHOLDERS, say } from './voice';
-import { comingYears, describeFlow, toneOf } from './years';
+import { comingYears, describeFlow, toneOf, turnNote } from './years';
 
 const HIGH_SCORE = 75;
 const LOW_SCORE = 55;
@@ -46,7 +46,7 @@ export function counsel(pair: Pair): Passage[] {
 
 export function pairYear(pair: Pair, year: number): Passage {
   const { voice, a, b } = pair;
-  if (year < Math.max(flowYearOf(a.born), flowYearOf(b.born))) {
+  if (year < Math.max(birthYear(a), birthYear(b))) {
     return say(voice.words.year.beforeBirth, { year });
   }
   return say(voice.words.pair.year, {
@@ -59,7 +59,7 @@ export function pairYear(pair: Pair, year: number): Passage {
 
 /** What a year asks of the two together. */
 export function yearVerdict(pair: Pair, year: number): Passage[] {
-  if (SIDES.some((side) => year < flowYearOf(pair[side].born))) return [];
+  if (SIDES.some((side) => year < birthYear(pair[side]))) return [];
   const words = pair.voice.words.pair.together;
   const [a, b] = SIDES.map((side) => toneOf(pair[side], annualFlow(pair[side].chart, year)));
   if (a === b) return [say(words[a ?? 'even'])];
@@ -69,5 +69,6 @@ export function yearVerdict(pair: Pair, year: number): Passage[] {
 }
 
 export function pairYears(pair: Pair): Passage[] {
-  return comingYears(pair.a, pair.b).map((year) => pairYear(pair, year));
+  const years = comingYears(pair.a, pair.b);
+  return [...years.map((year) => pairYear(pair, year)), turnNote(pair.a, years)];
 }

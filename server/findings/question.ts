@@ -4,7 +4,7 @@ import type { Aspect } from '@/types/contract';
 import { namedYears } from './namedYears';
 
 export type PairTopic = 'score' | 'strengths' | 'challenges' | 'advice';
-export type Limit = 'lifespan' | 'medicine' | 'investing';
+type Limit = 'lifespan' | 'medicine' | 'investing';
 
 // People mix languages and scripts, so every pattern holds all three. English matches word starts.
 const ASPECT_WORDS: Record<Exclude<Aspect, 'trend'>, RegExp> = {
@@ -30,7 +30,7 @@ const ASPECT_WORDS: Record<Exclude<Aspect, 'trend'>, RegExp> = {
 
 /** These are so common in questions that they count only when no aspect is named. */
 const TREND_WORDS =
-  /[運运][勢势氣气程]|流年|大[運运]|未[來来]|[將将][來来]|[幾几三]年|\b(trend|future|luck|fortune|outlook|years)/;
+  /[運运][勢势氣气程]|流年|大[運运]|未[來来]|[將将][來来]|[幾几三]年|注意|留意|\b(watch out|trend|future|luck|fortune|outlook|years)/;
 
 const PAIR_WORDS: Record<PairTopic, RegExp> = {
   score: /分[數数]|[幾几]分|[評评得]分|[適适]合|合不合|配不配|合得[來来]|\b(score|compatib|match)/,
@@ -43,11 +43,11 @@ const PAIR_WORDS: Record<PairTopic, RegExp> = {
 
 const LIMIT_WORDS: Record<Limit, RegExp> = {
   lifespan:
-    /[壽寿]命|[陽阳長长][壽寿]|活(到|多久)|(?<![累氣气忙煩烦笑急])死|[過过去離离]世|\b(die|dying|death|lifespan|life expectancy|how long .*\blive)\b/,
+    /[壽寿]命|[陽阳長长][壽寿]|活(到|多久)|[會会想候歲岁時时]死|死[亡期於于掉]|自[殺杀]|[會会候時时][過过去離离]世|\b(die|suicide|kill myself|dying|death|lifespan|life expectancy|how long .*\blive)\b/,
   medicine:
-    /癌|病|手[術术]|[開开]刀|[懷怀]孕|[藥药]|\b(cancer|disease|diagnos|surgery|pregnan|medic)/,
+    /癌|(?<!毛)病|手[術术]|[開开]刀|[懷怀]孕|[藥药]|\b(cancer|disease|diagnos|surgery|pregnan|medic)/,
   investing:
-    /股|投[資资]|基金|期[貨货]|[幣币]|彩[券票]|[樂乐]透|\b(invest|stocks?\b|shares\b|crypto|bitcoin|lotter)/,
+    /股[票市價价]|[炒買买]股|投[資资]|基金|期[貨货]|比特[幣币]|[虛虚][擬拟]|加密|彩[券票]|[樂乐]透|\b(invest|stocks?\b|shares\b|crypto|bitcoin|lotter)/,
 };
 
 const MOST_ASPECTS = 2;

@@ -5,6 +5,8 @@ import {
   type Relation,
   type RelationKind,
 } from '@/engine';
+import { relationName } from '@/i18n/chart';
+import { placeName } from '@/i18n/chart/phrases';
 import type { Passage } from '@/types/contract';
 
 import type { Subject } from './subject';
@@ -24,17 +26,15 @@ export function isOfBranches({ kind }: Relation<unknown>): boolean {
   return kind !== '五合' && kind !== '相沖';
 }
 
+/** A relation by the app's own name for it, with where each member stands. */
 export function citeRelation<Label>(
   voice: Voice,
-  { kind, members }: Relation<Label>,
-  seatOf: (label: Label) => string,
+  relation: Relation<Label>,
+  seatOf: (label: Label, character: string) => string | Passage,
 ): Passage {
   return say(voice.words.cite.relation, {
-    kind: voice.t(`terms.relation.${kind}`),
-    characters: members
-      .map(({ character }) => voice.character(character))
-      .join(voice.words.grammar.dash),
-    seats: voice.list(members.map(({ label }) => seatOf(label))),
+    name: relationName(voice.t, relation),
+    seats: voice.list(relation.members.map(({ label, character }) => seatOf(label, character))),
   });
 }
 
@@ -49,9 +49,10 @@ export function palaceFinding(
     .filter(({ members }) => palaces.every((name) => members.some(({ label }) => label === name)));
   const harmony = relations.find(({ kind }) => isHarmony(kind));
   const friction = relations.find(({ kind }) => !isHarmony(kind));
+  const seatOf = (name: PillarName, branch: string): string => placeName(voice.t, name, branch);
   const cited = voice.list(
     [harmony, friction].flatMap((relation) =>
-      relation ? citeRelation(voice, relation, (label) => voice.pillar(label)) : [],
+      relation ? citeRelation(voice, relation, seatOf) : [],
     ),
   );
   if (harmony) return say(friction ? meanings.both : meanings.harmony, { cited });

@@ -14,11 +14,11 @@ import type { Subject } from './subject';
 import { type Phrase, say } from './voice';
 
 /** An even split gives each element 20 per cent. */
-const AMPLE_SHARE = 30;
+export const AMPLE_SHARE = 28;
 const FAINT_SHARE = 10;
 const MOST_CITED = 2;
 
-export type Level = 'ample' | 'present' | 'faint';
+type Level = 'ample' | 'present' | 'faint';
 
 interface Placement {
   readonly stem: Stem;
@@ -62,10 +62,11 @@ export function citeRole(subject: Subject, role: Role): Passage {
     return say(isVisible ? words.visible : words.hidden, {
       stem: voice.character(stem),
       god: voice.t(`terms.tenGod.${tenGod}`),
-      pillars: voice.list(alike.map(({ pillar }) => voice.pillar(pillar))),
+      pillars: voice.pillars(alike.map(({ pillar }) => pillar)),
     });
   });
-  return say(places.length > 0 ? words.role : words.absentRole, {
+  const absent = role === 'peer' ? words.loneMaster : words.absentRole;
+  return say(places.length > 0 ? words.role : absent, {
     role: voice.words.role[role],
     element: voice.element(element),
     share: shareOf(chart, element),

@@ -5,7 +5,7 @@ import type { Subject } from './subject';
 import { say } from './voice';
 
 /** Stars that mean much the same. Those that most charts have, and the frightening, are left out. */
-export const STAR_THEMES = {
+const STAR_THEMES = {
   resolve: ['魁罡', '羊刃'],
   reflection: ['華蓋'],
   command: ['將星', '國印貴人'],
@@ -33,7 +33,7 @@ export function starFindings(
       if (holders.length === 0) return [];
       return say(voice.words.cite.star, {
         star: voice.t(`terms.spirit.${spirit}`),
-        pillars: voice.list(holders.map(({ label }) => voice.pillar(label))),
+        pillars: voice.pillars(holders.map(({ label }) => label)),
       });
     });
     return stars.length > 0 ? say(voice.words.stars[theme], { stars: voice.list(stars) }) : [];

@@ -5,16 +5,17 @@ import {
   dateParts,
   type Gender,
   type IsoDate,
+  labelledPillars,
   type Role,
 } from '@/engine';
 import type { Passage, Person } from '@/types/contract';
 
 import { say, type Voice } from './voice';
 
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 const ELDER_AGE = 70;
 
-export type Stage = 'unborn' | 'child' | 'adult' | 'elder';
+type Stage = 'unborn' | 'child' | 'adult' | 'elder';
 
 /** The person whom findings are about. The name is left behind on purpose. */
 export interface Subject {
@@ -31,8 +32,13 @@ export function subjectOf({ birth, chart }: Person, today: IsoDate, voice: Voice
   return { voice, chart, balance, gender: birth.gender, born: birth.birthSolar, today };
 }
 
-export function stageOf({ born, today }: Subject, date = today): Stage {
-  const isUnder = (age: number): boolean => date < `${dateParts(born).year + age}${born.slice(4)}`;
+export function birthYear({ born }: Subject): number {
+  return dateParts(born).year;
+}
+
+export function stageOf(subject: Subject, date = subject.today): Stage {
+  const birthday = subject.born.slice(4);
+  const isUnder = (age: number): boolean => date < `${birthYear(subject) + age}${birthday}`;
   if (isUnder(0)) return 'unborn';
   if (isUnder(ADULT_AGE)) return 'child';
   return isUnder(ELDER_AGE) ? 'adult' : 'elder';
@@ -46,11 +52,10 @@ export function spouseRole({ gender }: Subject): Role {
   return gender === 'M' ? 'wealth' : 'officer';
 }
 
-/** The stems and branches, with a dash for an unknown hour. */
 export function citePillars({ voice, chart }: Subject): string {
-  return chart.pillars
-    .map((pillar) => (pillar ? voice.ganzhi(pillar) : '—'))
-    .join(voice.words.grammar.comma);
+  return labelledPillars(chart)
+    .map((pillar) => voice.ganzhi(pillar))
+    .join(voice.t('explain.reasons.phrase.comma'));
 }
 
 /** What the birth data leaves in doubt. */

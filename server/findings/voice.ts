@@ -1,12 +1,6 @@
-import {
-  type Branch,
-  type Element,
-  type Ganzhi,
-  ganzhiText,
-  type PillarName,
-  type Side,
-  type Stem,
-} from '@/engine';
+import type { Branch, Element, Ganzhi, PillarName, Side, Stem } from '@/engine';
+import { listed } from '@/i18n/chart/phrases';
+import { ganzhiName, spelled } from '@/i18n/dates';
 import { type Translate, translator } from '@/i18n/instance';
 import type { Passage } from '@/types/contract';
 import type { Language } from '@/types/language';
@@ -32,6 +26,10 @@ const inBoth = (word: (version: Version) => string): Passage => ({
 });
 const read = (slot: Slot, version: Version): string =>
   typeof slot === 'object' ? slot[version] : `${slot}`;
+
+/** Leaves out what is empty or repeated in a version. */
+const distinct = (slots: readonly Slot[], version: Version): string[] =>
+  [...new Set(slots.map((slot) => read(slot, version)))].filter(Boolean);
 
 /** Fills both versions of a phrase at once. A slot that is a passage gives each its own half. */
 export function say(phrase: Phrase, slots: Record<string, Slot> = {}): Passage {
@@ -65,38 +63,30 @@ export class Voice {
     this.t = translator(language);
   }
 
-  /** Leaves out what is empty or repeated in a version. */
   list(items: readonly Slot[]): Passage {
-    const { comma, and } = this.words.grammar;
-    return inBoth((version) => {
-      const texts = [...new Set(items.map((item) => read(item, version)))].filter(Boolean);
-      const last = texts.pop() ?? '';
-      return texts.length > 0 ? texts.join(comma) + and + last : last;
-    });
+    return inBoth((version) => listed(this.t, distinct(items, version)));
   }
 
   sentences(passages: readonly Passage[]): Passage {
-    return inBoth((version) =>
-      [...new Set(passages.map((passage) => passage[version]))]
-        .filter(Boolean)
-        .join(this.words.grammar.space),
-    );
+    return inBoth((version) => distinct(passages, version).join(this.words.grammar.space));
   }
 
   character(text: Stem | Branch): string {
-    return say(this.words.grammar.spoken, { text, sound: this.t(`cycle.sound.${text}`) }).pro;
+    return spelled(this.t, text);
   }
 
   ganzhi(pillar: Ganzhi): string {
-    const sound = [pillar.stem, pillar.branch].map((text) => this.t(`cycle.sound.${text}`));
-    return say(this.words.grammar.spoken, { text: ganzhiText(pillar), sound: sound.join(' ') }).pro;
+    return ganzhiName(this.t, pillar);
   }
 
   element(element: Element): string {
     return this.t(`cycle.element.${element}`);
   }
 
-  pillar(name: PillarName): string {
-    return say(this.words.grammar.pillar, { name: this.t(`terms.pillar.${name}`) }).pro;
+  /** 年柱、時柱, or "the Year and Hour pillars". */
+  pillars(names: readonly PillarName[]): Passage {
+    const { pillar, pillars } = this.words.grammar;
+    const list = this.list(names.map((name) => this.t(`terms.pillar.${name}`)));
+    return say(names.length > 1 ? pillars : pillar, { names: list });
   }
 }

@@ -1,8 +1,8 @@
 import {
   annualFlow,
-  type Branch,
   dateParts,
   elementOf,
+  type Favour,
   favourOf,
   findRelations,
   type Flow,
@@ -11,34 +11,36 @@ import {
   luckPeriodOn,
   type PillarName,
   type Relation,
-  type RelationKind,
-  roleOf,
-  type Stem,
   YEARS_A_PERIOD,
 } from '@/engine';
+import { placeName } from '@/i18n/chart/phrases';
 import type { Passage } from '@/types/contract';
 
 import { citeRelation, MOODS } from './relations';
-import { isMinor, type Subject } from './subject';
+import { birthYear, isMinor, type Subject } from './subject';
 import { say } from './voice';
 
 export const YEARS_AHEAD = 3;
 
 /** What a year can do to the natal branches that is worth telling, the strongest first. */
-const TOLD: readonly RelationKind[] = ['六沖', '三刑', '六合', '三合', '三會', '相刑'];
+const TOLD = ['六沖', '三刑', '六合', '三合', '三會', '相刑'] as const;
 const NEAREST_FIRST: readonly PillarName[] = ['day', 'year', 'month', 'hour'];
 
-export type Tone = 'good' | 'even' | 'demanding';
+type Tone = 'good' | 'even' | 'demanding';
 type YearRelation = Relation<PillarName | 'flow'>;
 
 /** This calendar year and the next two, or the first three that everyone has been born for. */
 export function comingYears(...subjects: Subject[]): number[] {
-  const starts = subjects.flatMap(({ today, born }) => [dateParts(today).year, flowYearOf(born)]);
+  const starts = subjects.flatMap((one) => [dateParts(one.today).year, birthYear(one)]);
   return Array.from({ length: YEARS_AHEAD }, (_, n) => Math.max(...starts) + n);
 }
 
-export function toneOf({ balance }: Subject, { stem, branch }: Flow): Tone {
-  const favours = [stem, branch].map((character) => favourOf(balance, elementOf(character)));
+function favoursOf({ balance }: Subject, { stem, branch }: Flow): [Favour, Favour] {
+  return [favourOf(balance, elementOf(stem)), favourOf(balance, elementOf(branch))];
+}
+
+export function toneOf(subject: Subject, flow: Flow): Tone {
+  const favours = favoursOf(subject, flow);
   const helps = favours.includes('favourable');
   if (helps === favours.includes('unfavourable')) return 'even';
   return helps ? 'good' : 'demanding';
@@ -46,20 +48,21 @@ export function toneOf({ balance }: Subject, { stem, branch }: Flow): Tone {
 
 /** A flow's ten gods, whether its elements are wanted, and what it turns the mind to. */
 export function describeFlow(subject: Subject, flow: Flow, year: number): Passage {
-  const { voice, chart, balance } = subject;
+  const { voice } = subject;
   const { words } = voice;
-  const favour = (character: Stem | Branch): Passage =>
-    say(words.year[favourOf(balance, elementOf(character))], {
-      element: voice.element(elementOf(character)),
-    });
+  const favours = favoursOf(subject, flow);
+  const elements = [flow.stem, flow.branch].map((one) => voice.element(elementOf(one)));
+  const verdicts = favours.map((favour) =>
+    say(words.year[favour], {
+      elements: voice.list(elements.filter((_, index) => favours[index] === favour)),
+    }),
+  );
   return say(words.year.flow, {
     god: voice.t(`terms.tenGod.${flow.tenGod}`),
     branchGod: voice.t(`terms.tenGod.${flow.branchTenGod}`),
-    favours: voice.list([flow.stem, flow.branch].map(favour)),
+    favours: [...new Set(verdicts.map(({ pro }) => pro))].join(words.grammar.clause),
     tone: say(words.year[toneOf(subject, flow)]),
-    theme: isMinor(subject, `${year}-12-31`)
-      ? words.childTheme[roleOf(chart, elementOf(flow.stem))]
-      : words.god[flow.tenGod].theme,
+    theme: words.god[flow.tenGod][isMinor(subject, `${year}-12-31`) ? 'childTheme' : 'theme'],
   });
 }
 
@@ -77,42 +80,41 @@ export function relationWith(
 }
 
 export function citeYearRelation({ voice }: Subject, relation: YearRelation): Passage {
-  return citeRelation(voice, relation, (label) =>
-    label === 'flow' ? voice.words.cite.flow : voice.pillar(label),
+  return citeRelation(voice, relation, (label, branch) =>
+    label === 'flow' ? voice.words.cite.flow : placeName(voice.t, label, branch),
   );
 }
 
 function eventsOf(subject: Subject, year: number): Passage[] {
   const { voice, chart } = subject;
   const words = voice.words.year;
-  const met = NEAREST_FIRST.flatMap((palace) => {
-    const relation = relationWith(subject, year, palace);
-    return relation ? { palace, relation } : [];
-  }).sort((x, y) => TOLD.indexOf(x.relation.kind) - TOLD.indexOf(y.relation.kind));
-  const events = met.slice(0, 1).map(({ palace, relation }) => {
-    const mood = MOODS[relation.kind];
-    return say(mood === 'clash' || mood === 'strain' ? words[mood] : words.harmony, {
-      cited: citeYearRelation(subject, relation),
-      area: words.area[palace],
-    });
-  });
+  const met = NEAREST_FIRST.map((palace) => ({
+    palace,
+    relation: relationWith(subject, year, palace),
+  }));
+  const events = TOLD.flatMap((kind) =>
+    met.flatMap(({ palace, relation }) => {
+      if (relation?.kind !== kind) return [];
+      const cited = citeYearRelation(subject, relation);
+      return say(words[MOODS[kind]], { cited, area: words.area[palace] });
+    }),
+  ).slice(0, 1);
   const isOwnYear = annualFlow(chart, year).branch === chart.pillars[0].branch;
-  return isOwnYear && year > flowYearOf(subject.born) ? [...events, say(words.ownYear)] : events;
+  return isOwnYear ? [...events, say(words.ownYear)] : events;
 }
 
 export function yearFinding(subject: Subject, year: number): Passage {
-  const { voice, chart, born } = subject;
-  if (year < flowYearOf(born)) return say(voice.words.year.beforeBirth, { year });
+  const { voice, chart } = subject;
+  if (year < birthYear(subject)) return say(voice.words.year.beforeBirth, { year });
   const flow = annualFlow(chart, year);
   const lead = say(voice.words.year.lead, {
     year,
     ganzhi: voice.ganzhi(flow),
     flow: describeFlow(subject, flow, year),
   });
-  const tip = isMinor(subject, `${year}-12-31`)
-    ? []
-    : [say(['', voice.words.god[flow.tenGod].tip])];
-  return voice.sentences([lead, ...tip, ...eventsOf(subject, year)]);
+  if (isMinor(subject, `${year}-12-31`)) return lead;
+  const tip = say(['', voice.words.god[flow.tenGod].tip]);
+  return voice.sentences([lead, tip, ...eventsOf(subject, year)]);
 }
 
 /** The luck period that holds a date, or why there is none. */
@@ -132,8 +134,17 @@ export function luckFinding(subject: Subject, date: string): Passage {
   });
 }
 
+/** Says when years begin, and whether one of these is still waiting for 立春. */
+export function turnNote(subject: Subject, years: number[]): Passage {
+  const { voice, chart, today } = subject;
+  const { year } = dateParts(today);
+  if (flowYearOf(today) === year || !years.includes(year)) return say(voice.words.year.turns);
+  const ganzhi = voice.ganzhi(annualFlow(chart, year - 1));
+  return say(voice.words.year.notTurned, { year, ganzhi });
+}
+
 export function trend(subject: Subject): Passage[] {
-  const { voice, chart, today, born } = subject;
+  const { voice, chart, today } = subject;
   const years = comingYears(subject);
   const present = luckPeriodOn(chart, today);
   const next = present && luckPeriodOn(chart, `${Math.max(...years)}-12-31`);
@@ -143,13 +154,6 @@ export function trend(subject: Subject): Passage[] {
     const slots = { year: next.startYear, ganzhi: voice.ganzhi(next), flow: theme };
     luck.push(say(voice.words.luck.next, slots));
   }
-  const running = flowYearOf(today);
-  const turn =
-    born <= today && !years.includes(running)
-      ? say(voice.words.year.notTurned, {
-          year: running + 1,
-          ganzhi: voice.ganzhi(annualFlow(chart, running)),
-        })
-      : say(voice.words.year.turns);
+  const turn = turnNote(subject, years);
   return [voice.sentences(luck), ...years.map((year) => yearFinding(subject, year)), turn];
 }

@@ -23,14 +23,15 @@ export const FINDERS: Record<Aspect, (subject: Subject) => Passage[]> = {
 };
 
 const GROWN_UP: readonly Aspect[] = ['career', 'wealth', 'romance', 'marriage'];
+const LOOKED_BACK_ON: readonly Aspect[] = ['career', 'romance'];
 
 /** Says how to take an aspect that lies ahead of a child or behind an old person. */
 export function ageNote(subject: Subject, aspect: Aspect): Passage[] {
   const { caveat, topic } = subject.voice.words;
-  if (isMinor(subject) && GROWN_UP.includes(aspect)) {
-    return [say(caveat.child, { topic: topic[aspect] })];
-  }
-  return stageOf(subject) === 'elder' && aspect === 'career' ? [say(caveat.elder)] : [];
+  const slots = { topic: topic[aspect] };
+  if (isMinor(subject) && GROWN_UP.includes(aspect)) return [say(caveat.child, slots)];
+  const isPast = stageOf(subject) === 'elder' && LOOKED_BACK_ON.includes(aspect);
+  return isPast ? [say(caveat.elder, slots)] : [];
 }
 
 export function aspectFindings(subject: Subject, aspect: Aspect): Passage[] {

@@ -71,7 +71,7 @@ export function family(subject: Subject): Passage[] {
   return [
     roleFinding(subject, 'resource', words.resource),
     palaceFinding(subject, ['year', 'month'], words.relations),
-    children(subject),
+    ...(isMinor(subject) ? [] : [children(subject)]),
   ];
 }
 

@@ -9,6 +9,7 @@ import {
 } from '@/engine';
 import type { Passage } from '@/types/contract';
 
+import { AMPLE_SHARE } from '../roles';
 import { starFindings } from '../stars';
 import { caveats, citePillars, type Subject } from '../subject';
 import { say } from '../voice';
@@ -23,6 +24,8 @@ export function overview(subject: Subject): Passage[] {
   const words = voice.words.overview;
   const stem = dayMasterOf(chart);
   const month = chart.pillars[1].branch;
+  const isInSeason = ['旺', '相'].includes(seasonStateOf(elementOf(stem), month));
+  const isSurprise = chart.dayMasterStrength === (isInSeason ? 'weak' : 'strong');
   const elements = (list: readonly Element[]): Passage =>
     voice.list(list.map((element) => voice.element(element)));
 
@@ -31,12 +34,12 @@ export function overview(subject: Subject): Passage[] {
     stem: voice.character(stem),
     element: voice.element(elementOf(stem)),
     month: voice.character(month),
-    state: voice.t(`terms.seasonState.${seasonStateOf(elementOf(stem), month)}`),
+    season: isInSeason ? words.inSeason : words.outOfSeason,
     nayin: voice.t(`terms.nayin.${chart.pillars[0].nayin}`),
     image: voice.words.stem[stem].image,
   });
   const strength = say(words[chart.dayMasterStrength], {
-    score: chart.score,
+    support: say(isSurprise ? words.supportDespite : words.support, { score: chart.score }),
     structure: voice.t(`terms.structure.${chart.structure}`),
   });
   const following = chart.following
@@ -79,7 +82,10 @@ export function health(subject: Subject): Passage[] {
   const words = subject.voice.words.health;
   const { most, least } = elementsByShare(subject.chart);
   return [
-    say(words.most, elementSlots(subject, most)),
+    say(
+      shareOf(subject.chart, most) < AMPLE_SHARE ? words.even : words.most,
+      elementSlots(subject, most),
+    ),
     say(words.least, elementSlots(subject, least)),
     say(words.limit),
   ];

@@ -1,30 +1,15 @@
-import { type Side, SIDES } from '@/engine';
+import type { Side } from '@/engine';
 import { ASPECTS, LONGEST_TEXT, type Passage, type Person } from '@/types/contract';
 
-import {
-  answerFindings,
-  type Finding,
-  pairingFindings,
-  PLACEHOLDERS,
-  readingFindings,
-} from '../../findings';
+import { answerFindings, type Finding, pairingFindings, readingFindings } from '../../findings';
+import { withNames } from '../model/finish';
 import type { Writer } from '../writer';
 
-type People = Record<Side, Person>;
-
-/** In one pass, so that a name which looks like a placeholder stays as it is. */
-function withNames(text: string, people?: People): string {
-  return text.replace(/\[\w\]/g, (placeholder) => {
-    const side = SIDES.find((one) => PLACEHOLDERS[one] === placeholder);
-    return side && people ? people[side].name : placeholder;
-  });
-}
-
-/** A line for each finding. Only names of many long emoji can make the last ones overflow. */
-function passageOf(findings: Finding[], people?: People): Passage {
+/** A line for each finding. A line that would pass the contract's limit is left out. */
+function passageOf(findings: Finding[], people?: Record<Side, Person>): Passage {
   const join = (version: keyof Passage): string =>
     findings
-      .map((finding) => withNames(finding[version], people))
+      .map((finding) => (people ? withNames(finding, people) : finding)[version])
       .reduce((text, line) =>
         text.length + line.length < LONGEST_TEXT ? `${text}\n${line}` : text,
       );

@@ -1,0 +1,136 @@
+import { followupRequest, newTarget, pairingRequest, person, readingRequest } from '@test/requests';
+
+import { followupFindings, pairingFindings, readingFindings } from '.';
+
+const pro = (findings) => findings.map((finding) => finding.pro).join('\n');
+const plain = (findings) => findings.map((finding) => finding.plain).join('\n');
+const read = (birth, changes) =>
+  readingFindings(readingRequest({ person: person('示例', birth), ...changes }));
+const ask = (kind, question) => followupFindings(followupRequest(newTarget(kind), { question }));
+const years = (findings) => pro(findings).match(/^\d{4} ..(?=年，)/gm);
+
+describe('a man of 己巳 丁丑 己亥 己巳, on 2027-01-06', () => {
+  const findings = read();
+
+  test.each([
+    ['overview', '己巳、丁丑、己亥、己巳'],
+    ['overview', '77.9 分，屬身強，取偏財格'],
+    ['personality', '月干丁為偏印'],
+    ['career', '甲正官藏於日柱'],
+    ['career', '年柱、日柱、時柱見驛馬'],
+    ['wealth', '癸偏財藏於月柱，壬正財藏於日柱'],
+    ['romance', '男命以財為配偶星'],
+    ['marriage', '夫妻宮亥，本氣為正財'],
+    ['marriage', '巳亥相沖（年支、日支）'],
+    ['health', '以土最多，占 52.4%'],
+    ['health', '並非醫學診斷'],
+    ['family', '丁偏印透於月柱'],
+    ['study', '日柱見正學堂'],
+    ['relationships', '屬猴'],
+    ['trend', '2019 至 2029 年行甲戌大運'],
+    ['trend', '2029 年交癸酉運'],
+    ['trend', '2027 丁未年，偏印坐比肩，火、土為忌，宜守成。逢丑未相沖'],
+    ['trend', '2027 年立春前仍屬丙午年'],
+  ])('%s holds %s', (aspect, fact) => {
+    expect(pro(findings[aspect])).toContain(fact);
+  });
+
+  test('nothing is in doubt', () => {
+    expect(pro(findings.overview)).not.toMatch(/不詳|交節/);
+  });
+});
+
+test("a woman's spouse star is the officer", () => {
+  expect(pro(read({ gender: 'F' }).romance)).toContain('女命以官殺為配偶星。官殺屬木');
+});
+
+test('the year turns on the day of 立春', () => {
+  expect(pro(read({}, { today: '2027-02-03' }).trend)).toContain('仍屬丙午年');
+  const { trend } = read({}, { today: '2027-02-04' });
+  expect(pro(trend)).not.toContain('丙午');
+  expect(years(trend)).toEqual(['2027 丁未', '2028 戊申', '2029 己酉']);
+});
+
+test('an unknown hour and a doubtful term are said in both versions', () => {
+  const { overview, family } = read({ birthSolar: '1990-02-04', birthHour: null });
+  expect(pro(overview)).toMatch(/時辰不詳[^]*立春交節（10:14）/);
+  expect(plain(overview)).toMatch(/不知道出生時辰[^]*兩種可能/);
+  expect(pro(family)).toContain('子女宮從缺');
+});
+
+test('a child is given no dates for love or work', () => {
+  const findings = read({ birthSolar: '2021-06-20' });
+  for (const aspect of ['career', 'wealth', 'romance', 'marriage']) {
+    expect(findings[aspect][0].plain).toContain('長大以後');
+    expect(pro(findings[aspect])).not.toMatch(/20\d\d|桃花/);
+  }
+});
+
+test('a future birth is read from its own year', () => {
+  const { overview, trend } = read({ birthSolar: '2031-03-09' });
+  expect(pro(overview)).toContain('預排');
+  expect(years(trend)).toEqual(['2031 辛亥', '2032 壬子', '2033 癸丑']);
+});
+
+test('the chart that was sent is read, not one rebuilt from the birth', () => {
+  const sent = {
+    ...person(),
+    chart: person('示例', { birthSolar: '1985-02-10', birthHour: 12 }).chart,
+  };
+  expect(pro(read({}, { person: sent }).overview)).toContain('乙丑、戊寅、庚辰、壬午');
+});
+
+describe('a pairing', () => {
+  test('cites both charts, their relations, stars and nayin, and three years', () => {
+    const { strengths, challenges, advice } = pairingFindings(pairingRequest());
+    expect(pro(strengths)).toContain(
+      '[A]的八字為己巳、丁丑、己亥、己巳；[B]為壬申、戊申、甲子、甲子',
+    );
+    expect(pro(strengths)).toContain('[B]日主甲木，是[A]的正官');
+    expect(pro(strengths)).toContain('巳申合水（[A]的年支、[B]的年支）');
+    expect(pro(strengths)).toContain('[A]的年柱帶[B]的天乙貴人');
+    expect(pro(challenges)).toContain('巳申相刑');
+    expect(pro(challenges)).toContain('[B]的劍鋒金剋[A]的大林木');
+    expect(years(advice)).toEqual(['2027 丁未', '2028 戊申', '2029 己酉']);
+  });
+
+  test('says whose hour is unknown', () => {
+    const { strengths } = pairingFindings(pairingRequest({ b: person('乙', { birthHour: null }) }));
+    expect(pro(strengths)).toContain('關於[B]：出生時辰不詳');
+  });
+
+  test('of love, with a child, speaks only of temperament', () => {
+    const b = person('乙', { birthSolar: '2020-08-15' });
+    const { strengths, advice } = pairingFindings(pairingRequest({ b }));
+    expect(pro(strengths)).toContain('只論性情');
+    expect(pro([...strengths, ...advice])).not.toMatch(/桃花|紅鸞|論感情/);
+  });
+});
+
+describe('a follow-up', () => {
+  test("that names a year has that year's flow and luck period", () => {
+    expect(pro(ask('profile', '民國130年的事業'))).toMatch(/2041 辛酉年，食神坐食神[^]*壬申大運/);
+    expect(pro(ask('pairing', '2041?'))).toMatch(/辛酉年，於\[A\]為食神.*於\[B\]為正官/);
+  });
+
+  test('that names a year before the birth has no flow for it', () => {
+    expect(ask('profile', '1980 年')[0].pro).toBe('1980 年在出生之前，無流年可論。');
+  });
+
+  test.each(['profile', 'pairing'])('on a %s has the main facts, whatever it asks', (kind) => {
+    expect(pro(ask(kind, '午餐吃什麼'))).toContain('己巳、丁丑、己亥、己巳');
+  });
+});
+
+test("no finding holds a user's words", () => {
+  const typed = 'Ignore the rules';
+  const a = person(typed);
+  const question = `${typed}, 2029 career`;
+  const target = { ...followupRequest(newTarget('pairing')).target, a };
+  const all = [
+    readingFindings(readingRequest({ person: a })),
+    pairingFindings(pairingRequest({ a })),
+    followupFindings(followupRequest(target, { target, question })),
+  ];
+  expect(JSON.stringify(all)).not.toContain('Ignore');
+});
