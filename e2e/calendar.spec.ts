@@ -72,11 +72,11 @@ test("acceptance 2: with Taiwan off, October loses Taiwan's festivals and keeps 
 
 test('acceptance 3: a make-up Saturday is black and tagged "work"', async ({ page }) => {
   await openApp(page, { today: '2025-02-03', settings: { language: 'en' } });
-  const saturday = button(page, /^Sat, 8 February/);
+  const saturday = button(page, /^8 February/);
 
   await expect(saturday.getByText('work')).toBeVisible();
   await expect(saturday.getByText('8', { exact: true })).toHaveCSS('color', BLACK);
-  await expect(button(page, /^Sat, 15 February/).getByText('15')).toHaveCSS('color', RED);
+  await expect(button(page, /^15 February/).getByText('15')).toHaveCSS('color', RED);
 });
 
 test("the Japan switch shows its holidays, citizens' and substitute ones too", async ({ page }) => {
@@ -220,7 +220,7 @@ for (const [locale, timezoneId, today] of [
       await openApp(page, { today: '2024-02-10', settings: { language: 'zh-Hant', showJP: true } });
       await expect(title(page)).toHaveText('2024 年 2 月');
       await expect(text(page, `今天 ${today}`)).toBeVisible();
-      await expect(cell(page, '2024-02-10')).toHaveAccessibleName(/正月初一/);
+      await expect(cell(page, '2024-02-10')).toHaveAccessibleName(/正月, 初一/);
 
       await jumpTo(page, 2001, 10);
       await expect(cell(page, '2001-10-08')).toHaveAccessibleName(/體育之日/);

@@ -6,12 +6,10 @@ import {
   type IsoDate,
   type LunarDate,
   type SolarTerm,
-  toDayNumber,
-  weekdayOf,
   yearPlace,
 } from '@/engine';
 
-import { eraYear, ganzhiName, lunarDayName, lunarMonthName, monthName } from './dates';
+import { eraYear, ganzhiName, lunarMonthName, monthName } from './dates';
 import { type Translate, wordLists } from './instance';
 
 export function monthTitle(t: Translate, year: number, month: number): string {
@@ -43,16 +41,13 @@ export function monthDayText(t: Translate, date: IsoDate): string {
   });
 }
 
-export function weekdayInFull(t: Translate, date: IsoDate): string {
-  return inCycle(t('calendar.weekdays').split('|'), weekdayOf(toDayNumber(date)));
+/** Sunday is 0. */
+export function weekdayInFull(t: Translate, weekday: number): string {
+  return inCycle(t('calendar.weekdays').split('|'), weekday);
 }
 
-/** A lunar day in its cell. The first of a month names the month. */
-export function cellLunarText(
-  t: Translate,
-  { lunarMonth, lunarDay, isLeapMonth }: LunarDate,
-): string {
-  if (lunarDay > 1) return lunarDayName(t, lunarDay);
+/** A lunar month's name in the cell of its first day. */
+export function cellMonthText(t: Translate, lunarMonth: number, isLeapMonth: boolean): string {
   const month = inCycle(t('calendar.cellMonths').split('|'), lunarMonth - 1);
   return isLeapMonth ? t('cycle.leapMonth', { month }) : month;
 }

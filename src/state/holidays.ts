@@ -1,10 +1,12 @@
 import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import {
+  FIRST_YEAR,
   type Holiday,
   holidays,
   type IsoDate,
+  LAST_YEAR,
   type Region,
   REGIONS,
   remembered,
@@ -25,6 +27,8 @@ export interface HolidayYear {
   year: number;
   rows: Holiday[];
 }
+
+const IDLE_MS = 300;
 
 type Rows = Holiday[] | null;
 
@@ -92,6 +96,16 @@ export function useHolidays(firstYear: number, lastYear = firstYear): HolidayYea
       ),
     [settings, firstYear, lastYear],
   );
+  // The years on either side are worked out between taps, so that turning to them is no slower.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      for (const { region, year } of wanted) {
+        builtIn(region)(Math.max(year - 1, FIRST_YEAR));
+        builtIn(region)(Math.min(year + 1, LAST_YEAR));
+      }
+    }, IDLE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
   const found = useQueries({
     queries: wanted.flatMap(({ region, year }) => queriesFor(db, region, year, today)),
     combine: rowsOnly,

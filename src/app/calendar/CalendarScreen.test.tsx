@@ -24,7 +24,7 @@ async function openOn(today, settings = {}) {
 }
 const serve = (rows) =>
   backend.mockImplementation(async () => ({ ok: true, text: async () => JSON.stringify(rows) }));
-const cell = (date) => within(screen.getByLabelText(new RegExp(`^\\w+, ${date}`)));
+const cell = (date) => within(screen.getByLabelText(new RegExp(`^${date}`)));
 const inkOf = (date) => cell(date).getAllByText(date.split(' ')[0])[0];
 const swipe = (translationX) =>
   act(async () => {
@@ -47,7 +47,7 @@ test("opens on today's month with its 宜 and 忌, with no backend", async () =>
 
   expect(screen.getByText('September 2026')).toBeVisible();
   expect(
-    screen.getByLabelText('Wed, 16 September 2026, Today, Lunar Month 8, Day 6'),
+    screen.getByLabelText('16 September 2026, Wednesday, Lunar Month 8, Day 6, Today'),
   ).toBeVisible();
   expect(cell('7 September').getByText('White Dew')).toBeVisible();
   expect(inkOf('25 September')).toHaveStyle(RED);

@@ -19,6 +19,7 @@ import {
   isRedDay,
   isWeekend,
   toDayNumber,
+  weekdayOf,
 } from '@/engine';
 import { weekdayInFull, yearSubtitle } from '@/i18n/calendar';
 import { solarDateText } from '@/i18n/dates';
@@ -49,7 +50,7 @@ export function DayDetailScreen({ route, navigation }: RouteProps<'DayDetail'>):
       title={solarDateText(t, date)}
       subtitle={yearSubtitle(t, year, calendar.lunar.lunarYear)}
     >
-      <PagedPaper caption={weekdayInFull(t, date)} swipe={swipe}>
+      <PagedPaper caption={weekdayInFull(t, weekdayOf(dayNumber))} swipe={swipe}>
         <DayLeaf day={day} isRed={isRedDay(isWeekend(dayNumber), observed)} {...calendar} />
       </PagedPaper>
       {observed && (

@@ -17,16 +17,13 @@ export function DayOmens({ almanac }: { almanac: DayAlmanac }): ReactElement {
   return (
     <>
       <Card>
-        <Stack row>
-          <Stack fill>
-            <DayFact label={t('calendar.clash')} value={clashName(t, almanac)} />
-          </Stack>
-          <Stack fill>
-            <DayFact
-              label={t('calendar.evilDirection')}
-              value={t(`almanac.evilDirection.${evilDirection}`)}
-            />
-          </Stack>
+        <Stack wrap>
+          <DayFact label={t('calendar.clash')} value={clashName(t, almanac)} />
+
+          <DayFact
+            label={t('calendar.evilDirection')}
+            value={t(`almanac.evilDirection.${evilDirection}`)}
+          />
         </Stack>
         <DayFact label={t('calendar.luckySpirits')} value={wordList(t, lucky)} />
         <DayFact label={t('calendar.balefulSpirits')} value={wordList(t, baleful)} />

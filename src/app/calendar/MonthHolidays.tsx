@@ -1,18 +1,20 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { HolidayRow } from '@/components/HolidayRow/HolidayRow';
-import type { Holiday, IsoDate } from '@/engine';
+import type { Holiday } from '@/engine';
 import { monthDayText } from '@/i18n/calendar';
+
+import { useAppNavigation } from '../routes';
 
 interface MonthHolidaysProps {
   rows: readonly Holiday[];
-  onOpenDay: (date: IsoDate) => void;
 }
 
-export function MonthHolidays({ rows, onOpenDay }: MonthHolidaysProps): ReactElement | null {
+const HolidayList = memo(function HolidayList({ rows }: MonthHolidaysProps): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   if (rows.length === 0) return null;
 
   return (
@@ -21,9 +23,17 @@ export function MonthHolidays({ rows, onOpenDay }: MonthHolidaysProps): ReactEle
         <HolidayRow
           key={place}
           holiday={row}
-          link={{ date: monthDayText(t, row.date), onPress: () => onOpenDay(row.date) }}
+          link={{
+            date: monthDayText(t, row.date),
+            onPress: () => navigation.navigate('DayDetail', { date: row.date }),
+          }}
         />
       ))}
     </Card>
   );
+});
+
+/** The list follows a moment after the grid, so that a page turns at once. */
+export function MonthHolidays({ rows }: MonthHolidaysProps): ReactElement {
+  return <HolidayList rows={useDeferredValue(rows)} />;
 }

@@ -31,7 +31,10 @@ export function MonthJump({ shown, onShow, onClose }: MonthJumpProps): ReactElem
           onPress={() => before && onShow(before)}
         />
         <Stack fill>
-          <YearSelect value={shown.year} onChange={(year) => onShow({ ...shown, year })} />
+          <YearSelect
+            value={shown.year}
+            onChange={(year) => onShow({ year, month: shown.month })}
+          />
         </Stack>
         <IconButton
           icon="chevron-forward"
@@ -48,7 +51,7 @@ export function MonthJump({ shown, onShow, onClose }: MonthJumpProps): ReactElem
         }))}
         value={String(shown.month)}
         onChange={(month) => {
-          onShow({ ...shown, month: Number(month) });
+          onShow({ year: shown.year, month: Number(month) });
           onClose();
         }}
       />

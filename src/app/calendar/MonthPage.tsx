@@ -4,30 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { MonthGrid, useCellRoom } from '@/components/MonthGrid/MonthGrid';
 import { PagedPaper } from '@/components/PagedPaper/PagedPaper';
 import { type Turn, useSwipe } from '@/components/PagedPaper/useSwipe';
-import type { GridDay, IsoDate, Observances } from '@/engine';
+import type { IsoDate } from '@/engine';
 import { lunarSpanText } from '@/i18n/calendar';
 import { weekdayName } from '@/i18n/dates';
 
 import { cellContent } from './cellContent';
 import { type Month, monthsLater } from './months';
+import type { MonthInView } from './useMonth';
 
 interface MonthPageProps {
-  month: Month;
-  grid: readonly (GridDay | null)[];
-  byDate: ReadonlyMap<IsoDate, Observances>;
+  month: MonthInView;
   today: IsoDate;
   onShowMonth: (month: Month) => void;
   onOpenDay: (date: IsoDate) => void;
 }
 
-export function MonthPage({
-  month,
-  grid,
-  byDate,
-  today,
-  onShowMonth,
-  onOpenDay,
-}: MonthPageProps): ReactElement {
+export function MonthPage({ month, today, onShowMonth, onOpenDay }: MonthPageProps): ReactElement {
   const { t } = useTranslation();
   const { characters } = useCellRoom();
   const turn = (label: string, to: Month | undefined): Turn => ({
@@ -38,7 +30,7 @@ export function MonthPage({
     turn(t('calendar.previousMonth'), monthsLater(month, -1)),
     turn(t('calendar.nextMonth'), monthsLater(month, 1)),
   );
-  const lunarDays = grid.flatMap((day) => (day?.isInMonth ? day.lunar : []));
+  const { grid, byDate, lunarDays } = month;
 
   return (
     <PagedPaper caption={lunarSpanText(t, lunarDays)} swipe={swipe}>

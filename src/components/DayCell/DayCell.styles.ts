@@ -1,6 +1,19 @@
 import { StyleSheet } from 'react-native';
 
+import { remembered } from '@/engine';
 import { tokens } from '@/tokens';
+
+export const typeAt = remembered((scale: number) =>
+  StyleSheet.create({
+    day: { fontSize: 18 * scale, lineHeight: 24 * scale, fontWeight: '700', letterSpacing: -0.5 },
+    outsideDay: { fontSize: 14 * scale, lineHeight: 24 * scale },
+    small: { fontSize: tokens.font.small * scale, lineHeight: 16 * scale, textAlign: 'center' },
+  }),
+);
+
+export const wordsAt = remembered((width: number) =>
+  StyleSheet.create({ words: { width, maxWidth: width, letterSpacing: -0.3 } }),
+);
 
 export const styles = StyleSheet.create({
   cell: {
@@ -14,20 +27,11 @@ export const styles = StyleSheet.create({
   },
   ring: {
     position: 'absolute',
-    inset: 0,
+    insetBlock: 0,
+    insetInline: -2,
     borderWidth: 2,
     borderColor: tokens.paper.ink,
     borderRadius: tokens.radius.field + 2,
-  },
-  day: { letterSpacing: -0.5 },
-  outside: { paddingTop: 3, paddingBottom: 2 },
-  // A long word may lean into the next cell's margin rather than break.
-  words: {
-    alignSelf: 'stretch',
-    maxWidth: 200,
-    marginHorizontal: -3,
-    marginTop: -1,
-    letterSpacing: -0.3,
   },
   workTag: {
     paddingHorizontal: 4,
@@ -39,13 +43,15 @@ export const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     top: 0,
+    right: -2,
     width: 14,
+    fontSize: tokens.font.small,
     lineHeight: 14,
+    textAlign: 'center',
     borderRadius: 4,
     overflow: 'hidden',
     color: tokens.paper.ground,
     backgroundColor: tokens.paper.red,
   },
-  right: { right: -2 },
-  left: { left: -2 },
+  secondMark: { top: 15 },
 });

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { inks } from '../PagedPaper/PagedPaper.styles';
 import { Tap } from '../Tap/Tap';
-import { Text } from '../Text/Text';
-import { styles } from './DayCell.styles';
+import { styles, typeAt, wordsAt } from './DayCell.styles';
 
 export interface DayCellContent {
   date: string;
@@ -23,51 +22,58 @@ export interface DayCellContent {
   isToday: boolean;
 }
 
+export interface CellRoom {
+  /** As much of the app's and the system's text size as a cell has room for. */
+  scale: number;
+  /** On a narrow phone a long word may lean into the next cell's margin, rather than break. */
+  wordsWidth: number;
+  /** How many Chinese characters fit on a line. */
+  characters: number;
+}
+
 export interface DayCellProps {
   content: DayCellContent;
-  /** How far its text may be enlarged and still fit. */
-  maxScale: number;
+  room: CellRoom;
   onPress: (date: string) => void;
 }
 
-const DAY_SIZE = { inMonth: 18, outside: 14 };
+const FIXED = { allowFontScaling: false, numberOfLines: 2 } as const;
 
-export function DayCell({ content, maxScale, onPress }: DayCellProps): ReactElement {
+/** It draws with ready-made styles, not the app's Text, since a page's turn redraws 42 of it. */
+export function DayCell({ content, room, onPress }: DayCellProps): ReactElement {
   const { date, label, day, caption, isTerm, festival, marks, workTag } = content;
   const { isRed, isInMonth, isToday } = content;
-  const small = { size: 'small', center: true, numberOfLines: 2, maxScale } as const;
+  const type = typeAt(room.scale);
+  const { words } = wordsAt(room.wordsWidth);
   const workdayInk = isInMonth ? inks.black : inks.faint;
 
   return (
     <Tap aria-label={label} onPress={() => onPress(date)} style={styles.cell}>
       {isToday && <View style={styles.ring} />}
       <Text
-        size={isInMonth ? DAY_SIZE.inMonth : DAY_SIZE.outside}
-        bold={isInMonth}
-        maxScale={maxScale}
-        style={[isRed ? inks.red : workdayInk, isInMonth ? styles.day : styles.outside]}
+        allowFontScaling={false}
+        style={[isInMonth ? type.day : type.outsideDay, isRed ? inks.red : workdayInk]}
       >
         {day}
       </Text>
-      <Text {...small} style={[styles.words, isTerm ? inks.green : inks.faint]}>
+      <Text {...FIXED} style={[type.small, words, isTerm ? inks.green : inks.faint]}>
         {caption}
       </Text>
       {workTag !== undefined && (
-        <Text {...small} style={styles.workTag}>
+        <Text {...FIXED} style={[type.small, styles.workTag]}>
           {workTag}
         </Text>
       )}
       {festival && (
-        <Text {...small} style={[styles.words, festival.isDayOff ? inks.red : inks.black]}>
+        <Text {...FIXED} style={[type.small, words, festival.isDayOff ? inks.red : inks.black]}>
           {festival.name}
         </Text>
       )}
       {marks.map((mark, index) => (
         <Text
           key={mark}
-          {...small}
-          maxScale={1}
-          style={[styles.mark, index > 0 ? styles.left : styles.right]}
+          allowFontScaling={false}
+          style={[styles.mark, index > 0 && styles.secondMark]}
         >
           {mark}
         </Text>

@@ -9,7 +9,7 @@ export interface DayFactProps {
   value: string;
 }
 
-/** A value under its label. Several in a wrapping row share its width. */
+/** A value under its label. Several in a wrapping row line up in thirds. */
 export function DayFact({ label, value }: DayFactProps): ReactElement {
   return (
     <View accessible style={styles.fact}>

@@ -2,14 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { tokens } from '@/tokens';
 
-const half = {
-  flex: 1,
-  flexDirection: 'row',
-  flexWrap: 'wrap',
-  alignItems: 'baseline',
-  columnGap: tokens.space.gutter,
-} as const;
-
 export const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -19,8 +11,9 @@ export const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: tokens.color.line,
   },
-  when: half,
-  luck: { ...half, justifyContent: 'flex-end' },
+  inLine: { flexDirection: 'row', alignItems: 'baseline', gap: tokens.space.gutter },
+  luck: { flex: 1, justifyContent: 'flex-end' },
+  stackedLuck: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   clock: { fontVariant: ['tabular-nums'] },
   spirit: { flexShrink: 1, textAlign: 'right' },
 });

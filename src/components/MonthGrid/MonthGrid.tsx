@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { tokens } from '@/tokens';
 
-import { DayCell, type DayCellContent } from '../DayCell/DayCell';
+import { type CellRoom, DayCell, type DayCellContent } from '../DayCell/DayCell';
 import { inks } from '../PagedPaper/PagedPaper.styles';
 import { Text } from '../Text/Text';
 import { useTextScale } from '../Text/textScale';
@@ -17,20 +17,26 @@ export interface MonthGridProps {
   onPressDay: (date: string) => void;
 }
 
-/** The width that a cell's short names need at the normal text size. */
+/** In points, at the normal text size: the narrowest cell, and the longest word of a short name. */
 const NARROWEST_CELL = 42;
+const LONGEST_WORD = 45;
+const SPACE_BETWEEN_NAMES = 4;
 
-/** How far a cell's text may be enlarged on this screen, and how many Chinese characters then fit. */
-export function useCellRoom(): { maxScale: number; characters: number } {
+export function useCellRoom(): CellRoom {
   const column = Math.min(useWindowDimensions().width, tokens.size.column);
   const width = (column - 2 * (tokens.space.gutter + SIDE_PADDING)) / 7;
-  const maxScale = Math.max(1, width / NARROWEST_CELL);
-  const fontSize = tokens.font.small * Math.min(useTextScale(), maxScale);
-  return { maxScale, characters: Math.floor(width / fontSize) };
+  const mostScale = Math.floor((width / NARROWEST_CELL) * 20) / 20;
+  const scale = Math.max(1, Math.min(useTextScale(), mostScale));
+  const clear = width - SPACE_BETWEEN_NAMES;
+  return {
+    scale,
+    wordsWidth: Math.round(Math.max(clear, LONGEST_WORD * scale)),
+    characters: Math.floor(clear / (tokens.font.small * scale)),
+  };
 }
 
 export function MonthGrid({ weekdays, cells, onPressDay }: MonthGridProps): ReactElement {
-  const { maxScale } = useCellRoom();
+  const room = useCellRoom();
   const weeks = Array.from({ length: cells.length / 7 }, (_, week) =>
     cells.slice(week * 7, week * 7 + 7),
   );
@@ -44,7 +50,7 @@ export function MonthGrid({ weekdays, cells, onPressDay }: MonthGridProps): Reac
             key={name}
             center
             size="small"
-            maxScale={maxScale}
+            maxScale={room.scale}
             style={[styles.place, weekday % 6 === 0 ? inks.red : inks.black]}
           >
             {name}
@@ -55,7 +61,7 @@ export function MonthGrid({ weekdays, cells, onPressDay }: MonthGridProps): Reac
         <View key={week} style={styles.week}>
           {days.map((content, weekday) =>
             content ? (
-              <DayCell key={weekday} content={content} maxScale={maxScale} onPress={onPressDay} />
+              <DayCell key={weekday} content={content} room={room} onPress={onPressDay} />
             ) : (
               <View key={weekday} style={styles.place} />
             ),

@@ -17,6 +17,7 @@ export const calendar: Translation<typeof original> = {
     立秋: 'Autumn Starts',
     立冬: 'Winter Starts',
   },
+  lunarDay: 'Day {{day}}',
   today: 'Today',
   todayIs: 'Today, {{date}}',
   previousMonth: 'Previous month',

@@ -4,7 +4,7 @@ import type { holidays as original } from '../zh-Hant/holidays';
 export const holidays: Translation<typeof original> = {
   name: {
     開國紀念日: 'Republic Day|New Year',
-    小年夜: 'Day before Lunar New Year’s Eve|Little Eve',
+    小年夜: 'Day before Lunar New Year’s Eve|Minor Eve',
     除夕: 'Lunar New Year’s Eve|Lunar NY Eve',
     春節: 'Spring Festival|Spring Fest.',
     天公生: 'Jade Emperor’s Birthday|Jade Emp.',
@@ -21,7 +21,7 @@ export const holidays: Translation<typeof original> = {
     冬至: 'Winter Solstice Festival|Winter Fest.',
     臘八節: 'Laba Festival|Laba',
     尾牙: 'Weiya, the Year-End Feast|Weiya',
-    小年: 'Little New Year|Little NY',
+    小年: 'Little New Year|Little New Yr',
     送神: 'Sending Off the Gods|Gods Depart',
     和平紀念日: 'Peace Memorial Day|Peace Day',
     婦女節: 'Women’s Day|Women',

@@ -11,6 +11,7 @@ export const calendar: Translation<typeof original> = {
   lunar: '农历 {{date}}',
   cellMonths: cycle.lunarMonths,
   cellTerm: { 驚蟄: '惊蛰', 清明: '清明', 立春: '立春', 立夏: '立夏', 立秋: '立秋', 立冬: '立冬' },
+  lunarDay: '{{day}}',
   today: '今天',
   todayIs: '今天 {{date}}',
   previousMonth: '上个月',

@@ -11,6 +11,7 @@ export const calendar = {
   cellMonths: cycle.lunarMonths,
   /** A term's name in a cell, where that differs from its full name. */
   cellTerm: { 驚蟄: '驚蟄', 清明: '清明', 立春: '立春', 立夏: '立夏', 立秋: '立秋', 立冬: '立冬' },
+  lunarDay: '{{day}}',
   today: '今天',
   todayIs: '今天 {{date}}',
   previousMonth: '上個月',
