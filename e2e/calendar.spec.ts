@@ -251,7 +251,9 @@ for (const [language, next] of [
     });
 
     for (let month = 1; month <= 12; month += 1) {
-      const cut = await button(page, /2026.*(Lunar|農曆)/)
+      const cells = button(page, /2026.*(Lunar|農曆)/);
+      expect(await cells.count()).toBeGreaterThanOrEqual(28);
+      const cut = await cells
         .locator('div')
         .evaluateAll((all) =>
           all

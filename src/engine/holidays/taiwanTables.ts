@@ -3,6 +3,7 @@
  * docs/calendar.md says how to add a year.
  */
 import type { IsoDate } from '../calendar/dates';
+import { SHARED_FESTIVALS } from './china';
 import { lunar, nth, on, type Rule, SUNDAY, term } from './rules';
 
 export const FIRST_OFFICIAL_YEAR = 2017;
@@ -32,20 +33,11 @@ export const TAIWAN_HOLIDAYS = [
 
 /** Days that are marked. One that is also a day off in some year is listed once, as a holiday. */
 export const TAIWAN_FESTIVALS = [
+  ...SHARED_FESTIVALS,
   ['小年夜', lunar(1, -1)],
-  ['除夕', lunar(1, 0)],
-  ['春節', lunar(1, 1)],
   ['天公生', lunar(1, 9)],
-  ['元宵節', lunar(1, 15)],
   ['頭牙', lunar(2, 2)],
-  ['清明節', term('清明')],
   ['媽祖生', lunar(3, 23)],
-  ['端午節', lunar(5, 5)],
-  ['七夕', lunar(7, 7)],
-  ['中元節', lunar(7, 15)],
-  ['中秋節', lunar(8, 15)],
-  ['重陽節', lunar(9, 9)],
-  ['冬至', term('冬至')],
   ['尾牙', lunar(12, 16)],
   ['送神', lunar(12, 24)],
   ['開國紀念日', on(1, 1), 1946],
