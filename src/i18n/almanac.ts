@@ -21,7 +21,7 @@ export function wordList(t: Translate, words: readonly string[]): string {
   return words.length > 0 ? words.join(t('common.separator')) : t('almanac.none');
 }
 
-export function activityName(t: Translate, activity: Activity): string {
+function activityName(t: Translate, activity: Activity): string {
   return t(`almanac.activity.${activity}`);
 }
 

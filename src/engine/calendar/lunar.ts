@@ -39,7 +39,7 @@ export function lunarMonthsOf(lunarYear: number): LunarMonth[] {
 }
 
 /** Throws unless the lunar date exists. Its day may lie just outside the supported range. */
-export function dayOfLunar({ lunarYear, lunarMonth, lunarDay, isLeapMonth }: LunarDate): number {
+function dayOfLunar({ lunarYear, lunarMonth, lunarDay, isLeapMonth }: LunarDate): number {
   const months = lunarMonthsOf(lunarYear);
   const month = months.find((m) => m.lunarMonth === lunarMonth && m.isLeapMonth === isLeapMonth);
   if (!month && isLeapMonth) {
