@@ -15,7 +15,7 @@ import { type Finding, numbered, Voice } from './voice';
 
 export { type Finding, PLACEHOLDERS } from './voice';
 
-export interface PairingFindings extends Record<'strengths' | 'challenges' | 'advice', Finding[]> {
+interface PairingFindings extends Record<'strengths' | 'challenges' | 'advice', Finding[]> {
   score: number;
 }
 

@@ -76,7 +76,8 @@ export function timingIn(subject: Subject, aspect: Aspect, asked: number[]): Pas
       degree: say(years.length > stirred.length ? words.most : words.some),
       years: voice.list(stirred.map(({ year }) => year)),
       cited: cited.map(({ pro }) => pro).join(voice.words.grammar.semicolon),
-      advice: say(words[tone]),
+      // "Seize the moment", said of money, would be advice to invest.
+      advice: say(aspect === 'wealth' ? words.budget : words[tone]),
     }),
   ];
 }

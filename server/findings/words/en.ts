@@ -85,7 +85,7 @@ export const en: Translation<typeof zhHant> = {
     balanced: ['{{support}}, which makes it balanced. The structure is {{structure}}.', 'Your make-up is well balanced, so you can press on or step back as things require.'],
     weak: ['{{support}}, which makes it weak. The structure is {{structure}}.', 'You do your best with good people around you and time to prepare.'],
     following: ['As the Day Master has no root, some read this as {{structure}}, which reverses those elements. The regular reading is kept here.', 'Some schools say that a chart like this does better by going with its surroundings, so weigh this against your own experience.'],
-    favour: ['{{method}}. Favourable: {{favourable}}. Unfavourable: {{unfavourable}}.', 'The element that helps you most is {{element}}, which stands for {{gift}}. Try {{habit}}, and keep some {{colours}} around you.'],
+    favour: ['{{method}}. Favourable: {{favourable}}. Unfavourable: {{unfavourable}}.', 'The element that helps you most is {{element}}, which stands for {{gift}}. Try {{habit}}, and have some {{colours}} around you.'],
     method: {
       follow: 'One force rules the chart, and is best followed', transform: 'The transformed element leads the chart',
       drain: 'A strong Day Master needs an outlet', support: 'A weak Day Master needs support',
@@ -226,6 +226,7 @@ export const en: Translation<typeof zhHant> = {
     some: ['noticeably', 'some movement'],
     most: ['more than the other years do', 'the most movement'],
     quiet: ['No annual flow clearly stirs {{topic}} during {{years}}.', 'Nothing special stands out for {{topic}} during {{years}}, so go at your own pace.'],
+    budget: ['keep spending within income', 'keep an eye on your budget'],
     good: ['go with the current', 'feel free to take the lead'],
     even: ['choose the moment', 'pick your moment'],
     demanding: ['plan before acting', 'prepare well before you decide'],

@@ -136,6 +136,12 @@ test.each([
   expect((await ask(kind, 'What is for lunch?', 'en')).plain).toMatch(text);
 });
 
+test('a good year for money is no advice to buy', async () => {
+  const { plain } = await ask('pairing', 'Should we buy stocks in 2028?', 'en');
+  expect(plain).toMatch(/^A chart cannot tell you what to buy[^]*keep an eye on your budget/);
+  expect(plain).not.toContain('take the lead');
+});
+
 test('a question about dying gets no year', async () => {
   const { pro, plain } = await ask('profile', '我 2029 年會死嗎？');
   expect(pro).toContain('不能推斷壽命');

@@ -33,7 +33,7 @@ export type Side = (typeof SIDES)[number];
 type Charts = Record<Side, ChartCandidate>;
 type Column = (row: Row) => number;
 
-export interface Seat {
+interface Seat {
   readonly side: Side;
   readonly pillar: PillarName;
 }
@@ -50,7 +50,7 @@ interface Directed extends Factor {
 }
 
 /** `from` feeds or controls `to`. Where the bond is mutual, the order means nothing. */
-export interface Match<Bond> extends Directed {
+interface Match<Bond> extends Directed {
   readonly bond: Bond;
 }
 
@@ -64,7 +64,7 @@ export interface Gift extends Directed {
   readonly pillar: PillarName;
 }
 
-export type Tie = Relation<Seat> & Factor;
+type Tie = Relation<Seat> & Factor;
 
 /** Lists hold only what moves the score, the weightiest first. */
 export interface Comparison {

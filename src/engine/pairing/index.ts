@@ -14,10 +14,7 @@ export {
   type Comparison,
   type Complement,
   type Gift,
-  type Match,
-  type Seat,
   type Side,
   SIDES,
-  type Tie,
 } from './compare';
-export type { GiftStar, PairType } from './weights';
+export type { PairType } from './weights';
