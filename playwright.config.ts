@@ -39,7 +39,8 @@ export default defineConfig({
       DATA_DIR: (process.env.E2E_DATA_DIR ??= mkdtempSync(join(tmpdir(), 'almanac-e2e-'))),
       DATABASE_URL: '',
       MODEL_URL: '',
-      REQUESTS_A_MINUTE_PER_ADDRESS: PLENTY,
+      ADDRESS_REQUESTS_A_MINUTE: PLENTY,
+      ADDRESS_TEXTS_AN_HOUR: PLENTY,
     },
   },
 });

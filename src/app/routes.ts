@@ -6,6 +6,18 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { IsoDate } from '@/engine';
+import type { Target } from '@/types/contract';
+import type { PairChoice } from '@/types/reading';
+
+export interface PassOffer {
+  target: Target;
+  /** What the user calls the target. */
+  name: string;
+  /** What the user was refused, which goes ahead once the pass is bought. */
+  wanted?: 'text' | 'answer';
+  /** For a pairing that is not stored yet. */
+  choice?: PairChoice;
+}
 
 /** The screens of the stack, and what each is opened with. */
 export type Routes = {
@@ -24,6 +36,7 @@ export type Routes = {
   PairingSetup: { profileId: string } | undefined;
   PairingResult: { pairingId: string };
   PairingHistory: undefined;
+  Paywall: PassOffer | undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,8 +1,10 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { deleteSharedPdfs } from '@/services/pdf';
 
-import type { Database } from './database';
+import type { Session } from './session';
 
-export async function deleteAllData(db: Database, queryClient: QueryClient): Promise<void> {
+/** Replies on their way are dropped, since their requests' records go with everything else. */
+export async function deleteAllData({ db, queryClient }: Session): Promise<void> {
   await db.transact((tx) => tx.removeEverything());
   queryClient.removeQueries({ type: 'inactive' });
+  await deleteSharedPdfs();
 }

@@ -3,7 +3,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import { deviceStorage } from '@/services/storage';
 
 import { createQueryClient, type Database, ONLY, openDatabase, recordQuery } from './database';
+import { deviceSession } from './session';
 import { settingsTable } from './settings';
+import { confirmOrders } from './store/purchases';
+import { entitlementsTable } from './store/tables';
 
 export interface AppState {
   db: Database;
@@ -14,6 +17,11 @@ export interface AppState {
 export async function launch(): Promise<AppState> {
   const db = await openDatabase(deviceStorage);
   const queryClient = createQueryClient(db);
-  await queryClient.fetchQuery(recordQuery(db, settingsTable, ONLY));
+  await Promise.all([
+    queryClient.fetchQuery(recordQuery(db, settingsTable, ONLY)),
+    queryClient.fetchQuery(recordQuery(db, entitlementsTable, ONLY)),
+  ]);
+  // An order that stays unconfirmed is shown, with Retry, in the store and in Settings.
+  confirmOrders(deviceSession(db, queryClient)).catch(() => undefined);
   return { db, queryClient };
 }

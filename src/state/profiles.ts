@@ -3,10 +3,12 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 
 import { buildChart, type Chart, CHART_RULES_VERSION } from '@/engine';
+import { changesChart } from '@/rules/profile';
 import { chartSchema } from '@/types/chart';
 import { birthOf, type Profile, type ProfileFields, profileSchema } from '@/types/profile';
 
 import { type Database, storedQuery, table, useDatabase, useRecords } from './database';
+import { clearReading, removeReadingsOf } from './readings/removal';
 import { putSettings } from './settings';
 
 export const profilesTable = table('profile', profileSchema);
@@ -43,15 +45,17 @@ export function saveProfile(db: Database, { id, fields, now }: ProfileChange): P
     const profile = { id, ...fields, createdAt: before?.createdAt ?? updatedAt, updatedAt };
     tx.put(profilesTable, id, profile);
     tx.put(chartsTable, id, chartRecord(profile));
+    if (before && changesChart(birthOf(before), birthOf(profile))) clearReading(tx, id);
     if (before?.placeId !== profile.placeId)
       await putSettings(tx, { lastPlaceId: profile.placeId });
   });
 }
 
-export function deleteProfile(db: Database, id: string): Promise<void> {
-  return db.transact((tx) => {
+export function deleteProfile(db: Database, id: string, withPairings = false): Promise<void> {
+  return db.transact(async (tx) => {
     tx.remove(profilesTable, id);
     tx.remove(chartsTable, id);
+    await removeReadingsOf(tx, id, withPairings);
   });
 }
 

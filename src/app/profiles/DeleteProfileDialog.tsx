@@ -1,12 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CheckRow } from '@/components/CheckRow/CheckRow';
 import { Dialog } from '@/components/Dialog/Dialog';
+import { Notice } from '@/components/Notice/Notice';
 import { useChange } from '@/state/database';
 import { deleteProfile } from '@/state/profiles';
+import { usePairings } from '@/state/readings/hooks';
+import { pairingsWith } from '@/state/readings/removal';
 import type { Profile } from '@/types/profile';
 
 import { errorText } from '../errorText';
+import { PassWarning } from '../readings/store/PassWarning';
 
 interface DeleteProfileDialogProps {
   profile: Profile;
@@ -20,7 +25,9 @@ export function DeleteProfileDialog({
   onDeleted,
 }: DeleteProfileDialogProps): ReactElement {
   const { t } = useTranslation();
-  const deletion = useChange((db) => deleteProfile(db, profile.id).then(onDeleted));
+  const pairingIds = pairingsWith(usePairings() ?? [], profile.id).map(({ id }) => id);
+  const [withPairings, setWithPairings] = useState(false);
+  const deletion = useChange((db) => deleteProfile(db, profile.id, withPairings).then(onDeleted));
 
   return (
     <Dialog
@@ -34,6 +41,18 @@ export function DeleteProfileDialog({
         onPress: () => deletion.mutate(),
       }}
       onCancel={onCancel}
-    />
+    >
+      {pairingIds.length > 0 && (
+        <>
+          <CheckRow
+            label={t('pairing.remove.withProfile', { count: pairingIds.length })}
+            value={withPairings}
+            onChange={setWithPairings}
+          />
+          <Notice>{!withPairings && t('pairing.remove.kept')}</Notice>
+        </>
+      )}
+      <PassWarning targetIds={[profile.id, ...(withPairings ? pairingIds : [])]} />
+    </Dialog>
   );
 }

@@ -7,6 +7,8 @@ import { Stack } from '@/components/Stack/Stack';
 import { birthSummary } from '@/i18n/profile';
 import type { Profile } from '@/types/profile';
 
+import { ProfileBadges } from '../readings/reading/ProfileBadges';
+
 interface ProfileRowProps {
   profile: Profile;
   onOpen: () => void;
@@ -24,7 +26,9 @@ export function ProfileRow({ profile, onOpen, onEdit }: ProfileRowProps): ReactE
           detail={birthSummary(t, profile)}
           end={false}
           onPress={onOpen}
-        />
+        >
+          <ProfileBadges profileId={profile.id} />
+        </ListRow>
       </Stack>
       <IconButton
         quiet

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
 
+import { HistoryButton, SetupButton } from '../readings/pairing/PairingButtons';
 import { useAppNavigation } from '../routes';
 
 export function ProfilesActions(): ReactElement {
@@ -10,10 +11,14 @@ export function ProfilesActions(): ReactElement {
   const navigation = useAppNavigation();
 
   return (
-    <IconButton
-      icon="add"
-      label={t('profile.add')}
-      onPress={() => navigation.navigate('ProfileForm')}
-    />
+    <>
+      <HistoryButton />
+      <SetupButton />
+      <IconButton
+        icon="add"
+        label={t('profile.add')}
+        onPress={() => navigation.navigate('ProfileForm')}
+      />
+    </>
   );
 }

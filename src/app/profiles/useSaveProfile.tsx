@@ -1,10 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Dialog } from '@/components/Dialog/Dialog';
+import { changesChart } from '@/rules/profile';
 import { newId } from '@/services/ids';
 import { useChange } from '@/state/database';
 import { saveProfile } from '@/state/profiles';
-import type { Profile, ProfileFields } from '@/types/profile';
+import { useGeneration, useReading } from '@/state/readings/hooks';
+import { birthOf, type Profile, type ProfileFields } from '@/types/profile';
 
 import { errorText } from '../errorText';
 import { useAppNavigation } from '../routes';
@@ -23,14 +26,38 @@ export function useSaveProfile(editing: Profile | undefined): ProfileSaving {
   const navigation = useAppNavigation();
   const [id] = useState(() => editing?.id ?? newId());
   const saving = useChange(saveProfile);
+  const [unconfirmed, setUnconfirmed] = useState<ProfileFields>();
+  const hasReading = Boolean(useReading(id));
+  const { isPending: isBeingRead } = useGeneration(id);
+
+  function store(fields: ProfileFields): void {
+    setUnconfirmed(undefined);
+    saving.mutate(
+      { id, fields, now: new Date() },
+      { onSuccess: () => navigation.popTo('Chart', { profileId: id }) },
+    );
+  }
+
+  const clearsReading = (fields: ProfileFields): boolean =>
+    editing !== undefined &&
+    (hasReading || isBeingRead) &&
+    changesChart(birthOf(editing), birthOf(fields));
 
   return {
-    save: (fields) =>
-      saving.mutate(
-        { id, fields, now: new Date() },
-        { onSuccess: () => navigation.popTo('Chart', { profileId: id }) },
-      ),
+    save: (fields) => (clearsReading(fields) ? setUnconfirmed(fields) : store(fields)),
     isSaving: saving.isPending,
     error: errorText(t, saving.error),
+    warning: unconfirmed && (
+      <Dialog
+        title={t('reading.clear.title')}
+        body={t('reading.clear.body')}
+        confirm={{
+          kind: 'danger',
+          label: t('reading.clear.confirm'),
+          onPress: () => store(unconfirmed),
+        }}
+        onCancel={() => setUnconfirmed(undefined)}
+      />
+    ),
   };
 }

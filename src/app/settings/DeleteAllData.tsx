@@ -1,20 +1,21 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Dialog } from '@/components/Dialog/Dialog';
 import { Notice } from '@/components/Notice/Notice';
-import { useChange } from '@/state/database';
 import { deleteAllData } from '@/state/deleteAllData';
+import { useSession } from '@/state/session';
 
 import { errorText } from '../errorText';
+import { PassWarning } from '../readings/store/PassWarning';
 
 export function DeleteAllData(): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const queryClient = useQueryClient();
-  const deletion = useChange((db) => deleteAllData(db, queryClient));
+  const session = useSession();
+  const deletion = useMutation({ mutationFn: () => deleteAllData(session) });
   const close = (): void => setIsAsking(false);
 
   return (
@@ -37,7 +38,9 @@ export function DeleteAllData(): ReactElement {
             onPress: () => deletion.mutate(undefined, { onSuccess: close }),
           }}
           onCancel={close}
-        />
+        >
+          <PassWarning />
+        </Dialog>
       )}
     </>
   );

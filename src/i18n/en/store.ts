@@ -1,4 +1,69 @@
 import type { Translation } from '../words';
 import type { store as original } from '../zh-Hant/store';
 
-export const store: Translation<typeof original> = {};
+export const store: Translation<typeof original> = {
+  title: 'Store',
+  open: 'Open the store',
+  purchases: 'Purchases',
+  free: 'Free use',
+  quota: {
+    profile: 'Free readings: {{used}}/{{total}} used, {{left}} left',
+    pairing: 'Free pairings: {{used}}/{{total}} used, {{left}} left',
+  },
+  cost: {
+    slot: 'This uses one of your free ones, and only if it succeeds.',
+    pass: 'Your free ones are used up, so a new one needs a pass.',
+    nothing: 'This uses none of your free ones.',
+  },
+  usedUp: 'Your free ones are used up. Writing starts as soon as you buy the pass.',
+  held: 'What is left is held for a text that is being written. You get it back if that fails.',
+  demoPrice: 'Demo store: nothing is charged',
+  pass: {
+    title: '{{days}}-day pass',
+    for: 'For {{name}}',
+    terms: {
+      profile:
+        'Includes this chart’s full reading, and follow-up questions for {{days}} days, up to {{most}} a day.',
+      pairing:
+        'Includes this pairing’s full analysis, and follow-up questions for {{days}} days, up to {{most}} a day.',
+    },
+    bound:
+      'A pass cannot be moved, and is lost if you delete what it is for. It does not renew by itself. Buying another adds {{days}} days.',
+    where:
+      'A pass is for one profile or one pairing. Buy it from the question box of that reading or result.',
+    buy: 'Buy the pass',
+    extend: 'Extend',
+    none: 'No active passes',
+    until: 'Until {{date}}',
+    badge_one: 'Pass · {{count}} day left',
+    badge_other: 'Pass · {{count}} days left',
+    willBeLost_one: 'An active pass will be lost. It cannot be moved.',
+    willBeLost_other: '{{count}} active passes will be lost. They cannot be moved.',
+  },
+  ads: {
+    title: 'Remove ads',
+    terms: 'One purchase removes the banners from Calendar and Tools for good.',
+    buy: 'Buy ad removal',
+    removed: 'Ads are removed for good',
+    shown: 'Ads are not removed',
+  },
+  restore: {
+    action: 'Restore Purchases',
+    ads: 'Ad removal is restored.',
+    passes_one: '{{count}} pass is restored.',
+    passes_other: '{{count}} passes are restored.',
+    nothing:
+      'There is nothing to restore. A pass comes back only while it lasts, and if its profile or pairing is on this device.',
+  },
+  unconfirmed_one:
+    'A purchase is paid for and waiting for the server to confirm it. It will not be lost or charged again.',
+  unconfirmed_other:
+    '{{count}} purchases are paid for and waiting for the server to confirm them. They will not be lost or charged again.',
+  confirm: 'Confirm now',
+  failure: {
+    unavailable:
+      'This build is not connected to an app store, so nothing can be bought or restored.',
+    declined: 'The store declined the purchase. Nothing was charged.',
+    products: 'The store’s products could not be loaded. Check your connection and try again.',
+  },
+};

@@ -1,1 +1,58 @@
-export const reading = {} as const;
+export const reading = {
+  title: '命盤解讀',
+  badge: '已解讀',
+  intro: '依這張命盤解讀個性、事業、財運、感情等 11 個面向，每一項都有專業與白話兩種說法。',
+  generate: '產生解讀',
+  againIntro: '可以用目前的語言與日期重寫一份。新的寫好之後，才會取代這一份。',
+  again: '重新解讀',
+  writing: '正在撰寫，最多約一分鐘。離開這個畫面也不會中斷。',
+  waited: '已等候 {{seconds}} 秒',
+  aspects: {
+    overview: '命盤總論',
+    personality: '個性',
+    career: '事業',
+    wealth: '財運',
+    romance: '感情',
+    marriage: '婚姻',
+    health: '健康',
+    family: '家庭',
+    study: '學業',
+    relationships: '人際關係',
+    trend: '未來三年運勢',
+  },
+  wording: { pro: '專業', plain: '白話' },
+  writer: { model: '由 AI 模型撰寫', rules: '依規則產生' },
+  sent: {
+    profile:
+      '會送到伺服器的資料：姓名、性別、出生日期、時間、出生地的時區與經度、命盤，以及語言和今天的日期。',
+    pairing:
+      '會送到伺服器的資料：兩人的姓名、性別、出生日期、時間、出生地的時區與經度、命盤，以及關係類型、語言和今天的日期。',
+    question:
+      '追問時除了姓名、出生資料與命盤，還會送出你的問題、上面的內容和最近 {{most}} 則訊息。',
+  },
+  failure: {
+    offline: '需要網路連線。請連上網路後再試一次。',
+    network: '連不上伺服器。請檢查網路後再試一次。',
+    timeout: '伺服器太久沒有回應，請再試一次。',
+    refused: '伺服器沒有接受這次請求，請稍後再試。',
+    malformed: '伺服器傳回的內容不完整，請再試一次。',
+    unfinished: '上一次沒有完成，也沒有扣除次數。',
+  },
+  thread: {
+    title: '追問',
+    needsPass: '有了通行證，就能針對上面的內容繼續發問。',
+    expired: '通行證已到期。先前的對話仍可閱讀，再買一張就能繼續發問。',
+    history: '以下是修改出生資料之前的對話。重新產生解讀後才能繼續追問。',
+    locked: '購買通行證即可追問',
+    question: '輸入你的問題',
+    send: '送出',
+    answering: '正在回答…',
+    earlier: '顯示更早的訊息',
+    tooLong: '問題最多 {{most}} 個字，目前有 {{length}} 個。',
+  },
+  clear: {
+    title: '要修改出生資料嗎？',
+    body: '命盤會跟著改變，現有的解讀將被清除。對話紀錄與通行證都會保留，重新解讀不另扣次數。',
+    confirm: '修改並清除解讀',
+  },
+} as const;

@@ -1,1 +1,59 @@
-export const store = {} as const;
+export const store = {
+  title: '商店',
+  open: '前往商店',
+  purchases: '購買項目',
+  free: '免費次數',
+  quota: {
+    profile: '免費解讀已用 {{used}}/{{total}}，剩 {{left}} 次',
+    pairing: '免費合盤已用 {{used}}/{{total}}，剩 {{left}} 次',
+  },
+  cost: {
+    slot: '完成後才會扣 1 次免費次數。',
+    pass: '免費次數已用完，新的項目需要通行證。',
+    nothing: '這次不扣免費次數。',
+  },
+  usedUp: '免費次數已用完。購買通行證後會立刻開始撰寫。',
+  held: '剩下的免費次數正保留給撰寫中的項目；如果沒有完成，就會還給你。',
+  demoPrice: '示範商店，不會扣款',
+  pass: {
+    title: '{{days}} 天通行證',
+    for: '適用於：{{name}}',
+    terms: {
+      profile: '包含這張命盤的完整解讀，並可在 {{days}} 天內持續追問，每天最多 {{most}} 次。',
+      pairing: '包含這組合盤的完整分析，並可在 {{days}} 天內持續追問，每天最多 {{most}} 次。',
+    },
+    bound:
+      '通行證不能轉給其他項目，刪除這個項目就會失效。不會自動續訂；再買一張會延長 {{days}} 天。',
+    where: '每張通行證只用於一張命盤或一組合盤。請在該解讀或合盤結果的追問欄購買。',
+    buy: '購買通行證',
+    extend: '延長',
+    none: '目前沒有有效的通行證',
+    until: '{{date}}到期',
+    badge_one: '通行證 · 剩 {{count}} 天',
+    badge_other: '通行證 · 剩 {{count}} 天',
+    willBeLost_one: '{{count}} 張仍有效的通行證會跟著失效，無法轉移。',
+    willBeLost_other: '{{count}} 張仍有效的通行證會跟著失效，無法轉移。',
+  },
+  ads: {
+    title: '移除廣告',
+    terms: '只需購買一次，永久移除日曆與工具頁的橫幅。',
+    buy: '購買移除廣告',
+    removed: '已永久移除廣告',
+    shown: '尚未移除廣告',
+  },
+  restore: {
+    action: '恢復購買',
+    ads: '已恢復移除廣告。',
+    passes_one: '已恢復 {{count}} 張通行證。',
+    passes_other: '已恢復 {{count}} 張通行證。',
+    nothing: '沒有可恢復的購買項目。通行證須尚未到期，而且所屬項目還在這部裝置上。',
+  },
+  unconfirmed_one: '有 {{count}} 筆購買已付款，正等候伺服器確認。不會遺失，也不會重複扣款。',
+  unconfirmed_other: '有 {{count}} 筆購買已付款，正等候伺服器確認。不會遺失，也不會重複扣款。',
+  confirm: '立即確認',
+  failure: {
+    unavailable: '這個版本沒有連接應用程式商店，無法購買或恢復。',
+    declined: '商店沒有接受這筆購買，並未扣款。',
+    products: '無法向商店取得商品。請檢查網路後再試一次。',
+  },
+} as const;

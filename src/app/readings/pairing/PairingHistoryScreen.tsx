@@ -1,0 +1,93 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { Dialog } from '@/components/Dialog/Dialog';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { Screen } from '@/components/Screen/Screen';
+import { SwipeList } from '@/components/SwipeList/SwipeList';
+import { useChange } from '@/state/database';
+import { usePairings } from '@/state/readings/hooks';
+import { deletePairing } from '@/state/readings/removal';
+import type { Pairing } from '@/types/reading';
+
+import { errorText } from '../../errorText';
+import type { RouteProps } from '../../routes';
+import { UnreadableNotice } from '../../UnreadableNotice';
+import { PassWarning } from '../store/PassWarning';
+import { pairingName } from '../wording';
+import { PairingRow } from './PairingRow';
+
+export function PairingHistoryScreen({ navigation }: RouteProps<'PairingHistory'>): ReactElement {
+  const { t } = useTranslation();
+  const pairings = usePairings();
+  const [deleting, setDeleting] = useState<Pairing>();
+  const deleteLabel = ({ profileSnapshot, type }: Pairing): string =>
+    t('pairing.remove.action', { name: pairingName(t, profileSnapshot, type) });
+
+  return (
+    <Screen title={t('pairing.history.title')} scroll={false}>
+      <UnreadableNotice />
+      {pairings && (
+        <SwipeList
+          items={pairings}
+          renderRow={(pairing, unlessSwiped) => (
+            <PairingRow
+              pairing={pairing}
+              deleteLabel={deleteLabel(pairing)}
+              onOpen={unlessSwiped(() =>
+                navigation.navigate('PairingResult', { pairingId: pairing.id }),
+              )}
+              onDelete={unlessSwiped(() => setDeleting(pairing))}
+            />
+          )}
+          deleteLabel={deleteLabel}
+          onDelete={setDeleting}
+          empty={
+            <EmptyState
+              icon="heart-outline"
+              title={t('pairing.history.empty')}
+              body={t('pairing.history.emptyBody')}
+            >
+              <Button
+                label={t('pairing.history.start')}
+                onPress={() => navigation.popTo('PairingSetup')}
+              />
+            </EmptyState>
+          }
+        />
+      )}
+      {deleting && <DeleteDialog pairing={deleting} onClose={() => setDeleting(undefined)} />}
+    </Screen>
+  );
+}
+
+function DeleteDialog({
+  pairing,
+  onClose,
+}: {
+  pairing: Pairing;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useChange((db) => deletePairing(db, pairing.id).then(onClose));
+
+  return (
+    <Dialog
+      title={t('pairing.remove.title', {
+        name: pairingName(t, pairing.profileSnapshot, pairing.type),
+      })}
+      body={t('pairing.remove.body')}
+      error={errorText(t, deletion.error)}
+      confirm={{
+        kind: 'danger',
+        label: t('common.delete'),
+        busy: deletion.isPending,
+        onPress: () => deletion.mutate(),
+      }}
+      onCancel={onClose}
+    >
+      <PassWarning targetIds={[pairing.id]} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,125 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
+import { Chip } from '@/components/Chip/Chip';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { Field } from '@/components/Field/Field';
+import { Notice } from '@/components/Notice/Notice';
+import { Screen } from '@/components/Screen/Screen';
+import { Stack } from '@/components/Stack/Stack';
+import { languageOf } from '@/i18n/instance';
+import { useProfiles } from '@/state/profiles';
+import { analyse, pairingTarget } from '@/state/readings/pairings';
+import { useSession } from '@/state/session';
+import { PAIRING_TYPES, type PairingType } from '@/types/contract';
+import type { Profile } from '@/types/profile';
+
+import { errorText } from '../../errorText';
+import { type RouteProps, useAppNavigation } from '../../routes';
+import { QuotaText } from '../store/QuotaText';
+import { CostNote } from '../text/CostNote';
+import { pairingName } from '../wording';
+import { HistoryButton } from './PairingButtons';
+import { ProfilePicker } from './ProfilePicker';
+
+export function PairingSetupScreen({
+  route,
+  navigation,
+}: RouteProps<'PairingSetup'>): ReactElement {
+  const { t } = useTranslation();
+  const profiles = useProfiles();
+
+  return (
+    <Screen title={t('pairing.title')} actions={<HistoryButton />}>
+      {profiles &&
+        (profiles.length < 2 ? (
+          <EmptyState
+            icon="people-outline"
+            title={t('pairing.tooFew.title')}
+            body={t('pairing.tooFew.body')}
+          >
+            <Button label={t('profile.add')} onPress={() => navigation.navigate('ProfileForm')} />
+          </EmptyState>
+        ) : (
+          <PairForm profiles={profiles} firstId={route.params?.profileId} />
+        ))}
+    </Screen>
+  );
+}
+
+function PairForm({ profiles, firstId }: { profiles: Profile[]; firstId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const [aId, setAId] = useState(firstId);
+  const [bId, setBId] = useState<string>();
+  const [type, setType] = useState<PairingType>('friend');
+  const [a, b] = [aId, bId].map((id) => profiles.find((profile) => profile.id === id));
+  const choice = a && b && { profileAId: a.id, profileBId: b.id, type };
+
+  const analysis = useMutation({
+    async mutationFn() {
+      if (!choice) return;
+      const target = pairingTarget(choice);
+      const mayOpen = await analyse(session, choice, languageOf(t));
+      if (!navigation.isFocused()) return;
+      if (mayOpen) navigation.navigate('PairingResult', { pairingId: target.id });
+      else
+        navigation.navigate('Paywall', {
+          target,
+          choice,
+          name: pairingName(t, [a, b], type),
+          wanted: 'text',
+        });
+    },
+  });
+  const missing = analysis.isIdle ? undefined : t('pairing.choose');
+
+  return (
+    <>
+      <Card>
+        <ProfilePicker
+          label={t('pairing.first')}
+          profiles={profiles}
+          value={a}
+          other={b}
+          missing={missing}
+          onChange={setAId}
+        />
+        <ProfilePicker
+          label={t('pairing.second')}
+          profiles={profiles}
+          value={b}
+          other={a}
+          missing={missing}
+          onChange={setBId}
+        />
+        <Field label={t('pairing.type')}>
+          <Stack wrap gap="tight" role="radiogroup" aria-label={t('pairing.type')}>
+            {PAIRING_TYPES.map((each) => (
+              <Chip
+                key={each}
+                label={t(`pairing.types.${each}`)}
+                selected={each === type}
+                onPress={() => setType(each)}
+              />
+            ))}
+          </Stack>
+        </Field>
+      </Card>
+      <Card>
+        <QuotaText kind="pairing" />
+        <Notice kind="error">{errorText(t, analysis.error)}</Notice>
+        <Button
+          label={t('pairing.analyse')}
+          busy={analysis.isPending}
+          onPress={() => analysis.mutate()}
+        />
+        <CostNote kind="pairing" id={choice ? pairingTarget(choice).id : 'unchosen'} />
+      </Card>
+    </>
+  );
+}

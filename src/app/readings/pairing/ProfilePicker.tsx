@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '@/components/Field/Field';
+import type { Option } from '@/components/OptionSheet/OptionSheet';
+import { Select } from '@/components/Select/Select';
+import { birthSummary } from '@/i18n/profile';
+import { matchingName } from '@/rules/profile';
+import type { Profile } from '@/types/profile';
+
+const MOST_WITHOUT_SEARCH = 10;
+
+interface ProfilePickerProps {
+  label: string;
+  profiles: Profile[];
+  value: Profile | undefined;
+  /** The other picker's choice, which this one does not offer. */
+  other: Profile | undefined;
+  /** The error to show while nothing is chosen. */
+  missing: string | undefined;
+  onChange: (id: string) => void;
+}
+
+export function ProfilePicker({
+  label,
+  profiles,
+  value,
+  other,
+  missing,
+  onChange,
+}: ProfilePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const find = (query: string): Option<string>[] =>
+    matchingName(profiles, query)
+      .filter(({ id }) => id !== other?.id)
+      .map((profile) => ({
+        value: profile.id,
+        label: profile.name,
+        detail: birthSummary(t, profile),
+      }));
+
+  return (
+    <Field label={label} error={value ? undefined : missing}>
+      <Select
+        label={label}
+        options={find('')}
+        search={
+          profiles.length > MOST_WITHOUT_SEARCH
+            ? { label: t('profile.searchName'), find }
+            : undefined
+        }
+        value={value?.id}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip/Chip';
+import { Stack } from '@/components/Stack/Stack';
+import { useReading } from '@/state/readings/hooks';
+import { usePass } from '@/state/store/hooks';
+
+import { PassBadge } from '../store/PassBadge';
+
+export function ProfileBadges({ profileId }: { profileId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const reading = useReading(profileId);
+  const { daysLeft } = usePass(profileId);
+  if (!reading && !daysLeft) return null;
+
+  return (
+    <Stack wrap gap="tight">
+      {reading && <Chip label={t('reading.badge')} />}
+      <PassBadge targetId={profileId} />
+    </Stack>
+  );
+}

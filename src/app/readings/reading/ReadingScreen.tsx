@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PassageCard } from '@/components/PassageCard/PassageCard';
+import { useRecord } from '@/state/database';
+import { profilesTable } from '@/state/profiles';
+import { useReading } from '@/state/readings/hooks';
+
+import { Missing } from '../../Missing';
+import type { PassOffer, RouteProps } from '../../routes';
+import { GenerateCard } from '../text/GenerateCard';
+import { Labels } from '../text/Labels';
+import { TextPage } from '../text/TextPage';
+
+export function ReadingScreen({ route }: RouteProps<'Reading'>): ReactElement {
+  const { t } = useTranslation();
+  const { profileId } = route.params;
+  const { data: profile } = useRecord(profilesTable, profileId);
+  const reading = useReading(profileId);
+  if (!profile) return <Missing record={profile} />;
+  if (reading === undefined) return <Missing record={reading} />;
+  const offer: PassOffer = { target: { kind: 'profile', id: profileId }, name: profile.name };
+
+  return (
+    <TextPage
+      key={profileId}
+      title={t('reading.title')}
+      subtitle={profile.name}
+      offer={offer}
+      isWritten={reading !== null}
+    >
+      <Labels target={offer.target} written={reading} />
+      {reading?.aspects.map(({ key, ...passage }) => (
+        <PassageCard key={key} title={t(`reading.aspects.${key}`)} passage={passage} />
+      ))}
+      <GenerateCard
+        offer={offer}
+        quiet={reading !== null}
+        intro={t(reading ? 'reading.againIntro' : 'reading.intro')}
+        action={t(reading ? 'reading.again' : 'reading.generate')}
+      />
+    </TextPage>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { Notice } from '@/components/Notice/Notice';
+import { Text } from '@/components/Text/Text';
+import type { Product } from '@/services/billing';
+import { createPairing } from '@/state/readings/pairings';
+import { buy } from '@/state/store/purchases';
+
+import type { PassOffer } from '../../routes';
+import { useStoreAction } from './useStoreAction';
+
+interface BuyButtonProps {
+  label: string;
+  /** Missing where the store does not sell it. */
+  product: Product | undefined;
+  /** Without it, ad removal is bought. */
+  offer?: PassOffer;
+}
+
+export function BuyButton({ label, product, offer }: BuyButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { button, error } = useStoreAction(label, async (session) => {
+    if (offer?.choice) await createPairing(session, offer.choice);
+    return buy(session, offer?.target);
+  });
+  if (!product) return null;
+
+  return (
+    <>
+      <Text bold>{product.price ?? t('store.demoPrice')}</Text>
+      <Notice kind="error">{error}</Notice>
+      <Button {...button} />
+    </>
+  );
+}

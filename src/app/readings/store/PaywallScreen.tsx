@@ -1,0 +1,93 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
+import { Notice } from '@/components/Notice/Notice';
+import { Screen } from '@/components/Screen/Screen';
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+import { limits } from '@/config';
+import { quotaOf } from '@/rules/quota';
+import type { Product } from '@/services/billing';
+import { useSession } from '@/state/session';
+import { useEntitlements } from '@/state/store/hooks';
+import type { ProductId } from '@/types/contract';
+
+import type { PassOffer, RouteProps } from '../../routes';
+import { BuyButton } from './BuyButton';
+import { PassBadge } from './PassBadge';
+import { QuotaText } from './QuotaText';
+import { RestorePurchases } from './RestorePurchases';
+import { UnconfirmedOrders } from './UnconfirmedOrders';
+import { useCarryOn } from './useCarryOn';
+
+const TERMS = { days: limits.passDays, most: limits.followupsADay };
+
+export function PaywallScreen({ route: { params: offer } }: RouteProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const { billing } = useSession();
+  const entitlements = useEntitlements();
+  const products = useQuery({ queryKey: ['products'], queryFn: () => billing.getProducts() });
+  const product = (id: ProductId): Product | undefined =>
+    products.data?.find((each) => each.id === id);
+
+  return (
+    <Screen title={t('store.title')}>
+      <Card title={t('store.free')}>
+        <QuotaText kind="profile" />
+        <QuotaText kind="pairing" />
+        <Notice>
+          {offer?.wanted === 'text' &&
+            t(quotaOf(entitlements, offer.target.kind).left > 0 ? 'store.held' : 'store.usedUp')}
+        </Notice>
+      </Card>
+      <Notice kind="error">{products.data?.length === 0 && t('store.failure.unavailable')}</Notice>
+      {products.isError && (
+        <>
+          <Notice kind="error">{t('store.failure.products')}</Notice>
+          <Button label={t('common.retry')} onPress={() => void products.refetch()} />
+        </>
+      )}
+      <Card title={t('store.pass.title', TERMS)}>
+        {offer ? (
+          <PassTerms offer={offer} product={product('pass30')} />
+        ) : (
+          <Text>{t('store.pass.where')}</Text>
+        )}
+      </Card>
+      <Card title={t('store.ads.title')}>
+        <Text>{t(entitlements.adsRemoved ? 'store.ads.removed' : 'store.ads.terms')}</Text>
+        {!entitlements.adsRemoved && (
+          <BuyButton label={t('store.ads.buy')} product={product('removeAds')} />
+        )}
+      </Card>
+      <UnconfirmedOrders />
+      <RestorePurchases />
+    </Screen>
+  );
+}
+
+function PassTerms({
+  offer,
+  product,
+}: {
+  offer: PassOffer;
+  product: Product | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  useCarryOn(offer);
+
+  return (
+    <>
+      <Stack wrap>
+        <Text tone="accentText">{t('store.pass.for', { name: offer.name })}</Text>
+        <PassBadge targetId={offer.target.id} />
+      </Stack>
+      <Text>{t(`store.pass.terms.${offer.target.kind}`, TERMS)}</Text>
+      <Notice>{t('store.pass.bound', TERMS)}</Notice>
+      <BuyButton label={t('store.pass.buy')} product={product} offer={offer} />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice/Notice';
+import { needsSlot, quotaOf } from '@/rules/quota';
+import { useEntitlements, usePass } from '@/state/store/hooks';
+import type { Target } from '@/types/contract';
+
+/** What pressing Generate or Analyse uses up, and what it sends. */
+export function CostNote(target: Target): ReactElement {
+  const { t } = useTranslation();
+  const entitlements = useEntitlements();
+  const { hasPass } = usePass(target.id);
+  const { left } = quotaOf(entitlements, target.kind);
+  const cost = needsSlot(entitlements, target, hasPass) ? (left > 0 ? 'slot' : 'pass') : 'nothing';
+
+  return (
+    <>
+      <Notice>{t(`store.cost.${cost}`)}</Notice>
+      <Notice>{t(`reading.sent.${target.kind}`)}</Notice>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip/Chip';
+import { Stack } from '@/components/Stack/Stack';
+import { quotaOf } from '@/rules/quota';
+import { useEntitlements } from '@/state/store/hooks';
+import type { Target, WriterKind } from '@/types/contract';
+
+import { PassBadge } from '../store/PassBadge';
+import { byline } from '../wording';
+
+interface LabelsProps {
+  target: Target;
+  written: { writer: WriterKind; createdAt: string } | null;
+}
+
+/** Who wrote the text, the free quota, and the pass. */
+export function Labels({ target, written }: LabelsProps): ReactElement {
+  const { t } = useTranslation();
+  const quota = quotaOf(useEntitlements(), target.kind);
+
+  return (
+    <Stack wrap gap="tight">
+      {written && <Chip label={byline(t, written.writer, written.createdAt)} />}
+      <Chip label={t(`store.quota.${target.kind}`, { ...quota })} />
+      <PassBadge targetId={target.id} />
+    </Stack>
+  );
+}

@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Bubble } from '@/components/Bubble/Bubble';
+import { Card } from '@/components/Card/Card';
+import { WORDINGS } from '@/components/PassageCard/PassageCard';
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+import type { Message } from '@/types/reading';
+
+import { byline } from '../wording';
+
+/** Memoised, since the thread is drawn again as a question is typed. */
+export const MessageView = memo(function MessageView({
+  message,
+}: {
+  message: Message;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (message.role === 'user') return <Bubble text={message.text} />;
+
+  return (
+    <Card>
+      {WORDINGS.map((wording) => (
+        <Stack key={wording} gap="tight">
+          <Text size="detail" bold tone="accentText">
+            {t(`reading.wording.${wording}`)}
+          </Text>
+          <Text selectable>{message[wording]}</Text>
+        </Stack>
+      ))}
+      <Text size="small" tone="secondary">
+        {byline(t, message.writer, message.createdAt)}
+      </Text>
+    </Card>
+  );
+});

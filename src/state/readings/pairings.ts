@@ -1,0 +1,44 @@
+import { v5 } from 'uuid';
+
+import type { Target } from '@/types/contract';
+import type { Language } from '@/types/language';
+import type { PairChoice } from '@/types/reading';
+
+import { requireConnection, type Session, timestamp } from '../session';
+import { generate, mayGenerate } from './generate';
+import { partnerOf } from './subject';
+import { pairingsTable } from './tables';
+
+/** The id follows from the two people, in either order, and the type, so a pairing has only one. */
+export function pairingTarget({ profileAId, profileBId, type }: PairChoice): Target {
+  const [first, second] = [profileAId, profileBId].sort() as [string, string];
+  return { kind: 'pairing', id: v5(`${second} ${type}`, first) };
+}
+
+/** Stores a pairing that is yet to be analysed, unless it is there already. */
+export function createPairing(session: Session, choice: PairChoice): Promise<void> {
+  const { id } = pairingTarget(choice);
+  return session.db.transact(async (tx) => {
+    const a = await partnerOf(tx, choice.profileAId);
+    const b = await partnerOf(tx, choice.profileBId);
+    if (!a || !b || (await tx.get(pairingsTable, id))) return;
+    const createdAt = timestamp(session);
+    tx.put(pairingsTable, id, { ...choice, id, createdAt, profileSnapshot: [a, b], result: null });
+  });
+}
+
+/** Resolves to true once the pairing is stored or being written, and to false if it needs a pass. */
+export async function analyse(
+  session: Session,
+  choice: PairChoice,
+  language: Language,
+): Promise<boolean> {
+  const target = pairingTarget(choice);
+  if ((await session.db.get(pairingsTable, target.id))?.result) return true;
+  if (!(await mayGenerate(session, session.db, target))) return false;
+  await requireConnection(session);
+  await createPairing(session, choice);
+  // The result's screen shows how it ends.
+  generate(session, { target, language }).catch(() => undefined);
+  return true;
+}
