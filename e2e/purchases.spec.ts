@@ -1,0 +1,173 @@
+import { button, dialog, expect, expectAccessible, openTab, text } from './app';
+import {
+  ask,
+  buyPass,
+  expectText,
+  goHome,
+  lockedBox,
+  openReading,
+  openWithTwo,
+  questionBox,
+  readingRecord,
+  test,
+} from './readings';
+
+const banner = (page) => text(page, /^廣告$/);
+
+async function openSettings(page) {
+  await goHome(page);
+  await openTab(page, '日曆');
+  await button(page, '設定').click();
+}
+
+async function buyAdRemoval(page) {
+  await openSettings(page);
+  await button(page, '前往商店').click();
+  await button(page, '購買移除廣告').click();
+}
+
+async function expectBanners(page, count) {
+  await goHome(page);
+  for (const [tab, landmark] of [
+    ['工具', /^數字占卜|占卜/],
+    ['日曆', '今天'],
+  ]) {
+    await openTab(page, tab);
+    await expect(button(page, landmark).first()).toBeVisible();
+    await expect(banner(page).first()).toHaveCount(count);
+  }
+}
+
+/** Forgets the keys that match, and launches again. The store's ledger is not the app's. */
+async function loseKeys(page, pattern) {
+  await page.evaluate((source) => {
+    for (const key of Object.keys(localStorage)) {
+      if (new RegExp(source).test(key)) localStorage.removeItem(key);
+    }
+  }, pattern);
+  await page.reload();
+}
+
+const deviceOf = async (request) => (await request).headers()['x-device-id'];
+
+test('acceptance 11: after a reinstall, with a new device id, Restore removes the ads', async ({
+  page,
+}) => {
+  await openWithTwo(page);
+  const bought = page.waitForRequest('**/receipts');
+  await buyAdRemoval(page);
+  await expectText(page, '已永久移除廣告');
+  await expectBanners(page, 0);
+
+  await loseKeys(page, '^(?!ledger\\.)');
+  await expectBanners(page, 1);
+  await openSettings(page);
+  const restored = page.waitForRequest('**/restore');
+  await button(page, '恢復購買').click();
+
+  await expectText(page, '已恢復移除廣告');
+  await expectBanners(page, 0);
+  expect(await deviceOf(restored)).not.toBe(await deviceOf(bought));
+});
+
+test('Restore with nothing bought says so, and offline offers Retry', async ({ page, context }) => {
+  await openWithTwo(page);
+  await openSettings(page);
+  await context.setOffline(true);
+  await button(page, '恢復購買').click();
+  await expectText(page, '需要網路連線');
+  await context.setOffline(false);
+  await button(page, '重試').click();
+
+  await expectText(page, '沒有可恢復的購買項目');
+  await expectBanners(page, 1);
+});
+
+test('Restore brings a pass back to its own profile, on a new device id', async ({ page }) => {
+  await openWithTwo(page, (a, b) => ({ ...readingRecord(a), ...readingRecord(b) }));
+  await openReading(page, '甲');
+  await buyPass(page);
+  await button(page, '延長').click();
+  await button(page, '購買通行證').click();
+  await expectText(page, '剩 60 天');
+
+  await loseKeys(page, '^keychain\\.');
+  await openSettings(page);
+  await button(page, '恢復購買').click();
+  await expectText(page, '已恢復 1 張通行證');
+  await expectText(page, '剩 60 天');
+  await expectAccessible(page);
+  await openReading(page, '乙');
+  await expect(lockedBox(page)).toBeVisible();
+  await openReading(page, '甲');
+  await ask(page, '財運如何？');
+  await expect(questionBox(page)).toHaveValue('');
+});
+
+test('a purchase that the backend missed is confirmed at the next launch', async ({
+  page,
+  standIn,
+}) => {
+  await openWithTwo(page);
+  standIn.set('/receipts', { drop: true });
+  await buyAdRemoval(page);
+  await expectText(page, '正等候伺服器確認');
+
+  standIn.set('/receipts');
+  await page.reload();
+
+  await expectBanners(page, 0);
+  const [lost, resent] = standIn.requests('/receipts');
+  expect(resent.body).toEqual(lost.body);
+});
+
+test('cancelling is no error, and a declined purchase offers Retry', async ({ page, posts }) => {
+  const storeAnswers = (answer) =>
+    page.evaluate((value) => localStorage.setItem('ledger.answer', value), answer);
+  await openWithTwo(page);
+  await storeAnswers('cancel');
+  await buyAdRemoval(page);
+  await expect(button(page, '購買移除廣告')).toBeEnabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await storeAnswers('decline');
+  await button(page, '購買移除廣告').click();
+  await expectText(page, '並未扣款');
+  expect(posts).toEqual([]);
+
+  await storeAnswers('');
+  await button(page, '重試').click();
+  await expectText(page, '已永久移除廣告');
+});
+
+test('Delete all data warns of a pass, drops a reply on its way, and leaves the receipts', async ({
+  page,
+  standIn,
+}) => {
+  await openWithTwo(page, readingRecord);
+  await buyAdRemoval(page);
+  await expectText(page, '已永久移除廣告');
+  await openReading(page, '甲');
+  await buyPass(page);
+  standIn.set('/readings', { delayMs: 50_000 });
+  await openReading(page, '乙');
+  await button(page, '產生解讀').click();
+  await expect.poll(() => standIn.count('/readings')).toBe(1);
+
+  await openSettings(page);
+  await button(page, '刪除所有資料').click();
+  await expectText(page, '1 張仍有效的通行證會跟著失效');
+  const hungUp = page.waitForEvent('requestfailed');
+  await button(dialog(page), '刪除').click();
+  await hungUp;
+  await expectText(page, '尚未移除廣告');
+  const kept = await page.evaluate(() => Object.keys(localStorage).sort());
+  expect(kept.filter((key) => !key.startsWith('ledger.sold.'))).toEqual([
+    'almanac.format',
+    'almanac.journal',
+  ]);
+
+  await button(page, '恢復購買').click();
+  await expectText(page, '已永久移除廣告');
+  await expectText(page, '目前沒有有效的通行證');
+});

@@ -1,0 +1,68 @@
+import { startStandIn } from '../test/standIn';
+import { test as base, button, choose, expect, goBack, openApp, openTab, radio, text } from './app';
+import { exampleProfile, openChart, profileRecords } from './profiles';
+
+export * from '../test/readings';
+
+const POSTS = /\/(readings|pairings|followups|receipts|restore)$/;
+
+/** The real backend answers, unless a test takes `standIn`. `posts` lists the routes asked. */
+export const test = base.extend({
+  async posts({ page }, run) {
+    const posts = [];
+    page.on('request', (request) => posts.push(...(request.url().match(POSTS)?.slice(0, 1) ?? [])));
+    await run(posts);
+  },
+  async standIn({ page }, run) {
+    const standIn = await startStandIn();
+    await page.route(POSTS, (route) =>
+      route.continue({ url: standIn.url + new URL(route.request().url()).pathname }),
+    );
+    await run(standIn);
+    await standIn.close();
+  },
+});
+
+/** Opens the app with two profiles. Their ids are new, since the backend remembers passes. */
+export async function openWithTwo(page, recordsOf = () => ({})) {
+  const a = exampleProfile({ name: '甲' });
+  const b = exampleProfile({ name: '乙', gender: 'F', birthSolar: '1992-08-15' });
+  await openApp(page, { records: { ...profileRecords(a, b), ...recordsOf(a, b) } });
+  return [a, b];
+}
+
+export async function goHome(page) {
+  while (!(await page.getByRole('tab').first().isVisible())) await goBack(page);
+}
+
+export async function openReading(page, name) {
+  await goHome(page);
+  await openChart(page, name);
+  await button(page, '命盤解讀').click();
+}
+
+export async function analyse(page, first, second, type) {
+  await goHome(page);
+  await openTab(page, '命盤');
+  await button(page, '合盤').click();
+  await choose(page, '第一位', new RegExp(`^${first}`));
+  await choose(page, '第二位', new RegExp(`^${second}`));
+  await radio(page, type).click();
+  await button(page, '開始分析').click();
+}
+
+export const questionBox = (page) => page.getByRole('textbox', { name: '輸入你的問題' });
+export const lockedBox = (page) => button(page, '購買通行證即可追問');
+
+export async function buyPass(page) {
+  await lockedBox(page).click();
+  await button(page, '購買通行證').click();
+  await expect(questionBox(page)).toBeVisible();
+}
+
+export async function ask(page, question) {
+  await questionBox(page).fill(question);
+  await button(page, '送出').click();
+}
+
+export const expectText = (page, words) => expect(text(page, words).first()).toBeVisible();
