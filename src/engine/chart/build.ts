@@ -1,29 +1,22 @@
+import { dayNumberOf } from '../calendar';
+import { moonOfDay, newMoonDay } from '../calendar/adapter';
 import { lunarOfDay } from '../calendar/lunar';
 import { monthPlaceOfJie, yearOfJie } from '../calendar/terms';
 import { dayPlace, ganzhiAt, yearPlace } from '../cycle';
-import { likelierSide, nearestJie, termEdgeOf } from './edge';
+import { likelierSide, termEdgeOf } from './edge';
 import { luckDirection, luckOf, luckPeriodsOf } from './luck';
 import { type Moment, momentOf } from './moment';
-import { extraPillarsOf, pillarAt } from './pillars';
+import { extraPillarsOf, pillarsAt } from './pillars';
 import { starsOn } from './stars/place';
 import { elementShares, strengthOf, weigh } from './strength';
 import { findFollowing, findStructure } from './structure';
-import type {
-  Birth,
-  Chart,
-  ChartCandidate,
-  ChartNote,
-  Four,
-  LuckDirection,
-  Pillar,
-  TermSide,
-} from './types';
+import type { Birth, Chart, ChartCandidate, ChartNote, Four, TermSide } from './types';
 
 /** Raise it whenever a birth would give another chart, so that stored charts are rebuilt. */
 export const CHART_RULES_VERSION = 1;
 
-/** The latest day of February on which a lunar year begins, in the supported range. */
-const LATEST_NEW_YEAR = 20;
+/** In the supported range, a lunar year begins from 21 January to 20 February. */
+const NEW_YEAR_SPAN = { january: 21, february: 20 };
 
 /** 時辰 since 23:00 on the eve of the birth date. Twelve make a day, so the day turns at 23:00. */
 function doubleHoursOf({ timing }: Moment): number | null {
@@ -37,18 +30,12 @@ function placesOf(moment: Moment, jie: number): Four<number> {
   return [yearPlace(yearOfJie(jie)), monthPlaceOfJie(jie), day, hour];
 }
 
-function pillarsOf(places: Four<number>, direction: LuckDirection): Four<Pillar> {
-  const { stem } = ganzhiAt(places[2]);
-  const at = (position: number, place: number): Pillar =>
-    pillarAt(place, stem, starsOn(places, direction, position, place), position === 2);
-  const hour = places[3] === null ? null : at(3, places[3]);
-  return [at(0, places[0]), at(1, places[1]), at(2, places[2]), hour];
-}
-
 function isBeforeNewYear({ date, dayNumber }: Moment): boolean {
-  // The lunar months cost far more than the rest of a chart, so they are read only if in doubt.
-  if (date.month !== 2 || date.day >= LATEST_NEW_YEAR) return false;
-  return lunarOfDay(dayNumber, date.year).lunarYear < date.year;
+  if (date.month !== 2 || date.day >= NEW_YEAR_SPAN.february) return false;
+  // Numbering the months costs more than a whole chart, and only a new moon on the span's first
+  // day can be either month 12 or month 1.
+  const early = dayNumberOf(date.year, 1, NEW_YEAR_SPAN.january) - newMoonDay(moonOfDay(dayNumber));
+  return early === 0 ? lunarOfDay(dayNumber, date.year).lunarYear < date.year : early > 0;
 }
 
 function notesOf(moment: Moment, jie: number, places: Four<number>): ChartNote[] {
@@ -66,10 +53,10 @@ function notesOf(moment: Moment, jie: number, places: Four<number>): ChartNote[]
 }
 
 function chartOn(side: TermSide, birth: Birth, moment: Moment, edge?: ChartNote): ChartCandidate {
-  const jie = nearestJie(moment) - (side === 'before' ? 2 : 0);
+  const jie = moment.nearestJie - (side === 'before' ? 2 : 0);
   const places = placesOf(moment, jie);
   const direction = luckDirection(birth.gender, places[0]);
-  const pillars = pillarsOf(places, direction);
+  const pillars = pillarsAt(places, starsOn(places, direction));
   const luck = luckOf(moment, jie, direction);
   const weighing = weigh(pillars);
   const notes = notesOf(moment, jie, places);

@@ -1,23 +1,11 @@
 import { clockText, SOLAR_TERMS } from '../calendar';
-import { termSeconds } from '../calendar/adapter';
-import { jieOfMonth } from '../calendar/terms';
 import { inCycle, mod, twoDigits } from '../util';
-import { spanAt, UTC_PLUS_8 } from './clock';
+import { spanAt } from './clock';
 import { type Moment, momentOf } from './moment';
 import type { Birth, ClockNote, TermEdge, TermSide } from './types';
 
-export function instantOfTerm(termNumber: number): number {
-  return termSeconds(termNumber) - UTC_PLUS_8;
-}
-
-/** A 節 falls days away from either end of its month, so in any zone no other can be in doubt. */
-export function nearestJie({ date }: Moment): number {
-  return jieOfMonth(date.year, date.month);
-}
-
 export function termEdgeOf(moment: Moment): TermEdge | null {
-  const jie = nearestJie(moment);
-  const instant = instantOfTerm(jie);
+  const instant = moment.jieInstant;
   const { earliest, latest } = moment.timing;
   if (instant < earliest || instant >= latest) return null;
   const { offset } = spanAt(moment.spans, instant);
@@ -27,13 +15,12 @@ export function termEdgeOf(moment: Moment): TermEdge | null {
     rounded - offset > earliest && rounded - offset < latest
       ? clockText(rounded / 60)
       : `${clockText(Math.floor(wall / 60))}:${twoDigits(mod(wall, 60))}`;
-  return { term: inCycle(SOLAR_TERMS, jie), time };
+  return { term: inCycle(SOLAR_TERMS, moment.nearestJie), time };
 }
 
 /** The side of the nearest 節 on which most of the birth's possible time lies. */
-export function likelierSide(moment: Moment): TermSide {
-  const { earliest, latest } = moment.timing;
-  return instantOfTerm(nearestJie(moment)) <= (earliest + latest) / 2 ? 'after' : 'before';
+export function likelierSide({ timing, jieInstant }: Moment): TermSide {
+  return jieInstant <= (timing.earliest + timing.latest) / 2 ? 'after' : 'before';
 }
 
 export interface BirthExamination {

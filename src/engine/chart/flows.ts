@@ -7,7 +7,8 @@ import {
   type TermInstant,
 } from '../calendar';
 import { monthPlaceOfJie, termDay, termInstant, termNumberOf } from '../calendar/terms';
-import { yearPlace } from '../cycle';
+import { type Stem, yearPlace } from '../cycle';
+import { inCycle, remembered } from '../util';
 import { YEARS_A_PERIOD } from './luck';
 import { dayMasterOf, flowsSeenBy } from './pillars';
 import type { ChartCandidate, Flow, LuckPeriod } from './types';
@@ -32,23 +33,35 @@ export function annualFlow(chart: ChartCandidate, year: number): AnnualFlow {
 
 /** The ten years from the one in which a period starts. */
 export function annualFlows(chart: ChartCandidate, { startYear }: LuckPeriod): AnnualFlow[] {
-  const flows: AnnualFlow[] = [];
+  const flows = new Array<AnnualFlow>(YEARS_A_PERIOD);
   for (let n = 0; n < YEARS_A_PERIOD; n += 1) flows[n] = annualFlow(chart, startYear + n);
   return flows;
 }
 
+/** The months' pillars come round again every five years. */
+const YEARS_A_ROUND = 5;
+
+const monthsSeenBy = remembered((dayMaster: Stem) =>
+  remembered((yearOfRound: number): Omit<MonthlyFlow, 'year'>[] =>
+    Array.from({ length: 12 }, (_, n) => {
+      const jie = termNumberOf(yearOfRound, '立春') + 2 * n;
+      return {
+        term: inCycle(SOLAR_TERMS, jie),
+        ...inCycle(flowsSeenBy(dayMaster), monthPlaceOfJie(jie)),
+      };
+    }),
+  ),
+);
+
 /** The twelve months from 立春. No term's instant is computed: ask `monthlyFlowStart` for it. */
 export function monthlyFlows(chart: ChartCandidate, year: number): MonthlyFlow[] {
-  const flows = flowsSeenBy(dayMasterOf(chart));
-  const spring = termNumberOf(year, '立春');
-  const first = monthPlaceOfJie(spring);
-  const months: MonthlyFlow[] = [];
+  const months = monthsSeenBy(dayMasterOf(chart))(year % YEARS_A_ROUND);
+  const flows = new Array<MonthlyFlow>(12);
   for (let n = 0; n < 12; n += 1) {
-    const { stem, branch, tenGod, branchTenGod } = flows[(first + n) % 60] as Flow;
-    const term = SOLAR_TERMS[(spring + 2 * n) % 24] as SolarTerm;
-    months[n] = { year, term, stem, branch, tenGod, branchTenGod };
+    const { term, stem, branch, tenGod, branchTenGod } = months[n]!;
+    flows[n] = { year, term, stem, branch, tenGod, branchTenGod };
   }
-  return months;
+  return flows;
 }
 
 /** When a monthly flow begins. Its date may lie past 2100. */

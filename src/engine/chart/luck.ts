@@ -1,7 +1,6 @@
 import { type DateParts, dayNumberOf, daysInMonth, fromDayNumber, type IsoDate } from '../calendar';
 import type { Stem } from '../cycle';
-import { instantOfTerm } from './edge';
-import type { Moment } from './moment';
+import { instantOfTerm, type Moment } from './moment';
 import { flowsSeenBy } from './pillars';
 import type { ChartCandidate, Flow, Gender, Luck, LuckDirection, LuckPeriod } from './types';
 
@@ -42,7 +41,7 @@ export function luckPeriodsOf(luck: Luck, monthPlace: number, dayMaster: Stem): 
   const flows = flowsSeenBy(dayMaster);
   const step = luck.direction === 'forward' ? 1 : 59;
   const firstYear = +luck.startDate.slice(0, 4);
-  const periods: LuckPeriod[] = [];
+  const periods = new Array<LuckPeriod>(LUCK_PERIOD_COUNT);
   for (let n = 0; n < LUCK_PERIOD_COUNT; n += 1) {
     const { stem, branch, tenGod, branchTenGod } = flows[
       (monthPlace + step * (n + 1)) % 60

@@ -1,8 +1,10 @@
 /** Turns birth data into a moment: an instant for the year and month, a local time for the rest. */
 import { clockText, type DateParts, dateParts, dayNumberOf, SECONDS_A_DAY } from '../calendar';
+import { termSeconds } from '../calendar/adapter';
+import { jieOfMonth } from '../calendar/terms';
 import { EngineError } from '../errors';
 import type { ZoneSpan } from '../places';
-import { readWall, solarWall, spansOf } from './clock';
+import { readWall, solarWall, spansOf, UTC_PLUS_8 } from './clock';
 import type { Birth, ClockNote } from './types';
 
 const MINUTE = 60;
@@ -24,6 +26,13 @@ export interface Moment {
   readonly dayNumber: number;
   readonly spans: readonly ZoneSpan[];
   readonly timing: Timing;
+  /** A 節 falls days away from either end of its month, so in any zone no other can be in doubt. */
+  readonly nearestJie: number;
+  readonly jieInstant: number;
+}
+
+export function instantOfTerm(termNumber: number): number {
+  return termSeconds(termNumber) - UTC_PLUS_8;
 }
 
 function checkWhole(value: number | null | undefined, below: number): void {
@@ -102,5 +111,6 @@ export function momentOf(birth: Birth): Moment {
   if (hour === null) timing = wholeDay(spans, midnight);
   else if (birth.byDoubleHour) timing = doubleHour(spans, midnight, hour);
   else timing = clockTime(spans, midnight, hour, birth);
-  return { date, dayNumber, spans, timing };
+  const nearestJie = jieOfMonth(date.year, date.month);
+  return { date, dayNumber, spans, timing, nearestJie, jieInstant: instantOfTerm(nearestJie) };
 }

@@ -1,9 +1,18 @@
-import { type Branch, BRANCHES, type Ganzhi, ganzhiAt, placeOf, SIXTY, type Stem } from '../cycle';
-import { inCycle, mod, remembered } from '../util';
+import {
+  type Branch,
+  BRANCHES,
+  type Ganzhi,
+  ganzhiAt,
+  placeOf,
+  SIXTY,
+  type Stem,
+  STEMS,
+} from '../cycle';
+import { inCycle, remembered } from '../util';
 import { godsOf, HIDDEN_STEMS } from './gods';
 import { nayinOf } from './nayin';
 import { lifeStageOf } from './stages';
-import type { Spirit } from './stars/register';
+import type { Spirit, StarsOfChart } from './stars/register';
 import {
   type ChartCandidate,
   type Flow,
@@ -27,22 +36,23 @@ function voidPairOf(pillar: Ganzhi): readonly [Branch, Branch] {
   return [inCycle(BRANCHES, decade + 10), inCycle(BRANCHES, decade + 11)];
 }
 
-const ownFacts = remembered((place: number) => {
-  const pillar = ganzhiAt(place);
-  return {
-    ...pillar,
-    nayin: nayinOf(pillar),
-    selfSeat: lifeStageOf(pillar.stem, pillar.branch),
-    voidPair: voidPairOf(pillar),
-  };
-});
-
-const branchesSeenBy = remembered((dayMaster: Stem) => {
+/** All that a day master sees in each of the sixty pillars, but the stars. */
+const pillarsSeenBy = remembered((dayMaster: Stem) => {
   const gods = godsOf(dayMaster);
-  return BRANCHES.map((branch) => ({
-    hiddenStems: HIDDEN_STEMS[branch].map((stem) => ({ stem, tenGod: gods[stem] })),
-    lifeStage: lifeStageOf(dayMaster, branch),
-  }));
+  return remembered((place: number): Omit<Pillar, 'spirits'> => {
+    const pillar = ganzhiAt(place);
+    const { stem, branch } = pillar;
+    return {
+      stem,
+      branch,
+      tenGod: gods[stem],
+      hiddenStems: HIDDEN_STEMS[branch].map((hidden) => ({ stem: hidden, tenGod: gods[hidden] })),
+      nayin: nayinOf(pillar),
+      lifeStage: lifeStageOf(dayMaster, branch),
+      selfSeat: lifeStageOf(stem, branch),
+      voidPair: voidPairOf(pillar),
+    };
+  });
 });
 
 /** The sixty pillars with their ten gods. */
@@ -56,30 +66,34 @@ export const flowsSeenBy = remembered((dayMaster: Stem): readonly Flow[] => {
   }));
 });
 
-export function pillarAt(
-  place: number,
-  dayMaster: Stem,
-  spirits: Spirit[],
-  isDay: boolean,
-): Pillar {
-  const { stem, branch, nayin, selfSeat, voidPair } = ownFacts(place);
-  const { hiddenStems, lifeStage } = inCycle(branchesSeenBy(dayMaster), place);
-  const tenGod = isDay ? '日主' : godsOf(dayMaster)[stem];
+function withStars(seen: Omit<Pillar, 'spirits'>, spirits: Spirit[], tenGod = seen.tenGod): Pillar {
+  const { stem, branch, hiddenStems, nayin, lifeStage, selfSeat, voidPair } = seen;
   return { stem, branch, tenGod, hiddenStems, spirits, nayin, lifeStage, selfSeat, voidPair };
 }
 
-/** The month of a year that has the given branch, by its number from 子. */
+export function pillarsAt(places: Four<number>, stars: StarsOfChart): Four<Pillar> {
+  const seen = pillarsSeenBy(STEMS[places[2] % 10]!);
+  return [
+    withStars(seen(places[0]), stars[0]),
+    withStars(seen(places[1]), stars[1]),
+    withStars(seen(places[2]), stars[2], '日主'),
+    places[3] === null ? null : withStars(seen(places[3]), stars[3]),
+  ];
+}
+
+/** The month of a year that has the given branch, by its number from 子, which must be over 1. */
 function monthInYear(yearPlace: number, branch: number): Ganzhi {
-  return ganzhiAt(yearPlace * 12 + 2 + mod(branch - 2, 12));
+  return SIXTY[(yearPlace * 12 + 2 + ((branch - 2) % 12)) % 60]!;
 }
 
 export function extraPillarsOf(places: Four<number>): ChartCandidate['extraPillars'] {
-  const [year, month, , hour] = places;
+  const month = places[1];
+  const hour = places[3];
   return {
-    // Nine places back is one stem and three branches on.
-    胎元: ganzhiAt(month - 9),
-    命宮: hour === null ? null : monthInYear(year, 29 - month - hour),
-    身宮: hour === null ? null : monthInYear(year, month + hour + 1),
+    // Fifty-one places on is one stem and three branches on.
+    胎元: SIXTY[(month + 51) % 60]!,
+    命宮: hour === null ? null : monthInYear(places[0], 29 - (month % 12) - (hour % 12)),
+    身宮: hour === null ? null : monthInYear(places[0], 13 + month + hour),
   };
 }
 

@@ -1,4 +1,13 @@
-import { type Branch, type Element, elementOf, ELEMENTS, type Ganzhi, STEMS } from '../cycle';
+import {
+  type Branch,
+  BRANCHES,
+  type Element,
+  elementOf,
+  ELEMENTS,
+  type Ganzhi,
+  type Stem,
+  STEMS,
+} from '../cycle';
 import { inCycle, remembered } from '../util';
 import { HIDDEN_STEMS } from './gods';
 import type { Four } from './types';
@@ -18,7 +27,7 @@ export type ElementStrength = Readonly<Record<(typeof ELEMENT_KEYS)[Element], nu
 
 // Shares and factors are in tenths, so that the arithmetic stays in whole numbers.
 const STEM_POINTS = 10;
-const BRANCH_POINTS = [10, 20, 15, 10];
+const BRANCH_POINTS = { year: 10, month: 20, day: 15, hour: 10 };
 const HIDDEN_SHARES = [[10], [7, 3], [6, 3, 1]];
 const SEASON_FACTORS: Record<SeasonState, number> = { 旺: 12, 相: 11, 休: 10, 囚: 9, 死: 8 };
 
@@ -27,6 +36,9 @@ type Five = [number, number, number, number, number];
 type Slot = 0 | 1 | 2 | 3 | 4;
 
 const slotOf = (element: Element): Slot => ELEMENTS.indexOf(element) as Slot;
+const STEM_SLOTS = Object.fromEntries(
+  STEMS.map((stem) => [stem, slotOf(elementOf(stem))]),
+) as Record<Stem, Slot>;
 
 export function seasonStateOf(element: Element, month: Branch): SeasonState {
   return inCycle(SEASON_STATES, slotOf(element) - slotOf(elementOf(month)));
@@ -37,14 +49,18 @@ const factorsIn = remembered(
     ELEMENTS.map((element) => SEASON_FACTORS[seasonStateOf(element, month)]) as Five,
 );
 
-const sharesOf = remembered((branch: Branch): Five => {
-  const shares: Five = [0, 0, 0, 0, 0];
-  const split = inCycle(HIDDEN_SHARES, HIDDEN_STEMS[branch].length - 1);
-  HIDDEN_STEMS[branch].forEach((stem, order) => {
-    shares[slotOf(elementOf(stem))] += inCycle(split, order);
-  });
-  return shares;
-});
+/** Each branch's hidden stems, as the share that each element has of it. */
+const SHARES = Object.fromEntries(
+  BRANCHES.map((branch) => {
+    const shares: Five = [0, 0, 0, 0, 0];
+    const split = inCycle(HIDDEN_SHARES, HIDDEN_STEMS[branch].length - 1);
+    HIDDEN_STEMS[branch].forEach((stem, order) => {
+      shares[STEM_SLOTS[stem]] += inCycle(split, order);
+    });
+    return [branch, shares];
+  }),
+) as Record<Branch, Five>;
+const NO_SHARES: Five = [0, 0, 0, 0, 0];
 
 export interface Weighing {
   /** Each element's points, in the order of `ELEMENTS`. */
@@ -55,24 +71,29 @@ export interface Weighing {
 }
 
 export function weigh(pillars: Four<Ganzhi>): Weighing {
-  const own = slotOf(elementOf(pillars[2].stem));
+  const year = SHARES[pillars[0].branch];
+  const month = SHARES[pillars[1].branch];
+  const day = SHARES[pillars[2].branch];
+  const hour = pillars[3] ? SHARES[pillars[3].branch] : NO_SHARES;
   const points: Five = [0, 0, 0, 0, 0];
-  let roots = 0;
-  for (let position = 0; position < pillars.length; position += 1) {
-    const pillar = pillars[position];
-    if (!pillar) continue;
-    const weight = BRANCH_POINTS[position] ?? 0;
-    const shares = sharesOf(pillar.branch);
-    points[(STEMS.indexOf(pillar.stem) >> 1) as Slot] += STEM_POINTS * 10;
-    for (let slot = 0 as Slot; slot < 5; slot += 1) points[slot] += weight * shares[slot];
-    roots += weight * shares[own];
+  for (let slot = 0 as Slot; slot < 5; slot += 1) {
+    points[slot] =
+      BRANCH_POINTS.year * year[slot] +
+      BRANCH_POINTS.month * month[slot] +
+      BRANCH_POINTS.day * day[slot] +
+      BRANCH_POINTS.hour * hour[slot];
   }
+  const own = STEM_SLOTS[pillars[2].stem];
   const factors = factorsIn(pillars[1].branch);
+  const roots = points[own] * factors[own];
+  for (let position = 0; position < 4; position += 1) {
+    const pillar = pillars[position];
+    if (pillar) points[STEM_SLOTS[pillar.stem]] += STEM_POINTS * 10;
+  }
   let total = 0;
   for (let slot = 0 as Slot; slot < 5; slot += 1) total += points[slot] *= factors[slot];
-  // Roots count twice: a root in a branch outranks a companion stem.
-  roots *= factors[own];
   const support = points[own] + points[((own + 4) % 5) as Slot];
+  // Roots count twice: a root in a branch outranks a companion stem.
   return { points, total, score: (100 * (support + roots)) / (total + roots) };
 }
 

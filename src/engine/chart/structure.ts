@@ -50,24 +50,9 @@ const pointsOn = ({ points }: Weighing, element: Element, steps: number): number
 const hasElement = (characters: readonly (Stem | Branch)[], element: Element): boolean =>
   characters.some((character) => elementOf(character) === element);
 
-const fullSetsOf = remembered((element: Element) =>
-  Object.entries({ ...RELATION_TABLES.三合, ...RELATION_TABLES.三會 })
-    .filter(([, result]) => result === element)
-    .map(([set]) => set),
-);
-
-/** What the rules ask about each day master, worked out once. */
-const factsOf = remembered((dayMaster: Stem) => {
-  const [pair, result] = Object.entries(RELATION_TABLES.五合).find(([stems]) =>
-    stems.includes(dayMaster),
-  ) as [string, Element];
-  return { partner: pair.replace(dayMaster, '') as Stem, result };
-});
-
 interface Parts {
   readonly dayMaster: Stem;
   readonly own: Element;
-  readonly month: Branch;
   /** The year, month and hour stems. */
   readonly stems: readonly Stem[];
   readonly branches: readonly Branch[];
@@ -81,16 +66,66 @@ function partsOf(pillars: Four<Ganzhi>): Parts {
     branches.push(pillars[3].branch);
   }
   const dayMaster = pillars[2].stem;
-  return { dayMaster, own: elementOf(dayMaster), month: pillars[1].branch, stems, branches };
+  return { dayMaster, own: elementOf(dayMaster), stems, branches };
 }
 
-function dominant({ own, month, stems, branches }: Parts): StructureFinding | undefined {
-  const set =
+/** What the rules can tell from the day master and the month's branch alone. */
+interface Season {
+  /** The sets of branches that hold the month and would make the day master's element dominant. */
+  readonly sets: readonly string[];
+  /** The stem that the day master combines with, if the month lets them transform. */
+  readonly partner: Stem | undefined;
+  readonly result: Element;
+  /** The month's hidden stems that give the structure if they show, the strongest claim first. */
+  readonly revealed: readonly (StructureFinding & { readonly stem: Stem })[];
+  readonly otherwise: StructureFinding;
+}
+
+function fromMonth(dayMaster: Stem, month: Branch): Pick<Season, 'revealed' | 'otherwise'> {
+  const stage = lifeStageOf(dayMaster, month);
+  if (stage === '臨官')
+    return { revealed: [], otherwise: { structure: '建祿格', rule: 'prosperity' } };
+  if (stage === '帝旺') {
+    const structure = polarityOf(dayMaster) === 'yang' ? '月刃格' : '月劫格';
+    return { revealed: [], otherwise: { structure, rule: 'blade' } };
+  }
+  const revealed = HIDDEN_STEMS[month]
+    .filter((stem) => elementOf(stem) !== elementOf(dayMaster))
+    .map((stem) => {
+      const structure = `${tenGodOf(dayMaster, stem)}格` as Structure;
+      return { structure, rule: 'revealed', stem } as const;
+    });
+  return { revealed, otherwise: { ...inCycle(revealed, 0), rule: 'unrevealed' } };
+}
+
+const seasonsOf = remembered((dayMaster: Stem) => {
+  const own = elementOf(dayMaster);
+  const sets =
     own === '土'
-      ? branches.every((branch) => EARTH_BRANCHES.includes(branch)) && EARTH_BRANCHES
-      : fullSetsOf(own).find(
-          (full) => full.includes(month) && [...full].every((c) => branches.includes(c as Branch)),
-        );
+      ? [EARTH_BRANCHES]
+      : Object.entries({ ...RELATION_TABLES.三合, ...RELATION_TABLES.三會 })
+          .filter(([, element]) => element === own)
+          .map(([set]) => set);
+  const [pair, result] = Object.entries(RELATION_TABLES.五合).find(([stems]) =>
+    stems.includes(dayMaster),
+  ) as [string, Element];
+  const partner = pair.replace(dayMaster, '') as Stem;
+  return remembered((month: Branch): Season => ({
+    sets: sets.filter((set) => set.includes(month)),
+    partner: MONTHS_THAT_TRANSFORM[result].includes(month) ? partner : undefined,
+    result,
+    ...fromMonth(dayMaster, month),
+  }));
+});
+
+function dominant(pillars: Four<Ganzhi>, { sets }: Season): StructureFinding | undefined {
+  if (sets.length === 0) return undefined;
+  const { own, stems, branches } = partsOf(pillars);
+  const set = sets.find((full) =>
+    own === '土'
+      ? branches.every((branch) => full.includes(branch))
+      : full.split('').every((branch) => branches.includes(branch as Branch)),
+  );
   if (!set) return undefined;
   const outside = branches.filter((branch) => !set.includes(branch));
   if (hasElement([...stems, ...outside], elementOn(own, OFFICER))) return undefined;
@@ -98,9 +133,9 @@ function dominant({ own, month, stems, branches }: Parts): StructureFinding | un
   return { structure: DOMINANT[own], rule: 'dominant', branches: present };
 }
 
-function overwhelming(parts: Parts, weighing: Weighing): StructureFinding | undefined {
-  const { own } = parts;
-  const all = [...parts.stems, ...parts.branches];
+function overwhelming(pillars: Four<Ganzhi>, weighing: Weighing): StructureFinding | undefined {
+  const { own, stems, branches } = partsOf(pillars);
+  const all = [...stems, ...branches];
   if (hasElement(all, elementOn(own, OFFICER)) || hasElement(all, elementOn(own, WEALTH))) {
     return undefined;
   }
@@ -108,11 +143,10 @@ function overwhelming(parts: Parts, weighing: Weighing): StructureFinding | unde
   return { structure: isOwnLarger ? '從旺格' : '從強格', rule: 'overwhelming' };
 }
 
-function transformed(parts: Parts): StructureFinding | undefined {
-  const { dayMaster, own, month, stems, branches } = parts;
-  const { partner, result } = factsOf(dayMaster);
-  const isBeside = stems.indexOf(partner) > 0;
-  if (!isBeside || !MONTHS_THAT_TRANSFORM[result].includes(month)) return undefined;
+function transformed(pillars: Four<Ganzhi>, season: Season): StructureFinding | undefined {
+  const { partner, result } = season;
+  if (!partner || (pillars[1].stem !== partner && pillars[3]?.stem !== partner)) return undefined;
+  const { dayMaster, own, stems, branches } = partsOf(pillars);
   const rest = stems.filter((stem) => stem !== partner);
   const isSpoilt =
     rest.length < stems.length - 1 ||
@@ -123,28 +157,22 @@ function transformed(parts: Parts): StructureFinding | undefined {
   return { structure: '化氣格', rule: 'transformed', stem: partner, element: result };
 }
 
-function fromMonth({ dayMaster, own, month, stems }: Parts): StructureFinding {
-  const stage = lifeStageOf(dayMaster, month);
-  if (stage === '臨官') return { structure: '建祿格', rule: 'prosperity' };
-  if (stage === '帝旺') {
-    return { structure: polarityOf(dayMaster) === 'yang' ? '月刃格' : '月劫格', rule: 'blade' };
-  }
-  const candidates = HIDDEN_STEMS[month].filter((hidden) => elementOf(hidden) !== own);
-  const revealed = candidates.find((hidden) => stems.includes(hidden));
-  const stem = revealed ?? inCycle(candidates, 0);
-  const structure = `${tenGodOf(dayMaster, stem)}格` as Structure;
-  return { structure, rule: revealed ? 'revealed' : 'unrevealed', stem };
+function ordinary(pillars: Four<Ganzhi>, { revealed, otherwise }: Season): StructureFinding {
+  const shown = revealed.find(
+    ({ stem }) => stem === pillars[0].stem || stem === pillars[1].stem || stem === pillars[3]?.stem,
+  );
+  return shown ?? otherwise;
 }
 
 /** The first rule that applies. Those for special structures need the hour. */
 export function findStructure(pillars: Four<Ganzhi>, weighing: Weighing): StructureFinding {
-  const parts = partsOf(pillars);
+  const season = seasonsOf(pillars[2].stem)(pillars[1].branch);
   const special =
     pillars[3] &&
-    ((weighing.score >= STRENGTH_BANDS.strong && dominant(parts)) ||
-      (weighing.score >= OVERWHELMING_SCORE && overwhelming(parts, weighing)) ||
-      transformed(parts));
-  return special || fromMonth(parts);
+    ((weighing.score >= STRENGTH_BANDS.strong && dominant(pillars, season)) ||
+      (weighing.score >= OVERWHELMING_SCORE && overwhelming(pillars, weighing)) ||
+      transformed(pillars, season));
+  return special || ordinary(pillars, season);
 }
 
 export function structureReason({ pillars }: ChartCandidate): StructureFinding {

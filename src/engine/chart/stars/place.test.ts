@@ -6,9 +6,7 @@ import { SPIRITS } from './register';
 
 function starsIn(text, direction = 'forward') {
   const places = pillarsFrom(text).map((pillar) => pillar && placeOf(pillar));
-  return places.map((place, position) =>
-    place === null ? [] : starsOn(places, direction, position, place),
-  );
+  return starsOn(places, direction);
 }
 
 /** The pillars, of Year, Month, Day and Hour, that carry a star. */

@@ -9,15 +9,20 @@ import {
   STEMS,
 } from '../../cycle';
 import { keysOf, remembered } from '../../util';
-import { type ChartCandidate, type Four, type LuckDirection, PILLAR_NAMES } from '../types';
+import {
+  type ChartCandidate,
+  type Four,
+  type LuckDirection,
+  PILLAR_NAMES,
+  type PillarName,
+} from '../types';
 import { BASES, cellsFor } from './lookup';
-import { REGISTER, type Spirit, SPIRITS } from './register';
-import { THREE_WONDERS, TRUE_FORMS } from './tables';
+import { REGISTER, type Spirit, SPIRITS, type StarsOfChart } from './register';
+import { type StarBasis, THREE_WONDERS, TRUE_FORMS } from './tables';
 
 /** Fifty-nine stars take two words, kept short enough to be small integers on any engine. */
 const WORD = 30;
 const MONTH = PILLAR_NAMES.indexOf('month');
-const DAY = PILLAR_NAMES.indexOf('day');
 
 /** Two words for each of some rows, such as the sixty pillars. */
 type StarSets = Int32Array;
@@ -44,14 +49,12 @@ for (const spirit of SPIRITS) {
   for (const letter of REGISTER[spirit].on) setStar(ALLOWED, spirit, true, 'YMDH'.indexOf(letter));
 }
 
-/** For each basis: which pillar it reads, and the stars that this gives to each of the sixty. */
-const indexesFor = remembered((direction: LuckDirection) =>
-  keysOf(BASES).map((basis) => {
-    const { pillar, key, skipsOwnPillar } = BASES[basis];
-    const source = PILLAR_NAMES.indexOf(pillar);
-    const byKey = remembered((text: string): StarSets => {
+/** For each basis, direction and key: the stars that its cells give to each of the sixty. */
+const setsOfCells = remembered((basis: StarBasis) =>
+  remembered((direction: LuckDirection) =>
+    remembered((key: string): StarSets => {
       const sets = new Int32Array(2 * 60);
-      for (const { spirit, targets } of cellsFor(basis, text, direction)) {
+      for (const { spirit, targets } of cellsFor(basis, key, direction)) {
         const replaced = TRUE_FORMS[spirit];
         for (const target of targets) {
           setTarget(sets, spirit, true, target);
@@ -59,12 +62,48 @@ const indexesFor = remembered((direction: LuckDirection) =>
         }
       }
       return sets;
-    });
-    const byPlace = new Array<StarSets | undefined>(60);
-    const build = (place: number): StarSets => (byPlace[place] = byKey(key(ganzhiAt(place))));
-    return { source, skipped: skipsOwnPillar ? source : -1, byPlace, build };
-  }),
+    }),
+  ),
 );
+
+/** The row, after the sixty, for the stars that a pillar gives to itself. */
+const ITSELF = 60;
+/** What an unknown hour gives. */
+const NOTHING: StarSets = new Int32Array(2 * (ITSELF + 1));
+
+/** All that a pillar gives to each of the sixty and to itself, by every basis that reads it. */
+function starsGiven(name: PillarName, place: number, direction: LuckDirection): StarSets {
+  const given = NOTHING.slice();
+  for (const basis of keysOf(BASES)) {
+    const { pillar, key, skipsOwnPillar } = BASES[basis];
+    if (pillar !== name) continue;
+    const sets = setsOfCells(basis)(direction)(key(ganzhiAt(place)));
+    for (let word = 0; word < 2 * ITSELF; word += 1) given[word]! |= sets[word]!;
+    if (skipsOwnPillar) continue;
+    given[2 * ITSELF]! |= sets[2 * place]!;
+    given[2 * ITSELF + 1]! |= sets[2 * place + 1]!;
+  }
+  return given;
+}
+
+const giversFor = remembered((direction: LuckDirection) => {
+  const giver = (name: PillarName): ((place: number) => StarSets) =>
+    remembered((place: number) => starsGiven(name, place, direction));
+  return { year: giver('year'), month: giver('month'), day: giver('day'), hour: giver('hour') };
+});
+
+/** What each of a chart's pillars gives. */
+type Gifts = Record<PillarName, StarSets>;
+
+function giftsOf(places: Four<number>, direction: LuckDirection): Gifts {
+  const { year, month, day, hour } = giversFor(direction);
+  return {
+    year: year(places[0]),
+    month: month(places[1]),
+    day: day(places[2]),
+    hour: places[3] === null ? NOTHING : hour(places[3]),
+  };
+}
 
 /** Each run of 三奇貴人 as a number, with a digit for each stem. */
 const WONDERS = THREE_WONDERS.map((stems) =>
@@ -79,36 +118,38 @@ function hasThreeWonders(places: Four<number>): boolean {
   );
 }
 
-function listWord(stars: Spirit[], word: number, firstBit: number): void {
-  for (let rest = word; rest !== 0; rest &= rest - 1) {
-    stars.push(SPIRITS[firstBit + 31 - Math.clz32(rest & -rest)] as Spirit);
-  }
+function withThreeWonders(stars: Spirit[]): Spirit[] {
+  return SPIRITS.filter((spirit) => spirit === '三奇貴人' || stars.includes(spirit));
 }
 
-/** The stars that a chart's pillars give to the pillar `place`, standing at `position`. */
-export function starsOn(
-  places: Four<number>,
-  direction: LuckDirection,
-  position: number,
-  place: number,
-): Spirit[] {
-  const indexes = indexesFor(direction);
-  const word = 2 * place;
-  let low = 0;
-  let high = 0;
-  for (let next = indexes.length - 1; next >= 0; next -= 1) {
-    const index = indexes[next] as (typeof indexes)[number];
-    const from = places[index.source] as number | null;
-    if (from === null || index.skipped === position) continue;
-    const sets = index.byPlace[from] ?? index.build(from);
-    low |= sets[word] as number;
-    high |= sets[word + 1] as number;
-  }
+/** The stars of the pillar `place`, standing at `position`. `own` is what that pillar gives. */
+function starsAt(gifts: Gifts, position: number, place: number, own?: StarSets): Spirit[] {
+  const { year, month, day, hour } = gifts;
   const stars: Spirit[] = [];
-  listWord(stars, low & (ALLOWED[2 * position] as number), 0);
-  listWord(stars, high & (ALLOWED[2 * position + 1] as number), WORD);
-  if (position !== DAY || !hasThreeWonders(places)) return stars;
-  return SPIRITS.filter((spirit) => spirit === '三奇貴人' || stars.includes(spirit));
+  for (let word = 0; word < 2; word += 1) {
+    const theirs = 2 * place + word;
+    const itself = 2 * ITSELF + word;
+    const given =
+      year[year === own ? itself : theirs]! |
+      month[month === own ? itself : theirs]! |
+      day[day === own ? itself : theirs]! |
+      hour[hour === own ? itself : theirs]!;
+    for (let rest = given & ALLOWED[2 * position + word]!; rest !== 0; rest &= rest - 1) {
+      stars.push(SPIRITS[word * WORD + 31 - Math.clz32(rest & -rest)]!);
+    }
+  }
+  return stars;
+}
+
+export function starsOn(places: Four<number>, direction: LuckDirection): StarsOfChart {
+  const gifts = giftsOf(places, direction);
+  const day = starsAt(gifts, 2, places[2], gifts.day);
+  return [
+    starsAt(gifts, 0, places[0], gifts.year),
+    starsAt(gifts, 1, places[1], gifts.month),
+    hasThreeWonders(places) ? withThreeWonders(day) : day,
+    places[3] === null ? [] : starsAt(gifts, 3, places[3], gifts.hour),
+  ];
 }
 
 /** Which of a chart's stars a pillar from outside would carry: a partner's, or a flow year's. */
@@ -116,5 +157,5 @@ export function spiritsCarried(chart: ChartCandidate, pillar: Ganzhi): Spirit[] 
   const [year, month, day] = chart.pillars;
   const places = [placeOf(year), placeOf(month), placeOf(day), null] as const;
   // The month is the one position that takes every star but those of the day and hour alone.
-  return starsOn(places, chart.luck.direction, MONTH, placeOf(pillar));
+  return starsAt(giftsOf(places, chart.luck.direction), MONTH, placeOf(pillar));
 }

@@ -101,6 +101,9 @@ export const REGISTER = {
 
 export type Spirit = keyof typeof REGISTER;
 
+/** The stars on the year, month, day and hour. An unknown hour has none. */
+export type StarsOfChart = readonly [Spirit[], Spirit[], Spirit[], Spirit[]];
+
 export const SPIRITS: readonly Spirit[] = keysOf(REGISTER);
 
 export function spiritNature(spirit: Spirit): Nature {
