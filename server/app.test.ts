@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { refusal, scratchFolder, testBackend } from '@test/backend';
+import { fixedWriter, refusal, scratchFolder, testBackend } from '@test/backend';
+import { readingRequest } from '@test/requests';
 
 import document from '../docs/openapi.json';
 import { describeApi } from './openapi';
@@ -50,6 +51,18 @@ test('WEB_DIR is served beside the API', async () => {
   expect((await backend.get('/health')).status).toBe(200);
   expect(await backend.get('/missing.js')).toEqual(refusal(404, 'notFound'));
 });
+
+test('closing finishes the request under way, and does not wait on its idle connection', async () => {
+  let closed;
+  async function reading() {
+    closed = backend.close();
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return fixedWriter.reading();
+  }
+  const backend = await testBackend({}, { writer: { reading } });
+  expect((await backend.post('/readings', readingRequest())).status).toBe(200);
+  await closed;
+}, 20_000);
 
 test('docs/openapi.json is current: run `npm run generate:openapi`', async () => {
   expect(document).toEqual(JSON.parse(JSON.stringify(await describeApi())));

@@ -48,6 +48,10 @@ export async function buildApp(
   app.setNotFoundHandler(() => {
     throw new Refusal('notFound');
   });
+  // A connection kept alive after its last reply would hold up a shutdown for over a minute.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
 
   await prepare?.(app);
   await app.register(cors, { origin: [LOCAL_PAGE, ...settings.ALLOWED_ORIGINS], maxAge: 7200 });

@@ -65,6 +65,7 @@ export async function testBackend(environment = {}, parts = {}) {
   cleanUp(close);
   return {
     url,
+    close,
     post: (route, ...rest) => post(url + route, ...rest),
     async get(route, headers) {
       const response = await fetch(url + route, { headers });
