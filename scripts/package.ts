@@ -28,7 +28,7 @@ function exportWeb(): void {
   execSync('npx expo export --platform web --clear --output-dir dist/package/web', {
     cwd: ROOT,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '' },
+    env: { ...process.env, NODE_ENV: 'production', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '' },
   });
 }
 
