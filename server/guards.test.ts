@@ -110,34 +110,31 @@ describe('limits', () => {
   const device = { 'x-device-id': randomUUID() };
   const from = (address) => ({ 'x-forwarded-for': address });
 
-  test.each(['REQUESTS_A_MINUTE_PER_DEVICE', 'TEXTS_AN_HOUR_PER_DEVICE'])('%s', async (setting) => {
+  test.each(['DEVICE_REQUESTS_A_MINUTE', 'DEVICE_TEXTS_AN_HOUR'])('%s', async (setting) => {
     const backend = await start({ [setting]: '2' });
     expect(await statuses(backend, [device, device, device, {}])).toEqual([200, 200, 429, 200]);
   });
 
-  test.each(['REQUESTS_A_MINUTE_PER_ADDRESS', 'TEXTS_AN_HOUR_PER_ADDRESS'])(
-    '%s',
-    async (setting) => {
-      const backend = await start({ [setting]: '2' });
-      const claimed = ['192.0.2.1', '192.0.2.2', '192.0.2.3'].map(from);
-      expect(await statuses(backend, claimed)).toEqual([200, 200, 429]);
-    },
-  );
+  test.each(['ADDRESS_REQUESTS_A_MINUTE', 'ADDRESS_TEXTS_AN_HOUR'])('%s', async (setting) => {
+    const backend = await start({ [setting]: '2' });
+    const claimed = ['192.0.2.1', '192.0.2.2', '192.0.2.3'].map(from);
+    expect(await statuses(backend, claimed)).toEqual([200, 200, 429]);
+  });
 
   test('behind TRUST_PROXY, the address is the one that the proxy added', async () => {
-    const backend = await start({ REQUESTS_A_MINUTE_PER_ADDRESS: '1', TRUST_PROXY: '127.0.0.1' });
+    const backend = await start({ ADDRESS_REQUESTS_A_MINUTE: '1', TRUST_PROXY: '127.0.0.1' });
     const forwarded = ['192.0.2.1', '192.0.2.2', '192.0.2.9, 192.0.2.1'].map(from);
     expect(await statuses(backend, forwarded)).toEqual([200, 200, 429]);
   });
 
   test('a device that is out of texts can still record a purchase', async () => {
-    const backend = await start({ TEXTS_AN_HOUR_PER_DEVICE: '1' });
+    const backend = await start({ DEVICE_TEXTS_AN_HOUR: '1' });
     expect(await statuses(backend, [device, device])).toEqual([200, 429]);
     expect(await statuses(backend, [device], '/receipts')).toEqual([200]);
   });
 
   test('a refusal has its code and says when to come back', async () => {
-    const { url } = await start({ REQUESTS_A_MINUTE_PER_ADDRESS: '1' });
+    const { url } = await start({ ADDRESS_REQUESTS_A_MINUTE: '1' });
     await fetch(`${url}/privacy`);
     const response = await fetch(`${url}/privacy`);
     expect(await response.json()).toEqual({ code: 'tooManyRequests' });

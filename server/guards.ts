@@ -45,13 +45,13 @@ export async function createGuards(app: FastifyInstance, settings: Settings): Pr
   }
 
   const byDevice = { keyGenerator: deviceOf };
-  const get = [limit(settings.REQUESTS_A_MINUTE_PER_ADDRESS, MINUTE)];
-  const post = [...get, limit(settings.REQUESTS_A_MINUTE_PER_DEVICE, MINUTE, byDevice)];
+  const get = [limit(settings.ADDRESS_REQUESTS_A_MINUTE, MINUTE)];
+  const post = [...get, limit(settings.DEVICE_REQUESTS_A_MINUTE, MINUTE, byDevice)];
   const text = [
     ...post,
     // The device goes first, so that its refused requests do not spend its neighbours' share.
-    limit(settings.TEXTS_AN_HOUR_PER_DEVICE, HOUR, byDevice),
-    limit(settings.TEXTS_AN_HOUR_PER_ADDRESS, HOUR),
+    limit(settings.DEVICE_TEXTS_AN_HOUR, HOUR, byDevice),
+    limit(settings.ADDRESS_TEXTS_AN_HOUR, HOUR),
   ];
   return { get, post, text };
 }

@@ -49,10 +49,10 @@ const settingsSchema = z
       .default([]),
     TRUST_PROXY: commaList.pipe(z.array(network)).optional(),
 
-    REQUESTS_A_MINUTE_PER_ADDRESS: count.default(600),
-    REQUESTS_A_MINUTE_PER_DEVICE: count.default(60),
-    TEXTS_AN_HOUR_PER_ADDRESS: count.default(600),
-    TEXTS_AN_HOUR_PER_DEVICE: count.default(120),
+    ADDRESS_REQUESTS_A_MINUTE: count.default(600),
+    DEVICE_REQUESTS_A_MINUTE: count.default(60),
+    ADDRESS_TEXTS_AN_HOUR: count.default(600),
+    DEVICE_TEXTS_AN_HOUR: count.default(120),
 
     MODEL_URL: webAddress.optional(),
     MODEL_NAME: z.string().optional(),

@@ -8,8 +8,8 @@ const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/main.ts'];
 
 /** For load that all comes from one address. */
 export const NO_ADDRESS_LIMITS = {
-  REQUESTS_A_MINUTE_PER_ADDRESS: '1000000000',
-  TEXTS_AN_HOUR_PER_ADDRESS: '1000000000',
+  ADDRESS_REQUESTS_A_MINUTE: '1000000000',
+  ADDRESS_TEXTS_AN_HOUR: '1000000000',
 };
 
 /** Runs the backend as a process of its own on a free port, with only the settings given. */
