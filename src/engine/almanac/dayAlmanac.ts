@@ -27,11 +27,20 @@ export function dayAlmanac(date: IsoDate): DayAlmanac {
   const place = dayPlace(dayNumber);
   const monthPlace = monthPlaceOfJie(jieOfDay(dayNumber, year, month));
   const clashPillar = ganzhiAt(place + PLACES_TO_CLASH);
+  const cell = cellAlmanac(cellOf(monthPlace, place));
+  const { evilDirection, directions, hours } = pillarAlmanac(place);
+  // Spreading the two would cost more than all the rest.
   return {
     date,
     clash: animalOf(clashPillar.branch),
     clashPillar,
-    ...cellAlmanac(cellOf(monthPlace, place)),
-    ...pillarAlmanac(place),
+    suitable: cell.suitable,
+    avoid: cell.avoid,
+    caution: cell.caution,
+    luckySpirits: cell.luckySpirits,
+    balefulSpirits: cell.balefulSpirits,
+    evilDirection,
+    directions,
+    hours,
   };
 }
