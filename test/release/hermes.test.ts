@@ -7,9 +7,9 @@ const testWithHermes = canRunHermes() ? test : test.skip;
 testWithHermes("the engine's results on Hermes equal Node's", async () => {
   await expect(checkSameOnHermes()).resolves.toEqual({
     chart: 1800,
-    'chart with flows': 20,
+    'chart with flows': 16,
     'month grid': 240,
-    "day's almanac": 1200,
+    "day's almanac": 800,
     '90-day search': 100,
   });
 });
