@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { toLunar } from '@/engine';
+import type { Profile } from '@/types/profile';
 
 /** A stored profile: a man born in Taiwan on 1990-02-03 at 10:00, unless `changed` says otherwise. */
-export function exampleProfile(changed = {}) {
+export function exampleProfile(changed: Partial<Profile> = {}): Profile {
   const birthSolar = changed.birthSolar ?? '1990-02-03';
   return {
     id: randomUUID(),

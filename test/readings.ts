@@ -5,19 +5,21 @@ import { NO_ENTITLEMENTS } from '@/types/store';
 
 import { FIXED } from './standIn';
 
+type Owner = { id: string };
+
 const createdAt = '2026-01-02T04:00:00.000Z';
 export const DAY_MS = 86_400_000;
 
-export const entitlementRecord = (changed) => ({
+export const entitlementRecord = (changed: object) => ({
   'entitlements.only': { ...NO_ENTITLEMENTS, ...changed },
 });
 
-export const readingRecord = ({ id }) => ({
+export const readingRecord = ({ id }: Owner) => ({
   [`reading.${id}`]: { ...FIXED['/readings'], id: randomUUID(), profileId: id, createdAt },
 });
 
 /** A profile's pass, which only the device knows of. */
-export const passRecord = ({ id }, daysAgo = 0) => ({
+export const passRecord = ({ id }: Owner, daysAgo = 0) => ({
   [`secure.pass.${id}.0`]: {
     transactionId: randomUUID(),
     targetKind: 'profile',
@@ -28,7 +30,7 @@ export const passRecord = ({ id }, daysAgo = 0) => ({
 });
 
 /** A profile's thread: `Question 1`, `Pro 1` with `Plain 1`, `Question 2` and so on. */
-export function threadRecords({ id: threadId }, length) {
+export function threadRecords({ id: threadId }: Owner, length: number) {
   const messages = Array.from({ length }, (_, index) => {
     const id = `${threadId}.${String(index).padStart(6, '0')}`;
     const turn = Math.floor(index / 2) + 1;
