@@ -5,17 +5,17 @@ export const store: Translation<typeof original> = {
   title: 'Store',
   open: 'Open the store',
   purchases: 'Purchases',
-  free: 'Free use',
+  free: 'Free quota',
   quota: {
     profile: 'Free readings: {{used}}/{{total}} used, {{left}} left',
     pairing: 'Free pairings: {{used}}/{{total}} used, {{left}} left',
   },
   cost: {
-    slot: 'This uses one of your free ones, and only if it succeeds.',
-    pass: 'Your free ones are used up, so a new one needs a pass.',
-    nothing: 'This uses none of your free ones.',
+    slot: 'This counts towards your free quota, but only if it succeeds.',
+    pass: 'Your free quota is used up, so a new one needs a pass.',
+    nothing: 'This does not count towards your free quota.',
   },
-  usedUp: 'Your free ones are used up. Writing starts as soon as you buy the pass.',
+  usedUp: 'Your free quota is used up. Writing starts as soon as you buy the pass.',
   held: 'What is left is held for a text that is being written. You get it back if that fails.',
   demoPrice: 'Demo store: nothing is charged',
   pass: {

@@ -6,8 +6,8 @@ import type { Message } from '@/types/reading';
 import type { Database } from '../database';
 import { runJob } from '../jobs';
 import { type Session, timestamp } from '../session';
-import { confirmOrders } from '../store/purchases';
-import { readPasses } from '../store/tables';
+import { confirmOrders, isOrderFor } from '../store/purchases';
+import { readOrders, readPasses } from '../store/tables';
 import { type Asking, exchange, type Outcome } from './exchange';
 import { findTarget, readSubject } from './subject';
 import {
@@ -44,7 +44,9 @@ export function ask(
 
   return runJob(session, id, async () => {
     // A renewal may be paid for and unconfirmed. If it stays so, the pass in hand decides.
-    await confirmOrders(session).catch(() => undefined);
+    if ((await readOrders(session.db)).some((order) => isOrderFor(order, target))) {
+      await confirmOrders(session).catch(() => undefined);
+    }
 
     return exchange<FollowupReply>(session, id, asking, async (start) => {
       const written = (await readSubject(start, target))?.written;

@@ -12,7 +12,7 @@ import { limits } from '@/config';
 import { quotaOf } from '@/rules/quota';
 import type { Product } from '@/services/billing';
 import { useSession } from '@/state/session';
-import { useEntitlements } from '@/state/store/hooks';
+import { useEntitlements, usePass } from '@/state/store/hooks';
 import type { ProductId } from '@/types/contract';
 
 import type { PassOffer, RouteProps } from '../../routes';
@@ -77,6 +77,7 @@ function PassTerms({
   product: Product | undefined;
 }): ReactElement {
   const { t } = useTranslation();
+  const { daysLeft } = usePass(offer.target.id);
   useCarryOn(offer);
 
   return (
@@ -87,7 +88,8 @@ function PassTerms({
       </Stack>
       <Text>{t(`store.pass.terms.${offer.target.kind}`, TERMS)}</Text>
       <Notice>{t('store.pass.bound', TERMS)}</Notice>
-      <BuyButton label={t('store.pass.buy')} product={product} offer={offer} />
+      {/* A pass that arrives another way clears Retry, which would now buy a second one. */}
+      <BuyButton key={daysLeft} label={t('store.pass.buy')} product={product} offer={offer} />
     </>
   );
 }

@@ -13,12 +13,11 @@ export function UnconfirmedOrders(): ReactElement {
   const { t } = useTranslation();
   const count = useUnconfirmedOrders().length;
   const { button, error } = useStoreAction(t('store.confirm'), confirmOrders);
-  const isAnotherRunning = button.disabled && !button.busy;
 
   return (
     <>
       <Notice kind="error">{error}</Notice>
-      {count > 0 && !isAnotherRunning && (
+      {count > 0 && (
         <>
           <Notice>{t('store.unconfirmed', { count })}</Notice>
           <Button {...button} />

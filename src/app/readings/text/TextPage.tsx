@@ -31,7 +31,7 @@ export function TextPage({ offer, isWritten, children, ...bar }: TextPageProps):
       <Thread
         offer={offer}
         isWritten={isWritten}
-        onResize={() => followsThread.current && page.current?.scrollToEnd({ animated: false })}
+        onLatestAt={(y) => followsThread.current && page.current?.scrollTo({ y, animated: false })}
         onShowEarlier={() => (followsThread.current = false)}
       />
     </Screen>

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
@@ -20,14 +21,15 @@ const PAGE = 10;
 interface ThreadProps {
   offer: PassOffer;
   isWritten: boolean;
-  onResize: () => void;
+  /** Where on the page the latest question, or the wait for its answer, begins. */
+  onLatestAt: (y: number) => void;
   onShowEarlier: () => void;
 }
 
 export function Thread({
   offer,
   isWritten,
-  onResize,
+  onLatestAt,
   onShowEarlier,
 }: ThreadProps): ReactElement | null {
   const { t } = useTranslation();
@@ -38,10 +40,15 @@ export function Thread({
   const messages = useLastMessages(id, most);
   const { isPending, startedAt } = useAnswering(id);
   const { hasPass, daysLeft } = usePass(id);
+  const top = useRef(0);
   if (!isWritten && length === 0) return null;
 
+  const onLatest = ({ nativeEvent }: LayoutChangeEvent): void =>
+    onLatestAt(top.current + nativeEvent.layout.y);
+  const latest = messages?.[messages.length - 2];
+
   return (
-    <Stack onLayout={onResize}>
+    <Stack onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
       <Card title={t('reading.thread.title')}>
         {daysLeft ? (
           <Stack wrap>
@@ -72,10 +79,12 @@ export function Thread({
         />
       )}
       {messages?.map((message) => (
-        <MessageView key={message.id} message={message} />
+        <Stack key={message.id} onLayout={message === latest ? onLatest : undefined}>
+          <MessageView message={message} />
+        </Stack>
       ))}
       {isPending && (
-        <Card>
+        <Card onLayout={onLatest}>
           <Progress label={t('reading.thread.answering')} startedAt={startedAt} />
         </Card>
       )}
