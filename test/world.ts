@@ -15,7 +15,9 @@ const purchaseOf = ({ proof: _, ...purchase }) => purchase;
 
 export async function createWorld(records = {}) {
   const world = {
-    device: memoryStore(Object.entries(records).map(([key, value]) => [key, JSON.stringify(value)])),
+    device: memoryStore(
+      Object.entries(records).map(([key, value]) => [key, JSON.stringify(value)]),
+    ),
     ledger: memoryStore(),
     now: Date.parse('2027-01-06T04:00:00Z'),
     isOnline: true,
@@ -30,14 +32,18 @@ export async function createWorld(records = {}) {
     sold: () => billing.restore(),
 
     async restart() {
-      world.device = Object.assign(memoryStore(world.device.data), { capacity: world.device.capacity });
+      world.device = Object.assign(memoryStore(world.device.data), {
+        capacity: world.device.capacity,
+      });
       const { device } = world;
       for (const call of [...world.calls]) call.fail(new BackendError('network'));
       // An app that has stopped does nothing more, though its promises run on here.
-      const whileAlive = (action) => async (...given) => {
-        if (device !== world.device || device.writesLeft < 0) throw new Error('stopped');
-        return action(...given);
-      };
+      const whileAlive =
+        (action) =>
+        async (...given) => {
+          if (device !== world.device || device.writesLeft < 0) throw new Error('stopped');
+          return action(...given);
+        };
       const db = await openDatabase(device);
       world.session = {
         db,
@@ -56,7 +62,11 @@ export async function createWorld(records = {}) {
   function request(path, schema, { body, signal }) {
     if (path === '/receipts' || path === '/restore') {
       if (world.receiptError) throw world.receiptError;
-      return schema.parse(path === '/receipts' ? purchaseOf(body) : { purchases: body.receipts.map(purchaseOf), refused: [] });
+      return schema.parse(
+        path === '/receipts'
+          ? purchaseOf(body)
+          : { purchases: body.receipts.map(purchaseOf), refused: [] },
+      );
     }
     return new Promise((resolve, reject) => {
       const end = (finish) => (value) => {

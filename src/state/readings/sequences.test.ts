@@ -23,7 +23,13 @@ const PEOPLE = [0, 1, 2, 3].map((index) =>
 const pair = (a, b, type) => ({ profileAId: PEOPLE[a].id, profileBId: PEOPLE[b].id, type });
 const ITEMS = [
   ...PEOPLE.map(({ id }) => ({ target: { kind: 'profile', id } })),
-  ...[pair(0, 1, 'love'), pair(1, 0, 'love'), pair(0, 1, 'family'), pair(2, 0, 'love'), pair(2, 3, 'love')].map((choice) => ({ choice, target: pairingTarget(choice) })),
+  ...[
+    pair(0, 1, 'love'),
+    pair(1, 0, 'love'),
+    pair(0, 1, 'family'),
+    pair(2, 0, 'love'),
+    pair(2, 3, 'love'),
+  ].map((choice) => ({ choice, target: pairingTarget(choice) })),
 ];
 const language = 'en';
 
@@ -34,7 +40,14 @@ async function createRun() {
     ...entitlementRecord({ freeReadingsUsed: USED_AT_START, freePairingsUsed: USED_AT_START }),
   });
   const used = { profile: USED_AT_START, pairing: USED_AT_START };
-  return { world, used, paid: new Set(), forfeited: new Set(), running: new Map(), stored: await snapshot(world) };
+  return {
+    world,
+    used,
+    paid: new Set(),
+    forfeited: new Set(),
+    running: new Map(),
+    stored: await snapshot(world),
+  };
 }
 
 async function snapshot(world) {
@@ -64,7 +77,8 @@ const expiryOf = (passes) =>
     .map(({ purchasedAt }) => Date.parse(purchasedAt))
     .sort((a, b) => a - b)
     .reduce((end, time) => Math.max(end, time) + 30 * DAY_MS, 0);
-const birthsIn = ({ person, a, b }) => (person ? [person] : [a, b]).map(({ birth }) => birth.birthSolar);
+const birthsIn = ({ person, a, b }) =>
+  (person ? [person] : [a, b]).map(({ birth }) => birth.birthSolar);
 
 /** Starts a request, and says whether it reached the backend. */
 async function reaches({ world }, start) {
@@ -80,10 +94,19 @@ const STEPS = {
     const others = world.calls.filter((call) => running.has(call)).map((call) => running.get(call));
     const held = others.filter(({ kind, id }) => kind === target.kind && !isCovered(run, id));
     const isStored = stored.ids.has(target.id);
-    const canExist = isStored || (choice && [choice.profileAId, choice.profileBId].every((id) => stored.ids.has(id)));
-    const isDue = canExist && world.isOnline && !others.some(({ id }) => id === target.id) && (isCovered(run, target.id) || run.used[target.kind] + held.length < 5);
+    const canExist =
+      isStored ||
+      (choice && [choice.profileAId, choice.profileBId].every((id) => stored.ids.has(id)));
+    const isDue =
+      canExist &&
+      world.isOnline &&
+      !others.some(({ id }) => id === target.id) &&
+      (isCovered(run, target.id) || run.used[target.kind] + held.length < 5);
 
-    const start = () => (isStored || !choice ? generate(world.session, { target, language }) : analyse(world.session, choice, language));
+    const start = () =>
+      isStored || !choice
+        ? generate(world.session, { target, language })
+        : analyse(world.session, choice, language);
     const call = await reaches(run, start);
     if (call) running.set(call, target);
     if (isHealthy(world) || call) expect(Boolean(call)).toBe(Boolean(isDue));
@@ -96,7 +119,8 @@ const STEPS = {
     const isAsking = world.calls.some(({ body }) => body.target?.id === target.id);
     const call = await reaches(run, () => ask(world.session, { target, language }, 'Why?'));
     const passes = passesOf({ stored: await snapshot(world) }, target.id);
-    const isDue = world.isOnline && !isAsking && stored.written.has(target.id) && world.now < expiryOf(passes);
+    const isDue =
+      world.isOnline && !isAsking && stored.written.has(target.id) && world.now < expiryOf(passes);
     if (isHealthy(world) || call) expect(Boolean(call)).toBe(isDue);
   },
   async reply({ world, running }, _, number) {
@@ -119,10 +143,17 @@ const STEPS = {
   async edit({ world, stored }, { target }, number) {
     const profile = stored.profiles.find(({ id }) => id === target.id);
     const fields = { ...profile, name: `N${number}`, birthSolar: `199${number % 2}-02-03` };
-    if (profile) await attempt(saveProfile(world.session.db, { id: profile.id, fields, now: new Date(world.now) }));
+    if (profile)
+      await attempt(
+        saveProfile(world.session.db, { id: profile.id, fields, now: new Date(world.now) }),
+      );
   },
   remove: ({ world: { session } }, { target: { kind, id } }, number) =>
-    attempt(kind === 'profile' ? deleteProfile(session.db, id, number % 2 === 0) : deletePairing(session.db, id)),
+    attempt(
+      kind === 'profile'
+        ? deleteProfile(session.db, id, number % 2 === 0)
+        : deletePairing(session.db, id),
+    ),
   async buy({ world }, { target, choice }, number) {
     world.ledger.data.set('answer', ['cancel', 'decline'][number % 8] ?? '');
     const before = (await world.sold()).length;
@@ -156,7 +187,8 @@ async function audit(run) {
     if (!isCovered(run, id)) used[kind]++;
     paid.add(id);
   }
-  const { freeReadingsUsed, freePairingsUsed, quotaProfileIds, quotaPairingIds } = stored.entitlements;
+  const { freeReadingsUsed, freePairingsUsed, quotaProfileIds, quotaPairingIds } =
+    stored.entitlements;
   expect([freeReadingsUsed, freePairingsUsed]).toEqual([used.profile, used.pairing]);
   expect(Math.max(used.profile, used.pairing)).toBeLessThanOrEqual(5);
   expect([...quotaProfileIds, ...quotaPairingIds].sort()).toEqual([...paid].sort());
@@ -164,13 +196,17 @@ async function audit(run) {
   // Each pass is one sale, for this target, and lasts as long as the target does.
   const held = stored.passes.map(({ transactionId, targetId }) => `${transactionId} ${targetId}`);
   expect(new Set(held).size).toBe(held.length);
-  expect(sold.map(({ transactionId, targetId }) => `${transactionId} ${targetId}`)).toEqual(expect.arrayContaining(held));
+  expect(sold.map(({ transactionId, targetId }) => `${transactionId} ${targetId}`)).toEqual(
+    expect.arrayContaining(held),
+  );
   for (const { transactionId, targetId } of before.passes) {
     if (stored.ids.has(targetId)) expect(held).toContain(`${transactionId} ${targetId}`);
   }
   for (const { targetId } of stored.passes) {
     const passes = passesOf(run, targetId);
-    expect(Math.max(...passes.map(({ expiresAt }) => Date.parse(expiresAt)))).toBe(expiryOf(passes));
+    expect(Math.max(...passes.map(({ expiresAt }) => Date.parse(expiresAt)))).toBe(
+      expiryOf(passes),
+    );
   }
   for (const { transactionId, targetId } of sold) {
     if (targetId && !stored.ids.has(targetId)) run.forfeited.add(transactionId);
@@ -185,7 +221,9 @@ async function audit(run) {
     expect(owners.filter((id) => !stored.ids.has(id))).toEqual([]);
   }
   const threads = await stored.db.list(threadsTable);
-  expect(await stored.db.ids(messagesTable)).toHaveLength(threads.reduce((sum, { length }) => sum + length, 0));
+  expect(await stored.db.ids(messagesTable)).toHaveLength(
+    threads.reduce((sum, { length }) => sum + length, 0),
+  );
   expect(stored.db.unreadableCount()).toBe(0);
 }
 
@@ -223,8 +261,12 @@ test('no sequence loses, doubles or moves a slot or a pass', async () => {
       await audit(run);
       const { db, passes, entitlements } = run.stored;
       const sold = await world.sold();
-      const owed = sold.filter(({ targetId, transactionId }) => targetId && !run.forfeited.has(transactionId));
-      expect(passes.map(({ transactionId }) => transactionId)).toEqual(expect.arrayContaining(owed.map(({ transactionId }) => transactionId)));
+      const owed = sold.filter(
+        ({ targetId, transactionId }) => targetId && !run.forfeited.has(transactionId),
+      );
+      expect(passes.map(({ transactionId }) => transactionId)).toEqual(
+        expect.arrayContaining(owed.map(({ transactionId }) => transactionId)),
+      );
       expect(entitlements.adsRemoved).toBe(sold.some(({ productId }) => productId === 'removeAds'));
       expect(await readOrders(db)).toEqual([]);
 

@@ -1,0 +1,61 @@
+import { exampleProfile } from '@test/profiles';
+import { passRecord, readingRecord } from '@test/readings';
+import { createWorld, settle } from '@test/world';
+
+import { BackendError } from '@/services/backend';
+
+import { ask } from '../readings/followups';
+import { buy } from './purchases';
+import { readEntitlements, readOrders, readPasses } from './tables';
+
+const profile = exampleProfile();
+const target = { kind: 'profile', id: profile.id };
+const start = (more) =>
+  createWorld({ [`profile.${profile.id}`]: profile, ...readingRecord(profile), ...more });
+
+test('wherever the app stops in a purchase, the next launch grants just what was sold', async () => {
+  const sales = new Set();
+  for (let writes = 0; writes < 6; writes++) {
+    const world = await start();
+    world.device.writesLeft = writes;
+    await buy(world.session, target).catch(() => undefined);
+    await world.restart();
+
+    const { length } = await world.sold();
+    expect(await readPasses(world.session.db, target.id)).toHaveLength(length);
+    sales.add(length);
+  }
+  expect([...sales]).toEqual([0, 1]);
+});
+
+test('a double tap, and a retry after an outage, pay once', async () => {
+  const world = await start();
+  world.receiptError = new BackendError('network');
+  await Promise.allSettled([buy(world.session, target), buy(world.session, target)]);
+  world.receiptError = null;
+
+  expect(await buy(world.session, target)).toBe(true);
+  expect(await world.sold()).toHaveLength(1);
+});
+
+test('an unconfirmed renewal is sent again before a follow-up', async () => {
+  const world = await start(passRecord(profile, 3650));
+  world.receiptError = new BackendError('network');
+  await buy(world.session, target).catch(() => undefined);
+  world.receiptError = null;
+
+  const asked = ask(world.session, { target, language: 'en' }, 'Why?');
+  await settle();
+  world.calls[0].reply({ pro: 'a', plain: 'b', writer: 'rules' });
+
+  expect(await asked).toBe('done');
+});
+
+test('a receipt that the backend refuses grants nothing', async () => {
+  const world = await start();
+  world.receiptError = new BackendError('refused', 'receiptRefused');
+
+  await expect(buy(world.session)).rejects.toMatchObject({ code: 'receiptRefused' });
+  expect((await readEntitlements(world.session.db)).adsRemoved).toBe(false);
+  expect(await readOrders(world.session.db)).toEqual([]);
+});
