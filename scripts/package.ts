@@ -1,9 +1,10 @@
 import { execSync } from 'node:child_process';
-import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import manifest from '../package.json';
 import { bundleBackend } from './bundleBackend';
+import { replaceMapsWithLicences } from './licences';
 
 const ROOT = join(__dirname, '..');
 const STAGE = join(ROOT, 'dist/package');
@@ -25,7 +26,7 @@ function installedVersion(name: string): string {
 
 function exportWeb(): void {
   // Metro's cache, or a .env file left from development, could carry in the demo flag or an address.
-  execSync('npx expo export --platform web --clear --output-dir dist/package/web', {
+  execSync('npx expo export --platform web --clear --source-maps --output-dir dist/package/web', {
     cwd: ROOT,
     stdio: 'inherit',
     env: { ...process.env, NODE_ENV: 'production', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '' },
@@ -36,8 +37,9 @@ rmSync(STAGE, { recursive: true, force: true });
 const imported = bundleBackend('server/bin.ts', join(STAGE, BIN));
 const dependencies = Object.fromEntries(imported.map((name) => [name, installedVersion(name)]));
 exportWeb();
+replaceMapsWithLicences(join(STAGE, 'web'));
 for (const [name, source] of Object.entries(DOCUMENTS)) {
-  if (existsSync(join(ROOT, source))) copyFileSync(join(ROOT, source), join(STAGE, name));
+  copyFileSync(join(ROOT, source), join(STAGE, name));
 }
 const { name, version, description, license, engines } = manifest;
 const packaged = { name, version, description, license, engines, bin: BIN, dependencies };

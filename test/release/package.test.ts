@@ -3,17 +3,16 @@ import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'no
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { chromium } from '@playwright/test';
 import { cleanUp, refusal } from '@test/backend';
 import { spawnBackend } from '@test/backendProcess';
 import { startMockModel } from '@test/mockModel';
 import { officeCalendar } from '@test/officeCalendar';
 import { post, readingRequest, receipt } from '@test/requests';
 
-import { button, expect as expectOnPage, openApp, text } from '../../e2e/app';
+import { button, expect as expectOnPage, text } from '../../e2e/app';
 import { createProfile, expectPillars } from '../../e2e/profiles';
 import { name, version } from '../../package.json';
-import { chromiumOptions } from '../../scripts/chromium';
+import { openPage } from './page';
 
 const ROOT = join(__dirname, '../..');
 const folder = mkdtempSync(join(tmpdir(), 'package-'));
@@ -34,15 +33,6 @@ async function serve(settings = {}) {
   return backend.url;
 }
 
-async function openPage(baseURL) {
-  const browser = await chromium.launch(chromiumOptions);
-  cleanUp(() => browser.close());
-  const viewport = { width: 390, height: 844 };
-  const page = await browser.newPage({ baseURL, viewport, locale: 'zh-TW' });
-  await openApp(page);
-  return page;
-}
-
 test('it installs with its licence and notices, and without React Native', () => {
   const installed = (path) => join(folder, 'node_modules', path);
   expect(['react', 'react-native', 'expo', 'tsx'].map(installed).filter(existsSync)).toEqual([]);
@@ -50,6 +40,12 @@ test('it installs with its licence and notices, and without React Native', () =>
   for (const file of ['LICENSE', 'THIRD-PARTY-NOTICES.md']) {
     expect(contents(installed(`${name}/${file}`))).toBe(contents(join(ROOT, file)));
   }
+});
+
+test('the web build carries the licences of its libraries and its font', async () => {
+  const licences = await (await fetch(`${await serve()}/LICENSES.txt`)).text();
+  expect(licences).toMatch(/== lunar-javascript ==[^]*MIT/);
+  expect(licences).toContain('SIL OPEN FONT LICENSE');
 });
 
 test('one command serves the app, where a chart works', async () => {

@@ -9,7 +9,8 @@ import {
 import { followupFindings, pairingFindings, PLACEHOLDERS, readingFindings } from '../../findings';
 import type { Writer } from '../writer';
 import type { AskModel } from './client';
-import { withDoubts, withNames } from './finish';
+import { withNames } from '../names';
+import { withDoubts } from './doubts';
 import { type Part, promptFor } from './prompts';
 
 /** Written side by side, since all eleven in one call would outlast the app's patience. */

@@ -2,7 +2,7 @@ import type { Side } from '@/engine';
 import { ASPECTS, LONGEST_TEXT, type Passage, type Person } from '@/types/contract';
 
 import { answerFindings, type Finding, pairingFindings, readingFindings } from '../../findings';
-import { withNames } from '../model/finish';
+import { withNames } from '../names';
 import type { Writer } from '../writer';
 
 /** A line for each finding. A line that would pass the contract's limit is left out. */

@@ -11,8 +11,8 @@ import { dateParts, inCycle } from '@/engine';
 import { monthTitle, yearSubtitle } from '@/i18n/calendar';
 import { useToday } from '@/state/today';
 
-import { AdSlot } from '../ads';
 import { useAppNavigation } from '../routes';
+import { useAdBanner } from '../useAdBanner';
 import { MonthHolidays } from './MonthHolidays';
 import { MonthJump } from './MonthJump';
 import { MonthPage } from './MonthPage';
@@ -25,6 +25,7 @@ const MID_MONTH = 14;
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
+  const adBanner = useAdBanner();
   const navigation = useAppNavigation();
   const today = useToday();
   // Until a month is chosen the calendar follows today, also over midnight.
@@ -59,7 +60,7 @@ export function CalendarScreen(): ReactElement {
         </>
       }
       scrollRef={page}
-      footer={<AdSlot />}
+      footer={adBanner}
     >
       <MonthPage
         month={shown}

@@ -5,8 +5,8 @@ import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Screen } from '@/components/Screen/Screen';
 
-import { AdSlot } from '../ads';
 import { useAppNavigation } from '../routes';
+import { useAdBanner } from '../useAdBanner';
 
 const TOOLS = [
   { route: 'GoodDays', name: 'goodDays', icon: 'today-outline' },
@@ -17,10 +17,11 @@ const TOOLS = [
 
 export function ToolsScreen(): ReactElement {
   const { t } = useTranslation();
+  const adBanner = useAdBanner();
   const navigation = useAppNavigation();
 
   return (
-    <Screen title={t('common.tabs.tools')} footer={<AdSlot />}>
+    <Screen title={t('common.tabs.tools')} footer={adBanner}>
       {TOOLS.map(({ route, name, icon }) => (
         <Card key={route} flush>
           <ListRow

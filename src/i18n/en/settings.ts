@@ -22,7 +22,7 @@ export const settings: Translation<typeof original> = {
     },
     japan: {
       title: 'Japan’s holidays',
-      body: 'Worked out from the law by japanese-holidays (MIT licence), and checked against the list published by Japan’s Cabinet Office.',
+      body: 'Worked out from Japan’s Act on National Holidays, and checked against the list published by Japan’s Cabinet Office.',
     },
     calendar: {
       title: 'Lunar dates, solar terms and the almanac',

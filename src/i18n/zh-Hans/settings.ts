@@ -22,7 +22,7 @@ export const settings: Translation<typeof original> = {
     },
     japan: {
       title: '日本假日',
-      body: '由 japanese-holidays（MIT 许可）依法律推算，并与日本内阁府公布的国民假日一览核对。',
+      body: '依日本《国民假日法》推算，并与日本内阁府公布的国民假日一览核对。',
     },
     calendar: {
       title: '农历、节气与宜忌',

@@ -19,7 +19,7 @@ export const settings = {
     },
     japan: {
       title: '日本假日',
-      body: '由 japanese-holidays（MIT 授權）依法律推算，並與日本內閣府公布的國民假日一覽核對。',
+      body: '依日本《國民假日法》推算，並與日本內閣府公布的國民假日一覽核對。',
     },
     calendar: {
       title: '農曆、節氣與宜忌',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LocalAdBanner } from '@/components/AdBanner/AdBanner';
 import { useEntitlements } from '@/state/store/hooks';
 
-export function AdSlot(): ReactElement | null {
+/** The banner for a screen's footer, or nothing once ads are removed. */
+export function useAdBanner(): ReactElement | null {
   return useEntitlements().adsRemoved ? null : <LocalAdBanner />;
 }

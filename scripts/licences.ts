@@ -1,0 +1,27 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const ROOT = join(__dirname, '..');
+const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+
+function licenceOf(folder: string): string {
+  const read = (file: string): string => readFileSync(join(ROOT, folder, file), 'utf8');
+  const { name, license } = JSON.parse(read('package.json'));
+  const file = readdirSync(join(ROOT, folder)).find((each) => /^licen[cs]e/i.test(each));
+  return `== ${name} ==\n\n${file ? read(file) : license}`;
+}
+
+/** Writes the licence of every package that an export's source maps name, and drops the maps. */
+export function replaceMapsWithLicences(web: string): void {
+  const maps = readdirSync(web, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.map'))
+    .map((file) => join(web, file));
+  const sources: string[] = maps.flatMap((map) => JSON.parse(readFileSync(map, 'utf8')).sources);
+  const folders = new Set(sources.flatMap((source) => PACKAGE_FOLDER.exec(source)?.[0] ?? []));
+  const font = `== Noto Serif SC ==\n\n${readFileSync(join(ROOT, 'assets/fonts/OFL.txt'), 'utf8')}`;
+  writeFileSync(
+    join(web, 'LICENSES.txt'),
+    [font, ...[...folders].sort().map(licenceOf)].join('\n\n'),
+  );
+  maps.forEach((map) => rmSync(map));
+}
