@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
@@ -76,10 +76,13 @@ export async function loadChart(db: Database, id: string): Promise<ChartedProfil
   return { profile, chart: fresh.chart };
 }
 
+export function chartQuery(db: Database, id: string): UseQueryOptions<ChartedProfile | null> {
+  return storedQuery(profilesTable, id, 'charted', () => loadChart(db, id));
+}
+
 /** Undefined while it loads, and null where there is no such profile. */
 export function useChart(id: string): ChartedProfile | null | undefined {
-  const db = useDatabase();
-  return useQuery(storedQuery(profilesTable, id, 'charted', () => loadChart(db, id))).data;
+  return useQuery(chartQuery(useDatabase(), id)).data;
 }
 
 /** Newest first, and undefined while they load. */

@@ -1,3 +1,4 @@
+import { keysOf } from '@/engine';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/types/settings';
 
 import { type Database, ONLY, table, type Transaction, useRecord } from './database';
@@ -6,6 +7,8 @@ export const settingsTable = table('settings', settingsSchema);
 
 export async function putSettings(tx: Transaction, changed: Partial<Settings>): Promise<void> {
   const stored = (await tx.get(settingsTable, ONLY)) ?? DEFAULT_SETTINGS;
+  // Most screens redraw when the settings are written.
+  if (keysOf(changed).every((key) => changed[key] === stored[key])) return;
   tx.put(settingsTable, ONLY, { ...stored, ...changed });
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
@@ -22,7 +22,8 @@ const MOST_WITHOUT_SEARCH = 10;
 export function ProfilesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const profiles = useProfiles();
+  // After a save the list is out of sight, and must not hold up the chart.
+  const profiles = useDeferredValue(useProfiles());
   const [query, setQuery] = useState('');
   const [deleting, setDeleting] = useState<Profile>();
   const hasSearch = query !== '' || (profiles?.length ?? 0) > MOST_WITHOUT_SEARCH;

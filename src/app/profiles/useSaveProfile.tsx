@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import { Dialog } from '@/components/Dialog/Dialog';
 import { changesChart } from '@/rules/profile';
 import { newId } from '@/services/ids';
 import { useChange } from '@/state/database';
-import { saveProfile } from '@/state/profiles';
+import { chartQuery, saveProfile } from '@/state/profiles';
 import { useGeneration, useReading } from '@/state/readings/hooks';
 import { birthOf, type Profile, type ProfileFields } from '@/types/profile';
 
@@ -25,17 +26,20 @@ export function useSaveProfile(editing: Profile | undefined): ProfileSaving {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [id] = useState(() => editing?.id ?? newId());
-  const saving = useChange(saveProfile);
+  const queryClient = useQueryClient();
+  const saving = useChange(async (db, fields: ProfileFields) => {
+    await saveProfile(db, { id, fields, now: new Date() });
+    // With its record in hand, the chart's screen is whole in its first frame.
+    await queryClient.prefetchQuery(chartQuery(db, id));
+    navigation.popTo('Chart', { profileId: id });
+  });
   const [unconfirmed, setUnconfirmed] = useState<ProfileFields>();
   const hasReading = Boolean(useReading(id));
   const { isPending: isBeingRead } = useGeneration(id);
 
   function store(fields: ProfileFields): void {
     setUnconfirmed(undefined);
-    saving.mutate(
-      { id, fields, now: new Date() },
-      { onSuccess: () => navigation.popTo('Chart', { profileId: id }) },
-    );
+    saving.mutate(fields);
   }
 
   const clearsReading = (fields: ProfileFields): boolean =>

@@ -4,6 +4,7 @@ import { type Branch, elementOf, type Stem } from '@/engine';
 import { tokens } from '@/tokens';
 
 import { Text, type TextProps } from '../Text/Text';
+import { inked } from '../Text/Text.styles';
 
 export interface GlyphProps extends Omit<TextProps, 'children' | 'tone'> {
   character: Stem | Branch;
@@ -12,11 +13,7 @@ export interface GlyphProps extends Omit<TextProps, 'children' | 'tone'> {
 /** A stem or branch in its element's colour. */
 export function Glyph({ character, style, ...text }: GlyphProps): ReactElement {
   return (
-    <Text
-      bold={!text.serif}
-      style={[{ color: tokens.element[elementOf(character)] }, style]}
-      {...text}
-    >
+    <Text bold={!text.serif} style={[inked(tokens.element[elementOf(character)]), style]} {...text}>
       {character}
     </Text>
   );

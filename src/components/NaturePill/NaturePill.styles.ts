@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+const MARK = { width: 7, height: 7, borderRadius: tokens.radius.round };
+
 export const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
@@ -13,14 +15,25 @@ export const styles = StyleSheet.create({
     borderRadius: 12,
     backgroundColor: tokens.color.field,
   },
-  tight: { gap: 1, paddingHorizontal: 3 },
+  tight: { gap: 2, paddingHorizontal: 3 },
   stacked: {
     width: '98%',
     flexDirection: 'column',
-    gap: 0,
+    gap: 1,
     paddingHorizontal: 2,
     paddingTop: 5,
     borderRadius: tokens.radius.field,
   },
   label: { flexShrink: 1 },
+  // Each nature has a shape as well as a colour: a dot, a ring or a triangle.
+  auspicious: { ...MARK, backgroundColor: tokens.color.good },
+  neutral: { ...MARK, borderWidth: 1, borderColor: tokens.color.text },
+  inauspicious: {
+    borderLeftWidth: 4,
+    borderRightWidth: 4,
+    borderBottomWidth: 7,
+    borderLeftColor: 'transparent',
+    borderRightColor: 'transparent',
+    borderBottomColor: tokens.color.caution,
+  },
 });

@@ -19,6 +19,7 @@ import { Glyph } from '../Glyph/Glyph';
 import { NaturePill } from '../NaturePill/NaturePill';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
+import { inked } from '../Text/Text.styles';
 import { fitPill, type ROWS, type TableLayout } from './layout';
 import { styles } from './PillarTable.styles';
 
@@ -32,7 +33,7 @@ interface PillarCellProps {
 
 const GLYPH_SIZE = 40;
 const GLYPH_MAX_SCALE = 1.25;
-const ROOM_FOR_SIDE_NOTE = 72;
+
 const ROOM_FOR_DETAIL = { han: 50, latin: 80 };
 
 /** Every English ten god takes two lines, so that hidden stems stay level across the pillars. */
@@ -75,7 +76,7 @@ export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellP
       return tappable(
         { kind: row, pillar: name },
         `${spelled(t, pillar[row])} ${t(`cycle.element.${elementOf(pillar[row])}`)}`,
-        <LargeGlyph character={pillar[row]} hasSideNote={!isLatin && room >= ROOM_FOR_SIDE_NOTE} />,
+        <LargeGlyph character={pillar[row]} hasSideNote={layout.isCompact} />,
       );
     case 'hiddenStem':
       return pillar.hiddenStems.map(({ stem, tenGod }) =>
@@ -149,7 +150,7 @@ function LargeGlyph({
       <Text
         size="small"
         style={[
-          { color: tokens.element[element] },
+          inked(tokens.element[element]),
           hasSideNote ? styles.sideNote : !pinyin && styles.underGlyph,
         ]}
       >

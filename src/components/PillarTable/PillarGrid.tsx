@@ -29,6 +29,7 @@ const LIST_PADDING = 10;
  */
 export function PillarGrid({ columns, layout, onExplain }: PillarGridProps): ReactElement {
   const { t } = useTranslation();
+  const isAsDesigned = layout.isCompact && layout.scale <= 1;
   const mostHidden = Math.max(...columns.map(({ pillar }) => pillar?.hiddenStems.length ?? 1));
   const [heights, setHeights] = useState<Partial<Record<Row, number>>>({
     head: 36,
@@ -49,7 +50,7 @@ export function PillarGrid({ columns, layout, onExplain }: PillarGridProps): Rea
         <View
           style={[{ minHeight }, LISTS.includes(row) ? styles.list : styles.single]}
           onLayout={
-            row === 'spirit'
+            row === 'spirit' || isAsDesigned
               ? undefined
               : ({ nativeEvent }) => {
                   if (nativeEvent.layout.height > minHeight + 0.5) grow(nativeEvent.layout.height);

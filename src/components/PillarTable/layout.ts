@@ -23,6 +23,8 @@ export interface TableLayout {
   /** A pillar's width, in points of unenlarged text. */
   room: number;
   isLatin: boolean;
+  /** Every cell is one line, and a stem's element fits beside it. */
+  isCompact: boolean;
 }
 
 const LARGEST_SCALE = 2;
@@ -32,6 +34,7 @@ const TABLET_SCALE = 1.2;
 const LEAST_ROOM = { han: 40, latin: 60 };
 const LABEL_TEXT = { han: 25, latin: 42 };
 const LABEL_PADDING = 8;
+const ROOM_FOR_COMPACT = 72;
 
 /** All four pillars stand side by side while their words fit, and otherwise two or one. */
 export function tableLayout(windowWidth: number, textScale: number, isLatin: boolean): TableLayout {
@@ -41,7 +44,15 @@ export function tableLayout(windowWidth: number, textScale: number, isLatin: boo
   const labelWidth = Math.ceil(LABEL_TEXT[script] * scale) + LABEL_PADDING;
   const roomWith = (across: number): number => (width - labelWidth) / across / scale;
   const across = [4, 2].find((count) => roomWith(count) >= LEAST_ROOM[script]) ?? 1;
-  return { scale, across, labelWidth, room: roomWith(across), isLatin };
+  const room = roomWith(across);
+  return {
+    scale,
+    across,
+    labelWidth,
+    room,
+    isLatin,
+    isCompact: !isLatin && room >= ROOM_FOR_COMPACT,
+  };
 }
 
 /** What a pill takes beside its name: the mark, and its full or its tight padding. */

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { remembered } from '@/engine';
 import { tokens } from '@/tokens';
 
 export const styles = StyleSheet.create({
@@ -7,3 +8,13 @@ export const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   serif: { fontFamily: tokens.font.serifFamily },
 });
+
+const LINE_HEIGHT = 1.4;
+
+// A style from a sheet is worked out once, and an inline one again for every text that is drawn.
+export const typeAt = remembered(
+  (fontSize: number) =>
+    StyleSheet.create({ type: { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) } }).type,
+);
+
+export const inked = remembered((color: string) => StyleSheet.create({ ink: { color } }).ink);

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { tokens } from '@/tokens';
 
-import { styles } from './Text.styles';
+import { inked, styles, typeAt } from './Text.styles';
 import { useAppScale } from './textScale';
 
 export interface TextProps extends NativeTextProps {
@@ -17,8 +17,6 @@ export interface TextProps extends NativeTextProps {
   /** For a fixed cell: the most that the app's and the system's text sizes may enlarge it. */
   maxScale?: number;
 }
-
-const LINE_HEIGHT = 1.4;
 
 export function Text({
   size = 'body',
@@ -37,7 +35,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxScale && maxScale / scale}
       style={[
-        { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT), color: tokens.color[tone] },
+        typeAt(fontSize),
+        inked(tokens.color[tone]),
         bold && styles.bold,
         center && styles.center,
         serif && styles.serif,
