@@ -51,7 +51,7 @@ function Flows({ chart }: LuckProps): ReactElement {
   const year = (period?.startYear ?? 0) + yearIndex;
   const months = monthlyFlows(chart, year).map((month) => ({
     ...month,
-    date: monthlyFlowStart(month).date,
+    date: monthlyFlowStart(year, month).date,
   }));
 
   return (

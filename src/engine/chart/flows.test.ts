@@ -14,7 +14,6 @@ test('a flow takes its ten gods from the natal day master', () => {
     branchTenGod: '劫財',
   });
   expect(monthlyFlows(chart, 2024)[0]).toEqual({
-    year: 2024,
     term: '立春',
     stem: '丙',
     branch: '寅',
@@ -24,7 +23,7 @@ test('a flow takes its ten gods from the natal day master', () => {
 });
 
 test('months run from 立春 to the 小寒 of the next January, also past 2100', () => {
-  const starts = (year) => monthlyFlows(chart, year).map(monthlyFlowStart);
+  const starts = (year) => monthlyFlows(chart, year).map((month) => monthlyFlowStart(year, month));
   expect(starts(2024)[0]).toMatchObject({ name: '立春', date: '2024-02-04', time: '16:27' });
   expect(starts(2024)[11]).toMatchObject({ name: '小寒', date: '2025-01-05' });
   expect(starts(2200).map(({ date }) => Number(date.slice(5, 7)))).toEqual([

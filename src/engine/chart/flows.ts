@@ -19,8 +19,6 @@ export interface AnnualFlow extends Flow {
 }
 
 export interface MonthlyFlow extends Flow {
-  /** The year of the annual flow that it belongs to, although 小寒 falls in the next January. */
-  readonly year: number;
   /** The 節 that opens it. */
   readonly term: SolarTerm;
 }
@@ -42,7 +40,7 @@ export function annualFlows(chart: ChartCandidate, { startYear }: LuckPeriod): A
 const YEARS_A_ROUND = 5;
 
 const monthsSeenBy = remembered((dayMaster: Stem) =>
-  remembered((yearOfRound: number): Omit<MonthlyFlow, 'year'>[] =>
+  remembered((yearOfRound: number): readonly MonthlyFlow[] =>
     Array.from({ length: 12 }, (_, n) => {
       const jie = termNumberOf(yearOfRound, '立春') + 2 * n;
       return {
@@ -54,18 +52,12 @@ const monthsSeenBy = remembered((dayMaster: Stem) =>
 );
 
 /** The twelve months from 立春. No term's instant is computed: ask `monthlyFlowStart` for it. */
-export function monthlyFlows(chart: ChartCandidate, year: number): MonthlyFlow[] {
-  const months = monthsSeenBy(dayMasterOf(chart))(year % YEARS_A_ROUND);
-  const flows = new Array<MonthlyFlow>(12);
-  for (let n = 0; n < 12; n += 1) {
-    const { term, stem, branch, tenGod, branchTenGod } = months[n]!;
-    flows[n] = { year, term, stem, branch, tenGod, branchTenGod };
-  }
-  return flows;
+export function monthlyFlows(chart: ChartCandidate, year: number): readonly MonthlyFlow[] {
+  return monthsSeenBy(dayMasterOf(chart))(year % YEARS_A_ROUND);
 }
 
-/** When a monthly flow begins. Its date may lie past 2100. */
-export function monthlyFlowStart({ year, term }: MonthlyFlow): TermInstant {
+/** When a month of the annual flow `year` begins. Its date may lie past 2100. */
+export function monthlyFlowStart(year: number, { term }: MonthlyFlow): TermInstant {
   return termInstant(termNumberOf(term === '小寒' ? year + 1 : year, term));
 }
 
