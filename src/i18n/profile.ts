@@ -19,10 +19,7 @@ export function doubleHourSpan(firstHour: number): string {
   return `${clockText(firstHour * 60)}–${clockText(lastHour * 60 + 59)}`;
 }
 
-export function birthTimeText(
-  t: Translate,
-  { birthHour, birthMinute, byDoubleHour }: BirthData,
-): string {
+function birthTimeText(t: Translate, { birthHour, birthMinute, byDoubleHour }: BirthData): string {
   if (birthHour === null) return t('profile.hourUnknown');
   if (byDoubleHour) return doubleHourLabel(t, birthHour);
   if (birthMinute === null) return t('common.date.hourOnly', { hour: twoDigits(birthHour) });

@@ -24,7 +24,7 @@ import {
 const termSide = z.enum(['before', 'after']);
 const repeatedHour = z.enum(['first', 'second']);
 
-/** A birth's fields, for records that hold them among others. Refine those with `checkBirth`. */
+/** A birth's fields, for records that hold them among others.  */
 export const birthFields = {
   gender: z.enum(['M', 'F']),
   birthSolar: z.string().max(10),
@@ -38,7 +38,7 @@ export const birthFields = {
 } satisfies Record<keyof Birth, z.ZodType>;
 
 /** Refuses what the engine refuses. The issue's message is the engine's error code. */
-export function checkBirth(birth: Birth, context: z.RefinementCtx): void {
+function checkBirth(birth: Birth, context: z.RefinementCtx): void {
   try {
     examineBirth(birth);
   } catch (error) {

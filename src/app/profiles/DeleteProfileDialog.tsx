@@ -2,15 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '@/components/CheckRow/CheckRow';
-import { Dialog } from '@/components/Dialog/Dialog';
 import { Notice } from '@/components/Notice/Notice';
-import { useChange } from '@/state/database';
 import { deleteProfile } from '@/state/profiles';
 import { usePairings } from '@/state/readings/hooks';
 import { pairingsWith } from '@/state/readings/removal';
 import type { Profile } from '@/types/profile';
 
-import { errorText } from '../errorText';
+import { DeleteDialog } from '../DeleteDialog';
 import { PassWarning } from '../readings/store/PassWarning';
 
 interface DeleteProfileDialogProps {
@@ -27,19 +25,13 @@ export function DeleteProfileDialog({
   const { t } = useTranslation();
   const pairingIds = pairingsWith(usePairings() ?? [], profile.id).map(({ id }) => id);
   const [withPairings, setWithPairings] = useState(false);
-  const deletion = useChange((db) => deleteProfile(db, profile.id, withPairings).then(onDeleted));
 
   return (
-    <Dialog
+    <DeleteDialog
       title={t('profile.remove.title', { name: profile.name })}
       body={t('profile.remove.body')}
-      error={errorText(t, deletion.error)}
-      confirm={{
-        kind: 'danger',
-        label: t('common.delete'),
-        busy: deletion.isPending,
-        onPress: () => deletion.mutate(),
-      }}
+      remove={(db) => deleteProfile(db, profile.id, withPairings)}
+      onDeleted={onDeleted}
       onCancel={onCancel}
     >
       {pairingIds.length > 0 && (
@@ -53,6 +45,6 @@ export function DeleteProfileDialog({
         </>
       )}
       <PassWarning targetIds={[profile.id, ...(withPairings ? pairingIds : [])]} />
-    </Dialog>
+    </DeleteDialog>
   );
 }

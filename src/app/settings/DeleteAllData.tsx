@@ -1,46 +1,37 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
-import { Dialog } from '@/components/Dialog/Dialog';
 import { Notice } from '@/components/Notice/Notice';
 import { deleteAllData } from '@/state/deleteAllData';
 import { useSession } from '@/state/session';
 
-import { errorText } from '../errorText';
+import { DeleteDialog } from '../DeleteDialog';
 import { PassWarning } from '../readings/store/PassWarning';
 
 export function DeleteAllData(): ReactElement {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [stage, setStage] = useState<'asking' | 'done'>();
   const session = useSession();
-  const deletion = useMutation({ mutationFn: () => deleteAllData(session) });
-  const close = (): void => setIsAsking(false);
 
   return (
     <>
-      <Notice>{deletion.isSuccess && t('settings.deleteAll.done')}</Notice>
+      <Notice>{stage === 'done' && t('settings.deleteAll.done')}</Notice>
       <Button
         kind="danger"
         label={t('settings.deleteAll.action')}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setStage('asking')}
       />
-      {isAsking && (
-        <Dialog
+      {stage === 'asking' && (
+        <DeleteDialog
           title={t('settings.deleteAll.title')}
           body={t('settings.deleteAll.body')}
-          error={errorText(t, deletion.error)}
-          confirm={{
-            kind: 'danger',
-            label: t('common.delete'),
-            busy: deletion.isPending,
-            onPress: () => deletion.mutate(undefined, { onSuccess: close }),
-          }}
-          onCancel={close}
+          remove={() => deleteAllData(session)}
+          onDeleted={() => setStage('done')}
+          onCancel={() => setStage(undefined)}
         >
           <PassWarning />
-        </Dialog>
+        </DeleteDialog>
       )}
     </>
   );

@@ -17,7 +17,7 @@ import { LANGUAGES } from '@/types/language';
 import { chartOf, sampleCharts } from '@test/births';
 
 import { translator } from '../instance';
-import { explain, relationText, strengthReason } from '.';
+import { explain, relationName, strengthReason } from '.';
 
 const example = chartOf('1990-02-03 10:00');
 const zh = translator('zh-Hant');
@@ -155,8 +155,8 @@ test('what needs the hour says so when it is unknown', () => {
 
 test('a relation names its pillars in order', () => {
   const [, relation] = chartRelations(example);
-  expect(relationText(zh, relation)).toBe('巳亥相沖（日柱、時柱）');
-  expect(relationText(translator('en'), relation)).toBe('巳亥 Sì-Hài clash (Day and Hour)');
+  expect(relationName(zh, relation)).toBe('巳亥相沖');
+  expect(relationName(translator('en'), relation)).toBe('巳亥 Sì-Hài clash');
 });
 
 test('the strength is explained by the month, the roots and the score', () => {

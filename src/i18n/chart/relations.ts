@@ -21,14 +21,6 @@ export function relationPillars(t: Translate, { members }: Relation): string {
   );
 }
 
-/** 巳亥相沖（年柱、日柱） */
-export function relationText(t: Translate, relation: Relation): string {
-  return t('explain.reasons.relation.text', {
-    name: relationName(t, relation),
-    pillars: relationPillars(t, relation),
-  });
-}
-
 export function explainRelation(t: Translate, relation: Relation): ExplanationBody {
   const { kind, element } = relation;
   const members = relation.members.map(({ label, character }) =>

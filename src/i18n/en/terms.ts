@@ -160,13 +160,6 @@ export const terms: Translation<typeof original> = {
     從財格: 'Following Wealth',
     從兒格: 'Following Output',
   },
-  seasonState: {
-    旺: 'at its height',
-    相: 'rising',
-    休: 'resting',
-    囚: 'held back',
-    死: 'at its lowest',
-  },
   extraPillar: { 胎元: 'Conception Pillar', 命宮: 'Life Palace', 身宮: 'Body Palace' },
   nature: { auspicious: 'Favourable', neutral: 'Neutral', inauspicious: 'Take care' },
   strength: { strong: 'Strong', balanced: 'Balanced', weak: 'Weak' },

@@ -160,7 +160,6 @@ export const terms: Translation<typeof original> = {
     從財格: '从财格',
     從兒格: '从儿格',
   },
-  seasonState: { 旺: '旺', 相: '相', 休: '休', 囚: '囚', 死: '死' },
   extraPillar: { 胎元: '胎元', 命宮: '命宫', 身宮: '身宫' },
   nature: { auspicious: '吉', neutral: '中性', inauspicious: '宜留意' },
   strength: { strong: '身强', balanced: '中和', weak: '身弱' },

@@ -7,7 +7,6 @@ import {
   NAYIN,
   type PillarName,
   RELATION_KINDS,
-  SEASON_STATES,
   SPIRITS,
   STRUCTURES,
   TEN_GODS,
@@ -22,7 +21,6 @@ export const terms = {
   lifeStage: asWritten(LIFE_STAGES),
   relation: { ...asWritten(RELATION_KINDS), 五合: '天干五合', 相沖: '天干相沖' },
   structure: asWritten([...STRUCTURES, ...FOLLOWINGS]),
-  seasonState: asWritten(SEASON_STATES),
   extraPillar: asWritten(EXTRA_PILLARS),
   nature: { auspicious: '吉', neutral: '中性', inauspicious: '宜留意' } satisfies Record<
     Nature,

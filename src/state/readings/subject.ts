@@ -44,7 +44,7 @@ const personOf = (partner: Partner): Person => ({ ...partner, chart: buildChart(
 type Partners = Pairing['profileSnapshot'];
 
 /** The two people as they are now. The snapshot stands in for a deleted profile. */
-export async function currentPartners(reader: Reader, pairing: Pairing): Promise<Partners> {
+async function currentPartners(reader: Reader, pairing: Pairing): Promise<Partners> {
   const [a, b] = pairing.profileSnapshot;
   return [
     (await partnerOf(reader, pairing.profileAId)) ?? a,
@@ -52,7 +52,7 @@ export async function currentPartners(reader: Reader, pairing: Pairing): Promise
   ];
 }
 
-export function birthsDiffer([a, b]: Partners, [c, d]: Partners): boolean {
+function birthsDiffer([a, b]: Partners, [c, d]: Partners): boolean {
   return changesChart(a.birth, c.birth) || changesChart(b.birth, d.birth);
 }
 

@@ -2,16 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
-import { Dialog } from '@/components/Dialog/Dialog';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { Screen } from '@/components/Screen/Screen';
 import { SwipeList } from '@/components/SwipeList/SwipeList';
-import { useChange } from '@/state/database';
 import { usePairings } from '@/state/readings/hooks';
 import { deletePairing } from '@/state/readings/removal';
 import type { Pairing } from '@/types/reading';
 
-import { errorText } from '../../errorText';
+import { DeleteDialog } from '../../DeleteDialog';
 import type { RouteProps } from '../../routes';
 import { UnreadableNotice } from '../../UnreadableNotice';
 import { PassWarning } from '../store/PassWarning';
@@ -57,37 +55,19 @@ export function PairingHistoryScreen({ navigation }: RouteProps<'PairingHistory'
           }
         />
       )}
-      {deleting && <DeleteDialog pairing={deleting} onClose={() => setDeleting(undefined)} />}
+      {deleting && (
+        <DeleteDialog
+          title={t('pairing.remove.title', {
+            name: pairingName(t, deleting.profileSnapshot, deleting.type),
+          })}
+          body={t('pairing.remove.body')}
+          remove={(db) => deletePairing(db, deleting.id)}
+          onDeleted={() => setDeleting(undefined)}
+          onCancel={() => setDeleting(undefined)}
+        >
+          <PassWarning targetIds={[deleting.id]} />
+        </DeleteDialog>
+      )}
     </Screen>
-  );
-}
-
-function DeleteDialog({
-  pairing,
-  onClose,
-}: {
-  pairing: Pairing;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const deletion = useChange((db) => deletePairing(db, pairing.id).then(onClose));
-
-  return (
-    <Dialog
-      title={t('pairing.remove.title', {
-        name: pairingName(t, pairing.profileSnapshot, pairing.type),
-      })}
-      body={t('pairing.remove.body')}
-      error={errorText(t, deletion.error)}
-      confirm={{
-        kind: 'danger',
-        label: t('common.delete'),
-        busy: deletion.isPending,
-        onPress: () => deletion.mutate(),
-      }}
-      onCancel={onClose}
-    >
-      <PassWarning targetIds={[pairing.id]} />
-    </Dialog>
   );
 }

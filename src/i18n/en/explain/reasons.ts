@@ -126,7 +126,6 @@ export const reasons: Translation<typeof original> = {
     六破: '{{set}} break',
   },
   relation: {
-    text: '{{name}} ({{pillars}})',
     reason: 'This chart has {{members}}, and by tradition they meet in this relation.',
     nominal: 'The result is nominally {{element}}, but it does not change the element strengths.',
   },

@@ -112,7 +112,6 @@ export const reasons: Translation<typeof original> = {
     六破: '{{set}}相破',
   },
   relation: {
-    text: '{{name}}（{{pillars}}）',
     reason: '{{members}} 同时出现，构成{{kind}}。',
     nominal: '合成的五行名义上属{{element}}，但不计入五行强弱。',
   },

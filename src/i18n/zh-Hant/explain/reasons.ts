@@ -114,7 +114,6 @@ export const reasons = {
     六破: '{{set}}相破',
   },
   relation: {
-    text: '{{name}}（{{pillars}}）',
     reason: '{{members}} 同時出現，構成{{kind}}。',
     nominal: '合成的五行名義上屬{{element}}，但不計入五行強弱。',
   },
