@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { TextBox } from '@/components/TextBox/TextBox';
-import { type Divination, divine, keysOf } from '@/engine';
+import { type Divination, divine, inCycle, keysOf } from '@/engine';
 
 import { divinationSchema } from './divinationForm';
 import { DivinationResult } from './DivinationResult';
@@ -23,13 +23,14 @@ export function DivinationScreen(): ReactElement {
   const page = useRef<ScrollView>(null);
   const [result, setResult] = useState<Divination>();
   const [typed, setTyped] = useState(BLANK);
+  const boxes = useRef<Record<PropertyKey, TextInput | null>>({});
   const [hasTried, setHasTried] = useState(false);
   const numbers = divinationSchema.safeParse(typed);
-  const wrong = hasTried ? numbers.error?.issues.map(({ path }) => path[0]) : undefined;
+  const wrong = numbers.error?.issues.flatMap(({ path }) => path) ?? [];
 
   function cast(): void {
     setHasTried(true);
-    if (!numbers.success) return;
+    if (!numbers.success) return boxes.current[inCycle(wrong, 0)]?.focus();
     Keyboard.dismiss();
     setResult(divine(numbers.data.upper, numbers.data.lower, numbers.data.line));
   }
@@ -42,9 +43,12 @@ export function DivinationScreen(): ReactElement {
           <Field
             key={name}
             label={t(`tools.divination.number.${name}`)}
-            error={wrong?.includes(name) ? t('errors.engine.notPositiveWhole') : undefined}
+            error={
+              hasTried && wrong.includes(name) ? t('errors.engine.notPositiveWhole') : undefined
+            }
           >
             <TextBox
+              ref={(box) => void (boxes.current[name] = box)}
               label={t(`tools.divination.number.${name}`)}
               inputMode="numeric"
               value={typed[name]}

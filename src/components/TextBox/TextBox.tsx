@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { tokens } from '@/tokens';
@@ -9,6 +9,7 @@ import { styles } from './TextBox.styles';
 export interface TextBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** Names the box for screen readers. Put it in a Field to show a label. */
   label: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextBox({ label, style, ...rest }: TextBoxProps): ReactElement {
