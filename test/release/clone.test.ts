@@ -8,7 +8,7 @@ import { pathToFileURL } from 'node:url';
 import { cleanUp } from '@test/backend';
 import { listen } from '@test/listen';
 
-import { button, expect as expectOnPage, text } from '../../e2e/app';
+import { button, expect as expectOnPage, radio, text } from '../../e2e/app';
 import { createProfile, expectPillars } from '../../e2e/profiles';
 import { openPage } from './page';
 
@@ -60,8 +60,9 @@ test(
     await createProfile(page, { date: '1990-02-03', time: '10:00' });
     await expectPillars(page, '己巳 丁丑 己亥 己巳');
     await button(page, '命盤解讀').click();
-    await button(page, /^(產生|開始)解讀/).click();
-    await expectOnPage(text(page, '己亥').first()).toBeVisible({ timeout: 30_000 });
+    await button(page, '產生解讀').click();
+    await radio(page, '專業').first().click();
+    await expectOnPage(text(page, '己亥').first()).toBeVisible();
   },
   SLOW,
 );
