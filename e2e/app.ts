@@ -53,7 +53,8 @@ export const dialog = (page: Page) => page.getByRole('dialog').last();
 export const text = (scope: Scope, words: Name) => scope.getByText(words).filter({ visible: true });
 
 export const openTab = (page: Page, name: Name) => page.getByRole('tab', { name }).click();
-export const goBack = (page: Page) => button(page, /^(返回|Back)$/).click();
+export const backButton = (page: Page) => button(page, /^(返回|Back)$/);
+export const goBack = (page: Page) => backButton(page).click();
 
 /** Picks from one of the app's own lists, typing `search` first where it is given. */
 export async function choose(scope: Scope, field: string, option: Name, search?: string) {

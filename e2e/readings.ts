@@ -1,5 +1,15 @@
 import { startStandIn } from '../test/standIn';
-import { test as base, button, choose, expect, goBack, openApp, openTab, radio, text } from './app';
+import {
+  backButton,
+  test as base,
+  button,
+  choose,
+  expect,
+  openApp,
+  openTab,
+  radio,
+  text,
+} from './app';
 import { exampleProfile, openChart, profileRecords } from './profiles';
 
 export * from '../test/readings';
@@ -32,7 +42,11 @@ export async function openWithTwo(page, recordsOf = () => ({})) {
 }
 
 export async function goHome(page) {
-  while (!(await page.getByRole('tab').first().isVisible())) await goBack(page);
+  const tab = page.getByRole('tab').first();
+  // While the app launches, or a screen leaves, there is neither a tab nor a way back.
+  await expect(async () => {
+    while (!(await tab.isVisible())) await backButton(page).click({ timeout: 2_000 });
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function openReading(page, name) {
