@@ -26,10 +26,9 @@ const ELEMENT_OF: Record<Stem | Branch, Element> = {
 };
 
 /** The cycle of sixty, from 甲子. */
-export const SIXTY: readonly Ganzhi[] = Array.from({ length: 60 }, (_, place) => ({
-  stem: inCycle(STEMS, place),
-  branch: inCycle(BRANCHES, place),
-}));
+export const SIXTY: readonly Ganzhi[] = Array.from({ length: 60 }, (_, place) =>
+  Object.freeze({ stem: inCycle(STEMS, place), branch: inCycle(BRANCHES, place) }),
+);
 
 export function elementOf(character: Stem | Branch): Element {
   return ELEMENT_OF[character];

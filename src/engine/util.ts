@@ -5,7 +5,7 @@ export function mod(value: number, divisor: number): number {
 
 /** The member of a cycle at any position, counting round in either direction. */
 export function inCycle<T>(cycle: readonly T[], position: number): T {
-  return cycle[mod(position, cycle.length)] as T;
+  return cycle[position < 0 ? mod(position, cycle.length) : position % cycle.length] as T;
 }
 
 /** Keeps each result for good, so use it only where the keys are few. */
@@ -19,6 +19,20 @@ export function remembered<K, V>(compute: (key: K) => V): (key: K) => V {
     }
     return result;
   };
+}
+
+/** `remembered` for the whole numbers below `size`, which an array finds sooner than a map. */
+export function tabulated<V>(size: number, compute: (index: number) => V): (index: number) => V {
+  const results = new Array<V | undefined>(size).fill(undefined);
+  return (index) => (results[index] ??= compute(index));
+}
+
+/** Freezes a value and all that it holds, for results that many callers are given. */
+export function shared<T>(value: T): T {
+  for (const key in value) {
+    if (typeof value[key] === 'object') shared(value[key]);
+  }
+  return Object.freeze(value);
 }
 
 /** `Object.keys` for a table whose keys are all known to the compiler. */

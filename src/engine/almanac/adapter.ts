@@ -6,7 +6,7 @@ import { LunarUtil } from 'lunar-javascript';
 
 import { clockText } from '../calendar/dates';
 import { type Branch, BRANCHES, ganzhiAt, ganzhiText, STEMS } from '../cycle';
-import { inCycle, keysOf, remembered } from '../util';
+import { inCycle, keysOf, remembered, shared, tabulated } from '../util';
 import { CORRECTED_CELLS, MISPRINTS } from './corrections';
 import {
   ALMANAC_ACTIVITIES,
@@ -61,8 +61,8 @@ function reader<Term extends string>(
   for (const term of keysOf(table)) terms.set(table[term], term);
   return (words) => {
     const found: Term[] = [];
-    for (const word of words) {
-      const term = terms.get(word);
+    for (let index = 0; index < words.length; index += 1) {
+      const term = terms.get(words[index]);
       if (term && !found.includes(term)) found.push(term);
     }
     return found;
@@ -76,6 +76,8 @@ const readHourSpirits = reader(HOUR_SPIRITS);
 const readDirections = reader(DIRECTIONS);
 const readEvilDirections = reader(EVIL_DIRECTIONS);
 
+const CELLS = 12 * 60;
+
 /** Cells are numbered by the places of the month and the day in the cycle of sixty. */
 export function cellOf(monthPlace: number, dayPlace: number): number {
   return (monthPlace % 12) * 60 + dayPlace;
@@ -86,7 +88,7 @@ function pillarsOf(cell: number): [month: string, day: string] {
 }
 
 /** A cell's 宜 alone, which is all that a search needs. */
-export const suitableIn = remembered((cell: number) => {
+export const suitableIn = tabulated(CELLS, (cell) => {
   const words = LunarUtil.getDayYi(...pillarsOf(cell));
   return {
     activities: Object.freeze(readActivities(words)),
@@ -95,7 +97,22 @@ export const suitableIn = remembered((cell: number) => {
   };
 });
 
-export const cellAlmanac = remembered((cell: number): CellAlmanac => {
+type Correction = (typeof CORRECTED_CELLS)[keyof typeof CORRECTED_CELLS];
+
+function corrected<Term extends LuckySpirit | BalefulSpirit>(
+  listed: Term[],
+  table: Readonly<Record<Term, string>>,
+  correction: Correction,
+): readonly Term[] {
+  if (!correction) return Object.freeze(listed);
+  const { drop = [], add = [] } = correction;
+  const missing = add.filter((term): term is Term => term in table);
+  return Object.freeze(
+    [...new Set([...listed, ...missing])].filter((term) => !drop.includes(term)),
+  );
+}
+
+export const cellAlmanac = tabulated(CELLS, (cell): CellAlmanac => {
   const monthIndex = Math.floor(cell / 60);
   const [month, day] = pillarsOf(cell);
   const { activities, forbidsAll, forbidsOthers } = suitableIn(cell);
@@ -104,34 +121,22 @@ export const cellAlmanac = remembered((cell: number): CellAlmanac => {
   const isBarred = forbidsAll || (isLimited && activities.length === 0);
 
   const { stem, branch } = ganzhiAt(cell);
-  const { drop = [], add = [] } =
-    CORRECTED_CELLS[`${inCycle(BRANCHES, monthIndex)}月${stem}${branch}`] ?? {};
-  const corrected = <Term extends LuckySpirit | BalefulSpirit>(
-    listed: Term[],
-    table: Readonly<Record<Term, string>>,
-  ): readonly Term[] => {
-    const missing = add.filter((term): term is Term => term in table);
-    return Object.freeze(
-      [...new Set([...listed, ...missing])].filter((term) => !drop.includes(term)),
-    );
-  };
-
+  const correction = CORRECTED_CELLS[`${inCycle(BRANCHES, monthIndex)}月${stem}${branch}`];
+  const lucky = readLucky(LunarUtil.getDayJiShen(monthIndex, day));
+  const baleful = readBaleful(LunarUtil.getDayXiongSha(monthIndex, day));
   return {
     suitable: activities,
     avoid: Object.freeze(readActivities(avoid)),
     caution: isBarred ? '諸事不宜' : isLimited ? '餘事勿取' : null,
-    luckySpirits: corrected(readLucky(LunarUtil.getDayJiShen(monthIndex, day)), LUCKY_SPIRITS),
-    balefulSpirits: corrected(
-      readBaleful(LunarUtil.getDayXiongSha(monthIndex, day)),
-      BALEFUL_SPIRITS,
-    ),
+    luckySpirits: corrected(lucky, LUCKY_SPIRITS, correction),
+    balefulSpirits: corrected(baleful, BALEFUL_SPIRITS, correction),
   };
 });
 
 const hoursOf = remembered((dayBranch: Branch): readonly DoubleHourLuck[] => {
   const spirits = readHourSpirits(LunarUtil.TIAN_SHEN);
   const offset = LunarUtil.ZHI_TIAN_SHEN_OFFSET[dayBranch] ?? 0;
-  return Object.freeze(
+  return shared(
     BRANCHES.map((branch, index) => {
       const spirit = inCycle(spirits, index + offset);
       return {
@@ -145,7 +150,7 @@ const hoursOf = remembered((dayBranch: Branch): readonly DoubleHourLuck[] => {
   );
 });
 
-export const pillarAlmanac = remembered((dayPlace: number): PillarAlmanac => {
+export const pillarAlmanac = tabulated(60, (dayPlace): PillarAlmanac => {
   const { stem, branch } = ganzhiAt(dayPlace);
   const direction = (trigrams: readonly string[]): Direction => {
     const trigram = inCycle(trigrams, STEMS.indexOf(stem) + 1);

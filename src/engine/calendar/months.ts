@@ -2,7 +2,7 @@
  * Numbers the lunar months. The month that holds 冬至 is month 11. When thirteen months lie
  * between two of those, the first that holds no 中氣 is a leap month.
  */
-import { remembered } from '../util';
+import { remembered, shared } from '../util';
 import { issuedTermDay, moonOfDay, newMoonDay } from './adapter';
 
 export interface LunarMonth {
@@ -48,5 +48,7 @@ export function monthOfMoon(moon: number, solarYear: number): LunarMonth {
 
 /** Fifteen months from the previous year's month 11: all of the lunar and the Gregorian `year`. */
 export const monthsAround = remembered((year: number): readonly LunarMonth[] =>
-  Array.from({ length: 15 }, (_, count) => monthOfMoon(eleventhMoon(year - 1) + count, year)),
+  shared(
+    Array.from({ length: 15 }, (_, count) => monthOfMoon(eleventhMoon(year - 1) + count, year)),
+  ),
 );

@@ -1,4 +1,4 @@
-import { inCycle, mod, twoDigits } from '../util';
+import { inCycle, mod, remembered, shared, twoDigits } from '../util';
 import { termDay, termSeconds } from './adapter';
 import { checkYear, clockText, fromDayNumber, type IsoDate, SECONDS_A_DAY } from './dates';
 
@@ -13,13 +13,13 @@ export const SOLAR_TERMS = [
 export type SolarTerm = (typeof SOLAR_TERMS)[number];
 
 export interface TermInstant {
-  name: SolarTerm;
+  readonly name: SolarTerm;
   /** To the second, as `2024-02-04T16:27:07+08:00`. */
-  instant: string;
+  readonly instant: string;
   /** The day on the UTC+8 clock. */
-  date: IsoDate;
+  readonly date: IsoDate;
   /** `HH:MM` on the UTC+8 clock: the nearest minute, but never across midnight. */
-  time: string;
+  readonly time: string;
 }
 
 export function termNumberOf(year: number, name: SolarTerm): number {
@@ -31,16 +31,16 @@ export function jieOfMonth(year: number, month: number): number {
   return year * 24 + (month - 1) * 2;
 }
 
-export function termInstant(termNumber: number): TermInstant {
+export const termInstant = remembered((termNumber: number): TermInstant => {
   const date = fromDayNumber(termDay(termNumber));
   const seconds = mod(termSeconds(termNumber), SECONDS_A_DAY);
-  return {
+  return shared({
     name: inCycle(SOLAR_TERMS, termNumber),
     instant: `${date}T${clockText(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}+08:00`,
     date,
     time: clockText(Math.min(Math.round(seconds / 60), 24 * 60 - 1)),
-  };
-}
+  });
+});
 
 export function solarTerms(year: number): TermInstant[] {
   checkYear(year);

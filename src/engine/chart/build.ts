@@ -23,7 +23,7 @@ function doubleHoursOf({ timing }: Moment): number | null {
   return timing.localMinutes === null ? null : Math.floor((timing.localMinutes + 60) / 120);
 }
 
-function placesOf(moment: Moment, jie: number): Four<number> {
+function placesAt(moment: Moment, jie: number): Four<number> {
   const hours = doubleHoursOf(moment);
   const day = dayPlace(moment.dayNumber + Math.floor((hours ?? 0) / 12));
   const hour = hours === null ? null : (day * 12 + ((hours + 12) % 12)) % 60;
@@ -54,11 +54,11 @@ function notesOf(moment: Moment, jie: number, places: Four<number>): ChartNote[]
 
 function chartOn(side: TermSide, birth: Birth, moment: Moment, edge?: ChartNote): ChartCandidate {
   const jie = moment.nearestJie - (side === 'before' ? 2 : 0);
-  const places = placesOf(moment, jie);
+  const places = placesAt(moment, jie);
   const direction = luckDirection(birth.gender, places[0]);
   const pillars = pillarsAt(places, starsOn(places, direction));
   const luck = luckOf(moment, jie, direction);
-  const weighing = weigh(pillars);
+  const weighing = weigh(places);
   const notes = notesOf(moment, jie, places);
   if (edge) notes.unshift(edge);
   return {

@@ -8,7 +8,7 @@ import {
 } from '../calendar';
 import { monthPlaceOfJie, termDay, termInstant, termNumberOf } from '../calendar/terms';
 import { type Stem, yearPlace } from '../cycle';
-import { inCycle, remembered } from '../util';
+import { inCycle, remembered, shared, tabulated } from '../util';
 import { YEARS_A_PERIOD } from './luck';
 import { dayMasterOf, flowsSeenBy } from './pillars';
 import type { ChartCandidate, Flow, LuckPeriod } from './types';
@@ -40,14 +40,16 @@ export function annualFlows(chart: ChartCandidate, { startYear }: LuckPeriod): A
 const YEARS_A_ROUND = 5;
 
 const monthsSeenBy = remembered((dayMaster: Stem) =>
-  remembered((yearOfRound: number): readonly MonthlyFlow[] =>
-    Array.from({ length: 12 }, (_, n) => {
-      const jie = termNumberOf(yearOfRound, '立春') + 2 * n;
-      return {
-        term: inCycle(SOLAR_TERMS, jie),
-        ...inCycle(flowsSeenBy(dayMaster), monthPlaceOfJie(jie)),
-      };
-    }),
+  tabulated(YEARS_A_ROUND, (yearOfRound): readonly MonthlyFlow[] =>
+    shared(
+      Array.from({ length: 12 }, (_, n) => {
+        const jie = termNumberOf(yearOfRound, '立春') + 2 * n;
+        return {
+          term: inCycle(SOLAR_TERMS, jie),
+          ...inCycle(flowsSeenBy(dayMaster), monthPlaceOfJie(jie)),
+        };
+      }),
+    ),
   ),
 );
 

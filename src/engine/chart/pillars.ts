@@ -8,7 +8,7 @@ import {
   type Stem,
   STEMS,
 } from '../cycle';
-import { inCycle, remembered } from '../util';
+import { inCycle, remembered, shared, tabulated } from '../util';
 import { godsOf, HIDDEN_STEMS } from './gods';
 import { nayinOf } from './nayin';
 import { lifeStageOf } from './stages';
@@ -36,13 +36,14 @@ function voidPairOf(pillar: Ganzhi): readonly [Branch, Branch] {
   return [inCycle(BRANCHES, decade + 10), inCycle(BRANCHES, decade + 11)];
 }
 
-/** All that a day master sees in each of the sixty pillars, but the stars. */
-const pillarsSeenBy = remembered((dayMaster: Stem) => {
+/** All that a day master, by its number, sees in each of the sixty pillars, but the stars. */
+const pillarsSeenBy = tabulated(STEMS.length, (stemNumber) => {
+  const dayMaster = inCycle(STEMS, stemNumber);
   const gods = godsOf(dayMaster);
-  return remembered((place: number): Omit<Pillar, 'spirits'> => {
+  return tabulated(SIXTY.length, (place): Omit<Pillar, 'spirits'> => {
     const pillar = ganzhiAt(place);
     const { stem, branch } = pillar;
-    return {
+    return shared({
       stem,
       branch,
       tenGod: gods[stem],
@@ -51,7 +52,7 @@ const pillarsSeenBy = remembered((dayMaster: Stem) => {
       lifeStage: lifeStageOf(dayMaster, branch),
       selfSeat: lifeStageOf(stem, branch),
       voidPair: voidPairOf(pillar),
-    };
+    });
   });
 });
 
@@ -72,7 +73,7 @@ function withStars(seen: Omit<Pillar, 'spirits'>, spirits: Spirit[], tenGod = se
 }
 
 export function pillarsAt(places: Four<number>, stars: StarsOfChart): Four<Pillar> {
-  const seen = pillarsSeenBy(STEMS[places[2] % 10]!);
+  const seen = pillarsSeenBy(places[2] % 10);
   return [
     withStars(seen(places[0]), stars[0]),
     withStars(seen(places[1]), stars[1]),
@@ -95,6 +96,11 @@ export function extraPillarsOf(places: Four<number>): ChartCandidate['extraPilla
     命宮: hour === null ? null : monthInYear(places[0], 29 - (month % 12) - (hour % 12)),
     身宮: hour === null ? null : monthInYear(places[0], 13 + month + hour),
   };
+}
+
+/** Each pillar's place in the cycle of sixty. */
+export function placesOf([year, month, day, hour]: Four<Ganzhi>): Four<number> {
+  return [placeOf(year), placeOf(month), placeOf(day), hour && placeOf(hour)];
 }
 
 export function dayMasterOf(chart: ChartCandidate): Stem {

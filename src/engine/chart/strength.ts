@@ -1,14 +1,5 @@
-import {
-  type Branch,
-  BRANCHES,
-  type Element,
-  elementOf,
-  ELEMENTS,
-  type Ganzhi,
-  type Stem,
-  STEMS,
-} from '../cycle';
-import { inCycle, remembered } from '../util';
+import { type Branch, BRANCHES, type Element, elementOf, ELEMENTS, ganzhiAt } from '../cycle';
+import { inCycle, tabulated } from '../util';
 import { HIDDEN_STEMS } from './gods';
 import type { Four } from './types';
 
@@ -36,31 +27,41 @@ type Five = [number, number, number, number, number];
 type Slot = 0 | 1 | 2 | 3 | 4;
 
 const slotOf = (element: Element): Slot => ELEMENTS.indexOf(element) as Slot;
-const STEM_SLOTS = Object.fromEntries(
-  STEMS.map((stem) => [stem, slotOf(elementOf(stem))]),
-) as Record<Stem, Slot>;
 
 export function seasonStateOf(element: Element, month: Branch): SeasonState {
   return inCycle(SEASON_STATES, slotOf(element) - slotOf(elementOf(month)));
 }
 
-const factorsIn = remembered(
-  (month: Branch) =>
-    ELEMENTS.map((element) => SEASON_FACTORS[seasonStateOf(element, month)]) as Five,
-);
+const factorsIn = tabulated(BRANCHES.length, (month) => {
+  const states = ELEMENTS.map((element) => seasonStateOf(element, inCycle(BRANCHES, month)));
+  return states.map((state) => SEASON_FACTORS[state]) as Five;
+});
 
-/** Each branch's hidden stems, as the share that each element has of it. */
-const SHARES = Object.fromEntries(
-  BRANCHES.map((branch) => {
-    const shares: Five = [0, 0, 0, 0, 0];
-    const split = inCycle(HIDDEN_SHARES, HIDDEN_STEMS[branch].length - 1);
-    HIDDEN_STEMS[branch].forEach((stem, order) => {
-      shares[STEM_SLOTS[stem]] += inCycle(split, order);
+/** What one pillar gives to each element, before the season counts. */
+interface PillarPoints {
+  readonly ofBranch: Five;
+  readonly withStem: Five;
+}
+
+function pointsByPlace(branchPoints: number): (place: number) => PillarPoints {
+  return tabulated(60, (place) => {
+    const { stem, branch } = ganzhiAt(place);
+    const shares = inCycle(HIDDEN_SHARES, HIDDEN_STEMS[branch].length - 1);
+    const ofBranch: Five = [0, 0, 0, 0, 0];
+    HIDDEN_STEMS[branch].forEach((hidden, order) => {
+      ofBranch[slotOf(elementOf(hidden))] += branchPoints * inCycle(shares, order);
     });
-    return [branch, shares];
-  }),
-) as Record<Branch, Five>;
-const NO_SHARES: Five = [0, 0, 0, 0, 0];
+    const withStem = ofBranch.slice() as Five;
+    withStem[slotOf(elementOf(stem))] += STEM_POINTS * 10;
+    return { ofBranch, withStem };
+  });
+}
+
+const yearPoints = pointsByPlace(BRANCH_POINTS.year);
+const monthPoints = pointsByPlace(BRANCH_POINTS.month);
+const dayPoints = pointsByPlace(BRANCH_POINTS.day);
+const hourPoints = pointsByPlace(BRANCH_POINTS.hour);
+const NO_POINTS: PillarPoints = { ofBranch: [0, 0, 0, 0, 0], withStem: [0, 0, 0, 0, 0] };
 
 export interface Weighing {
   /** Each element's points, in the order of `ELEMENTS`. */
@@ -70,28 +71,24 @@ export interface Weighing {
   readonly score: number;
 }
 
-export function weigh(pillars: Four<Ganzhi>): Weighing {
-  const year = SHARES[pillars[0].branch];
-  const month = SHARES[pillars[1].branch];
-  const day = SHARES[pillars[2].branch];
-  const hour = pillars[3] ? SHARES[pillars[3].branch] : NO_SHARES;
+export function weigh(places: Four<number>): Weighing {
+  const year = yearPoints(places[0]);
+  const month = monthPoints(places[1]);
+  const day = dayPoints(places[2]);
+  const hour = places[3] === null ? NO_POINTS : hourPoints(places[3]);
+  const factors = factorsIn(places[1] % 12);
   const points: Five = [0, 0, 0, 0, 0];
-  for (let slot = 0 as Slot; slot < 5; slot += 1) {
-    points[slot] =
-      BRANCH_POINTS.year * year[slot] +
-      BRANCH_POINTS.month * month[slot] +
-      BRANCH_POINTS.day * day[slot] +
-      BRANCH_POINTS.hour * hour[slot];
-  }
-  const own = STEM_SLOTS[pillars[2].stem];
-  const factors = factorsIn(pillars[1].branch);
-  const roots = points[own] * factors[own];
-  for (let position = 0; position < 4; position += 1) {
-    const pillar = pillars[position];
-    if (pillar) points[STEM_SLOTS[pillar.stem]] += STEM_POINTS * 10;
-  }
   let total = 0;
-  for (let slot = 0 as Slot; slot < 5; slot += 1) total += points[slot] *= factors[slot];
+  for (let slot = 0 as Slot; slot < 5; slot += 1) {
+    total += points[slot] =
+      factors[slot] *
+      (year.withStem[slot] + month.withStem[slot] + day.withStem[slot] + hour.withStem[slot]);
+  }
+  // Each element has two stems.
+  const own = ((places[2] % 10) >> 1) as Slot;
+  const roots =
+    factors[own] *
+    (year.ofBranch[own] + month.ofBranch[own] + day.ofBranch[own] + hour.ofBranch[own]);
   const support = points[own] + points[((own + 4) % 5) as Slot];
   // Roots count twice: a root in a branch outranks a companion stem.
   return { points, total, score: (100 * (support + roots)) / (total + roots) };

@@ -1,12 +1,13 @@
 import { pillarsFrom } from '@test/births';
 import { referenceRows } from '@test/reference';
 
+import { placesOf } from './pillars';
 import { strengthOf, weigh } from './strength';
 import { findFollowing, findStructure } from './structure';
 
 const rows = referenceRows('classical-charts.csv').map((row) => {
   const pillars = pillarsFrom([row.year, row.month, row.day, row.hour].join(' '));
-  return { row, pillars, weighing: weigh(pillars) };
+  return { row, pillars, weighing: weigh(placesOf(pillars)) };
 });
 
 test('245 classical charts get the score, strength and structure that the method gives', () => {

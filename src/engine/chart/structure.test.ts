@@ -1,11 +1,12 @@
 import { pillarsFrom, sampleCharts } from '@test/births';
 
+import { placesOf } from './pillars';
 import { strengthOf, weigh } from './strength';
 import { findFollowing, findStructure } from './structure';
 
 function judge(text) {
   const pillars = pillarsFrom(text);
-  const weighing = weigh(pillars);
+  const weighing = weigh(placesOf(pillars));
   return { ...findStructure(pillars, weighing), following: findFollowing(pillars, weighing) };
 }
 

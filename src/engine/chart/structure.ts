@@ -1,6 +1,7 @@
 import { type Branch, type Element, elementOf, ELEMENTS, type Ganzhi, type Stem } from '../cycle';
-import { inCycle, remembered } from '../util';
+import { inCycle, remembered, shared } from '../util';
 import { HIDDEN_STEMS, polarityOf, tenGodOf } from './gods';
+import { placesOf } from './pillars';
 import { RELATION_TABLES } from './relations';
 import { lifeStageOf } from './stages';
 import { STRENGTH_BANDS, weigh, type Weighing } from './strength';
@@ -72,7 +73,7 @@ function partsOf(pillars: Four<Ganzhi>): Parts {
 /** What the rules can tell from the day master and the month's branch alone. */
 interface Season {
   /** The sets of branches that hold the month and would make the day master's element dominant. */
-  readonly sets: readonly string[];
+  readonly sets: readonly (readonly Branch[])[];
   /** The stem that the day master combines with, if the month lets them transform. */
   readonly partner: Stem | undefined;
   readonly result: Element;
@@ -110,26 +111,38 @@ const seasonsOf = remembered((dayMaster: Stem) => {
     stems.includes(dayMaster),
   ) as [string, Element];
   const partner = pair.replace(dayMaster, '') as Stem;
-  return remembered((month: Branch): Season => ({
-    sets: sets.filter((set) => set.includes(month)),
-    partner: MONTHS_THAT_TRANSFORM[result].includes(month) ? partner : undefined,
-    result,
-    ...fromMonth(dayMaster, month),
-  }));
+  return remembered((month: Branch): Season =>
+    shared({
+      sets: sets.filter((set) => set.includes(month)).map((set) => set.split('') as Branch[]),
+      partner: MONTHS_THAT_TRANSFORM[result].includes(month) ? partner : undefined,
+      result,
+      ...fromMonth(dayMaster, month),
+    }),
+  );
 });
+
+function hasBranch(pillars: Four<Ganzhi>, branch: Branch): boolean {
+  return (
+    branch === pillars[0].branch ||
+    branch === pillars[1].branch ||
+    branch === pillars[2].branch ||
+    branch === pillars[3]?.branch
+  );
+}
 
 function dominant(pillars: Four<Ganzhi>, { sets }: Season): StructureFinding | undefined {
   if (sets.length === 0) return undefined;
-  const { own, stems, branches } = partsOf(pillars);
+  const isEarth = elementOf(pillars[2].stem) === '土';
   const set = sets.find((full) =>
-    own === '土'
-      ? branches.every((branch) => full.includes(branch))
-      : full.split('').every((branch) => branches.includes(branch as Branch)),
+    isEarth
+      ? pillars.every((pillar) => !pillar || full.includes(pillar.branch))
+      : full.every((branch) => hasBranch(pillars, branch)),
   );
   if (!set) return undefined;
+  const { own, stems, branches } = partsOf(pillars);
   const outside = branches.filter((branch) => !set.includes(branch));
   if (hasElement([...stems, ...outside], elementOn(own, OFFICER))) return undefined;
-  const present = [...set].filter((branch) => branches.includes(branch as Branch)).join('');
+  const present = set.filter((branch) => branches.includes(branch)).join('');
   return { structure: DOMINANT[own], rule: 'dominant', branches: present };
 }
 
@@ -158,10 +171,14 @@ function transformed(pillars: Four<Ganzhi>, season: Season): StructureFinding | 
 }
 
 function ordinary(pillars: Four<Ganzhi>, { revealed, otherwise }: Season): StructureFinding {
-  const shown = revealed.find(
-    ({ stem }) => stem === pillars[0].stem || stem === pillars[1].stem || stem === pillars[3]?.stem,
-  );
-  return shown ?? otherwise;
+  for (let order = 0; order < revealed.length; order += 1) {
+    const finding = revealed[order]!;
+    const { stem } = finding;
+    if (stem === pillars[0].stem || stem === pillars[1].stem || stem === pillars[3]?.stem) {
+      return finding;
+    }
+  }
+  return otherwise;
 }
 
 /** The first rule that applies. Those for special structures need the hour. */
@@ -176,7 +193,7 @@ export function findStructure(pillars: Four<Ganzhi>, weighing: Weighing): Struct
 }
 
 export function structureReason({ pillars }: ChartCandidate): StructureFinding {
-  return findStructure(pillars, weigh(pillars));
+  return findStructure(pillars, weigh(placesOf(pillars)));
 }
 
 export function findFollowing(pillars: Four<Ganzhi>, weighing: Weighing): Following | null {

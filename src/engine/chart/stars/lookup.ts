@@ -1,5 +1,5 @@
 import { type Branch, type Ganzhi, ganzhiText, type Stem } from '../../cycle';
-import { keysOf } from '../../util';
+import { keysOf, remembered } from '../../util';
 import { nayinElement, nayinOf } from '../nayin';
 import { decadeOf } from '../pillars';
 import type { LuckDirection, PillarName } from '../types';
@@ -45,17 +45,21 @@ export const BASES: Record<StarBasis, BasisRule> = {
 
 const TARGET = /[甲乙丙丁戊己庚辛壬癸][子丑寅卯辰巳午未申酉戌亥]|[^、-]/g;
 
+const cellsOf = remembered((row: string) => row.split(' '));
+
 /** Every cell that a key selects, in all the tables of a basis. */
 export function cellsFor(basis: StarBasis, key: string, luck: LuckDirection): StarCell[] {
-  return STAR_TABLES.flatMap(({ from, direction, columns, rows }) => {
-    if (!from.includes(basis) || (direction && direction !== luck)) return [];
-    const headings = columns.split(' ');
-    const column = headings.find((heading) => heading.includes(key));
-    if (!column) return [];
-    const index = headings.indexOf(column);
-    return keysOf(rows).map((spirit) => {
-      const targets = rows[spirit]?.split(' ')[index]?.match(TARGET) ?? [];
-      return { spirit, basis, key, column, targets, direction };
-    });
-  });
+  const cells: StarCell[] = [];
+  for (const { from, direction, columns, rows } of STAR_TABLES) {
+    if (!from.includes(basis) || (direction && direction !== luck)) continue;
+    const headings = cellsOf(columns);
+    const index = headings.findIndex((heading) => heading.includes(key));
+    const column = headings[index];
+    if (!column) continue;
+    for (const spirit of keysOf(rows)) {
+      const targets = cellsOf(rows[spirit]!)[index]!.match(TARGET) ?? [];
+      cells.push({ spirit, basis, key, column, targets, direction });
+    }
+  }
+  return cells;
 }

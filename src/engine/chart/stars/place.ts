@@ -8,7 +8,8 @@ import {
   type Stem,
   STEMS,
 } from '../../cycle';
-import { keysOf, remembered } from '../../util';
+import { keysOf, remembered, tabulated } from '../../util';
+import { placesOf } from '../pillars';
 import {
   type ChartCandidate,
   type Four,
@@ -27,12 +28,15 @@ const MONTH = PILLAR_NAMES.indexOf('month');
 /** Two words for each of some rows, such as the sixty pillars. */
 type StarSets = Int32Array;
 
+const BIT_OF = Object.fromEntries(SPIRITS.map((spirit, bit) => [spirit, bit]));
+
 /** Sets or clears a star in one row, or in every `step`th row from it. */
 function setStar(sets: StarSets, spirit: Spirit, isOn: boolean, row: number, step = 60): void {
-  const bit = SPIRITS.indexOf(spirit);
+  const bit = BIT_OF[spirit]!;
   const mask = 1 << (bit % WORD);
-  for (let word = 2 * row + (bit < WORD ? 0 : 1); word < sets.length; word += 2 * step) {
-    sets[word] = isOn ? (sets[word] ?? 0) | mask : (sets[word] ?? 0) & ~mask;
+  const end = sets.length;
+  for (let word = 2 * row + (bit < WORD ? 0 : 1); word < end; word += 2 * step) {
+    sets[word] = isOn ? sets[word]! | mask : sets[word]! & ~mask;
   }
 }
 
@@ -86,17 +90,21 @@ function starsGiven(name: PillarName, place: number, direction: LuckDirection): 
   return given;
 }
 
-const giversFor = remembered((direction: LuckDirection) => {
-  const giver = (name: PillarName): ((place: number) => StarSets) =>
-    remembered((place: number) => starsGiven(name, place, direction));
+type Givers = Record<PillarName, (place: number) => StarSets>;
+
+function giversFor(direction: LuckDirection): Givers {
+  const giver = (name: PillarName): Givers[PillarName] =>
+    tabulated(60, (place) => starsGiven(name, place, direction));
   return { year: giver('year'), month: giver('month'), day: giver('day'), hour: giver('hour') };
-});
+}
+
+const GIVERS = { forward: giversFor('forward'), backward: giversFor('backward') };
 
 /** What each of a chart's pillars gives. */
 type Gifts = Record<PillarName, StarSets>;
 
 function giftsOf(places: Four<number>, direction: LuckDirection): Gifts {
-  const { year, month, day, hour } = giversFor(direction);
+  const { year, month, day, hour } = GIVERS[direction];
   return {
     year: year(places[0]),
     month: month(places[1]),
@@ -126,6 +134,7 @@ function withThreeWonders(stars: Spirit[]): Spirit[] {
 function starsAt(gifts: Gifts, position: number, place: number, own?: StarSets): Spirit[] {
   const { year, month, day, hour } = gifts;
   const stars: Spirit[] = [];
+  let count = 0;
   for (let word = 0; word < 2; word += 1) {
     const theirs = 2 * place + word;
     const itself = 2 * ITSELF + word;
@@ -135,7 +144,7 @@ function starsAt(gifts: Gifts, position: number, place: number, own?: StarSets):
       day[day === own ? itself : theirs]! |
       hour[hour === own ? itself : theirs]!;
     for (let rest = given & ALLOWED[2 * position + word]!; rest !== 0; rest &= rest - 1) {
-      stars.push(SPIRITS[word * WORD + 31 - Math.clz32(rest & -rest)]!);
+      stars[count++] = SPIRITS[word * WORD + 31 - Math.clz32(rest & -rest)]!;
     }
   }
   return stars;
@@ -155,7 +164,7 @@ export function starsOn(places: Four<number>, direction: LuckDirection): StarsOf
 /** Which of a chart's stars a pillar from outside would carry: a partner's, or a flow year's. */
 export function spiritsCarried(chart: ChartCandidate, pillar: Ganzhi): Spirit[] {
   const [year, month, day] = chart.pillars;
-  const places = [placeOf(year), placeOf(month), placeOf(day), null] as const;
+  const places = placesOf([year, month, day, null]);
   // The month is the one position that takes every star but those of the day and hour alone.
   return starsAt(giftsOf(places, chart.luck.direction), MONTH, placeOf(pillar));
 }
