@@ -1,11 +1,11 @@
 import { useLocales } from 'expo-localization';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { AppScale } from '@/components/Text/textScale';
 import { LARGE_TEXT_SCALE } from '@/config';
 import { languageForDevice } from '@/i18n/deviceLanguage';
-import { i18n } from '@/i18n/instance';
+import { instanceFor } from '@/i18n/instance';
 import { declareLanguage } from '@/services/pageLanguage';
 import { useSettings } from '@/state/settings';
 import type { Settings } from '@/types/settings';
@@ -19,11 +19,10 @@ interface PreferencesProps {
 export function Preferences({ settings, children }: PreferencesProps): ReactElement {
   const deviceLanguage = languageForDevice(useLocales().map(({ languageTag }) => languageTag));
   const language = settings.language === 'device' ? deviceLanguage : settings.language;
-  const words = useMemo(() => i18n.cloneInstance({ lng: language }), [language]);
   useEffect(() => declareLanguage(language), [language]);
 
   return (
-    <I18nextProvider i18n={words}>
+    <I18nextProvider i18n={instanceFor(language)}>
       <AppScale value={settings.largeText ? LARGE_TEXT_SCALE : 1}>{children}</AppScale>
     </I18nextProvider>
   );
