@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -13,6 +12,7 @@ import {
 } from '@/engine';
 import type { Topic } from '@/i18n/chart';
 import { pinyinOf, spelled } from '@/i18n/dates';
+import type { Translate } from '@/i18n/instance';
 import { tokens } from '@/tokens';
 
 import { Glyph } from '../Glyph/Glyph';
@@ -20,14 +20,18 @@ import { NaturePill } from '../NaturePill/NaturePill';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { inked } from '../Text/Text.styles';
-import { fitPill, type ROWS, type TableLayout } from './layout';
+import { fitPill, isList, type ROWS, type TableLayout } from './layout';
 import { styles } from './PillarTable.styles';
+import type { Frame } from './useRowFrames';
 
 interface PillarCellProps {
+  /** Handed down, since the hook costs more than the rest of a cell. */
+  t: Translate;
   row: (typeof ROWS)[number];
   name: PillarName;
   pillar: Pillar | null;
   layout: TableLayout;
+  frame: Frame;
   onExplain: (topic: Topic) => void;
 }
 
@@ -39,25 +43,27 @@ const ROOM_FOR_DETAIL = { han: 50, latin: 80 };
 /** Every English ten god takes two lines, so that hidden stems stay level across the pillars. */
 const twoLines = (name: string): string => `${name} \u00A0`.split(' ').slice(0, 2).join('\n');
 
-export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellProps): ReactNode {
-  const { t } = useTranslation();
+export function PillarCell({
+  t,
+  row,
+  name,
+  pillar,
+  layout,
+  frame,
+  onExplain,
+}: PillarCellProps): ReactElement {
   const { room, isLatin } = layout;
   const size = room < ROOM_FOR_DETAIL[isLatin ? 'latin' : 'han'] ? 'small' : 'detail';
-  if (!pillar) return <UnknownCell row={row} />;
+  if (!pillar) return <UnknownCell t={t} row={row} frame={frame} />;
 
-  function tappable(
-    topic: Topic,
-    value: string,
-    content?: ReactNode,
-    isItem = false,
-  ): ReactElement {
+  function tappable(topic: Topic, value: string, content?: ReactNode): ReactElement {
     const label = `${t(`terms.pillar.${name}`)} ${t(`terms.kind.${row}`)}`;
     return (
       <Tap
         key={value}
         aria-label={t('common.labelled', { label, value })}
         onPress={() => onExplain(topic)}
-        style={isItem ? styles.item : styles.whole}
+        {...(isList(row) ? { style: styles.item } : frame)}
       >
         {content ?? (
           <Text size={size} center bold={row === 'tenGod' && name === 'day'}>
@@ -76,22 +82,25 @@ export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellP
       return tappable(
         { kind: row, pillar: name },
         `${spelled(t, pillar[row])} ${t(`cycle.element.${elementOf(pillar[row])}`)}`,
-        <LargeGlyph character={pillar[row]} hasSideNote={layout.isCompact} />,
+        <LargeGlyph t={t} character={pillar[row]} hasSideNote={layout.isCompact} />,
       );
     case 'hiddenStem':
-      return pillar.hiddenStems.map(({ stem, tenGod }) =>
-        tappable(
-          { kind: row, pillar: name, stem },
-          `${spelled(t, stem)} ${t(`terms.tenGod.${tenGod}`)}`,
-          <Text size="small" tone="secondary" center>
-            <Glyph character={stem} size={size} />
-            {isLatin ? ` ${pinyinOf(t, stem)}\n` : size === 'detail' && ' '}
-            <Text size={size}>
-              {isLatin ? twoLines(t(`terms.tenGod.${tenGod}`)) : t(`terms.tenGod.${tenGod}`)}
-            </Text>
-          </Text>,
-          true,
-        ),
+      return (
+        <View {...frame}>
+          {pillar.hiddenStems.map(({ stem, tenGod }) =>
+            tappable(
+              { kind: row, pillar: name, stem },
+              `${spelled(t, stem)} ${t(`terms.tenGod.${tenGod}`)}`,
+              <Text size="small" tone="secondary" center>
+                <Glyph character={stem} size={size} />
+                {isLatin ? ` ${pinyinOf(t, stem)}\n` : size === 'detail' && ' '}
+                <Text size={size}>
+                  {isLatin ? twoLines(t(`terms.tenGod.${tenGod}`)) : t(`terms.tenGod.${tenGod}`)}
+                </Text>
+              </Text>,
+            ),
+          )}
+        </View>
       );
     case 'lifeStage':
     case 'selfSeat':
@@ -112,30 +121,34 @@ export function PillarCell({ row, name, pillar, layout, onExplain }: PillarCellP
     case 'nayin':
       return tappable({ kind: row, pillar: name }, t(`terms.nayin.${pillar.nayin}`));
     case 'spirit':
-      return NATURES.flatMap((nature) =>
-        pillar.spirits
-          .filter((spirit) => spiritNature(spirit) === nature)
-          .map((spirit) => {
-            const label = t(`terms.spirit.${spirit}`);
-            return tappable(
-              { kind: row, pillar: name, spirit },
-              label + t('common.separator') + t(`terms.nature.${nature}`),
-              <NaturePill nature={nature} {...fitPill(label, layout)} />,
-              true,
-            );
-          }),
+      return (
+        <View {...frame}>
+          {NATURES.flatMap((nature) =>
+            pillar.spirits
+              .filter((spirit) => spiritNature(spirit) === nature)
+              .map((spirit) => {
+                const label = t(`terms.spirit.${spirit}`);
+                return tappable(
+                  { kind: row, pillar: name, spirit },
+                  label + t('common.separator') + t(`terms.nature.${nature}`),
+                  <NaturePill nature={nature} {...fitPill(label, layout)} />,
+                );
+              }),
+          )}
+        </View>
       );
   }
 }
 
 function LargeGlyph({
+  t,
   character,
   hasSideNote,
 }: {
+  t: Translate;
   character: Stem | Branch;
   hasSideNote: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
   const element = elementOf(character);
   const pinyin = pinyinOf(t, character);
 
@@ -160,12 +173,16 @@ function LargeGlyph({
   );
 }
 
-function UnknownCell({ row }: Pick<PillarCellProps, 'row'>): ReactElement | null {
-  const { t } = useTranslation();
-  if (row !== 'stem' && row !== 'branch') return null;
+function UnknownCell({
+  t,
+  row,
+  frame,
+}: Pick<PillarCellProps, 't' | 'row' | 'frame'>): ReactElement {
+  if (row !== 'stem' && row !== 'branch') return <View {...frame} />;
 
   return (
     <View
+      {...frame}
       accessible
       role="img"
       aria-label={t('profile.hourUnknown')}

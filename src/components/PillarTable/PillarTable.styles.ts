@@ -1,18 +1,23 @@
 import { StyleSheet } from 'react-native';
 
+import { remembered } from '@/engine';
 import { tokens } from '@/tokens';
 
 export const ITEM_HEIGHT = 28;
+
+export const atLeast = remembered(
+  (minHeight: number) => StyleSheet.create({ row: { minHeight } }).row,
+);
 
 export const styles = StyleSheet.create({
   grid: { flexDirection: 'row' },
   column: { flex: 1 },
   dayColumn: { backgroundColor: tokens.color.highlight },
   ruled: { borderTopWidth: 1, borderTopColor: tokens.color.line },
-  single: { justifyContent: 'center' },
+  single: { alignItems: 'center', justifyContent: 'center', padding: 2 },
   list: { paddingVertical: tokens.space.tight },
-  label: { paddingLeft: 8, paddingVertical: 2, alignSelf: 'flex-start' },
-  whole: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 2 },
+  label: { paddingLeft: 8, paddingVertical: 2, justifyContent: 'center' },
+  listLabel: { paddingLeft: 8, paddingVertical: tokens.space.gutter },
   item: {
     minHeight: ITEM_HEIGHT,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -15,7 +15,10 @@ export interface PillarTableProps {
   onExplain: (topic: Topic) => void;
 }
 
-export function PillarTable({ pillars, onExplain }: PillarTableProps): ReactElement {
+export const PillarTable = memo(function PillarTable({
+  pillars,
+  onExplain,
+}: PillarTableProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const layout = tableLayout(width, useTextScale(), languageOf(t) === 'en');
@@ -36,4 +39,4 @@ export function PillarTable({ pillars, onExplain }: PillarTableProps): ReactElem
       ))}
     </AppScale>
   );
-}
+});

@@ -14,6 +14,11 @@ export const ROWS = [
 
 export type Row = (typeof ROWS)[number] | 'head';
 
+/** Its cells hold several things to tap. */
+export function isList(row: Row): boolean {
+  return row === 'hiddenStem' || row === 'spirit';
+}
+
 export interface TableLayout {
   /** How much the table's text is enlarged. */
   scale: number;

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { tokens } from '@/tokens';
-
-import { styles } from './Stack.styles';
+import { gaps, styles } from './Stack.styles';
 
 export interface StackProps extends ViewProps {
   /** Side by side and centred, not one under another. */
@@ -12,7 +10,7 @@ export interface StackProps extends ViewProps {
   wrap?: boolean;
   /** Takes the room that its siblings leave. */
   fill?: boolean;
-  gap?: keyof typeof tokens.space | 'none';
+  gap?: keyof typeof gaps | 'none';
 }
 
 export function Stack({
@@ -26,7 +24,7 @@ export function Stack({
   return (
     <View
       style={[
-        gap !== 'none' && { gap: tokens.space[gap] },
+        gap !== 'none' && gaps[gap],
         (row || wrap) && styles.row,
         wrap && styles.wrap,
         fill && styles.fill,
