@@ -114,6 +114,20 @@ test('a drag turns the month or the day, and presses nothing under it', async ({
   await expect(text(page, '2026 年 10 月 1 日')).toBeVisible();
 });
 
+test('every turn shows one month, and the keyboard reaches no other', async ({ page }) => {
+  await openApp(page, { today: '2026-09-16' });
+  for (const name of ['下個月', '下個月', '下個月', '下個月', '上個月', '下個月', '下個月']) {
+    await button(page, name).click();
+  }
+
+  // February 2027 starts on a Monday, so its page runs from 31 January to 6 March.
+  await expect(button(page, /^\d+ 年.*星期/)).toHaveCount(35);
+  await button(page, '下個月').press('Tab');
+  await expect(cell(page, '2027-01-31')).toBeFocused();
+  await cell(page, '2027-03-06').press('Tab');
+  await expect(button(page, /^今天.+9\/16/)).toBeFocused();
+});
+
 test.describe('under a finger', () => {
   test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
 
@@ -252,7 +266,7 @@ for (const [language, next] of [
 
     for (let month = 1; month <= 12; month += 1) {
       const cells = button(page, /2026.*(Lunar|農曆)/);
-      expect(await cells.count()).toBeGreaterThanOrEqual(28);
+      await expect(cells.nth(27)).toBeVisible();
       const cut = await cells
         .locator('div')
         .evaluateAll((all) =>

@@ -1,14 +1,11 @@
 import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import {
-  FIRST_YEAR,
   type Holiday,
   holidays,
   type IsoDate,
-  LAST_YEAR,
   type Region,
-  REGIONS,
   remembered,
   replacesYear,
 } from '@/engine';
@@ -16,7 +13,7 @@ import { request } from '@/services/backend';
 import { holidaysReplySchema } from '@/types/contract';
 
 import { type Database, recordQuery, table, useDatabase } from './database';
-import { useSettings } from './settings';
+import { useShownRegions } from './settings';
 import { useToday } from './today';
 
 /** A fetched year that differs from the built-in one, under an id such as `TW.2028`. */
@@ -27,8 +24,6 @@ export interface HolidayYear {
   year: number;
   rows: Holiday[];
 }
-
-const IDLE_MS = 300;
 
 type Rows = Holiday[] | null;
 
@@ -87,25 +82,15 @@ function rowsOnly(results: UseQueryResult<Rows>[]): Rows[] {
 /** The holidays of the regions that are switched on. It never waits, and never fails. */
 export function useHolidays(firstYear: number, lastYear = firstYear): HolidayYear[] {
   const db = useDatabase();
-  const settings = useSettings();
+  const regions = useShownRegions();
   const today = useToday();
   const wanted = useMemo(
     () =>
-      REGIONS.filter((region) => settings[`show${region}`]).flatMap((region) =>
+      regions.flatMap((region) =>
         [...new Set([firstYear, lastYear])].map((year) => ({ region, year })),
       ),
-    [settings, firstYear, lastYear],
+    [regions, firstYear, lastYear],
   );
-  // The years on either side are worked out between taps, so that turning to them is no slower.
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      for (const { region, year } of wanted) {
-        builtIn(region)(Math.max(year - 1, FIRST_YEAR));
-        builtIn(region)(Math.min(year + 1, LAST_YEAR));
-      }
-    }, IDLE_MS);
-    return () => clearTimeout(timer);
-  }, [wanted]);
   const found = useQueries({
     queries: wanted.flatMap(({ region, year }) => queriesFor(db, region, year, today)),
     combine: rowsOnly,

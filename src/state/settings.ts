@@ -1,13 +1,22 @@
-import { keysOf } from '@/engine';
+import { useQuery } from '@tanstack/react-query';
+
+import { keysOf, type Region, REGIONS } from '@/engine';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/types/settings';
 
-import { type Database, ONLY, table, type Transaction, useRecord } from './database';
+import {
+  type Database,
+  ONLY,
+  recordQuery,
+  table,
+  type Transaction,
+  useDatabase,
+  useRecord,
+} from './database';
 
 export const settingsTable = table('settings', settingsSchema);
 
 export async function putSettings(tx: Transaction, changed: Partial<Settings>): Promise<void> {
   const stored = (await tx.get(settingsTable, ONLY)) ?? DEFAULT_SETTINGS;
-  // Most screens redraw when the settings are written.
   if (keysOf(changed).every((key) => changed[key] === stored[key])) return;
   tx.put(settingsTable, ONLY, { ...stored, ...changed });
 }
@@ -18,4 +27,16 @@ export function changeSettings(db: Database, changed: Partial<Settings>): Promis
 
 export function useSettings(): Settings {
   return useRecord(settingsTable, ONLY).data ?? DEFAULT_SETTINGS;
+}
+
+function shownRegions(stored: Settings | null): Region[] {
+  return REGIONS.filter((region) => (stored ?? DEFAULT_SETTINGS)[`show${region}`]);
+}
+
+/** The regions that are switched on. A change to any other setting redraws nothing. */
+export function useShownRegions(): Region[] {
+  const query = recordQuery(useDatabase(), settingsTable, ONLY);
+  return (
+    useQuery({ ...query, select: shownRegions, structuralSharing: true }).data ?? shownRegions(null)
+  );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
@@ -8,11 +8,11 @@ import { monthDayText } from '@/i18n/calendar';
 
 import { useAppNavigation } from '../routes';
 
-interface MonthHolidaysProps {
+export const MonthHolidays = memo(function MonthHolidays({
+  rows,
+}: {
   rows: readonly Holiday[];
-}
-
-const HolidayList = memo(function HolidayList({ rows }: MonthHolidaysProps): ReactElement | null {
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (rows.length === 0) return null;
@@ -32,8 +32,3 @@ const HolidayList = memo(function HolidayList({ rows }: MonthHolidaysProps): Rea
     </Card>
   );
 });
-
-/** The list follows a moment after the grid, so that a page turns at once. */
-export function MonthHolidays({ rows }: MonthHolidaysProps): ReactElement {
-  return <HolidayList rows={useDeferredValue(rows)} />;
-}

@@ -1,15 +1,33 @@
-import { FIRST_DATE, FIRST_YEAR, type IsoDate, LAST_DATE, LAST_YEAR } from '@/engine';
+import {
+  FIRST_DATE,
+  FIRST_YEAR,
+  type IsoDate,
+  LAST_DATE,
+  LAST_YEAR,
+  type LunarDate,
+  monthGrid,
+} from '@/engine';
 
 export interface Month {
   year: number;
   month: number;
 }
 
+/** How many months after the start of year 0. */
+export function monthNumber({ year, month }: Month): number {
+  return year * 12 + month - 1;
+}
+
 /** The month so many later, or undefined past either end of the supported range. */
-export function monthsLater({ year, month }: Month, count: number): Month | undefined {
-  const index = year * 12 + month - 1 + count;
-  const later = { year: Math.floor(index / 12), month: (index % 12) + 1 };
+export function monthsLater(month: Month, count: number): Month | undefined {
+  const number = monthNumber(month) + count;
+  const later = { year: Math.floor(number / 12), month: (number % 12) + 1 };
   return later.year >= FIRST_YEAR && later.year <= LAST_YEAR ? later : undefined;
+}
+
+/** The lunar dates of the month's own days. */
+export function lunarDaysOf({ year, month }: Month): LunarDate[] {
+  return monthGrid(year, month).flatMap((day) => (day?.isInMonth ? [day.lunar] : []));
 }
 
 /** A device's clock may be set to any date. */

@@ -5,7 +5,7 @@ import { dateParts, type IsoDate, type Observances, observancesByDate } from '@/
 import { holidayYearNotice } from '@/i18n/holidays';
 import { useHolidays } from '@/state/holidays';
 
-interface Observed {
+export interface Observed {
   byDate: ReadonlyMap<IsoDate, Observances>;
   /** What to say about `year` where its days off are provisional, or not listed. */
   notices: string[];

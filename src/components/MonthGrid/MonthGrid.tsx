@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { weekdayName } from '@/i18n/dates';
 import { tokens } from '@/tokens';
 
 import { type CellRoom, DayCell, type DayCellContent } from '../DayCell/DayCell';
@@ -10,9 +12,7 @@ import { useTextScale } from '../Text/textScale';
 import { SIDE_PADDING, styles } from './MonthGrid.styles';
 
 export interface MonthGridProps {
-  /** From Sunday. */
-  weekdays: readonly string[];
-  /** Whole weeks. A null leaves its place empty. */
+  /** Whole weeks, from Sunday. A null leaves its place empty. */
   cells: readonly (DayCellContent | null)[];
   onPressDay: (date: string) => void;
 }
@@ -35,7 +35,11 @@ export function useCellRoom(): CellRoom {
   };
 }
 
-export function MonthGrid({ weekdays, cells, onPressDay }: MonthGridProps): ReactElement {
+export const MonthGrid = memo(function MonthGrid({
+  cells,
+  onPressDay,
+}: MonthGridProps): ReactElement {
+  const { t } = useTranslation();
   const room = useCellRoom();
   const weeks = Array.from({ length: cells.length / 7 }, (_, week) =>
     cells.slice(week * 7, week * 7 + 7),
@@ -45,15 +49,15 @@ export function MonthGrid({ weekdays, cells, onPressDay }: MonthGridProps): Reac
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.weekdays}>
-        {weekdays.map((name, weekday) => (
+        {Array.from({ length: 7 }, (_, weekday) => (
           <Text
-            key={name}
+            key={weekday}
             center
             size="small"
             maxScale={room.scale}
             style={[styles.place, weekday % 6 === 0 ? inks.red : inks.black]}
           >
-            {name}
+            {weekdayName(t, weekday)}
           </Text>
         ))}
       </View>
@@ -70,4 +74,4 @@ export function MonthGrid({ weekdays, cells, onPressDay }: MonthGridProps): Reac
       ))}
     </View>
   );
-}
+});

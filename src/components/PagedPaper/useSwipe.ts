@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -48,5 +49,7 @@ export function useSwipe(previous: Turn, next: Turn): Swipe {
       setTimeout(() => dragging.set(false));
     });
 
-  return { previous, next, gesture, offset, isDragging: () => dragging.get() };
+  const isDragging = useCallback(() => dragging.get(), [dragging]);
+
+  return { previous, next, gesture, offset, isDragging };
 }

@@ -1,0 +1,41 @@
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedPaper } from '@/components/PagedPaper/PagedPaper';
+import { type Turn, useSwipe } from '@/components/PagedPaper/useSwipe';
+import type { IsoDate } from '@/engine';
+import { lunarSpanText } from '@/i18n/calendar';
+
+import { useAppNavigation } from '../routes';
+import { MonthPages } from './MonthPages';
+import { lunarDaysOf, type Month, monthsLater } from './months';
+
+interface MonthPaperProps {
+  shown: Month;
+  today: IsoDate;
+  onShow: (month: Month) => void;
+}
+
+export function MonthPaper({ shown, today, onShow }: MonthPaperProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const turn = (label: string, to: Month | undefined): Turn => ({
+    label,
+    onTurn: to && (() => onShow(to)),
+  });
+  const swipe = useSwipe(
+    turn(t('calendar.previousMonth'), monthsLater(shown, -1)),
+    turn(t('calendar.nextMonth'), monthsLater(shown, 1)),
+  );
+  const { isDragging } = swipe;
+  const openDay = useCallback(
+    (date: IsoDate) => isDragging() || navigation.navigate('DayDetail', { date }),
+    [isDragging, navigation],
+  );
+
+  return (
+    <PagedPaper caption={lunarSpanText(t, lunarDaysOf(shown))} swipe={swipe}>
+      <MonthPages shown={shown} today={today} onPressDay={openDay} />
+    </PagedPaper>
+  );
+}
