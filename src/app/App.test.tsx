@@ -8,7 +8,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a screen that throws shows a way back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  await openApp('Chart', undefined);
+  await openApp('EditProfile', undefined);
   expect(screen.getByText('This screen ran into a problem')).toBeVisible();
 
   await press('Back');

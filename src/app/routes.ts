@@ -23,8 +23,9 @@ export interface PassOffer {
 export type Routes = {
   Tabs: undefined;
   DayDetail: { date: IsoDate };
-  ProfileForm: { profileId: string } | undefined;
-  Chart: { profileId: string };
+  /** With no profile, it opens on the form for a new one. */
+  Chart: { profileId: string } | undefined;
+  EditProfile: { profileId: string };
   Divination: undefined;
   SolarTerms: undefined;
   GoodDays: undefined;

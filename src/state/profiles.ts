@@ -76,13 +76,19 @@ export async function loadChart(db: Database, id: string): Promise<ChartedProfil
   return { profile, chart: fresh.chart };
 }
 
+/** What `loadChart` would give for these fields, but for the id and the times of saving. */
+export function unsavedChart(fields: ProfileFields): ChartedProfile {
+  const profile = { id: '', ...fields, createdAt: '', updatedAt: '' };
+  return { profile, chart: chartSchema.parse(chartRecord(profile).chart) };
+}
+
 export function chartQuery(db: Database, id: string): UseQueryOptions<ChartedProfile | null> {
   return storedQuery(profilesTable, id, 'charted', () => loadChart(db, id));
 }
 
-/** Undefined while it loads, and null where there is no such profile. */
-export function useChart(id: string): ChartedProfile | null | undefined {
-  return useQuery(chartQuery(useDatabase(), id)).data;
+/** Undefined while it loads or has no id, and null where there is no such profile. */
+export function useChart(id: string | undefined): ChartedProfile | null | undefined {
+  return useQuery({ ...chartQuery(useDatabase(), id ?? ''), enabled: id !== undefined }).data;
 }
 
 /** Newest first, and undefined while they load. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
@@ -19,11 +19,18 @@ import { ProfilesActions } from './ProfilesActions';
 
 const MOST_WITHOUT_SEARCH = 10;
 
+/** After a save the list is out of sight, and must not hold up the chart. */
 export function ProfilesScreen(): ReactElement {
+  return <ProfileList profiles={useDeferredValue(useProfiles())} />;
+}
+
+const ProfileList = memo(function ProfileList({
+  profiles,
+}: {
+  profiles: Profile[] | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // After a save the list is out of sight, and must not hold up the chart.
-  const profiles = useDeferredValue(useProfiles());
   const [query, setQuery] = useState('');
   const [deleting, setDeleting] = useState<Profile>();
   const hasSearch = query !== '' || (profiles?.length ?? 0) > MOST_WITHOUT_SEARCH;
@@ -47,7 +54,7 @@ export function ProfilesScreen(): ReactElement {
               profile={profile}
               onOpen={unlessSwiped(() => navigation.navigate('Chart', { profileId: profile.id }))}
               onEdit={unlessSwiped(() =>
-                navigation.navigate('ProfileForm', { profileId: profile.id }),
+                navigation.navigate('EditProfile', { profileId: profile.id }),
               )}
             />
           )}
@@ -62,10 +69,7 @@ export function ProfilesScreen(): ReactElement {
                 title={t('profile.empty.title')}
                 body={t('profile.empty.body')}
               >
-                <Button
-                  label={t('profile.add')}
-                  onPress={() => navigation.navigate('ProfileForm')}
-                />
+                <Button label={t('profile.add')} onPress={() => navigation.navigate('Chart')} />
               </EmptyState>
             )
           }
@@ -80,4 +84,4 @@ export function ProfilesScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});

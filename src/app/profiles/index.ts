@@ -1,6 +1,7 @@
 import type { StackScreens } from '../routes';
-import { ProfileFormScreen } from './ProfileFormScreen';
+import { EditProfileScreen } from './EditProfileScreen';
 
+export { ProfileForm } from './ProfileForm';
 export { ProfilesScreen } from './ProfilesScreen';
 
-export const profileScreens: StackScreens = { ProfileForm: ProfileFormScreen };
+export const profileScreens: StackScreens = { EditProfile: EditProfileScreen };

@@ -41,7 +41,7 @@ export function PairingSetupScreen({
             title={t('pairing.tooFew.title')}
             body={t('pairing.tooFew.body')}
           >
-            <Button label={t('profile.add')} onPress={() => navigation.navigate('ProfileForm')} />
+            <Button label={t('profile.add')} onPress={() => navigation.navigate('Chart')} />
           </EmptyState>
         ) : (
           <PairForm profiles={profiles} firstId={route.params?.profileId} />

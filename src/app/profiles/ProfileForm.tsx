@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
@@ -15,12 +15,9 @@ import {
   type ProfileDraft,
   reviewDraft,
 } from '@/rules/profileDraft';
-import { useChart } from '@/state/profiles';
 import { useSettings } from '@/state/settings';
-import type { Profile } from '@/types/profile';
+import type { Profile, ProfileFields } from '@/types/profile';
 
-import { Missing } from '../Missing';
-import type { RouteProps } from '../routes';
 import { BirthChecks } from './BirthChecks';
 import { DeleteProfileButton } from './DeleteProfileButton';
 import { DiscardGuard } from './DiscardGuard';
@@ -32,16 +29,13 @@ import { useSaveProfile } from './useSaveProfile';
 /** Where the year list opens: most living people's years are within a flick of it. */
 const TYPICAL_BIRTH_YEAR = 1980;
 
-export function ProfileFormScreen({ route }: RouteProps<'ProfileForm'>): ReactElement {
-  return route.params ? <StoredProfileForm id={route.params.profileId} /> : <ProfileForm />;
+interface ProfileFormProps {
+  editing?: Profile;
+  /** Told of each state of the form that could be saved. */
+  onComplete?: (fields: ProfileFields) => void;
 }
 
-function StoredProfileForm({ id }: { id: string }): ReactElement {
-  const stored = useChart(id);
-  return stored ? <ProfileForm editing={stored.profile} /> : <Missing record={stored} />;
-}
-
-function ProfileForm({ editing }: { editing?: Profile }): ReactElement {
+export function ProfileForm({ editing, onComplete }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const { lastPlaceId = languageOf(t) === 'zh-Hans' ? 'mainland-china' : 'taiwan' } = useSettings();
   const [start] = useState(() => (editing ? draftOfProfile(editing) : newDraft(lastPlaceId)));
@@ -50,7 +44,10 @@ function ProfileForm({ editing }: { editing?: Profile }): ReactElement {
   const page = useRef<ScrollView>(null);
   const { save, isSaving, error, warning } = useSaveProfile(editing);
 
-  const { problems, moment, fields } = reviewDraft(draft);
+  const { problems, moment, fields } = useMemo(() => reviewDraft(draft), [draft]);
+  useEffect(() => {
+    if (fields) onComplete?.(fields);
+  }, [fields, onComplete]);
   const shownFor = useRef(JSON.stringify(moment));
   const form = {
     draft,

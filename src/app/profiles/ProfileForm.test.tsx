@@ -8,7 +8,7 @@ import { profilesTable } from '@/state/profiles';
 const storedProfiles = async () => (await storedData()).list(profilesTable);
 
 async function enterPerson(name = 'Example') {
-  await openApp('ProfileForm');
+  await openApp('Chart');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
   await press('Male', 'radio');
 }
@@ -51,6 +51,23 @@ test('the minute is optional', async () => {
   expect(await storedProfiles()).toMatchObject([
     { birthHour: 10, birthMinute: null, termSide: 'before' },
   ]);
+});
+
+test('the chart waits out of sight until the save, and is that of the last answers', async () => {
+  await enterPerson();
+  await pickWithSystem('Date of birth', '1984-06-15T12:00:00Z');
+  await press('Unknown', 'radio');
+  expect(
+    screen.getByLabelText(/^Year Stem: 甲/, { includeHiddenElements: true }),
+  ).not.toBeVisible();
+
+  await pickWithSystem('Date of birth', '1990-06-15T12:00:00Z');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Renamed');
+  await press('Build chart');
+
+  expect(await screen.findByLabelText(/^Year Stem: 庚/)).toBeVisible();
+  expect(screen.getByText('Renamed')).toBeVisible();
+  expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
 test('lunar entry offers only the days of its month', async () => {
