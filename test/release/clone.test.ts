@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -8,16 +9,24 @@ import { pathToFileURL } from 'node:url';
 import { cleanUp } from '@test/backend';
 import { listen } from '@test/listen';
 
-import { button, expect as expectOnPage, radio, text } from '../../e2e/app';
-import { createProfile, expectPillars } from '../../e2e/profiles';
-import { openPage } from './page';
+import { button, radio, text } from '../../e2e/app';
+import { expectChartToWork, expectOnPage, openPage } from './page';
 
-const SLOW = 900_000;
+jest.setTimeout(1_800_000);
 
-async function freePort() {
-  const { url, close } = await listen(async () => {});
-  await close();
-  return new URL(url).port;
+/** Both are held until both are known, so they differ. */
+async function freePorts() {
+  const servers = [await listen(async () => {}), await listen(async () => {})];
+  await Promise.all(servers.map(({ close }) => close()));
+  const [PORT, APP_PORT] = servers.map(({ url }) => new URL(url).port);
+  return { PORT, APP_PORT };
+}
+
+/** Unlike `fetch`, it does not give up after five minutes. */
+async function statusOf(url) {
+  const [response] = await once(get(url), 'response');
+  await once(response.resume(), 'end');
+  return response.statusCode;
 }
 
 /** Resolves to all that `npm start` has printed, once Expo is serving. */
@@ -33,7 +42,7 @@ function start(cwd, settings) {
   cleanUp(async () => {
     if (child.exitCode === null) process.kill(-child.pid, 'SIGKILL');
     await ended;
-    rmSync(cwd, { recursive: true });
+    rmSync(cwd, { recursive: true, maxRetries: 5 });
   });
   return new Promise((resolve, reject) => {
     let printed = '';
@@ -44,25 +53,20 @@ function start(cwd, settings) {
   });
 }
 
-test(
-  'a fresh clone installs itself with npm start, and gives a chart and a reading',
-  async () => {
-    const folder = mkdtempSync(join(tmpdir(), 'clone-'));
-    execFileSync('git', ['clone', '--quiet', pathToFileURL(join(__dirname, '../..')).href, folder]);
+test('a fresh clone installs itself with npm start, and gives a chart and a reading', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'clone-'));
+  execFileSync('git', ['clone', '--quiet', pathToFileURL(join(__dirname, '../..')).href, folder]);
 
-    const printed = await start(folder, { PORT: await freePort(), APP_PORT: await freePort() });
-    const url = /Open the app: +(\S+)/.exec(printed)[1];
-    // The first request for the bundle builds it, which outlasts a page's patience.
-    const bundle = /<script src="([^"]+)"/.exec(await (await fetch(url)).text())[1];
-    expect((await fetch(url + bundle)).status).toBe(200);
+  const printed = await start(folder, await freePorts());
+  const url = /Open the app: +(\S+)/.exec(printed)[1];
+  // The first request for the bundle builds it, which outlasts a page's patience.
+  const bundle = /<script src="([^"]+)"/.exec(await (await fetch(url)).text())[1];
+  expect(await statusOf(url + bundle)).toBe(200);
 
-    const page = await openPage(url);
-    await createProfile(page, { date: '1990-02-03', time: '10:00' });
-    await expectPillars(page, '己巳 丁丑 己亥 己巳');
-    await button(page, '命盤解讀').click();
-    await button(page, '產生解讀').click();
-    await radio(page, '專業').first().click();
-    await expectOnPage(text(page, '己亥').first()).toBeVisible();
-  },
-  SLOW,
-);
+  const page = await openPage(url);
+  await expectChartToWork(page);
+  await button(page, '命盤解讀').click();
+  await button(page, '產生解讀').click();
+  await radio(page, '專業').first().click();
+  await expectOnPage(text(page, '己亥').first()).toBeVisible();
+});

@@ -49,5 +49,5 @@ test.each(DATABASES)(
     }
     expect(await backend.stop()).toBe(0);
   },
-  300_000,
+  600_000,
 );

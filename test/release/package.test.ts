@@ -9,10 +9,11 @@ import { startMockModel } from '@test/mockModel';
 import { officeCalendar } from '@test/officeCalendar';
 import { post, readingRequest, receipt } from '@test/requests';
 
-import { button, expect as expectOnPage, text } from '../../e2e/app';
-import { createProfile, expectPillars } from '../../e2e/profiles';
+import { button, text } from '../../e2e/app';
 import { name, version } from '../../package.json';
-import { openPage } from './page';
+import { expectChartToWork, expectOnPage, openPage } from './page';
+
+jest.setTimeout(300_000);
 
 const ROOT = join(__dirname, '../..');
 const folder = mkdtempSync(join(tmpdir(), 'package-'));
@@ -50,8 +51,7 @@ test('the web build carries the licences of its libraries and its font', async (
 
 test('one command serves the app, where a chart works', async () => {
   const page = await openPage(await serve());
-  await createProfile(page, { date: '1990-02-03', time: '10:00' });
-  await expectPillars(page, '己巳 丁丑 己亥 己巳');
+  await expectChartToWork(page);
 });
 
 test('a reading is written from rules with DEMO=1, and by a model when one is set', async () => {
