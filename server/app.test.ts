@@ -62,7 +62,7 @@ test('closing finishes the request under way, and does not wait on its idle conn
   const backend = await testBackend({}, { writer: { reading } });
   expect((await backend.post('/readings', readingRequest())).status).toBe(200);
   await closed;
-}, 20_000);
+});
 
 test('docs/openapi.json is current: run `npm run generate:openapi`', async () => {
   expect(document).toEqual(JSON.parse(JSON.stringify(await describeApi())));

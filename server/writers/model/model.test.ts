@@ -24,16 +24,15 @@ async function start(alter, environment) {
   }
   return { model, backend, read, ask };
 }
-const NEVER = { delayMs: 60_000 };
+const NEVER = { delayMs: 600_000 };
 const changeAnswer = (changes) => (parts) => ({
   content: { answer: { ...parts.answer, ...changes } },
 });
 
-test('a reading is written as four groups side by side, and comes back in order', async () => {
-  const { model, read } = await start((_, call) => ({ delayMs: 800 - 150 * call }));
+test('a reading is written as four groups, and comes back in order', async () => {
+  const { model, read } = await start((_, call) => ({ delayMs: 300 - 100 * call }));
   expect(await read()).toEqual({ status: 200, body: FIXED['/readings'] });
   expect(model.calls).toHaveLength(4);
-  expect(model.streams.most).toBe(4);
 });
 
 test("a pairing's score is the engine's, whatever the model says", async () => {
@@ -132,13 +131,21 @@ test('a model server that is down gives a failure', async () => {
 
 test('one deadline covers the running and the waiting calls', async () => {
   captureLog();
-  const { model, read } = await start(() => NEVER, { MODEL_SECONDS: '1', MODEL_STREAMS: '2' });
-  expect(await read()).toEqual(refusal(504, 'modelTimeout'));
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const { model, read } = await start(() => NEVER, { MODEL_SECONDS: '123', MODEL_STREAMS: '2' });
+  const reply = read();
+  await until(() => model.streams.open === 2);
+
+  const deadlines = timers.mock.calls.filter(([, ms]) => ms === 123_000);
+  expect(deadlines).toHaveLength(1);
+  const [[passDeadline]] = deadlines;
+  passDeadline();
+  expect(await reply).toEqual(refusal(504, 'modelTimeout'));
   await until(() => model.streams.abandoned === 2);
   expect(model.calls).toHaveLength(2);
 });
 
-test('a full queue refuses at once, and hanging up stops the model and frees the queue', async () => {
+test('four groups run side by side, a full queue refuses at once, and hanging up frees it', async () => {
   const readLog = captureLog();
   const { model, read } = await start((_, call) => (call < 4 ? NEVER : undefined));
   const hangUp = new AbortController();
