@@ -34,6 +34,16 @@ export function elementOf(character: Stem | Branch): Element {
   return ELEMENT_OF[character];
 }
 
+/** The element so many places on in the feeding order, or back. */
+export function elementOn(element: Element, steps: number): Element {
+  return inCycle(ELEMENTS, ELEMENTS.indexOf(element) + steps);
+}
+
+/** How many places on from one element another is, from 0 to 4. */
+export function elementSteps(from: Element, to: Element): number {
+  return mod(ELEMENTS.indexOf(to) - ELEMENTS.indexOf(from), ELEMENTS.length);
+}
+
 export function animalOf(branch: Branch): Animal {
   return inCycle(ZODIAC, BRANCHES.indexOf(branch));
 }

@@ -7,4 +7,4 @@ export * from './errors';
 export * from './holidays';
 export * from './pairing';
 export * from './places';
-export * from './util';
+export { inCycle, keysOf, mod, remembered, twoDigits } from './util';

@@ -7,9 +7,9 @@ import {
 } from '@/types/contract';
 
 import { followupFindings, pairingFindings, PLACEHOLDERS, readingFindings } from '../../findings';
+import { withNames } from '../names';
 import type { Writer } from '../writer';
 import type { AskModel } from './client';
-import { withNames } from '../names';
 import { withDoubts } from './doubts';
 import { type Part, promptFor } from './prompts';
 
@@ -45,7 +45,7 @@ function who({ name, birth }: Person): object {
   return { name, gender: birth.gender === 'M' ? 'male' : 'female' };
 }
 
-function subjectOf({ target }: FollowupRequest): object {
+function aboutTarget({ target }: FollowupRequest): object {
   const earlier = ({ pro }: Passage): string => beginning(pro, KEPT.earlier);
   if (target.kind === 'profile') {
     const aspects = target.reading.aspects.map((aspect) => [aspect.key, earlier(aspect)]);
@@ -104,7 +104,7 @@ export function modelWriter(ask: AskModel): Writer {
         text: beginning(message.role === 'user' ? message.text : message.plain, KEPT.message),
       }));
       const facts = { answer: followupFindings(request) };
-      const context = { today, ...subjectOf(request), messages, question };
+      const context = { today, ...aboutTarget(request), messages, question };
       const isPair = target.kind === 'pairing';
       const task = isPair ? `${TASKS.followup} ${NAMING}` : TASKS.followup;
       const replies = await ask([promptFor(task, language, facts, context)], signal);

@@ -1,7 +1,7 @@
 import { Refusal } from '../../refusal';
 
 /** Runs all of one request's calls, or refuses them all at once as `busy`. */
-export type Queue = <T>(calls: (() => Promise<T>)[], signal: AbortSignal) => Promise<T[]>;
+type Queue = <T>(calls: (() => Promise<T>)[], signal: AbortSignal) => Promise<T[]>;
 
 /** Model servers queue without bound, so this lets `streams` calls run and `places` more wait. */
 export function createQueue(streams: number, places: number): Queue {

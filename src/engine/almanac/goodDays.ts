@@ -28,7 +28,7 @@ export const EVERYDAY_ACTIVITIES = {
   上樑: ['上梁'],
 } as const satisfies Record<string, readonly AlmanacActivity[]>;
 
-export type EverydayActivity = keyof typeof EVERYDAY_ACTIVITIES;
+type EverydayActivity = keyof typeof EVERYDAY_ACTIVITIES;
 export type Activity = EverydayActivity | AlmanacActivity;
 
 /** The almanac only ever warns against these. */

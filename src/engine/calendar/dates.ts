@@ -15,6 +15,8 @@ export const LAST_YEAR = 2100;
 export const FIRST_DATE: IsoDate = `${FIRST_YEAR}-01-01`;
 export const LAST_DATE: IsoDate = `${LAST_YEAR}-12-31`;
 export const SECONDS_A_DAY = 86_400;
+/** The calendar's clock, in seconds east of UTC. */
+export const UTC_PLUS_8 = 8 * 3600;
 
 const MS_A_DAY = SECONDS_A_DAY * 1000;
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;

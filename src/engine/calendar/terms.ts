@@ -2,8 +2,6 @@ import { inCycle, mod, remembered, shared, twoDigits } from '../util';
 import { termDay, termSeconds } from './adapter';
 import { checkYear, clockText, fromDayNumber, type IsoDate, SECONDS_A_DAY } from './dates';
 
-export { termDay };
-
 // prettier-ignore
 export const SOLAR_TERMS = [
   '小寒', '大寒', '立春', '雨水', '驚蟄', '春分', '清明', '穀雨', '立夏', '小滿', '芒種', '夏至',

@@ -23,7 +23,7 @@ export function likelierSide({ timing, jieInstant }: Moment): TermSide {
   return jieInstant <= (timing.earliest + timing.latest) / 2 ? 'after' : 'before';
 }
 
-export interface BirthExamination {
+interface BirthExamination {
   readonly notes: readonly ClockNote[];
   /** The clock showed this time twice. It stays true once `repeatedHour` is given. */
   readonly asksRepeatedHour: boolean;

@@ -6,19 +6,20 @@ import {
   type SolarTerm,
   type TermInstant,
 } from '../calendar';
-import { monthPlaceOfJie, termDay, termInstant, termNumberOf } from '../calendar/terms';
+import { termDay } from '../calendar/adapter';
+import { monthPlaceOfJie, termInstant, termNumberOf } from '../calendar/terms';
 import { type Stem, yearPlace } from '../cycle';
 import { inCycle, remembered, shared, tabulated } from '../util';
 import { YEARS_A_PERIOD } from './luck';
 import { dayMasterOf, flowsSeenBy } from './pillars';
 import type { ChartCandidate, Flow, LuckPeriod } from './types';
 
-export interface AnnualFlow extends Flow {
+interface AnnualFlow extends Flow {
   /** It runs from 立春 of this year to the next 立春. */
   readonly year: number;
 }
 
-export interface MonthlyFlow extends Flow {
+interface MonthlyFlow extends Flow {
   /** The 節 that opens it. */
   readonly term: SolarTerm;
 }

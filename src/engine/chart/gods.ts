@@ -3,7 +3,7 @@ import {
   BRANCHES,
   type Element,
   elementOf,
-  ELEMENTS,
+  elementSteps,
   type Stem,
   STEMS,
 } from '../cycle';
@@ -19,7 +19,7 @@ export const HIDDEN_STEMS: Record<Branch, readonly [Stem, ...Stem[]]> = {
 };
 
 /** How one element stands to another, by how many places further on the other is. */
-export const ELEMENT_RELATIONS = ['same', 'feeds', 'controls', 'controlledBy', 'fedBy'] as const;
+const ELEMENT_RELATIONS = ['same', 'feeds', 'controls', 'controlledBy', 'fedBy'] as const;
 
 /** A row for each of the element relations: the same polarity, then the opposite. */
 // prettier-ignore
@@ -31,9 +31,9 @@ export const TEN_GODS = [
   '偏印', '正印',
 ] as const;
 
-export type ElementRelation = (typeof ELEMENT_RELATIONS)[number];
+type ElementRelation = (typeof ELEMENT_RELATIONS)[number];
 export type TenGod = (typeof TEN_GODS)[number];
-export type Polarity = 'yang' | 'yin';
+type Polarity = 'yang' | 'yin';
 
 const YANG = [...STEMS, ...BRANCHES].filter((_, index) => index % 2 === 0);
 
@@ -43,14 +43,13 @@ export function polarityOf(character: Stem | Branch): Polarity {
 
 /** Reads as a sentence: `elementRelation('木', '火')` is `feeds`. */
 export function elementRelation(subject: Element, object: Element): ElementRelation {
-  return inCycle(ELEMENT_RELATIONS, ELEMENTS.indexOf(object) - ELEMENTS.indexOf(subject));
+  return inCycle(ELEMENT_RELATIONS, elementSteps(subject, object));
 }
 
 /** What every stem is to one day master. */
 export const godsOf = remembered((dayMaster: Stem): Readonly<Record<Stem, TenGod>> => {
-  const own = ELEMENTS.indexOf(elementOf(dayMaster));
   const gods = STEMS.map((stem): string[] => {
-    const row = ELEMENTS.indexOf(elementOf(stem)) - own;
+    const row = elementSteps(elementOf(dayMaster), elementOf(stem));
     return [
       stem,
       inCycle(TEN_GODS, 2 * row + (polarityOf(stem) === polarityOf(dayMaster) ? 0 : 1)),

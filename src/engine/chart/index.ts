@@ -1,27 +1,10 @@
 export { buildChart, CHART_RULES_VERSION } from './build';
-export { type BirthExamination, examineBirth } from './edge';
-export {
-  type AnnualFlow,
-  annualFlow,
-  annualFlows,
-  flowYearOf,
-  type MonthlyFlow,
-  monthlyFlows,
-  monthlyFlowStart,
-} from './flows';
-export {
-  type ElementRelation,
-  elementRelation,
-  HIDDEN_STEMS,
-  type Polarity,
-  polarityOf,
-  TEN_GODS,
-  type TenGod,
-  tenGodOf,
-} from './gods';
+export { examineBirth } from './edge';
+export { annualFlow, annualFlows, flowYearOf, monthlyFlows, monthlyFlowStart } from './flows';
+export { elementRelation, HIDDEN_STEMS, polarityOf, TEN_GODS, type TenGod, tenGodOf } from './gods';
 export { LUCK_PERIOD_COUNT, luckPeriodOn, YEARS_A_PERIOD } from './luck';
-export { NAYIN, type Nayin, nayinElement, nayinOf } from './nayin';
-export { dayMasterOf, decadeOf, type Labelled, labelledPillars } from './pillars';
+export { NAYIN, type Nayin, nayinElement } from './nayin';
+export { dayMasterOf, decadeOf, labelledPillars } from './pillars';
 export {
   chartRelations,
   findRelations,
@@ -40,7 +23,6 @@ export {
   type Spirit,
   spiritNature,
   SPIRITS,
-  type SpiritSource,
   spiritSource,
 } from './stars/register';
 export {
@@ -48,16 +30,12 @@ export {
   type DayMasterStrength,
   ELEMENT_KEYS,
   type ElementStrength,
-  SEASON_STATES,
-  type SeasonState,
   seasonStateOf,
-  STRENGTH_BANDS,
 } from './strength';
 export {
   type Following,
   FOLLOWINGS,
   type Structure,
-  type StructureFinding,
   structureReason,
   STRUCTURES,
 } from './structure';

@@ -1,10 +1,18 @@
 /** Turns birth data into a moment: an instant for the year and month, a local time for the rest. */
-import { clockText, type DateParts, dateParts, dayNumberOf, SECONDS_A_DAY } from '../calendar';
+import {
+  clockText,
+  type DateParts,
+  dateParts,
+  dayNumberOf,
+  SECONDS_A_DAY,
+  UTC_PLUS_8,
+} from '../calendar';
 import { termSeconds } from '../calendar/adapter';
 import { jieOfMonth } from '../calendar/terms';
 import { EngineError } from '../errors';
 import type { ZoneSpan } from '../places';
-import { readWall, solarWall, spansOf, UTC_PLUS_8 } from './clock';
+import { readWall, spansOf } from './clock';
+import { solarWall } from './solarTime';
 import type { Birth, ClockNote } from './types';
 
 const MINUTE = 60;
@@ -113,4 +121,9 @@ export function momentOf(birth: Birth): Moment {
   else timing = clockTime(spans, midnight, hour, birth);
   const nearestJie = jieOfMonth(date.year, date.month);
   return { date, dayNumber, spans, timing, nearestJie, jieInstant: instantOfTerm(nearestJie) };
+}
+
+/** 時辰 since 23:00 on the eve of the birth date. Twelve make a day, so the day turns at 23:00. */
+export function doubleHoursOf({ timing }: Moment): number | null {
+  return timing.localMinutes === null ? null : Math.floor((timing.localMinutes + 60) / 120);
 }

@@ -1,18 +1,26 @@
-import { type Branch, BRANCHES, type Element, elementOf, ELEMENTS, ganzhiAt } from '../cycle';
+import {
+  type Branch,
+  BRANCHES,
+  type Element,
+  elementOf,
+  ELEMENTS,
+  elementSteps,
+  ganzhiAt,
+} from '../cycle';
 import { inCycle, tabulated } from '../util';
 import { HIDDEN_STEMS } from './gods';
 import type { Four } from './types';
 
 export const DAY_MASTER_STRENGTHS = ['strong', 'balanced', 'weak'] as const;
 /** An element's state in a month, by how many places it is on from the month's element. */
-export const SEASON_STATES = ['旺', '相', '死', '囚', '休'] as const;
+const SEASON_STATES = ['旺', '相', '死', '囚', '休'] as const;
 // prettier-ignore
 export const ELEMENT_KEYS = { 木: 'wood', 火: 'fire', 土: 'earth', 金: 'metal', 水: 'water' } as const;
 /** The score is strong from the first, and weak below the second. */
 export const STRENGTH_BANDS = { strong: 55, weak: 45 } as const;
 
 export type DayMasterStrength = (typeof DAY_MASTER_STRENGTHS)[number];
-export type SeasonState = (typeof SEASON_STATES)[number];
+type SeasonState = (typeof SEASON_STATES)[number];
 /** Per cent, to one decimal. */
 export type ElementStrength = Readonly<Record<(typeof ELEMENT_KEYS)[Element], number>>;
 
@@ -29,7 +37,7 @@ type Slot = 0 | 1 | 2 | 3 | 4;
 const slotOf = (element: Element): Slot => ELEMENTS.indexOf(element) as Slot;
 
 export function seasonStateOf(element: Element, month: Branch): SeasonState {
-  return inCycle(SEASON_STATES, slotOf(element) - slotOf(elementOf(month)));
+  return inCycle(SEASON_STATES, elementSteps(elementOf(month), element));
 }
 
 const factorsIn = tabulated(BRANCHES.length, (month) => {

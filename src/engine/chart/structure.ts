@@ -1,4 +1,12 @@
-import { type Branch, type Element, elementOf, ELEMENTS, type Ganzhi, type Stem } from '../cycle';
+import {
+  type Branch,
+  type Element,
+  elementOf,
+  elementOn,
+  ELEMENTS,
+  type Ganzhi,
+  type Stem,
+} from '../cycle';
 import { inCycle, remembered, shared } from '../util';
 import { HIDDEN_STEMS, polarityOf, tenGodOf } from './gods';
 import { placesOf } from './pillars';
@@ -19,7 +27,7 @@ export type Structure = (typeof STRUCTURES)[number];
 export type Following = (typeof FOLLOWINGS)[number];
 
 /** A structure, with the rule that gave it and what that rule found. */
-export type StructureFinding = { readonly structure: Structure } & (
+type StructureFinding = { readonly structure: Structure } & (
   | { readonly rule: 'dominant'; readonly branches: string }
   | { readonly rule: 'overwhelming' | 'prosperity' | 'blade' }
   | { readonly rule: 'transformed'; readonly stem: Stem; readonly element: Element }
@@ -44,8 +52,6 @@ const WEALTH = 2;
 const OFFICER = 3;
 const RESOURCE = 4;
 
-const elementOn = (element: Element, steps: number): Element =>
-  inCycle(ELEMENTS, ELEMENTS.indexOf(element) + steps);
 const pointsOn = ({ points }: Weighing, element: Element, steps: number): number =>
   inCycle(points, ELEMENTS.indexOf(element) + steps);
 const hasElement = (characters: readonly (Stem | Branch)[], element: Element): boolean =>

@@ -38,7 +38,7 @@ export interface Birth {
   longitude?: number;
 }
 
-export interface HiddenStem {
+interface HiddenStem {
   readonly stem: Stem;
   readonly tenGod: TenGod;
 }

@@ -1,4 +1,4 @@
-import { ELEMENTS } from '../cycle';
+import { elementSteps } from '../cycle';
 import { EngineError } from '../errors';
 import { inCycle } from '../util';
 import {
@@ -76,7 +76,6 @@ export function divine(first: Whole, second: Whole, third: Whole): Divination {
   const lines = TRIGRAMS[lower].lines + TRIGRAMS[upper].lines;
   const flipped = [...lines].map((line, index) => (index + 1 === changingLine ? 1 - +line : line));
   const [subject, matter] = changingLine > 3 ? [lower, upper] : [upper, lower];
-  const elementPlace = (trigram: Trigram): number => ELEMENTS.indexOf(TRIGRAMS[trigram].element);
   return {
     hexagram: hexagramOf(lines),
     changingLine,
@@ -84,6 +83,6 @@ export function divine(first: Whole, second: Whole, third: Whole): Divination {
     nuclear: hexagramOf(lines.slice(1, 4) + lines.slice(2, 5)),
     subject,
     matter,
-    bearing: inCycle(BEARINGS, elementPlace(matter) - elementPlace(subject)),
+    bearing: inCycle(BEARINGS, elementSteps(TRIGRAMS[subject].element, TRIGRAMS[matter].element)),
   };
 }

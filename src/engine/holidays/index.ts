@@ -1,7 +1,6 @@
 export {
   type Holiday,
   HOLIDAY_KINDS,
-  type HolidayKind,
   isDayOff,
   type Region,
   REGIONS,

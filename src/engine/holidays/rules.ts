@@ -1,6 +1,7 @@
+import { termDay } from '../calendar/adapter';
 import { dayNumberOf, FIRST_YEAR, LAST_YEAR, weekdayOf } from '../calendar/dates';
 import { monthsAround } from '../calendar/months';
-import { type SolarTerm, termDay, termNumberOf } from '../calendar/terms';
+import { type SolarTerm, termNumberOf } from '../calendar/terms';
 import { mod } from '../util';
 import type { Entry, HolidayKind } from './holiday';
 

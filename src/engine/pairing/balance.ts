@@ -1,5 +1,5 @@
 import { type ChartCandidate, dayMasterOf, ELEMENT_KEYS, structureReason } from '../chart';
-import { type Element, elementOf, ELEMENTS } from '../cycle';
+import { type Element, elementOf, elementOn, ELEMENTS, elementSteps } from '../cycle';
 import { inCycle } from '../util';
 
 /** What an element is to the day master, in feeding order: 比劫, 食傷, 財, 官殺, 印. */
@@ -21,14 +21,14 @@ const SEASON_WANTS: Record<string, Element | undefined> = {
   亥: '火', 子: '火', 丑: '火', 巳: '水', 午: '水', 未: '水',
 };
 
-const ownPlace = (chart: ChartCandidate): number => ELEMENTS.indexOf(elementOf(dayMasterOf(chart)));
+const ownElement = (chart: ChartCandidate): Element => elementOf(dayMasterOf(chart));
 
 export function elementInRole(chart: ChartCandidate, role: Role): Element {
-  return inCycle(ELEMENTS, ownPlace(chart) + ROLES.indexOf(role));
+  return elementOn(ownElement(chart), ROLES.indexOf(role));
 }
 
 export function roleOf(chart: ChartCandidate, element: Element): Role {
-  return inCycle(ROLES, ELEMENTS.indexOf(element) - ownPlace(chart));
+  return inCycle(ROLES, elementSteps(ownElement(chart), element));
 }
 
 /** Per cent. */
@@ -51,8 +51,7 @@ export function balanceOf(chart: ChartCandidate): Balance {
     return by('follow', ['peer', 'resource'], ['officer', 'wealth']);
   }
   if (reason.rule === 'transformed') {
-    const on = (steps: number): Element =>
-      inCycle(ELEMENTS, ELEMENTS.indexOf(reason.element) + steps);
+    const on = (steps: number): Element => elementOn(reason.element, steps);
     return { method: 'transform', favourable: [on(0), on(-1)], unfavourable: [on(-2)] };
   }
   if (chart.dayMasterStrength === 'weak') {

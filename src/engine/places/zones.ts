@@ -15,13 +15,9 @@ export interface ZoneSpan {
 
 const KINDS = { s: 'standard', d: 'summer', w: 'wartime' } as const;
 
-export function isListedZone(zone: string): boolean {
-  return Object.prototype.hasOwnProperty.call(ZONES, zone);
-}
-
 /** A listed zone's clocks in order, from late 1899 to early 2101. */
 export const zoneSpans = remembered((zone: string): readonly ZoneSpan[] => {
-  if (!isListedZone(zone)) throw new EngineError('unknownTimeZone', { zone });
+  if (!Object.keys(ZONES).includes(zone)) throw new EngineError('unknownTimeZone');
   const [clockList, changeList] = ZONES[zone] as readonly [string, string];
   const clocks = clockList.split(' ').map((clock) => {
     const [kind, offset, standardOffset] = clock.split(',') as [keyof typeof KINDS, string, string];

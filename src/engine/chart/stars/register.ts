@@ -14,7 +14,7 @@ export const SOURCE_CHAPTERS = [
 type Chapter = (typeof SOURCE_CHAPTERS)[number];
 export type Nature = (typeof NATURES)[number];
 
-export interface SpiritSource {
+interface SpiritSource {
   readonly book: '三命通會' | '千里命稿';
   readonly chapter: Chapter;
   /** `partly` where the book gives only the principle, or some cells of the table differ. */
