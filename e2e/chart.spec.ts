@@ -86,7 +86,7 @@ test('strength, and a luck period with its years and months', async ({ page }) =
   await openExample(page, { today: '2026-09-16' });
   await button(page, /五行強弱.*身強 · 偏財格/).click();
   await expect(
-    page.getByRole('img', { name: '木 4%、火 22%、土 52%、金 9%、水 13%' }),
+    page.getByRole('img', { name: '木 4.0%、火 21.8%、土 52.4%、金 8.7%、水 13.1%' }),
   ).toBeVisible();
 
   await button(page, /大運.*9 歲 5 個月起運 · 逆行/).click();

@@ -2,9 +2,10 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { Button } from '@/components/Button/Button';
+import { Chip } from '@/components/Chip/Chip';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { Screen } from '@/components/Screen/Screen';
+import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { dateParts, inCycle } from '@/engine';
 import { monthTitle, yearSubtitle } from '@/i18n/calendar';
 import { useToday } from '@/state/today';
@@ -42,9 +43,9 @@ export function CalendarScreen(): ReactElement {
       onTitlePress={() => setIsJumping(true)}
       actions={
         <>
-          <Button
-            kind="outline"
-            maxScale={1}
+          <Chip
+            outlined
+            maxScale={BAR_MAX_SCALE}
             label={t('calendar.today')}
             onPress={() => show(undefined)}
           />

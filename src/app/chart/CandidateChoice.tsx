@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Segmented } from '@/components/Segmented/Segmented';
-import { type Chart, type ChartCandidate, ganzhiText } from '@/engine';
+import type { Chart, ChartCandidate } from '@/engine';
+import { ganzhiName } from '@/i18n/dates';
+import { languageOf } from '@/i18n/instance';
 
 interface CandidateChoiceProps {
   chart: Chart;
@@ -25,11 +27,13 @@ export function CandidateChoice({
     doubt.side === 'before'
       ? { before: chart, after: alternative }
       : { before: alternative, after: chart };
+  const between = languageOf(t) === 'en' ? '\n' : ' ';
   const options = (['before', 'after'] as const).map((side) => {
     const [year, month] = candidates[side].pillars;
+    const pillars = [year, month].map((pillar) => ganzhiName(t, pillar)).join(between);
     return {
       value: side,
-      label: `${t(`chart.candidate.${side}`, { time: doubt.time })}\n${ganzhiText(year)} ${ganzhiText(month)}`,
+      label: `${t(`chart.candidate.${side}`, { time: doubt.time })}\n${pillars}`,
     };
   });
 

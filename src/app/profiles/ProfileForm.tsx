@@ -42,6 +42,7 @@ export function ProfileForm({ editing, onComplete }: ProfileFormProps): ReactEle
   const [draft, setDraft] = useState(start);
   const [hasTried, setHasTried] = useState(false);
   const page = useRef<ScrollView>(null);
+  const dateTop = useRef(0);
   const { save, isSaving, error, warning } = useSaveProfile(editing);
 
   const { problems, moment, fields } = useMemo(() => reviewDraft(draft), [draft]);
@@ -65,7 +66,8 @@ export function ProfileForm({ editing, onComplete }: ProfileFormProps): ReactEle
     Keyboard.dismiss();
     if (fields) return save(fields);
     setHasTried(true);
-    if (problems.name ?? problems.gender ?? problems.date) page.current?.scrollTo({ y: 0 });
+    if (problems.name ?? problems.gender) page.current?.scrollTo({ y: 0 });
+    else if (problems.date) page.current?.scrollTo({ y: dateTop.current });
     else page.current?.scrollToEnd();
   }
 
@@ -84,7 +86,7 @@ export function ProfileForm({ editing, onComplete }: ProfileFormProps): ReactEle
       <Card>
         <PersonFields {...form} />
       </Card>
-      <Card>
+      <Card onLayout={({ nativeEvent }) => (dateTop.current = nativeEvent.layout.y)}>
         <DateEntry
           label={t('profile.birthDate')}
           value={draft.date}

@@ -20,5 +20,12 @@ export const styles = StyleSheet.create({
     backgroundColor: tokens.color.field,
   },
   roomy: { paddingHorizontal: 12, paddingVertical: 7 },
+  outlined: {
+    paddingHorizontal: 15,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: tokens.color.accent,
+    backgroundColor: 'transparent',
+  },
   selected: { backgroundColor: tokens.color.selected },
 });

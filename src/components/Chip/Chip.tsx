@@ -11,12 +11,26 @@ export interface ChipProps extends Pick<TextProps, 'tone' | 'maxScale'> {
   onPress?: () => void;
   /** Given, the chip is one of a set of choices. */
   selected?: boolean;
+  /** Drawn in the accent's outline, as an action in the top bar. */
+  outlined?: boolean;
 }
 
-export function Chip({ label, onPress, selected, ...text }: ChipProps): ReactElement {
+export function Chip({ label, onPress, selected, outlined, ...text }: ChipProps): ReactElement {
   const pill = (
-    <View style={[styles.pill, onPress && styles.roomy, selected && styles.selected]}>
-      <Text size={onPress ? 'detail' : 'small'} bold={selected} {...text}>
+    <View
+      style={[
+        styles.pill,
+        onPress && styles.roomy,
+        selected && styles.selected,
+        outlined && styles.outlined,
+      ]}
+    >
+      <Text
+        size={onPress ? 'detail' : 'small'}
+        bold={selected}
+        tone={outlined ? 'accentText' : undefined}
+        {...text}
+      >
         {label}
       </Text>
     </View>

@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
     borderRadius: tokens.radius.card,
     backgroundColor: tokens.color.surface,
   },
-  content: { padding: tokens.space.wide, gap: 12 },
+  content: { padding: tokens.space.wide, paddingBottom: 0, gap: 12 },
+  answers: { padding: tokens.space.wide, paddingTop: 12, gap: 12 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button/Button';
 import { FadeIn } from '../FadeIn/FadeIn';
@@ -35,16 +35,18 @@ export function Dialog({
   return (
     <Overlay label={title} place="middle" onClose={onCancel}>
       <FadeIn style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <Text size="heading" bold role="heading">
             {title}
           </Text>
           {body !== undefined && <Text>{body}</Text>}
           {children}
+        </ScrollView>
+        <View style={styles.answers}>
           <Notice kind="error">{error}</Notice>
           <Button {...confirm} />
           <Button kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-        </ScrollView>
+        </View>
       </FadeIn>
     </Overlay>
   );

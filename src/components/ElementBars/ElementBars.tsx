@@ -23,7 +23,7 @@ export function ElementBars({ shares }: ElementBarsProps): ReactElement {
       name: t(`cycle.element.${element}`),
       color: tokens.element[element],
       share,
-      percent: `${Math.round(share)}%`,
+      percent: `${share.toFixed(1)}%`,
     };
   });
   const spoken = rows.map(({ name, percent }) => `${name} ${percent}`).join(t('common.separator'));

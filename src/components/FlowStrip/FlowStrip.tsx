@@ -7,6 +7,7 @@ import { languageOf } from '@/i18n/instance';
 import { tokens } from '@/tokens';
 
 import { GlyphRun } from '../GlyphRun/GlyphRun';
+import { useCardWidth } from '../Screen/pageWidth';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { useTextScale } from '../Text/textScale';
@@ -37,7 +38,8 @@ export function FlowStrip<Item extends Flow>({
   const { t } = useTranslation();
   const strip = useRef<ScrollView>(null);
   const width = ITEM_WIDTH[languageOf(t) === 'en' ? 'latin' : 'han'] * useTextScale();
-  const opensAt = Math.max(0, (selected ?? present) - 1) * (width + tokens.space.tight);
+  const toCentre = (useCardWidth() - width) / 2;
+  const opensAt = Math.max(0, (selected ?? present) * (width + tokens.space.tight) - toCentre);
 
   return (
     <View role={onSelect ? 'radiogroup' : 'group'} aria-label={title} style={styles.section}>

@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { weekdayName } from '@/i18n/dates';
 import { tokens } from '@/tokens';
 
 import { type CellRoom, DayCell, type DayCellContent } from '../DayCell/DayCell';
 import { inks } from '../PagedPaper/PagedPaper.styles';
+import { usePageWidth } from '../Screen/pageWidth';
 import { Text } from '../Text/Text';
 import { useTextScale } from '../Text/textScale';
 import { SIDE_PADDING, styles } from './MonthGrid.styles';
@@ -23,8 +24,7 @@ const LONGEST_WORD = 45;
 const SPACE_BETWEEN_NAMES = 4;
 
 export function useCellRoom(): CellRoom {
-  const column = Math.min(useWindowDimensions().width, tokens.size.column);
-  const width = (column - 2 * (tokens.space.gutter + SIDE_PADDING)) / 7;
+  const width = (usePageWidth() - 2 * SIDE_PADDING) / 7;
   const mostScale = Math.floor((width / NARROWEST_CELL) * 20) / 20;
   const scale = Math.max(1, Math.min(useTextScale(), mostScale));
   const clear = width - SPACE_BETWEEN_NAMES;

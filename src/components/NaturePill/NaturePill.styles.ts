@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
     width: '98%',
     flexDirection: 'column',
     gap: 1,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     paddingTop: 5,
     borderRadius: tokens.radius.field,
   },

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
-
-import { tokens } from '@/tokens';
+import { FlatList, View } from 'react-native';
 
 import { Notice } from '../Notice/Notice';
+import { usePageWidth } from '../Screen/pageWidth';
 import { Sheet } from '../Sheet/Sheet';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
@@ -51,7 +50,7 @@ export function OptionSheet<Value>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const scale = useTextScale();
-  const room = Math.min(useWindowDimensions().width, tokens.size.column) - 2 * tokens.space.gutter;
+  const room = usePageWidth();
 
   const isSearching = search !== undefined && query.trim() !== '';
   const shown = isSearching ? search.find(query) : options;

@@ -14,7 +14,12 @@ export const styles = StyleSheet.create({
   column: { flex: 1 },
   dayColumn: { backgroundColor: tokens.color.highlight },
   ruled: { borderTopWidth: 1, borderTopColor: tokens.color.line },
-  single: { alignItems: 'center', justifyContent: 'center', padding: 2 },
+  single: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+    paddingHorizontal: 3,
+  },
   list: { paddingVertical: tokens.space.tight },
   label: { paddingLeft: 8, paddingVertical: 2, justifyContent: 'center' },
   listLabel: { paddingLeft: 8, paddingVertical: tokens.space.gutter },

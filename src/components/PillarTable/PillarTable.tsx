@@ -6,6 +6,7 @@ import { type ChartCandidate, PILLAR_NAMES } from '@/engine';
 import type { Topic } from '@/i18n/chart';
 import { languageOf } from '@/i18n/instance';
 
+import { usePageWidth } from '../Screen/pageWidth';
 import { AppScale, useTextScale } from '../Text/textScale';
 import { tableLayout } from './layout';
 import { PillarGrid } from './PillarGrid';
@@ -20,8 +21,8 @@ export const PillarTable = memo(function PillarTable({
   onExplain,
 }: PillarTableProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const layout = tableLayout(width, useTextScale(), languageOf(t) === 'en');
+  const { fontScale } = useWindowDimensions();
+  const layout = tableLayout(usePageWidth(), useTextScale(), languageOf(t) === 'en');
   const columns = PILLAR_NAMES.map((name, index) => ({ name, pillar: pillars[index] ?? null }));
   const starts = [0, 1, 2, 3].filter((index) => index % layout.across === 0);
   // Rows only ever grow to fit, so other words or another width start a new grid.

@@ -35,21 +35,27 @@ export interface TableLayout {
 const LARGEST_SCALE = 2;
 const TABLET_WIDTH = 600;
 const TABLET_SCALE = 1.2;
-/** Three Chinese characters, or the longest English word, with a little air. */
-const LEAST_ROOM = { han: 40, latin: 60 };
+const MAY_SHRINK_TO = 0.88;
+/** A star of three Chinese characters, or the longest English word, with a little air. */
+const LEAST_ROOM = { han: 55, latin: 60 };
 const LABEL_TEXT = { han: 25, latin: 42 };
 const LABEL_PADDING = 8;
 const ROOM_FOR_COMPACT = 72;
 
-/** All four pillars stand side by side while their words fit, and otherwise two or one. */
-export function tableLayout(windowWidth: number, textScale: number, isLatin: boolean): TableLayout {
+/**
+ * All four pillars stand side by side while their words fit, if need be a little less enlarged
+ * than was asked, and otherwise two or one.
+ */
+export function tableLayout(width: number, textScale: number, isLatin: boolean): TableLayout {
   const script = isLatin ? 'latin' : 'han';
-  const width = Math.min(windowWidth, tokens.size.column) - 2 * tokens.space.gutter;
-  const scale = Math.min(textScale * (width >= TABLET_WIDTH ? TABLET_SCALE : 1), LARGEST_SCALE);
+  const asked = Math.min(textScale * (width >= TABLET_WIDTH ? TABLET_SCALE : 1), LARGEST_SCALE);
+  const mostWith = (across: number): number =>
+    (width - LABEL_PADDING - 1) / (across * LEAST_ROOM[script] + LABEL_TEXT[script]);
+  const least = Math.max(asked * MAY_SHRINK_TO, Math.min(asked, 1));
+  const across = [4, 2].find((count) => mostWith(count) >= least) ?? 1;
+  const scale = Math.min(asked, mostWith(across));
   const labelWidth = Math.ceil(LABEL_TEXT[script] * scale) + LABEL_PADDING;
-  const roomWith = (across: number): number => (width - labelWidth) / across / scale;
-  const across = [4, 2].find((count) => roomWith(count) >= LEAST_ROOM[script]) ?? 1;
-  const room = roomWith(across);
+  const room = (width - labelWidth) / across / scale;
   return {
     scale,
     across,
@@ -64,7 +70,7 @@ export function tableLayout(windowWidth: number, textScale: number, isLatin: boo
 const PILL_ROOM = { padded: 31, tight: 18 };
 const ROOM_FOR_LATIN_PILL = 125;
 
-/** How a star's name fits its column: on one line, on two, or under its mark. */
+/** How a star's name fits its column: on one line or two, and in English under its mark. */
 export function fitPill(
   name: string,
   { room, isLatin }: TableLayout,
@@ -77,6 +83,6 @@ export function fitPill(
   return {
     label: splits ? `${name.slice(0, 2)}\n${name.slice(2)}` : name,
     tight: !fits(longest, PILL_ROOM.padded),
-    stacked: !fits(longest, PILL_ROOM.tight),
+    stacked: false,
   };
 }

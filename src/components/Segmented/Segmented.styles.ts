@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+export const LEAST_SHARE = 0.3;
+
 export const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
@@ -11,12 +13,13 @@ export const styles = StyleSheet.create({
   },
   target: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: `${100 * LEAST_SHARE}%`,
     maxWidth: '100%',
     minHeight: tokens.size.touch,
     padding: 3,
     borderRadius: tokens.radius.pill + 2,
   },
+  stacked: { width: '100%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { tokens } from '@/tokens';
+
+import { useCardWidth } from '../Screen/pageWidth';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
-import { styles } from './Segmented.styles';
+import { useTextScale } from '../Text/textScale';
+import { LEAST_SHARE, styles } from './Segmented.styles';
 
 export interface SegmentedProps<Value> {
   /** Names the group for screen readers. */
@@ -13,12 +17,32 @@ export interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const MOST_IN_A_ROW = 4;
+const PADDING = 18;
+
+/** A generous guess, as if it were bold, so that choosing an option moves none. */
+function widthOf(label: string, scale: number): number {
+  const ems = label
+    .split('\n')
+    .map((line) => line.length - 0.42 * (line.match(/[ -~]/g)?.length ?? 0));
+  return Math.max(...ems) * tokens.font.body * scale + PADDING;
+}
+
+/** A few options stand in one row or, where they do not fit, one under another. Many form a grid. */
 export function Segmented<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: SegmentedProps<Value>): ReactElement {
+  const scale = useTextScale();
+  const room = useCardWidth();
+  const needed = options.reduce(
+    (sum, option) => sum + Math.max(widthOf(option.label, scale), room * LEAST_SHARE),
+    0,
+  );
+  const isStacked = needed > room && options.length <= MOST_IN_A_ROW;
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
@@ -27,7 +51,7 @@ export function Segmented<Value extends string>({
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.target}
+          style={[styles.target, isStacked && styles.stacked]}
         >
           <View style={[styles.segment, option.value === value && styles.selected]}>
             <Text center bold={option.value === value}>

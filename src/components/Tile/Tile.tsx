@@ -1,5 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { tokens } from '@/tokens';
+
+import { useCardWidth } from '../Screen/pageWidth';
 import { Tap, type TapProps } from '../Tap/Tap';
 import { useTextScale } from '../Text/textScale';
 import { styles } from './Tile.styles';
@@ -10,7 +13,12 @@ export interface TileProps extends Omit<TapProps, 'children' | 'style'> {
 
 const LEAST_WIDTH = 84;
 
-/** A small box to press. In a wrapping row, tiles share the width. */
+/** A small box to press. In a card's wrapping row, tiles line up in columns. */
 export function Tile(props: TileProps): ReactElement {
-  return <Tap style={[styles.tile, { flexBasis: LEAST_WIDTH * useTextScale() }]} {...props} />;
+  const flexBasis = LEAST_WIDTH * useTextScale();
+  const span = useCardWidth() + tokens.space.tight;
+  const across = Math.floor(span / (flexBasis + tokens.space.tight)) || 1;
+  const maxWidth = span / across - tokens.space.tight;
+
+  return <Tap style={[styles.tile, { flexBasis, maxWidth }]} {...props} />;
 }
