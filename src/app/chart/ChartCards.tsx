@@ -1,4 +1,6 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
+
+import { NextFrame } from '@/components/NextFrame/NextFrame';
 
 import { ExtraPillarsCard } from './ExtraPillarsCard';
 import { LuckCard } from './LuckCard';
@@ -6,16 +8,13 @@ import { RelationsCard } from './RelationsCard';
 import { StrengthCard } from './StrengthCard';
 import type { ExplainedProps } from './useExplanation';
 
-/** The table fills the first view, so the cards under it wait for the next frame. */
-export const ChartCards = memo(function ChartCards(props: ExplainedProps): ReactElement | null {
-  if (!useDeferredValue(true, false)) return null;
-
+export const ChartCards = memo(function ChartCards(props: ExplainedProps): ReactElement {
   return (
-    <>
+    <NextFrame>
       <RelationsCard {...props} />
       <ExtraPillarsCard {...props} />
       <StrengthCard {...props} />
       <LuckCard chart={props.chart} />
-    </>
+    </NextFrame>
   );
 });

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { tokens } from '@/tokens';
 
@@ -13,7 +13,7 @@ export interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = tokens.size.icon,
   color = tokens.color.secondary,
@@ -29,4 +29,4 @@ export function Icon({
       aria-hidden={!label}
     />
   );
-}
+});

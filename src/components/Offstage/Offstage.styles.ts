@@ -5,8 +5,10 @@ export const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     width: '100%',
-    pointerEvents: 'none',
-    // Only this also keeps a browser's keyboard out.
-    ...Platform.select<object>({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
+    // In a browser, the keyboard would still reach what is only transparent.
+    ...Platform.select<object>({
+      web: { visibility: 'hidden' },
+      default: { opacity: 0, pointerEvents: 'none' },
+    }),
   },
 });

@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip/Chip';
+import { IconButton } from '@/components/IconButton/IconButton';
+import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
+
+import { useAppNavigation } from '../routes';
+
+export const CalendarActions = memo(function CalendarActions({
+  onToday,
+}: {
+  onToday: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <>
+      <Chip
+        outlined
+        maxScale={BAR_MAX_SCALE}
+        label={t('calendar.today')}
+        onPress={() => onToday()}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+});
