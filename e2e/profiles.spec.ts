@@ -57,6 +57,24 @@ test('an edit from the list shows in the chart and the list', async ({ page }) =
   await expect(button(page, /^示例.*1985-02-10 12:00/)).toBeVisible();
 });
 
+test('a chart that was just built can be edited, and one step back is the list', async ({
+  page,
+}) => {
+  await openApp(page);
+  await startProfile(page);
+  await enterBirth(page, '1990-02-03', '10:00');
+  await button(page, '排盤').click();
+  await expectPillars(page, '己巳 丁丑 己亥 己巳');
+
+  await button(page, /編輯命盤/).click();
+  await enterBirth(page, '1985-02-10', '12:00');
+  await button(page, '排盤').click();
+
+  await expectPillars(page, '乙丑 戊寅 庚辰 壬午');
+  await goBack(page);
+  await expect(button(page, /^示例/)).toHaveText([/1985-02-10 12:00/]);
+});
+
 test('going back asks before it throws away what was typed', async ({ page }) => {
   await openApp(page);
   await startProfile(page);
