@@ -6,6 +6,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ICON_FONT } from '@/components/Icon/Icon';
 import { DatabaseContext } from '@/state/database';
 import { type AppState, launch } from '@/state/launch';
 import { tokens } from '@/tokens';
@@ -15,7 +16,10 @@ import { LaunchFailure } from './LaunchFailure';
 import { Navigator, type NavigatorProps } from './Navigator';
 import { StoredPreferences } from './Preferences';
 
-const FONTS = { [tokens.font.serifFamily]: require('../../assets/fonts/AlmanacSerif.ttf') };
+const FONTS = {
+  ...ICON_FONT,
+  [tokens.font.serifFamily]: require('../../assets/fonts/AlmanacSerif.ttf'),
+};
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -3,6 +3,9 @@ import { memo, type ReactElement } from 'react';
 
 import { tokens } from '@/tokens';
 
+/** To load at launch. Otherwise the first icons are blank until it arrives. */
+export const ICON_FONT = Ionicons.font;
+
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 export interface IconProps {
