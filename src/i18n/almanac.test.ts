@@ -11,7 +11,7 @@ test('words the clash as an almanac does', () => {
   const day = dayAlmanac('2024-02-10');
   expect(clashText(hant, day)).toBe('沖狗（戊戌）煞南');
   expect(clashText(hans, day)).toBe('冲狗（戊戌）煞南');
-  expect(clashText(en, day)).toBe('Clashes with the Dog (戊戌) · Evil direction: South');
+  expect(clashText(en, day)).toBe('Clashes with the Dog (戊戌 Wù-Xū)\nEvil direction: South');
 });
 
 test('reads 諸事不宜 beside real activities as everything else', () => {

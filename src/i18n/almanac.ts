@@ -1,13 +1,8 @@
-import {
-  ACTIVITIES,
-  type Activity,
-  almanacWordsFor,
-  type DayAlmanac,
-  ganzhiText,
-  isEveryday,
-} from '@/engine';
+import { ACTIVITIES, type Activity, almanacWordsFor, type DayAlmanac, isEveryday } from '@/engine';
 
+import { ganzhiName } from './dates';
 import { type Translate, wordLists } from './instance';
+import { searchKey } from './searchKey';
 
 export interface ActivityMatch {
   activity: Activity;
@@ -40,7 +35,7 @@ export function avoidText(t: Translate, { avoid, caution }: DayAlmanac): string 
 }
 
 function clashWords(t: Translate, day: DayAlmanac): { animal: string; pillar: string } {
-  return { animal: t(`cycle.animal.${day.clash}`), pillar: ganzhiText(day.clashPillar) };
+  return { animal: t(`cycle.animal.${day.clash}`), pillar: ganzhiName(t, day.clashPillar) };
 }
 
 /** The clash alone, to stand beside its label. */
@@ -48,17 +43,10 @@ export function clashName(t: Translate, day: DayAlmanac): string {
   return t('almanac.clash', clashWords(t, day));
 }
 
-/** The clash and the evil direction as one line: `沖狗（戊戌）煞南`. */
+/** The clash and the evil direction together: `沖狗（戊戌）煞南`. */
 export function clashText(t: Translate, day: DayAlmanac): string {
   const direction = t(`almanac.evilDirection.${day.evilDirection}`);
   return t('almanac.clashAndEvil', { ...clashWords(t, day), direction });
-}
-
-function folded(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s'’-]/g, '');
 }
 
 /** English words that people search by, which are in no activity's name. */
@@ -73,12 +61,12 @@ const ALSO_KNOWN_AS: Partial<Record<Activity, string>> = {
 
 /** The activities that a query names in any of the three languages, everyday words first. */
 export function searchActivities(t: Translate, query: string): ActivityMatch[] {
-  const wanted = folded(query);
+  const wanted = searchKey(query);
   const isNamed = (activity: Activity): boolean =>
     Object.values(wordLists)
       .map((words) => words.almanac.activity[activity])
       .concat(activity, ALSO_KNOWN_AS[activity] ?? [])
-      .some((name) => folded(name).includes(wanted));
+      .some((name) => searchKey(name).includes(wanted));
 
   return ACTIVITIES.filter((activity) =>
     [activity, ...almanacWordsFor(activity)].some(isNamed),

@@ -1,16 +1,9 @@
-import {
-  animalOf,
-  dateParts,
-  ganzhiAt,
-  inCycle,
-  type IsoDate,
-  type LunarDate,
-  type SolarTerm,
-  yearPlace,
-} from '@/engine';
+import { animalOf, ganzhiAt, inCycle, type LunarDate, type SolarTerm, yearPlace } from '@/engine';
 
 import { eraYear, ganzhiName, lunarMonthName, monthName } from './dates';
 import { type Translate, wordLists } from './instance';
+
+export { shortDateText as monthDayText } from './dates';
 
 export function monthTitle(t: Translate, year: number, month: number): string {
   return t('calendar.month', { year, month: monthName(t, month) });
@@ -31,14 +24,6 @@ export function lunarSpanText(t: Translate, days: readonly LunarDate[]): string 
     lunarMonthName(t, day.lunarMonth, day.isLeapMonth),
   );
   return t('calendar.lunar', { date: [...new Set(names)].join(' – ') });
-}
-
-export function monthDayText(t: Translate, date: IsoDate): string {
-  const { month, day } = dateParts(date);
-  return t('calendar.monthDay', {
-    month: inCycle(t('calendar.shortMonths').split('|'), month - 1),
-    day,
-  });
 }
 
 /** Sunday is 0. */

@@ -1,9 +1,8 @@
 import {
   type Branch,
-  dateParts,
+  type DateParts,
   type Ganzhi,
   ganzhiAt,
-  ganzhiText,
   inCycle,
   type IsoDate,
   type LunarDate,
@@ -59,21 +58,26 @@ export function yearName(t: Translate, year: number): string {
   return era ? t('cycle.withEra', { year, era }) : String(year);
 }
 
+/** Unlike the engine's `dateParts`, it takes a year past 2100, as a luck period may. */
+function partsOf(date: IsoDate): DateParts {
+  return { year: +date.slice(0, 4), month: +date.slice(5, 7), day: +date.slice(8) };
+}
+
 export function solarDateText(t: Translate, date: IsoDate): string {
-  const { year, month, day } = dateParts(date);
+  const { year, month, day } = partsOf(date);
   return t('cycle.solarDate', { year, month: monthName(t, month), day });
 }
 
-/** Month and day alone, for any year: `2/4`, or `4 Feb` in English. */
+/** Month and day alone: `2/4`, or `4 Feb` in English. */
 export function shortDateText(t: Translate, date: IsoDate): string {
-  const month = +date.slice(5, 7);
+  const { month, day } = partsOf(date);
   const name = languageOf(t) === 'en' ? monthName(t, month).slice(0, 3) : month;
-  return t('cycle.shortDate', { month: name, day: +date.slice(8) });
+  return t('cycle.shortDate', { month: name, day });
 }
 
-export function solarDateWithWeekday(t: Translate, date: IsoDate): string {
+export function solarDateWithWeekday(t: Translate, date: IsoDate, word = solarDateText): string {
   const weekday = weekdayName(t, weekdayOf(toDayNumber(date)));
-  return t('cycle.withWeekday', { date: solarDateText(t, date), weekday });
+  return t('cycle.withWeekday', { date: word(t, date), weekday });
 }
 
 export function lunarMonthName(t: Translate, lunarMonth: number, isLeapMonth = false): string {
@@ -95,7 +99,7 @@ export function lunarMonthDayText(t: Translate, date: LunarDate): string {
 /** The lunar date, with its year named from New Year. */
 export function lunarDateText(t: Translate, date: LunarDate): string {
   return t('cycle.lunarDate', {
-    ganzhi: ganzhiText(ganzhiAt(yearPlace(date.lunarYear))),
+    ganzhi: ganzhiName(t, ganzhiAt(yearPlace(date.lunarYear))),
     monthDay: lunarMonthDayText(t, date),
   });
 }

@@ -2,6 +2,7 @@ import { PLACE_IDS, type PlaceId, PLACES, remembered } from '@/engine';
 
 import { type Translate, wordLists } from './instance';
 import { PLACE_ALIASES, PROVINCES, REGION_ALIASES } from './placeAliases';
+import { searchKey } from './searchKey';
 
 export function placeName(t: Translate, id: PlaceId): string {
   return t(`places.name.${id}`);
@@ -13,21 +14,12 @@ export function placeRegion(t: Translate, id: PlaceId): string {
   return timeZone && longitude === undefined ? t('places.noCity') : t(`places.region.${region}`);
 }
 
-/** Drops width, case, accents, spaces and punctuation, and the difference between 臺 and 台. */
-function folded(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\s\u0300-\u036f.,'’()+\-、。·]/g, '')
-    .replace(/臺/g, '台');
-}
-
 const spellingsOf = remembered((id: PlaceId) => {
   const { region } = PLACES[id];
   const lists = Object.values(wordLists).map(({ places }) => places);
   const provinces = Object.keys(PROVINCES).filter((names) => PROVINCES[names]?.includes(id));
   const spellings = (...groups: (string | undefined)[]): string[] =>
-    groups.flatMap((group) => group?.split('|') ?? []).map(folded);
+    groups.flatMap((group) => group?.split('|') ?? []).map(searchKey);
   return {
     names: spellings(...lists.map(({ name }) => name[id]), PLACE_ALIASES[id]),
     areas: spellings(...lists.map((list) => list.region[region]), REGION_ALIASES[region]),
@@ -56,7 +48,7 @@ function rank(id: PlaceId, query: string): number {
 
 /** The places that match in any language, best first. An empty query gives them all. */
 export function searchPlaces(query: string): PlaceId[] {
-  const wanted = folded(query);
+  const wanted = searchKey(query);
   if (!wanted) return [...PLACE_IDS];
   return PLACE_IDS.map((id, order) => ({ id, order, rank: rank(id, wanted) }))
     .filter((match) => match.rank < Infinity)

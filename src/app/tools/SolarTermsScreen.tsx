@@ -10,7 +10,7 @@ import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { YearSelect } from '@/components/YearSelect/YearSelect';
 import { dateParts, FIRST_YEAR, LAST_YEAR, solarTerms } from '@/engine';
-import { solarDateWithWeekday } from '@/i18n/dates';
+import { shortDateText, solarDateWithWeekday } from '@/i18n/dates';
 import { useToday } from '@/state/today';
 
 import type { RouteProps } from '../routes';
@@ -27,7 +27,7 @@ export function SolarTermsScreen({ navigation }: RouteProps<'SolarTerms'>): Reac
       <Stack row gap="tight">
         <IconButton
           icon="chevron-back"
-          label={t('tools.solarTerms.previous')}
+          label={t('calendar.previousYear')}
           disabled={year <= FIRST_YEAR}
           onPress={() => setYear(year - 1)}
         />
@@ -36,7 +36,7 @@ export function SolarTermsScreen({ navigation }: RouteProps<'SolarTerms'>): Reac
         </Stack>
         <IconButton
           icon="chevron-forward"
-          label={t('tools.solarTerms.next')}
+          label={t('calendar.nextYear')}
           disabled={year >= LAST_YEAR}
           onPress={() => setYear(year + 1)}
         />
@@ -47,7 +47,7 @@ export function SolarTermsScreen({ navigation }: RouteProps<'SolarTerms'>): Reac
           <ListRow
             key={name}
             title={t(`cycle.solarTerm.${name}`)}
-            detail={solarDateWithWeekday(t, date)}
+            detail={solarDateWithWeekday(t, date, shortDateText)}
             end={<Text bold>{time}</Text>}
             onPress={() => navigation.navigate('DayDetail', { date })}
           />

@@ -11,7 +11,7 @@ test('solar terms are timed to the minute, and stop at the last year', async () 
   await openTool(/^Solar terms/);
   await choose('Year', '2024', /year/i);
 
-  const spring = screen.getByRole('button', { name: /4 Feb\w* 2024/ });
+  const spring = screen.getByRole('button', { name: /Sun, 4 Feb/ });
   expect(within(spring).getByText('16:27')).toBeOnTheScreen();
   expect(screen.getAllByText(/^\d\d:\d\d$/)).toHaveLength(24);
   expect(screen.getByText('All times are UTC+8')).toBeOnTheScreen();

@@ -92,8 +92,8 @@ export function explainHiddenStem(
     }),
     meaning: sentences(
       t,
-      t('explain.reasons.god.hiddenMeaning'),
       t(`explain.meanings.tenGod.${god}`),
+      t('explain.reasons.god.hiddenMeaning'),
     ),
     reason: sentences(
       t,

@@ -1,5 +1,6 @@
 import type { ChartCandidate } from '@/engine';
 
+import { solarDateText } from '../dates';
 import type { Translate } from '../instance';
 
 /** The strength and the structure, marked as provisional while the hour is unknown. */
@@ -21,5 +22,7 @@ export function luckKey(
   t: Translate,
   { luck: { isApproximate, startDate } }: ChartCandidate,
 ): string {
-  return t(isApproximate ? 'chart.luck.roughKey' : 'chart.luck.key', { startDate });
+  return t(isApproximate ? 'chart.luck.roughKey' : 'chart.luck.key', {
+    startDate: solarDateText(t, startDate),
+  });
 }

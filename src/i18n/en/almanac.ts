@@ -315,5 +315,5 @@ export const almanac: Translation<typeof original> = {
   avoidAll: { 諸事不宜: 'Important matters', 餘事勿取: 'Everything else' },
   none: 'None',
   clash: '{{animal}} ({{pillar}})',
-  clashAndEvil: 'Clashes with the {{animal}} ({{pillar}}) · Evil direction: {{direction}}',
+  clashAndEvil: 'Clashes with the {{animal}} ({{pillar}})\nEvil direction: {{direction}}',
 };

@@ -5,8 +5,6 @@ export const calendar: Translation<typeof original> = {
   month: '{{month}} {{year}}',
   year: '{{ganzhi}} · {{animal}} year',
   era: '{{era}}',
-  shortMonths: 'Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec',
-  monthDay: '{{day}} {{month}}',
   lunar: 'Lunar {{date}}',
   cellMonths: 'Mo. 1|Mo. 2|Mo. 3|Mo. 4|Mo. 5|Mo. 6|Mo. 7|Mo. 8|Mo. 9|Mo. 10|Mo. 11|Mo. 12',
   cellTerm: {

@@ -25,8 +25,8 @@ export const chart: Translation<typeof original> = {
   },
   luck: {
     title: 'Luck periods',
-    start: 'From {{years}} y {{months}} m · {{direction}}',
-    roughStart: 'From about {{years}} y {{months}} m · {{direction}}',
+    start: 'From age {{years}} yr {{months}} mo · {{direction}}',
+    roughStart: 'From about age {{years}} yr {{months}} mo · {{direction}}',
     periods: 'Ten-year periods',
     years: 'Annual flows',
     months: 'Monthly flows of {{year}}',

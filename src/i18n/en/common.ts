@@ -17,7 +17,6 @@ export const common: Translation<typeof original> = {
   ok: 'OK',
   loading: 'Loading',
   choose: 'Choose',
-  search: 'Search',
   noMatch: 'Nothing matches. Try another spelling.',
   separator: ', ',
   labelled: '{{label}}: {{value}}',

@@ -8,7 +8,7 @@ export const pairing: Translation<typeof original> = {
   second: 'Second person',
   choose: 'Choose a profile.',
   type: 'Relationship',
-  types: { friend: 'Friendship', love: 'Love', business: 'Business partnership', family: 'Family' },
+  types: { friend: 'Friendship', love: 'Love', business: 'Business', family: 'Family' },
   names: '{{a}} and {{b}}',
   analyse: 'Analyse',
   again: 'Analyse again',
@@ -35,7 +35,7 @@ export const pairing: Translation<typeof original> = {
   remove: {
     action: 'Delete “{{name}}”',
     title: 'Delete “{{name}}”?',
-    body: 'The result and its conversation will be deleted for good. A free analysis that it used is not given back.',
+    body: 'The result and its conversation will be deleted for good. You do not get a free analysis back.',
     withProfile_one: 'Also delete its pairing',
     withProfile_other: 'Also delete its {{count}} pairings',
     kept: 'A pairing that you keep still opens and takes follow-ups, and holds this person’s name and birth data.',

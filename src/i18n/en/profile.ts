@@ -9,7 +9,7 @@ export const profile: Translation<typeof original> = {
   searchName: 'Search by name',
   empty: {
     title: 'No profiles yet',
-    body: 'Enter a name and a birth time to build a chart. It stays on this device.',
+    body: 'Enter a name and a birth time to build a chart. It\u00a0stays on this device.',
   },
   name: 'Name',
   gender: 'Gender',

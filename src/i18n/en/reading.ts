@@ -50,7 +50,7 @@ export const reading: Translation<typeof original> = {
       'The pass has expired. You can still read the conversation, and a new pass lets you carry on.',
     history:
       'This conversation is from before the birth data was changed. Generate a new reading to carry on.',
-    locked: 'Get a pass to ask a question',
+    locked: 'Get a pass to ask more',
     question: 'Your question',
     send: 'Send',
     answering: 'Answering…',

@@ -44,7 +44,7 @@ export const settings: Translation<typeof original> = {
   deleteAll: {
     action: 'Delete all data',
     title: 'Delete all data?',
-    body: 'Your profiles, readings, pairings, conversations and settings will be removed from this device for good. Purchase receipts are kept, so Restore Purchases can bring back ad removal.',
+    body: 'Profiles, readings, pairings, conversations and settings will be gone for good. Restore Purchases can bring back ad removal.',
     done: 'All data has been deleted.',
   },
 };

@@ -7,8 +7,8 @@ export const store: Translation<typeof original> = {
   purchases: 'Purchases',
   free: 'Free quota',
   quota: {
-    profile: 'Free readings: {{used}}/{{total}} used, {{left}} left',
-    pairing: 'Free pairings: {{used}}/{{total}} used, {{left}} left',
+    profile: 'Free readings: {{used}}/{{total}} used, {{left}}\u00a0left',
+    pairing: 'Free pairings: {{used}}/{{total}} used, {{left}}\u00a0left',
   },
   cost: {
     slot: 'This counts towards your free quota, but only if it succeeds.',
@@ -45,13 +45,13 @@ export const store: Translation<typeof original> = {
     terms: 'One purchase removes the banners from Calendar and Tools for good.',
     buy: 'Buy ad removal',
     removed: 'Ads are removed for good',
-    shown: 'Ads are not removed',
+    shown: 'Ads are shown',
   },
   restore: {
     action: 'Restore Purchases',
-    ads: 'Ad removal is restored.',
-    passes_one: '{{count}} pass is restored.',
-    passes_other: '{{count}} passes are restored.',
+    ads: 'Ad removal restored.',
+    passes_one: '{{count}} pass restored.',
+    passes_other: '{{count}} passes restored.',
     nothing:
       'There is nothing to restore. A pass comes back only while it lasts, and if its profile or pairing is on this device.',
   },

@@ -7,7 +7,7 @@ export const tools: Translation<typeof original> = {
     summary: 'Find a day to marry, move or open a business',
     limit: 'Up to {{most}} days at a time',
     activity: 'Activity',
-    search: 'Search, such as “engaged”',
+    search: 'Search activities',
     from: 'Start date',
     to: 'End date',
     listedAs: 'The almanac lists this as: {{words}}',
@@ -19,7 +19,7 @@ export const tools: Translation<typeof original> = {
   },
   converter: {
     title: 'Date converter',
-    summary: 'Between solar and lunar dates, with leap months',
+    summary: 'Solar to lunar and back, with leap months',
     date: 'Date to convert',
     openDay: 'Open this day’s almanac',
   },
@@ -27,8 +27,6 @@ export const tools: Translation<typeof original> = {
     title: 'Solar terms',
     summary: 'The 24 terms of a year, to the minute',
     zone: 'All times are UTC+8',
-    previous: 'Previous year',
-    next: 'Next year',
     forecast: 'Times this far ahead are forecasts, and may be out by a minute or two.',
   },
   divination: {
@@ -43,7 +41,7 @@ export const tools: Translation<typeof original> = {
     cast: 'Cast the hexagram',
     hexagram: 'Hexagram: where things stand',
     changingLine: 'Changing line',
-    changed: 'Changed hexagram: where they may lead',
+    changed: 'Changed hexagram: where things may lead',
     nuclear: 'Nuclear hexagram: along the way',
     bearing: 'You and the matter',
     roles:

@@ -6,8 +6,6 @@ export const calendar: Translation<typeof original> = {
   month: '{{year}} 年 {{month}}',
   year: '{{ganzhi}}{{animal}}年',
   era: '{{era}} 年',
-  shortMonths: '1|2|3|4|5|6|7|8|9|10|11|12',
-  monthDay: '{{month}}/{{day}}',
   lunar: '农历 {{date}}',
   cellMonths: cycle.lunarMonths,
   cellTerm: { 驚蟄: '惊蛰', 清明: '清明', 立春: '立春', 立夏: '立夏', 立秋: '立秋', 立冬: '立冬' },

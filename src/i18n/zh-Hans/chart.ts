@@ -25,7 +25,7 @@ export const chart: Translation<typeof original> = {
     months: '{{year}} 年流月',
     age: '{{age}} 岁',
     now: '当前',
-    key: '{{startDate}} 起运，年龄为周岁。干支下方依次是天干与地支本气的十神。',
+    key: '{{startDate}}起运，年龄为周岁。干支下方依次是天干与地支本气的十神。',
     roughKey:
       '时辰不详，按中午推算，起运可能相差两个月；年龄为周岁。干支下方依次是天干与地支本气的十神。',
   },

@@ -16,7 +16,6 @@ export const common: Translation<typeof original> = {
   ok: '好',
   loading: '加载中',
   choose: '请选择',
-  search: '搜索',
   noMatch: '没有找到匹配项，请换个写法试试。',
   separator: '、',
   labelled: '{{label}}：{{value}}',

@@ -7,7 +7,7 @@ export const profile: Translation<typeof original> = {
   editNamed: '编辑“{{name}}”',
   deleteNamed: '删除“{{name}}”',
   searchName: '搜索姓名',
-  empty: { title: '还没有命盘', body: '输入姓名和出生时间即可排盘，数据只保存在这台设备上。' },
+  empty: { title: '还没有命盘', body: '输入姓名和出生时间即可排盘。\n数据只保存在这台设备上。' },
   name: '姓名',
   gender: '性别',
   birthDate: '出生日期',

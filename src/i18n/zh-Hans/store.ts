@@ -11,7 +11,7 @@ export const store: Translation<typeof original> = {
     pairing: '免费合盘已用 {{used}}/{{total}}，剩 {{left}} 次',
   },
   cost: {
-    slot: '完成后才会扣除 1 次免费次数。',
+    slot: '完成后才会扣除免费次数。',
     pass: '免费次数已用完，新的项目需要通行证。',
     nothing: '本次不扣免费次数。',
   },
@@ -40,13 +40,13 @@ export const store: Translation<typeof original> = {
   ads: {
     title: '去广告',
     terms: '只需购买一次，永久去除日历和工具页的横幅。',
-    buy: '购买去广告',
+    buy: '购买去广告权益',
     removed: '已永久去除广告',
     shown: '尚未去除广告',
   },
   restore: {
     action: '恢复购买',
-    ads: '已恢复去广告。',
+    ads: '已恢复去广告权益。',
     passes_one: '已恢复 {{count}} 张通行证。',
     passes_other: '已恢复 {{count}} 张通行证。',
     nothing: '没有可恢复的购买项目。通行证须尚未到期，且所属项目仍在这台设备上。',

@@ -27,8 +27,6 @@ export const tools: Translation<typeof original> = {
     title: '节气查询',
     summary: '全年二十四节气的交节时刻',
     zone: '时刻均为 UTC+8',
-    previous: '上一年',
-    next: '下一年',
     forecast: '年代较远，时刻为推算值，可能相差一两分钟。',
   },
   divination: {

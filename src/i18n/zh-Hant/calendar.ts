@@ -4,8 +4,6 @@ export const calendar = {
   month: '{{year}} 年 {{month}}',
   year: '{{ganzhi}}{{animal}}年',
   era: '{{era}} 年',
-  shortMonths: '1|2|3|4|5|6|7|8|9|10|11|12',
-  monthDay: '{{month}}/{{day}}',
   lunar: '農曆 {{date}}',
   /** The first day of a lunar month, in its cell. */
   cellMonths: cycle.lunarMonths,

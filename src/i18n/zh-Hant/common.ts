@@ -13,7 +13,6 @@ export const common = {
   ok: '好',
   loading: '載入中',
   choose: '請選擇',
-  search: '搜尋',
   noMatch: '找不到符合的項目，請換個寫法試試。',
   /** Joins the members of a list. */
   separator: '、',

@@ -4,7 +4,7 @@ export const profile = {
   editNamed: '編輯「{{name}}」',
   deleteNamed: '刪除「{{name}}」',
   searchName: '搜尋姓名',
-  empty: { title: '還沒有命盤', body: '輸入姓名與出生時間就能排盤，資料只存在這部裝置。' },
+  empty: { title: '還沒有命盤', body: '輸入姓名與出生時間就能排盤。\n資料只存在這部裝置。' },
   name: '姓名',
   gender: '性別',
   birthDate: '出生日期',

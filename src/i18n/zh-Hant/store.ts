@@ -8,7 +8,7 @@ export const store = {
     pairing: '免費合盤已用 {{used}}/{{total}}，剩 {{left}} 次',
   },
   cost: {
-    slot: '完成後才會扣 1 次免費次數。',
+    slot: '完成後才會扣除免費次數。',
     pass: '免費次數已用完，新的項目需要通行證。',
     nothing: '這次不扣免費次數。',
   },
@@ -43,7 +43,7 @@ export const store = {
   },
   restore: {
     action: '恢復購買',
-    ads: '已恢復移除廣告。',
+    ads: '已恢復「移除廣告」。',
     passes_one: '已恢復 {{count}} 張通行證。',
     passes_other: '已恢復 {{count}} 張通行證。',
     nothing: '沒有可恢復的購買項目。通行證須尚未到期，而且所屬項目還在這部裝置上。',

@@ -24,8 +24,6 @@ export const tools = {
     title: '節氣查詢',
     summary: '全年二十四節氣的交節時刻',
     zone: '時刻均為 UTC+8',
-    previous: '前一年',
-    next: '後一年',
     forecast: '年代較遠，時刻是推估值，可能相差一、兩分鐘。',
   },
   divination: {

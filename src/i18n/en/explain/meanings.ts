@@ -43,13 +43,13 @@ export const meanings: Translation<typeof original> = {
   },
   lifeStage: {
     長生: 'Like a new life: fresh, hopeful and readily looked after.',
-    沐浴: "Like a child's first bath: curious, sensitive and still finding its way.",
+    沐浴: 'Like a child’s first bath: curious, sensitive and still finding its way.',
     冠帶: 'Like coming of age: maturing, and eager to show what it can do.',
     臨官: 'Like taking up a post: self-reliant, able and steady.',
     帝旺: 'Strength at its height: confident and leading, and best used with restraint.',
     衰: 'The easing after the peak: experienced, measured and in no hurry to compete.',
-    病: "An image for slowing down: sensitive and sympathetic. It names a phase of an element, not anyone's health.",
-    死: "An image for stillness: composed and single-minded. It names a phase of an element, not anyone's lifespan.",
+    病: 'An image for slowing down: sensitive and sympathetic. It names a phase of an element, not anyone’s health.',
+    死: 'An image for stillness: composed and single-minded. It names a phase of an element, not anyone’s lifespan.',
     墓: 'Also called the storehouse: reserved, and good at saving and keeping.',
     絕: 'One round has ended and the next has not begun: quick to let go and to change course.',
     胎: 'A new round is conceived: full of ideas and possibilities.',
@@ -93,10 +93,10 @@ export const meanings: Translation<typeof original> = {
     文昌貴人: 'It stands for a gift for learning, and favours study and writing.',
     天廚貴人: 'It stands for good food, a settled living and the knack of enjoying both.',
     福星貴人: 'It stands for contentment and small, everyday good fortune.',
-    金輿: "Named for a fine carriage, it stands for comfort and a partner's support.",
+    金輿: 'Named for a fine carriage, it stands for comfort and a partner’s support.',
     國印貴人: 'It stands for trust and office: someone to whom things are entrusted.',
-    祿神: "Named for an official's pay, it stands for a steady living earned by one's own ability.",
-    羊刃: "It stands for force and drive. That is courage in one's work, and a reason to pause when impatient.",
+    祿神: 'Named for an official’s pay, it stands for a steady living earned by one’s own ability.',
+    羊刃: 'It stands for force and drive. That is courage in one’s work, and a reason to pause when impatient.',
     飛刃: 'The counterpart of the Goat Blade, it stands for sudden impulses and suggests taking a little more time.',
     紅艷煞: 'It stands for romance, allure and warm feelings.',
     流霞: 'By tradition, a reminder to look after oneself and act with care. It foretells no event.',
@@ -105,7 +105,7 @@ export const meanings: Translation<typeof original> = {
     將星: 'It stands for leadership and organisation, and for keeping a level head.',
     華蓋: 'It stands for art and the inner life, and a liking for time alone.',
     劫煞: 'It stands for competition and the unexpected, and suggests keeping something in reserve.',
-    亡神: "It stands for a deep, planning mind, and suggests sharing one's worries. The name has nothing to do with bereavement.",
+    亡神: 'It stands for a deep, planning mind, and suggests sharing one’s worries. The name has nothing to do with bereavement.',
     紅鸞: 'It stands for love, marriage and a friendly manner.',
     天喜: 'It stands for celebration and good cheer that spreads to others.',
     孤辰: 'It stands for independence and a habit of coping alone. Reaching out brings people closer.',
@@ -113,9 +113,9 @@ export const meanings: Translation<typeof original> = {
     災煞: 'It stands for hitches in a plan and suggests preparing ahead. It foretells no disaster.',
     勾絞煞:
       'It stands for tangled dealings, and suggests speaking plainly and putting agreements in writing.',
-    喪門: "By tradition, a reminder to care for one's family and one's own feelings. It foretells no event.",
+    喪門: 'By tradition, a reminder to care for one’s family and one’s own feelings. It foretells no event.',
     弔客: 'By tradition, a reminder to keep in touch, and a sign of concern for others. It foretells no event.',
-    披麻: "By tradition, a reminder to value time with one's elders. It foretells no event.",
+    披麻: 'By tradition, a reminder to value time with one’s elders. It foretells no event.',
     元辰: 'It stands for being out of step and for effort that drains, and suggests pacing oneself.',
     天德貴人: 'It stands for kindness and protection: troubles tend to ease.',
     天德合:
@@ -129,7 +129,7 @@ export const meanings: Translation<typeof original> = {
     血刃: 'By tradition, a reminder to take care with tools and exercise. It foretells no injury or illness.',
     天赦日: 'A traditional day of pardon. It stands for second chances.',
     四廢日:
-      "The day's element is out of season. It stands for a slow start, and favours going step by step.",
+      'The day’s element is out of season. It stands for a slow start, and favours going step by step.',
     天轉日:
       'Stem and branch are both at their seasonal peak. It stands for a turning point, and suggests moderation when things go well.',
     地轉日:
@@ -140,7 +140,7 @@ export const meanings: Translation<typeof original> = {
     陰差陽錯:
       'It stands for crossed wires, and suggests talking things over with those closest. One day in five is such a day.',
     十惡大敗:
-      "The stern name only says that the day stem's Stipend branch is void, and it suggests budgeting. One day in six is such a day.",
+      'The stern name only says that the day stem’s Stipend branch is void, and it suggests budgeting. One day in six is such a day.',
     孤鸞煞: 'It stands for independence in love, and suggests giving both space and words.',
     八專日:
       'Stem and branch are of one mind. It stands for strong feelings and wholehearted effort.',
@@ -148,17 +148,17 @@ export const meanings: Translation<typeof original> = {
     金神: 'It stands for a firm, sharp nature that improves with tempering.',
     學堂: 'It stands for a love of study and a leaning towards education.',
     正學堂:
-      "A Study Hall whose nayin element also matches the year's. It stands for well-grounded learning.",
+      'A Study Hall whose nayin element also matches the year’s. It stands for well-grounded learning.',
     詞館: 'It stands for a way with words, and for putting learning to use.',
     正詞館:
-      "A Hall of Letters whose nayin element also matches the year's. It stands for eloquence and expertise.",
+      'A Hall of Letters whose nayin element also matches the year’s. It stands for eloquence and expertise.',
     童子煞:
       'A folk star that stands for an innocent, sensitive nature. About six charts in ten have it, so it is no cause for worry.',
     天羅: 'It stands for feeling hemmed in at times, and suggests waiting for the right moment.',
     地網: 'It stands for being held up by small things, and suggests sorting them out one by one.',
     天羅地網:
       'It stands for occasional hold-ups, and suggests slowing down and trying another way.',
-    空亡: "This pillar's influence is lighter, for good and ill alike, which can also mean detachment. It is a common star.",
+    空亡: 'This pillar’s influence is lighter, for good and ill alike, which can also mean detachment. It is a common star.',
     三奇貴人: 'It stands for a broad outlook and unusual abilities.',
     拱祿: 'It stands for resources that give support from out of sight.',
   },
@@ -167,13 +167,13 @@ export const meanings: Translation<typeof original> = {
     相沖: 'Two stems face opposite ways. It stands for a tug between ideas, which can also prompt change.',
     六合: 'Two branches fit together. It stands for closeness and mutual care.',
     三合: 'Three branches form a team. It stands for strength pooled towards one aim.',
-    半合: "Two of a trine's three branches are present. It stands for rapport, milder than the full trine.",
-    三會: "All three branches of one season are present, so that season's element is plentiful.",
+    半合: 'Two of a trine’s three branches are present. It stands for rapport, milder than the full trine.',
+    三會: 'All three branches of one season are present, so that season’s element is plentiful.',
     六沖: 'Two branches stand opposite each other. It stands for movement and adjustment, not always for the worse.',
     三刑: 'Three branches keep each other in check. It stands for friction that can also build resilience.',
     相刑: 'Two branches rub against each other. It calls for a little more patience and understanding.',
     自刑: 'The same branch appears twice. It stands for being hard on oneself and overthinking.',
-    六害: "Each branch clashes with the other's harmony partner. It stands for small misunderstandings, best talked through.",
+    六害: 'Each branch clashes with the other’s harmony partner. It stands for small misunderstandings, best talked through.',
     六破: 'Two branches disturb each other slightly. It stands for plans that need mending, and is usually mild.',
   },
   extraPillar: {
@@ -193,18 +193,18 @@ export const meanings: Translation<typeof original> = {
     食神格: 'The chart centres on talent and ease, and favours taking an interest far.',
     傷官格:
       'The chart centres on expression and invention, and needs room to do things its own way.',
-    建祿格: "The month gives the Day Master a firm footing. It stands for making one's own way.",
+    建祿格: 'The month gives the Day Master a firm footing. It stands for making one’s own way.',
     月刃格:
       'The Day Master peaks in this month. It stands for a strong will that does best with discipline.',
     月劫格:
-      "The month shares the Day Master's element. It stands for quiet toughness that grows through teamwork and rivalry.",
+      'The month shares the Day Master’s element. It stands for quiet toughness that grows through teamwork and rivalry.',
     曲直格: 'Wood fills the chart. It stands for kindness and constant growth.',
     炎上格: 'Fire fills the chart. It stands for passion, openness and courtesy.',
     稼穡格: 'Earth fills the chart. It stands for honesty and patient cultivation.',
     從革格: 'Metal fills the chart. It stands for principle, resolve and readiness to reform.',
     潤下格: 'Water fills the chart. It stands for wisdom and adaptability.',
     從旺格:
-      "The Day Master's own element prevails. It stands for self-direction, and favours following one's nature.",
+      'The Day Master’s own element prevails. It stands for self-direction, and favours following one’s nature.',
     從強格:
       'What feeds the Day Master prevails. It stands for deep reserves, and favours going with that support.',
     化氣格:

@@ -5,7 +5,7 @@ export const notes: Translation<typeof original> = {
   short: {
     beforeSpring: 'Before Start of Spring: still a {{pillar}} year',
     afterSpring: 'After Start of Spring: already a {{pillar}} year',
-    lateNight: "After 23:00: the next day's pillar",
+    lateNight: 'After 23:00: the next day’s pillar',
     previousDay: 'Corrected to the day before',
     summerTime: 'Summer time removed',
     wartime: 'Wartime clock removed',
@@ -21,12 +21,12 @@ export const notes: Translation<typeof original> = {
     afterSpring:
       'The year pillar turns at the Start of Spring. This birth came after it, although before Lunar New Year, so the year pillar is already {{pillar}}.',
     lateNight:
-      "The day pillar turns at 23:00. The time used for the chart is past that, so the day pillar is the next day's, {{pillar}}. The lunar birthday does not change.",
+      'The day pillar turns at 23:00. The time used for the chart is past that, so the day pillar is the next day’s, {{pillar}}. The lunar birthday does not change.',
     previousDay:
-      "The corrected time falls before 23:00 on the day before, so the day pillar is that day's, {{pillar}}. The lunar birthday does not change.",
+      'The corrected time falls before 23:00 on the day before, so the day pillar is that day’s, {{pillar}}. The lunar birthday does not change.',
     summerTime: 'Summer time: {{clock}} on the clock is {{standard}} standard time.',
     wartime:
-      "Wartime clock: {{clock}} on the clock is {{standard}} in the place's earlier standard time.",
+      'Wartime clock: {{clock}} on the clock is {{standard}} in the place’s earlier standard time.',
     solarTime: 'True solar time: {{clock}} on the clock is {{solar}} by the Sun at the birthplace.',
     skippedTime:
       'The clocks went forward that day and skipped {{clock}}. It is read as a clock not yet changed, so please check the time of birth.',

@@ -48,9 +48,9 @@ export const reasons: Translation<typeof original> = {
       'The time used for the chart falls within {{from}}–{{to}}, so the hour branch is {{character}}.',
   },
   god: {
-    self: "The day pillar's stem is the Day Master. Here it is {{character}}, which is {{quality}}.",
+    self: 'The day pillar’s stem is the Day Master. Here it is {{character}}, which is {{quality}}.',
     visible: 'The Day Master {{master}} is {{own}}, and the {{place}} {{character}} is {{other}}.',
-    hiddenMeaning: 'A hidden stem lies within a branch and works less openly.',
+    hiddenMeaning: 'As a hidden stem, it lies within a branch and works less openly.',
     holdsOne: 'The {{place}} {{branch}} holds only {{main}}.',
     holdsMany: 'The {{place}} {{branch}} holds {{stems}}, of which {{main}} is the main stem.',
     hidden: 'The Day Master {{master}} is {{own}}, and {{character}} is {{other}}.',
@@ -62,15 +62,15 @@ export const reasons: Translation<typeof original> = {
     unlike: 'the polarity differs',
   },
   stage: {
-    lifeStage: "The life stage is the Day Master's state at a branch.",
-    selfSeat: "The self-seat is a stem's state at its own pillar's branch.",
+    lifeStage: 'The life stage is the Day Master’s state at a branch.',
+    selfSeat: 'The self-seat is a stem’s state at its own pillar’s branch.',
     first: '{{stem}} has its Birth stage at {{start}}, and the {{place}} is {{branch}}.',
     yang: '{{stem}} has its Birth stage at {{start}}. A yang stem counts forward, and reaches {{stage}} at the {{place}} {{branch}}.',
     yin: '{{stem}} has its Birth stage at {{start}}. A yin stem counts backward, and reaches {{stage}} at the {{place}} {{branch}}.',
   },
   pillar: {
     nayin:
-      'Each two pillars of the sixty share a nayin. {{first}} and {{second}} are {{nayin}}, and the {{place}} is {{pillar}}.',
+      'The sixty pillars share their nayin in pairs. {{first}} and {{second}} are {{nayin}}, and the {{place}} is {{pillar}}.',
     voidMeaning:
       'Ten stems meet twelve branches, so each run of ten pillars leaves two branches out. Every pillar has such a void pair, which is neither good nor bad in itself.',
     voidPair:
@@ -89,12 +89,12 @@ export const reasons: Translation<typeof original> = {
       'The {{from}} {{key}} belongs to the trine {{group}}, for which {{star}} falls on {{targets}}; {{found}}.',
     season: 'The {{from}} {{key}} is in {{season}}, when {{star}} falls on {{targets}}; {{found}}.',
     nayin:
-      "The year's nayin is {{nayin}}. For {{element}}, {{star}} falls on {{targets}}; {{found}}.",
+      'The year’s nayin is {{nayin}}. For {{element}}, {{star}} falls on {{targets}}; {{found}}.',
     decade:
       'The {{from}} {{pillar}} is in the run of ten from {{decade}}, for which {{star}} falls on {{targets}}; {{found}}.',
     listed: '{{star}} is any of {{targets}}; {{found}}.',
     flanked:
-      "The day pillar {{day}} and the hour pillar {{hour}} share a stem, and their branches flank the Day Master's Stipend branch, {{branch}}.",
+      'The day pillar {{day}} and the hour pillar {{hour}} share a stem, and their branches flank the Day Master’s Stipend branch, {{branch}}.',
     stems:
       'Three adjacent stems read {{stems}} in that order, which is one of the three sets. It is shown on the day pillar.',
     absent: 'Under the present rules, this star does not fall on this pillar.',
@@ -143,7 +143,7 @@ export const reasons: Translation<typeof original> = {
   },
   structure: {
     dominant:
-      "The branches, the month's among them, gather as {{element}} ({{branches}}). The Day Master {{master}} is strong, and nothing outside that set controls it.",
+      'The branches, the month’s among them, gather as {{element}} ({{branches}}). The Day Master {{master}} is strong, and nothing outside that set controls it.',
     overwhelming:
       'Support for the Day Master {{master}} scores {{score}}, and no stem or branch is of its Wealth or Officer element.',
     transformed:
@@ -153,7 +153,7 @@ export const reasons: Translation<typeof original> = {
     revealed:
       '{{stem}}, hidden in the month branch {{month}}, also shows among the stems. To the Day Master {{master}} it is {{god}}, which names the structure.',
     unrevealed:
-      "Leaving aside the Day Master's own element, no hidden stem of the month branch {{month}} shows among the stems, so the first is taken: {{stem}}. To the Day Master {{master}} it is {{god}}.",
+      'Leaving aside the Day Master’s own element, no hidden stem of the month branch {{month}} shows among the stems, so the first is taken: {{stem}}. To the Day Master {{master}} it is {{god}}.',
     following:
       'The Day Master is very weak and no branch supports it, so some would read the chart as {{name}}.',
     provisional: 'The hour is unknown, so this is provisional.',

@@ -45,7 +45,7 @@ export const reasons: Translation<typeof original> = {
   god: {
     self: '日柱的天干就是日主，这张命盘是 {{character}}，属{{quality}}。',
     visible: '日主 {{master}} 属{{own}}，{{place}} {{character}} 属{{other}}。',
-    hiddenMeaning: '藏干是地支里所含的天干，作用较内在。',
+    hiddenMeaning: '这里是藏干，含在地支之中，作用较内在。',
     holdsOne: '{{place}} {{branch}} 只藏 {{main}}。',
     holdsMany: '{{place}} {{branch}} 藏有 {{stems}}，本气是 {{main}}。',
     hidden: '日主 {{master}} 属{{own}}，{{character}} 属{{other}}。',

@@ -47,7 +47,7 @@ export const reasons = {
   god: {
     self: '日柱的天干就是日主，這張命盤是 {{character}}，屬{{quality}}。',
     visible: '日主 {{master}} 屬{{own}}，{{place}} {{character}} 屬{{other}}。',
-    hiddenMeaning: '藏干是地支裡所含的天干，作用較內在。',
+    hiddenMeaning: '這裡是藏干，含在地支之中，作用較內在。',
     holdsOne: '{{place}} {{branch}} 只藏 {{main}}。',
     holdsMany: '{{place}} {{branch}} 藏有 {{stems}}，本氣是 {{main}}。',
     hidden: '日主 {{master}} 屬{{own}}，{{character}} 屬{{other}}。',
