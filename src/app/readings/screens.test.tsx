@@ -64,8 +64,8 @@ test('a thread of 900 opens on its last page with no listing of keys, and sends 
   await press('Show earlier');
   expect(await screen.findByText('Plain 445')).toBeVisible();
 
-  const type = (text) =>
-    act(async () => fireEvent.changeText(screen.getByLabelText('Your question'), text));
+  const box = await screen.findByLabelText('Your question');
+  const type = (text) => act(async () => fireEvent.changeText(box, text));
   await type('𠮷'.repeat(301));
   expect(screen.getByText(/This one has 301/)).toBeVisible();
   await type(' Why? ');

@@ -9,7 +9,7 @@ import { useSession } from '@/state/session';
 import { DeleteDialog } from '../DeleteDialog';
 import { PassWarning } from '../readings/store/PassWarning';
 
-export function DeleteAllData(): ReactElement {
+export function DeleteAllData({ onDeleted }: { onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
   const [stage, setStage] = useState<'asking' | 'done'>();
   const session = useSession();
@@ -27,7 +27,10 @@ export function DeleteAllData(): ReactElement {
           title={t('settings.deleteAll.title')}
           body={t('settings.deleteAll.body')}
           remove={() => deleteAllData(session)}
-          onDeleted={() => setStage('done')}
+          onDeleted={() => {
+            setStage('done');
+            onDeleted();
+          }}
           onCancel={() => setStage(undefined)}
         >
           <PassWarning />

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Passage } from '@/types/contract';
 
 import { Card } from '../Card/Card';
+import { Paragraphs } from '../Paragraphs/Paragraphs';
 import { Segmented } from '../Segmented/Segmented';
-import { Text } from '../Text/Text';
 
-export const WORDINGS = ['pro', 'plain'] as const;
+const WORDINGS = ['pro', 'plain'] as const;
 
 export interface PassageCardProps {
   title: string;
@@ -27,7 +27,7 @@ export function PassageCard({ title, passage }: PassageCardProps): ReactElement 
         value={wording}
         onChange={setWording}
       />
-      <Text selectable>{passage[wording]}</Text>
+      <Paragraphs text={passage[wording]} />
     </Card>
   );
 }

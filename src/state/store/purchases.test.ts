@@ -39,7 +39,8 @@ test('a double tap, and a retry after an outage, pay once', async () => {
 });
 
 test('an unconfirmed renewal is sent again before a follow-up', async () => {
-  const world = await start(passRecord(profile, 3650));
+  const world = await start(passRecord(profile, 31));
+  world.now = Date.now();
   world.receiptError = new BackendError('network');
   await buy(world.session, target).catch(() => undefined);
   world.receiptError = null;

@@ -43,6 +43,7 @@ export function ProfilePicker({
     <Field label={label} error={value ? undefined : missing}>
       <Select
         label={label}
+        placeholder={t('common.choose')}
         options={find('')}
         search={
           profiles.length > MOST_WITHOUT_SEARCH

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button/Button';
+import { Button, type ButtonProps } from '@/components/Button/Button';
 import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
 import type { Product } from '@/services/billing';
@@ -11,15 +11,14 @@ import { buy } from '@/state/store/purchases';
 import type { PassOffer } from '../../routes';
 import { useStoreAction } from './useStoreAction';
 
-interface BuyButtonProps {
-  label: string;
+interface BuyButtonProps extends Pick<ButtonProps, 'label' | 'kind'> {
   /** Missing where the store does not sell it. */
   product: Product | undefined;
   /** Without it, ad removal is bought. */
   offer?: PassOffer;
 }
 
-export function BuyButton({ label, product, offer }: BuyButtonProps): ReactElement | null {
+export function BuyButton({ label, kind, product, offer }: BuyButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { button, error } = useStoreAction(label, async (session) => {
     if (offer?.choice) await createPairing(session, offer.choice);
@@ -31,7 +30,7 @@ export function BuyButton({ label, product, offer }: BuyButtonProps): ReactEleme
     <>
       <Text bold>{product.price ?? t('store.demoPrice')}</Text>
       <Notice kind="error">{error}</Notice>
-      <Button {...button} />
+      <Button kind={kind} {...button} />
     </>
   );
 }

@@ -60,7 +60,11 @@ export function PaywallScreen({ route: { params: offer } }: RouteProps<'Paywall'
       <Card title={t('store.ads.title')}>
         <Text>{t(entitlements.adsRemoved ? 'store.ads.removed' : 'store.ads.terms')}</Text>
         {!entitlements.adsRemoved && (
-          <BuyButton label={t('store.ads.buy')} product={product('removeAds')} />
+          <BuyButton
+            kind={offer ? 'outline' : 'primary'}
+            label={t('store.ads.buy')}
+            product={product('removeAds')}
+          />
         )}
       </Card>
       <UnconfirmedOrders />

@@ -3,12 +3,13 @@ import type { ScrollView } from 'react-native';
 
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { Screen, type ScreenProps } from '@/components/Screen/Screen';
+import { tokens } from '@/tokens';
 
 import type { PassOffer } from '../../routes';
 import { Composer } from '../thread/Composer';
 import { Thread } from '../thread/Thread';
 
-interface TextPageProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'actions'> {
+interface TextPageProps extends Pick<ScreenProps, 'title' | 'subtitle'> {
   offer: PassOffer;
   /** Whether there is a text to ask about. */
   isWritten: boolean;
@@ -31,7 +32,10 @@ export function TextPage({ offer, isWritten, children, ...bar }: TextPageProps):
       <Thread
         offer={offer}
         isWritten={isWritten}
-        onLatestAt={(y) => followsThread.current && page.current?.scrollTo({ y, animated: false })}
+        onLatestAt={(y) =>
+          followsThread.current &&
+          page.current?.scrollTo({ y: y - tokens.space.gutter, animated: false })
+        }
         onShowEarlier={() => (followsThread.current = false)}
       />
     </Screen>

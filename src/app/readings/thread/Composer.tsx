@@ -87,12 +87,14 @@ function QuestionBox({ offer, draft, onAsk }: ComposerProps & { draft: string })
           }}
           style={styles.box}
         />
-        <Button
-          label={t(error ? 'common.retry' : 'reading.thread.send')}
-          maxScale={BAR_MAX_SCALE}
-          disabled={!question || isPending}
-          onPress={send}
-        />
+        <Stack style={styles.send}>
+          <Button
+            label={t(error ? 'common.retry' : 'reading.thread.send')}
+            maxScale={BAR_MAX_SCALE}
+            disabled={!question || isPending}
+            onPress={send}
+          />
+        </Stack>
       </Stack>
     </>
   );

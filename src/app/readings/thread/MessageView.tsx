@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Bubble } from '@/components/Bubble/Bubble';
 import { Card } from '@/components/Card/Card';
-import { WORDINGS } from '@/components/PassageCard/PassageCard';
+import { Paragraphs } from '@/components/Paragraphs/Paragraphs';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import type { Message } from '@/types/reading';
 
 import { byline } from '../wording';
+
+/** Plain words come first, as they do on a reading's cards. */
+const ANSWER_PARTS = ['plain', 'pro'] as const;
 
 /** Memoised, since the thread is drawn again as a question is typed. */
 export const MessageView = memo(function MessageView({
@@ -21,12 +24,12 @@ export const MessageView = memo(function MessageView({
 
   return (
     <Card>
-      {WORDINGS.map((wording) => (
+      {ANSWER_PARTS.map((wording) => (
         <Stack key={wording} gap="tight">
           <Text size="detail" bold tone="accentText">
             {t(`reading.wording.${wording}`)}
           </Text>
-          <Text selectable>{message[wording]}</Text>
+          <Paragraphs text={message[wording]} />
         </Stack>
       ))}
       <Text size="small" tone="secondary">
