@@ -4,6 +4,7 @@ import {
   ask,
   buyPass,
   entitlementRecord,
+  expectParagraphs,
   expectText,
   goHome,
   openWithTwo,
@@ -91,7 +92,7 @@ test('a pass buys the sixth pairing, which outlives a profile and takes follow-u
   await button(page, /^甲 與 乙.*剩 30 天/).click();
   const replied = page.waitForResponse('**/followups');
   await ask(page, '明年相處得如何？');
-  await expectText(page, (await (await replied).json()).plain);
+  await expectParagraphs(page, (await (await replied).json()).plain);
 });
 
 test('an edit outdates a pairing, and neither that nor a delete costs a second slot', async ({

@@ -6,6 +6,7 @@ import { birthOf } from '@/types/profile';
 
 import { button, expect, openApp, test } from './app';
 import { exampleProfile, openChart, profileRecords } from './profiles';
+import { goOffline } from './readings';
 
 const NAME = 'A<b>&"/..國國國國國國國國國國國';
 
@@ -45,7 +46,7 @@ for (const language of Object.keys(wordLists)) {
       const profile = exampleProfile({ name: NAME, ...birth });
       const { pillars } = buildChart(birthOf(profile));
       await openApp(page, { settings: { language }, records: profileRecords(profile) });
-      await context.setOffline(true);
+      await goOffline(page);
       await openChart(page, 'A<b>');
 
       const paper = await context.newPage();

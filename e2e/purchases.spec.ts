@@ -4,6 +4,7 @@ import {
   buyPass,
   expectText,
   goHome,
+  goOffline,
   lockedBox,
   openReading,
   openWithTwo,
@@ -65,7 +66,7 @@ test('acceptance 11: after a reinstall, with a new device id, Restore removes th
   const restored = page.waitForRequest('**/restore');
   await button(page, '恢復購買').click();
 
-  await expectText(page, '已恢復移除廣告');
+  await expectText(page, '已恢復「移除廣告」');
   await expectBanners(page, 0);
   expect(await deviceOf(restored)).not.toBe(await deviceOf(bought));
 });
@@ -73,7 +74,7 @@ test('acceptance 11: after a reinstall, with a new device id, Restore removes th
 test('Restore with nothing bought says so, and offline offers Retry', async ({ page, context }) => {
   await openWithTwo(page);
   await openSettings(page);
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, '恢復購買').click();
   await expectText(page, '需要網路連線');
   await context.setOffline(false);
@@ -127,6 +128,8 @@ test('cancelling is no error, and a declined purchase offers Retry', async ({ pa
   await openWithTwo(page);
   await storeAnswers('cancel');
   await buyAdRemoval(page);
+  // Only the closed order shows that the store has answered.
+  await page.waitForFunction(() => localStorage.getItem('almanac.orders.only') === '[]');
   await expect(button(page, '購買移除廣告')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
 
@@ -155,12 +158,16 @@ test('Delete all data warns of a pass, drops a reply on its way, and leaves the 
   await expect.poll(() => standIn.count('/readings')).toBe(1);
 
   await openSettings(page);
+  await button(page, '恢復購買').click();
+  await expectText(page, '已恢復 1 張通行證');
   await button(page, '刪除所有資料').click();
   await expectText(page, '1 張仍有效的通行證會跟著失效');
   const hungUp = page.waitForEvent('requestfailed');
   await button(dialog(page), '刪除').click();
   await hungUp;
+  await expectText(page, '已刪除所有資料');
   await expectText(page, '尚未移除廣告');
+  await expect(text(page, '已恢復')).toHaveCount(0);
   const kept = await page.evaluate(() => Object.keys(localStorage).sort());
   expect(kept.filter((key) => !key.startsWith('ledger.sold.'))).toEqual([
     'almanac.format',

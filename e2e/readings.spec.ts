@@ -4,8 +4,11 @@ import {
   buyPass,
   DAY_MS,
   entitlementRecord,
+  expectParagraphs,
   expectText,
   goHome,
+  goOffline,
+  holdRequests,
   lockedBox,
   openReading,
   openWithTwo,
@@ -55,7 +58,7 @@ test('acceptance 7: offline, Generate needs a connection and keeps the quota', a
 }) => {
   await openWithTwo(page);
   await openReading(page, '甲');
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, '產生解讀').click();
 
   await expectText(page, '需要網路連線');
@@ -75,8 +78,8 @@ test('acceptance 9: a pass unlocks follow-ups, answered in both wordings', async
   await ask(page, '明年的事業如何？');
 
   const { pro, plain } = await (await replied).json();
-  await expectText(page, pro);
-  await expect(text(page, plain)).toBeInViewport();
+  await expectParagraphs(page, `${plain}\n${pro}`);
+  await expect(text(page, plain.split('\n')[0])).toBeInViewport();
   await expect(questionBox(page)).toHaveValue('');
   await expectAccessible(page);
   await goHome(page);
@@ -105,22 +108,19 @@ test('acceptance 10: 31 days on, the input is locked and the badge is gone', asy
   await expect(text(page, /通行證/)).toHaveCount(0);
 });
 
-test('a reply arrives after its screen was left, and a stop leaves Retry', async ({
-  page,
-  standIn,
-}) => {
+test('a reply arrives after its screen was left, and a stop leaves Retry', async ({ page }) => {
   await openWithTwo(page);
-  standIn.set('/readings', { delayMs: 3000 });
+  const requests = await holdRequests(page, '/readings');
   await openReading(page, '甲');
   await button(page, '產生解讀').click();
   await expectText(page, '正在撰寫');
   await goHome(page);
+  await requests.release();
   await expectText(page, '已解讀');
 
-  standIn.set('/readings', { delayMs: 50_000 });
   await openReading(page, '乙');
   await button(page, '產生解讀').click();
-  await expect.poll(() => standIn.count('/readings')).toBe(2);
+  await requests.arrived();
   await page.reload();
   await openReading(page, '乙');
   await expectText(page, '上一次沒有完成');
@@ -176,29 +176,31 @@ test('10 aspects are asked for again without a word', async ({ page, standIn }) 
 
 test('a request and its one retry time out together, after 60 seconds', async ({
   page,
+  posts,
   standIn,
 }) => {
   await page.clock.install();
   await openWithTwo(page);
-  standIn.set('/readings', { malform: true, delayMs: 2500 });
+  standIn.set('/readings', { malform: true });
+  const requests = await holdRequests(page, '/readings');
   await openReading(page, '甲');
   await button(page, '產生解讀').click();
-  await expect.poll(() => standIn.count('/readings')).toBe(1);
-  standIn.set('/readings', { delayMs: 80_000 });
-  await page.clock.fastForward(40_000);
-  await expect.poll(() => standIn.count('/readings')).toBe(2);
+  await requests.arrived();
+  await page.clock.fastForward(30_000);
+  await requests.release();
+  await requests.arrived();
   await expectText(page, '正在撰寫');
-  await page.clock.fastForward(20_000);
+  await page.clock.fastForward(30_000);
 
   await expectText(page, '太久沒有回應');
   await expectText(page, '免費解讀已用 0/5');
-  expect(standIn.count('/readings')).toBe(2);
+  expect(posts).toEqual(['/readings', '/readings']);
 });
 
 test('a question typed offline outlives a restart', async ({ page, context }) => {
   await openWithTwo(page, (a) => ({ ...readingRecord(a), ...passRecord(a) }));
   await openReading(page, '甲');
-  await context.setOffline(true);
+  await goOffline(page);
   await ask(page, '健康呢？');
   await expectText(page, '需要網路連線');
 

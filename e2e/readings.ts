@@ -79,4 +79,25 @@ export async function ask(page, question) {
   await button(page, '送出').click();
 }
 
+/** Waits for the fonts first, since the page throws if one is cut off. */
+export async function goOffline(page) {
+  await page.waitForFunction(() =>
+    [...document.fonts].some(({ family, status }) => family === 'ionicons' && status === 'loaded'),
+  );
+  await page.context().setOffline(true);
+}
+
+/** Keeps each request to a route waiting until the test lets it go on, so that no delay is raced. */
+export async function holdRequests(page, route) {
+  const held = [];
+  await page.route(`**${route}`, (request) => void held.push(request));
+  const arrived = () => expect.poll(() => held.length).toBeGreaterThan(0);
+  return { arrived, release: () => arrived().then(() => held.shift().fallback()) };
+}
+
+/** Each line of a writer's text is a paragraph. */
+export async function expectParagraphs(page, written) {
+  for (const paragraph of written.split('\n')) await expectText(page, paragraph);
+}
+
 export const expectText = (page, words) => expect(text(page, words).first()).toBeVisible();

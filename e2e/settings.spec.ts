@@ -1,4 +1,5 @@
 import { button, choose, dialog, expect, expectAccessible, openApp, test, text } from './app';
+import { goOffline } from './readings';
 
 test('the language and the switches outlive a restart, until all data is deleted', async ({
   page,
@@ -24,7 +25,7 @@ test('the language and the switches outlive a restart, until all data is deleted
 
 test('the privacy statement and the credits read offline', async ({ page, context }) => {
   await openApp(page);
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, '設定').click();
   await button(page, '資料來源').click();
   await expect(text(page, '行政院人事行政總處')).toBeVisible();

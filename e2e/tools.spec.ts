@@ -12,13 +12,14 @@ import {
   test,
   text,
 } from './app';
+import { goOffline } from './readings';
 
 const openTool = (page, name) => button(page, new RegExp(`^${name}`)).click();
 const dateField = (page, name) => page.getByRole('group', { name });
 
-test.beforeEach(async ({ page, context }) => {
+test.beforeEach(async ({ page }) => {
   await openApp(page, { today: '2024-02-01' });
-  await context.setOffline(true);
+  await goOffline(page);
   await openTab(page, '工具');
 });
 
@@ -51,10 +52,10 @@ test('three numbers cast a hexagram, once each is positive and whole', async ({ 
 test('the solar terms of a year are timed to the minute', async ({ page }) => {
   await openTool(page, '節氣查詢');
   await expect(text(page, 'UTC+8')).toBeVisible();
-  await expect(button(page, /^立春/)).toHaveText(/2024 年 2 月 4 日.*16:27/);
+  await expect(button(page, /^立春/)).toHaveText(/2\/4（日）16:27/);
 
   await chooseYear(page, 1990);
-  await expect(button(page, /^立春/)).toHaveText(/1990 年 2 月 4 日.*10:14/);
+  await expect(button(page, /^立春/)).toHaveText(/2\/4（日）10:14/);
   await expect(button(page, /\d\d:\d\d$/)).toHaveCount(24);
   await expectAccessible(page);
 });
