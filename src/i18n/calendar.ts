@@ -3,8 +3,6 @@ import { animalOf, ganzhiAt, inCycle, type LunarDate, type SolarTerm, yearPlace 
 import { eraYear, ganzhiName, lunarMonthName, monthName } from './dates';
 import { type Translate, wordLists } from './instance';
 
-export { shortDateText as monthDayText } from './dates';
-
 export function monthTitle(t: Translate, year: number, month: number): string {
   return t('calendar.month', { year, month: monthName(t, month) });
 }

@@ -10,14 +10,14 @@ test('shows the dates, ganzhi, festival, almanac and disclaimer', async () => {
   expectShown(
     '10 February 2024',
     'Saturday',
-    'Lunar Month 1, Day 1, 甲辰 year',
+    'Lunar Month 1, Day 1, 甲辰 Jiǎ-Chén year',
     'Start of Spring, day 7',
   );
   expectShown(
     'Bǐng-Yín',
     'Spring Festival',
     'Public holiday',
-    'Dog (戊戌)',
+    'Dog (戊戌 Wù-Xū)',
     'South',
     'Baleful spirits',
   );
@@ -36,7 +36,7 @@ test('the ganzhi turn on the day of 立春, and the lunar year at New Year', asy
     '甲辰',
     '丙寅',
     'Start of Spring begins at 16:27 (UTC+8)',
-    'Lunar Month 12, Day 25, 癸卯 year',
+    'Lunar Month 12, Day 25, 癸卯 Guǐ-Mǎo year',
   );
 });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card/Card';
 import { HolidayRow } from '@/components/HolidayRow/HolidayRow';
 import type { Holiday } from '@/engine';
-import { monthDayText } from '@/i18n/calendar';
+import { shortDateText } from '@/i18n/dates';
 
 import { useAppNavigation } from '../routes';
 
@@ -24,7 +24,7 @@ export const MonthHolidays = memo(function MonthHolidays({
           key={place}
           holiday={row}
           link={{
-            date: monthDayText(t, row.date),
+            date: shortDateText(t, row.date),
             onPress: () => navigation.navigate('DayDetail', { date: row.date }),
           }}
         />

@@ -8,8 +8,7 @@ import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { dayAlmanac, type IsoDate, toLunar } from '@/engine';
-import { monthDayText } from '@/i18n/calendar';
-import { lunarMonthDayText } from '@/i18n/dates';
+import { lunarMonthDayText, shortDateText } from '@/i18n/dates';
 
 import { useAppNavigation } from '../routes';
 
@@ -22,7 +21,7 @@ export const TodayCard = memo(function TodayCard({ date }: { date: IsoDate }): R
       <Card>
         <Stack row>
           <Stack wrap fill gap="tight">
-            <Text bold>{t('calendar.todayIs', { date: monthDayText(t, date) })}</Text>
+            <Text bold>{t('calendar.todayIs', { date: shortDateText(t, date) })}</Text>
             <Text size="detail" tone="secondary">
               {t('calendar.lunar', { date: lunarMonthDayText(t, toLunar(date)) })}
             </Text>
