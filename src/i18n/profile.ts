@@ -26,11 +26,8 @@ function birthTimeText(t: Translate, { birthHour, birthMinute, byDoubleHour }: B
   return clockText(birthHour * 60 + birthMinute);
 }
 
-/** Gender, date, time and place on one line. */
-export function birthSummary(t: Translate, birth: BirthData): string {
-  return [
-    t(`common.gender.${birth.gender}`),
-    `${birth.birthSolar} ${birthTimeText(t, birth)}`,
-    placeName(t, birth.placeId),
-  ].join(' · ');
+/** Gender, date, time and place on one line, unless `beforePlace` breaks it. */
+export function birthSummary(t: Translate, birth: BirthData, beforePlace = ' · '): string {
+  const when = `${birth.birthSolar} ${birthTimeText(t, birth)}`;
+  return `${t(`common.gender.${birth.gender}`)} · ${when}${beforePlace}${placeName(t, birth.placeId)}`;
 }

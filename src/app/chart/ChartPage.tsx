@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { PillarTable } from '@/components/PillarTable/PillarTable';
-import { usePageWidth } from '@/components/Screen/pageWidth';
+import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Screen } from '@/components/Screen/Screen';
 import { Text } from '@/components/Text/Text';
-import { useTextScale } from '@/components/Text/textScale';
 import type { ChartCandidate } from '@/engine';
 import { birthSummary } from '@/i18n/profile';
 import type { ChartedProfile } from '@/state/profiles';
@@ -19,9 +18,6 @@ import { ChartNotes } from './ChartNotes';
 import { TableKey } from './TableKey';
 import { useExplanation } from './useExplanation';
 
-/** In points of unenlarged text. On a narrower page the bar's buttons would squeeze the birth. */
-const ROOM_FOR_SUBTITLE = 330;
-
 export function ChartPage({ profile, chart }: ChartedProfile): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -29,17 +25,17 @@ export function ChartPage({ profile, chart }: ChartedProfile): ReactElement {
   const shown = picked && picked === chart.alternative ? picked : chart;
   const explanation = useExplanation(shown);
   const summary = birthSummary(t, profile);
-  const fitsBar = usePageWidth() / useTextScale() >= ROOM_FOR_SUBTITLE;
+  const isCramped = useIsCramped();
 
   return (
     <Screen
       title={profile.name}
-      subtitle={fitsBar ? summary : undefined}
+      subtitle={isCramped ? undefined : summary}
       editLabel={t('profile.edit')}
       onTitlePress={() => navigation.navigate('EditProfile', { profileId: profile.id })}
       actions={<ChartActions profile={profile} chart={chart} />}
     >
-      {!fitsBar && (
+      {isCramped && (
         <Text size="detail" tone="secondary">
           {summary}
         </Text>

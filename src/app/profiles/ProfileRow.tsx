@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Stack } from '@/components/Stack/Stack';
 import { birthSummary } from '@/i18n/profile';
 import type { Profile } from '@/types/profile';
@@ -17,13 +18,14 @@ interface ProfileRowProps {
 
 export function ProfileRow({ profile, onOpen, onEdit }: ProfileRowProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
 
   return (
     <Stack row gap="none">
       <Stack fill>
         <ListRow
           title={profile.name}
-          detail={birthSummary(t, profile)}
+          detail={birthSummary(t, profile, isCramped ? '\n' : undefined)}
           end={false}
           onPress={onOpen}
         >

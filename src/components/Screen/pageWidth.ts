@@ -2,6 +2,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import { useTextScale } from '../Text/textScale';
+
+/** In points of unenlarged text. */
+const ROOMY_FROM = 330;
+
 /** The width between a page's gutters. */
 export function usePageWidth(): number {
   return Math.min(useWindowDimensions().width, tokens.size.column) - 2 * tokens.space.gutter;
@@ -10,4 +15,9 @@ export function usePageWidth(): number {
 /** The width inside a card on that page. */
 export function useCardWidth(): number {
   return usePageWidth() - 2 * tokens.space.card;
+}
+
+/** The page is too narrow, for its text size, to hold a line of details beside buttons. */
+export function useIsCramped(): boolean {
+  return usePageWidth() / useTextScale() < ROOMY_FROM;
 }
