@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { z } from 'zod';
 
 import { buildChart, type Chart, CHART_RULES_VERSION } from '@/engine';
@@ -7,7 +6,7 @@ import { changesChart } from '@/rules/profile';
 import { chartSchema } from '@/types/chart';
 import { birthOf, type Profile, type ProfileFields, profileSchema } from '@/types/profile';
 
-import { type Database, storedQuery, table, useDatabase, useRecords } from './database';
+import { type Database, storedQuery, table, useDatabase, useNewestFirst } from './database';
 import { clearReading, removeReadingsOf } from './readings/removal';
 import { putSettings } from './settings';
 
@@ -93,9 +92,5 @@ export function useChart(id: string | undefined): ChartedProfile | null | undefi
 
 /** Newest first, and undefined while they load. */
 export function useProfiles(): Profile[] | undefined {
-  const { data } = useRecords(profilesTable);
-  return useMemo(
-    () => data && [...data].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-    [data],
-  );
+  return useNewestFirst(profilesTable);
 }

@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { SwipeList } from '@/components/SwipeList/SwipeList';
 import { TextBox } from '@/components/TextBox/TextBox';
-import { matchingName } from '@/rules/profile';
+import { matchingName, MOST_WITHOUT_SEARCH } from '@/rules/profile';
 import { useProfiles } from '@/state/profiles';
 import type { Profile } from '@/types/profile';
 
@@ -16,8 +16,6 @@ import { UnreadableNotice } from '../UnreadableNotice';
 import { DeleteProfileDialog } from './DeleteProfileDialog';
 import { ProfileRow } from './ProfileRow';
 import { ProfilesActions } from './ProfilesActions';
-
-const MOST_WITHOUT_SEARCH = 10;
 
 /** After a save the list is out of sight, and must not hold up the chart. */
 export function ProfilesScreen(): ReactElement {

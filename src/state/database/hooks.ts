@@ -5,7 +5,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 
 import type { Database } from './database';
 import { STORED } from './queries';
@@ -51,6 +51,15 @@ export function useRecord<T>(table: Table<T>, id: string): UseQueryResult<T | nu
 export function useRecords<T>(table: Table<T>, idPrefix = ''): UseQueryResult<T[]> {
   const db = useDatabase();
   return useQuery(storedQuery(table, idPrefix, 'list', () => db.list(table, idPrefix)));
+}
+
+/** A whole table, and undefined while it loads. */
+export function useNewestFirst<T extends { createdAt: string }>(table: Table<T>): T[] | undefined {
+  const { data } = useRecords(table);
+  return useMemo(
+    () => data && [...data].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+    [data],
+  );
 }
 
 /** Runs a function of the database, with `isPending` and `error` for the screen to show. */

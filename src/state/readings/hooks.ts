@@ -5,7 +5,7 @@ import { changesChart } from '@/rules/profile';
 import { birthOf } from '@/types/profile';
 import type { Message, Pairing, Partner, Reading, Thread } from '@/types/reading';
 
-import { storedQuery, useDatabase, useRecord, useRecords } from '../database';
+import { storedQuery, useDatabase, useNewestFirst, useRecord } from '../database';
 import { type Job, useJob } from '../jobs';
 import { profilesTable } from '../profiles';
 import {
@@ -30,11 +30,7 @@ export function usePairing(id: string): Pairing | null | undefined {
 
 /** Newest first, and undefined while they load. */
 export function usePairings(): Pairing[] | undefined {
-  const { data } = useRecords(pairingsTable);
-  return useMemo(
-    () => data && [...data].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-    [data],
-  );
+  return useNewestFirst(pairingsTable);
 }
 
 function useHasChanged(profileId: string, { birth }: Partner): boolean {

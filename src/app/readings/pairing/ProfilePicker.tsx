@@ -5,10 +5,8 @@ import { Field } from '@/components/Field/Field';
 import type { Option } from '@/components/OptionSheet/OptionSheet';
 import { Select } from '@/components/Select/Select';
 import { birthSummary } from '@/i18n/profile';
-import { matchingName } from '@/rules/profile';
+import { matchingName, MOST_WITHOUT_SEARCH } from '@/rules/profile';
 import type { Profile } from '@/types/profile';
-
-const MOST_WITHOUT_SEARCH = 10;
 
 interface ProfilePickerProps {
   label: string;
