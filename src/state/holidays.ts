@@ -69,6 +69,8 @@ function queriesFor(
       queryKey: ['holidays', region, year, today],
       queryFn: () => fetchYear(db, region, year),
       staleTime: Infinity,
+      // Each month page asks as it mounts, and must not repeat a request that has just failed.
+      retryOnMount: false,
       enabled,
     },
   ];

@@ -134,14 +134,13 @@ test.each([
   ['of another year', [EXAMPLE]],
   ['malformed', [{ date: 'soon' }]],
   ['the same', holidays('TW', 2026)],
-])('a fetched year that is %s changes nothing', async (kind, rows) => {
+])('a fetched year that is %s changes nothing', async (_, rows) => {
   serve(rows);
   await openOn('2026-09-16');
   await waitFor(() => expect(backend).toHaveBeenCalled());
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
-  // A failed year is asked for again by a page that mounts later. An answered one never is.
-  expect(backend.mock.calls.length).toBeLessThanOrEqual(kind === 'malformed' ? 3 : 1);
+  expect(backend).toHaveBeenCalledTimes(1);
   expect(backend.mock.lastCall[0]).toBe('/holidays?region=TW&year=2026');
   expect(inkOf('28 September')).toHaveStyle(RED);
   expect(await (await storedData()).ids(holidaysTable)).toEqual([]);
