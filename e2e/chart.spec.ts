@@ -20,6 +20,7 @@ import {
   profileRecords,
   startProfile,
 } from './profiles';
+import { goOffline } from './readings';
 
 async function openExample(page, options = {}, changed = {}) {
   await openApp(page, { ...options, records: profileRecords(exampleProfile(changed)) });
@@ -82,8 +83,9 @@ test('a star, a relation and an extra pillar each explain themselves', async ({ 
   await expect(dialog(page).getByRole('heading')).toContainText('胎元');
 });
 
-test('strength, and a luck period with its years and months', async ({ page }) => {
+test('strength, and a luck period with its years and months, offline', async ({ page }) => {
   await openExample(page, { today: '2026-09-16' });
+  await goOffline(page);
   await button(page, /五行強弱.*身強 · 偏財格/).click();
   await expect(
     page.getByRole('img', { name: '木 4.0%、火 21.8%、土 52.4%、金 8.7%、水 13.1%' }),
