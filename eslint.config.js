@@ -8,6 +8,7 @@ const LAYERS = [
   ['app'],
   ['components', 'state'],
   ['services'],
+  ['explain'],
   ['i18n', 'rules'],
   ['types'],
   ['engine'],

@@ -47,7 +47,7 @@ module.exports = {
   testTimeout: 180_000,
   projects: [
     onNode('node', [
-      '<rootDir>/src/{engine,i18n,rules,types}/**/*.test.ts',
+      '<rootDir>/src/{engine,explain,i18n,rules,types}/**/*.test.ts',
       '<rootDir>/{server,scripts,plugins}/**/*.test.ts',
     ]),
     onPhone('ios'),

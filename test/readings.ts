@@ -1,7 +1,7 @@
 /** Stored records of readings, pairings and passes, by key, to seed a test. */
 import { randomUUID } from 'node:crypto';
 
-import { NO_ENTITLEMENTS } from '@/types/store';
+import { NO_ENTITLEMENTS } from '@/types/purchases';
 
 import { FIXED } from './standIn';
 

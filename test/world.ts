@@ -2,7 +2,7 @@
 import { BackendError } from '@/services/backend';
 import { localBilling } from '@/services/billing/localBilling';
 import { createQueryClient, openDatabase } from '@/state/database';
-import { confirmOrders } from '@/state/store/purchases';
+import { confirmOrders } from '@/state/purchases/purchases';
 
 import { memoryStore } from './memoryStore';
 

@@ -1,5 +1,5 @@
 import { type Complement, dayMasterOf, elementOf, type Gift, shareOf, tenGodOf } from '@/engine';
-import { placeName } from '@/i18n/chart/phrases';
+import { placeName } from '@/explain/chart/phrases';
 import type { Passage } from '@/types/contract';
 
 import { type Pair, wordedType } from './pair';

@@ -5,8 +5,8 @@ import {
   type Relation,
   type RelationKind,
 } from '@/engine';
-import { relationName } from '@/i18n/chart';
-import { placeName } from '@/i18n/chart/phrases';
+import { relationName } from '@/explain/chart';
+import { placeName } from '@/explain/chart/phrases';
 import type { Passage } from '@/types/contract';
 
 import type { Subject } from './subject';

@@ -1,5 +1,5 @@
 import type { Branch, Element, Ganzhi, PillarName, Side, Stem } from '@/engine';
-import { listed } from '@/i18n/chart/phrases';
+import { listed } from '@/explain/chart/phrases';
 import { ganzhiName, spelled } from '@/i18n/dates';
 import { type Translate, translator } from '@/i18n/instance';
 import type { Passage } from '@/types/contract';

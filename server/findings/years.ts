@@ -13,7 +13,7 @@ import {
   type Relation,
   YEARS_A_PERIOD,
 } from '@/engine';
-import { placeName } from '@/i18n/chart/phrases';
+import { placeName } from '@/explain/chart/phrases';
 import type { Passage } from '@/types/contract';
 
 import { citeRelation, MOODS } from './relations';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
-import { CrashGuard } from '@/components/CrashGuard/CrashGuard';
+import { CrashGuard } from './CrashGuard/CrashGuard';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { Screen } from '@/components/Screen/Screen';
 

@@ -12,6 +12,6 @@ export function errorText(t: Translate, error: unknown): string | undefined {
   if (error instanceof BackendError) {
     return t(error.code ? `refusals.${error.code}` : `reading.failure.${error.kind}`);
   }
-  if (error instanceof BillingError) return t(`store.failure.${error.kind}`);
+  if (error instanceof BillingError) return t(`purchases.failure.${error.kind}`);
   return t(error instanceof SaveError ? 'errors.saveFailed' : 'errors.unexpected');
 }

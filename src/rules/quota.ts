@@ -1,6 +1,6 @@
 import { limits } from '@/config';
 import type { Target } from '@/types/contract';
-import type { Entitlements } from '@/types/store';
+import type { Entitlements } from '@/types/purchases';
 
 const QUOTAS = {
   profile: { count: 'freeReadingsUsed', paid: 'quotaProfileIds', total: limits.freeReadings },

@@ -5,8 +5,8 @@ import { deviceStorage } from '@/services/storage';
 import { createQueryClient, type Database, ONLY, openDatabase, recordQuery } from './database';
 import { deviceSession } from './session';
 import { settingsTable } from './settings';
-import { confirmOrders } from './store/purchases';
-import { entitlementsTable } from './store/tables';
+import { confirmOrders } from './purchases/purchases';
+import { entitlementsTable } from './purchases/tables';
 
 export interface AppState {
   db: Database;

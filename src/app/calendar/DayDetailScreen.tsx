@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
-import { DayAdvice } from '@/components/DayAdvice/DayAdvice';
-import { DayLeaf } from '@/components/DayLeaf/DayLeaf';
+import { DayAdvice } from './DayAdvice/DayAdvice';
+import { DayLeaf } from './DayLeaf/DayLeaf';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
-import { HolidayRow } from '@/components/HolidayRow/HolidayRow';
-import { HourTable } from '@/components/HourTable/HourTable';
+import { HolidayRow } from './HolidayRow/HolidayRow';
+import { HourTable } from './HourTable/HourTable';
 import { NextFrame } from '@/components/NextFrame/NextFrame';
 import { Notice } from '@/components/Notice/Notice';
-import { PagedPaper } from '@/components/PagedPaper/PagedPaper';
-import { type Turn, useSwipe } from '@/components/PagedPaper/useSwipe';
+import { PagedPaper } from './PagedPaper/PagedPaper';
+import { type Turn, useSwipe } from './PagedPaper/useSwipe';
 import { Screen } from '@/components/Screen/Screen';
 import {
   calendarDay,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
-import { DayFact } from '@/components/DayFact/DayFact';
+import { DayFact } from './DayFact/DayFact';
 import { Stack } from '@/components/Stack/Stack';
 import { type DayAlmanac, keysOf } from '@/engine';
 import { clashName, wordList } from '@/i18n/almanac';

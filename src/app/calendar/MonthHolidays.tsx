@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
-import { HolidayRow } from '@/components/HolidayRow/HolidayRow';
+import { HolidayRow } from './HolidayRow/HolidayRow';
 import type { Holiday } from '@/engine';
 import { shortDateText } from '@/i18n/dates';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MonthGrid, useCellRoom } from '@/components/MonthGrid/MonthGrid';
+import { MonthGrid, useCellRoom } from './MonthGrid/MonthGrid';
 import type { IsoDate } from '@/engine';
 
 import { cellContent } from './cellContent';

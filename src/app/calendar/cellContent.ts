@@ -1,4 +1,4 @@
-import type { DayCellContent } from '@/components/DayCell/DayCell';
+import type { DayCellContent } from './DayCell/DayCell';
 import {
   dateParts,
   dayNumberOf,

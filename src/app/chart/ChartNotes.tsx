@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet/Sheet';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import type { ChartCandidate, ChartNote } from '@/engine';
-import { noteText } from '@/i18n/chart';
+import { noteText } from '@/explain/chart';
 import { lunarDateText } from '@/i18n/dates';
 import type { Profile } from '@/types/profile';
 

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card/Card';
 import { GlyphRun } from '@/components/GlyphRun/GlyphRun';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
-import { Tile } from '@/components/Tile/Tile';
+import { Tile } from './Tile/Tile';
 import { EXTRA_PILLARS } from '@/engine';
 
 import type { ExplainedProps } from './useExplanation';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FlowStrip } from '@/components/FlowStrip/FlowStrip';
+import { FlowStrip } from './FlowStrip/FlowStrip';
 import { FoldCard } from '@/components/FoldCard/FoldCard';
 import { NextFrame } from '@/components/NextFrame/NextFrame';
 import { Notice } from '@/components/Notice/Notice';
@@ -14,7 +14,7 @@ import {
   monthlyFlows,
   monthlyFlowStart,
 } from '@/engine';
-import { luckKey, luckSummary } from '@/i18n/chart';
+import { luckKey, luckSummary } from '@/explain/chart';
 import { shortDateText } from '@/i18n/dates';
 import { useToday } from '@/state/today';
 

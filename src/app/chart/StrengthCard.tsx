@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
-import { ElementBars } from '@/components/ElementBars/ElementBars';
+import { ElementBars } from './ElementBars/ElementBars';
 import { FoldCard } from '@/components/FoldCard/FoldCard';
 import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
-import { strengthReason, strengthSummary } from '@/i18n/chart';
+import { strengthReason, strengthSummary } from '@/explain/chart';
 
 import type { ExplainedProps } from './useExplanation';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExplanationSheet } from '@/components/ExplanationSheet/ExplanationSheet';
 import type { ChartCandidate } from '@/engine';
-import { explain, type Topic } from '@/i18n/chart';
+import { explain, type Topic } from '@/explain/chart';
 
 /** What a part of the chart screen is given. */
 export interface ExplainedProps {

@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Segmented, type SegmentedProps } from '@/components/Segmented/Segmented';
 import { Text } from '@/components/Text/Text';
 import { examineBirth } from '@/engine';
-import { noteText } from '@/i18n/chart';
+import { noteText } from '@/explain/chart';
 import { type BirthData, birthOf } from '@/types/profile';
 
 import type { FormProps } from './form';

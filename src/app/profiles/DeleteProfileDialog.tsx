@@ -9,7 +9,7 @@ import { pairingsWith } from '@/state/readings/removal';
 import type { Profile } from '@/types/profile';
 
 import { DeleteDialog } from '../DeleteDialog';
-import { PassWarning } from '../readings/store/PassWarning';
+import { PassWarning } from '../purchases/PassWarning';
 
 interface DeleteProfileDialogProps {
   profile: Profile;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClockField } from '@/components/ClockField/ClockField';
+import { ClockField } from './ClockField/ClockField';
 import { Field } from '@/components/Field/Field';
 import { Segmented } from '@/components/Segmented/Segmented';
 import { Select } from '@/components/Select/Select';

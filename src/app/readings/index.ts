@@ -3,7 +3,7 @@ import { PairingHistoryScreen } from './pairing/PairingHistoryScreen';
 import { PairingResultScreen } from './pairing/PairingResultScreen';
 import { PairingSetupScreen } from './pairing/PairingSetupScreen';
 import { ReadingScreen } from './reading/ReadingScreen';
-import { PaywallScreen } from './store/PaywallScreen';
+import { PaywallScreen } from '../purchases/PaywallScreen';
 
 export const readingScreens: StackScreens = {
   Reading: ReadingScreen,

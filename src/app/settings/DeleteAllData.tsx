@@ -7,7 +7,7 @@ import { deleteAllData } from '@/state/deleteAllData';
 import { useSession } from '@/state/session';
 
 import { DeleteDialog } from '../DeleteDialog';
-import { PassWarning } from '../readings/store/PassWarning';
+import { PassWarning } from '../purchases/PassWarning';
 
 export function DeleteAllData({ onDeleted }: { onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();

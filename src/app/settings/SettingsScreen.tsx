@@ -6,7 +6,7 @@ import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Screen } from '@/components/Screen/Screen';
 
-import { PurchasesCard } from '../readings/store/PurchasesCard';
+import { PurchasesCard } from '../purchases/PurchasesCard';
 import type { RouteProps } from '../routes';
 import { UnreadableNotice } from '../UnreadableNotice';
 import { DeleteAllData } from './DeleteAllData';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { FoldCard } from '@/components/FoldCard/FoldCard';
-import { HexagramFigure } from '@/components/HexagramFigure/HexagramFigure';
+import { HexagramFigure } from './HexagramFigure/HexagramFigure';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import type { Divination, Hexagram, LinePosition } from '@/engine';

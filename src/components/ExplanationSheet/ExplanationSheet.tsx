@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Explanation } from '@/i18n/chart';
+import type { Explanation } from '@/explain/chart';
 
 import { MarkedText } from '../MarkedText/MarkedText';
 import { NaturePill } from '../NaturePill/NaturePill';

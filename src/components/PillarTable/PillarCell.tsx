@@ -10,7 +10,7 @@ import {
   spiritNature,
   type Stem,
 } from '@/engine';
-import type { Topic } from '@/i18n/chart';
+import type { Topic } from '@/explain/chart';
 import { pinyinOf, spelled } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 import { tokens } from '@/tokens';

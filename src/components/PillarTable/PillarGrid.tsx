@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Pillar, PillarName } from '@/engine';
-import type { Topic } from '@/i18n/chart';
+import type { Topic } from '@/explain/chart';
 
 import { Card } from '../Card/Card';
 import { Text } from '../Text/Text';

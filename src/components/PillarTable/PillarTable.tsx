@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { type ChartCandidate, PILLAR_NAMES } from '@/engine';
-import type { Topic } from '@/i18n/chart';
+import type { Topic } from '@/explain/chart';
 import { languageOf } from '@/i18n/instance';
 
 import { usePageWidth } from '../Screen/pageWidth';

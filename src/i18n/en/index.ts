@@ -15,7 +15,7 @@ import { profile } from './profile';
 import { reading } from './reading';
 import { refusals } from './refusals';
 import { settings } from './settings';
-import { store } from './store';
+import { purchases } from './purchases';
 import { terms } from './terms';
 import { tools } from './tools';
 
@@ -37,7 +37,7 @@ export const en = {
   reading,
   refusals,
   settings,
-  store,
+  purchases,
   terms,
   tools,
 };

@@ -1,5 +1,5 @@
 import { type ChartCandidate, ELEMENT_KEYS, ELEMENTS, ganzhiText, type LuckPeriod } from '@/engine';
-import { luckKey, luckSummary, noteText, strengthReason, strengthSummary } from '@/i18n/chart';
+import { luckKey, luckSummary, noteText, strengthReason, strengthSummary } from '@/explain/chart';
 import { lunarDateText, pinyinOf } from '@/i18n/dates';
 import { languageOf, type Translate } from '@/i18n/instance';
 import { birthSummary } from '@/i18n/profile';

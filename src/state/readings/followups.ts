@@ -6,8 +6,8 @@ import type { Message } from '@/types/reading';
 import type { Database } from '../database';
 import { runJob } from '../jobs';
 import { type Session, timestamp } from '../session';
-import { confirmOrders, isOrderFor } from '../store/purchases';
-import { readOrders, readPasses } from '../store/tables';
+import { confirmOrders, isOrderFor } from '../purchases/purchases';
+import { readOrders, readPasses } from '../purchases/tables';
 import { type Asking, exchange, type Outcome } from './exchange';
 import { findTarget, readSubject } from './subject';
 import {

@@ -4,7 +4,7 @@ import type { Target } from '@/types/contract';
 import { ONLY, type Reader } from '../database';
 import { runJob } from '../jobs';
 import { type Session, timestamp } from '../session';
-import { entitlementsTable, readEntitlements, readPasses } from '../store/tables';
+import { entitlementsTable, readEntitlements, readPasses } from '../purchases/tables';
 import { type Asking, exchange, type Outcome } from './exchange';
 import { readSubject } from './subject';
 import { requestId } from './tables';

@@ -2,7 +2,7 @@
 import type { Pairing } from '@/types/reading';
 
 import type { Database, Transaction } from '../database';
-import { passesTable } from '../store/tables';
+import { passesTable } from '../purchases/tables';
 import {
   messagesTable,
   pairingsTable,

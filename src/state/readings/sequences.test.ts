@@ -7,9 +7,9 @@ import fc from 'fast-check';
 import { BackendError } from '@/services/backend';
 
 import { deleteProfile, profilesTable, saveProfile } from '../profiles';
-import { buy } from '../store/purchases';
-import { restore } from '../store/restore';
-import { passesTable, readEntitlements, readOrders } from '../store/tables';
+import { buy } from '../purchases/purchases';
+import { restore } from '../purchases/restore';
+import { passesTable, readEntitlements, readOrders } from '../purchases/tables';
 import { ask } from './followups';
 import { generate } from './generate';
 import { analyse, createPairing, pairingTarget } from './pairings';

@@ -12,7 +12,7 @@ import type { Pairing } from '@/types/reading';
 import { DeleteDialog } from '../../DeleteDialog';
 import type { RouteProps } from '../../routes';
 import { UnreadableNotice } from '../../UnreadableNotice';
-import { PassWarning } from '../store/PassWarning';
+import { PassWarning } from '../../purchases/PassWarning';
 import { pairingName } from '../wording';
 import { PairingRow } from './PairingRow';
 

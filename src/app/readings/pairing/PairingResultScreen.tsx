@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
-import { PassageCard } from '@/components/PassageCard/PassageCard';
-import { ScoreGauge } from '@/components/ScoreGauge/ScoreGauge';
+import { PassageCard } from '../PassageCard/PassageCard';
+import { ScoreGauge } from '../ScoreGauge/ScoreGauge';
 import { useIsOutdated, usePairing } from '@/state/readings/hooks';
 import type { Pairing } from '@/types/reading';
 

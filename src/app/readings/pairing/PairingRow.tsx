@@ -8,7 +8,7 @@ import { Stack } from '@/components/Stack/Stack';
 import { useIsOutdated } from '@/state/readings/hooks';
 import type { Pairing } from '@/types/reading';
 
-import { PassBadge } from '../store/PassBadge';
+import { PassBadge } from '../../purchases/PassBadge';
 import { bothNames, dayText } from '../wording';
 
 interface PairingRowProps {

@@ -19,7 +19,7 @@ import type { Profile } from '@/types/profile';
 
 import { errorText } from '../../errorText';
 import { type RouteProps, useAppNavigation } from '../../routes';
-import { QuotaText } from '../store/QuotaText';
+import { QuotaText } from '../../purchases/QuotaText';
 import { CostNote } from '../text/CostNote';
 import { pairingName } from '../wording';
 import { HistoryButton } from './PairingButtons';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip/Chip';
 import { Stack } from '@/components/Stack/Stack';
 import { useReading } from '@/state/readings/hooks';
-import { usePass } from '@/state/store/hooks';
+import { usePass } from '@/state/purchases/hooks';
 
-import { PassBadge } from '../store/PassBadge';
+import { PassBadge } from '../../purchases/PassBadge';
 
 export function ProfileBadges({ profileId }: { profileId: string }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PassageCard } from '@/components/PassageCard/PassageCard';
+import { PassageCard } from '../PassageCard/PassageCard';
 import { useRecord } from '@/state/database';
 import { profilesTable } from '@/state/profiles';
 import { useReading } from '@/state/readings/hooks';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
 import { needsSlot, quotaOf } from '@/rules/quota';
-import { useEntitlements, usePass } from '@/state/store/hooks';
+import { useEntitlements, usePass } from '@/state/purchases/hooks';
 import type { Target } from '@/types/contract';
 
 /** What pressing Generate or Analyse uses up, and what it sends. */
@@ -16,7 +16,7 @@ export function CostNote(target: Target): ReactElement {
 
   return (
     <>
-      <Notice>{t(`store.cost.${cost}`)}</Notice>
+      <Notice>{t(`purchases.cost.${cost}`)}</Notice>
       <Notice>{t(`reading.sent.${target.kind}`)}</Notice>
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
-import { Progress } from '@/components/Progress/Progress';
+import { Progress } from '../Progress/Progress';
 import { Text } from '@/components/Text/Text';
 import { generate } from '@/state/readings/generate';
 import { useGeneration } from '@/state/readings/hooks';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip/Chip';
 import { Stack } from '@/components/Stack/Stack';
 import { quotaOf } from '@/rules/quota';
-import { useEntitlements } from '@/state/store/hooks';
+import { useEntitlements } from '@/state/purchases/hooks';
 import type { Target, WriterKind } from '@/types/contract';
 
-import { PassBadge } from '../store/PassBadge';
+import { PassBadge } from '../../purchases/PassBadge';
 import { byline } from '../wording';
 
 interface LabelsProps {
@@ -23,7 +23,7 @@ export function Labels({ target, written }: LabelsProps): ReactElement {
   return (
     <Stack wrap gap="tight">
       {written && <Chip label={byline(t, written.writer, written.createdAt)} />}
-      <Chip label={t(`store.quota.${target.kind}`, { ...quota })} />
+      <Chip label={t(`purchases.quota.${target.kind}`, { ...quota })} />
       <PassBadge targetId={target.id} />
     </Stack>
   );

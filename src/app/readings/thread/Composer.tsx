@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
-import { LockedBox } from '@/components/LockedBox/LockedBox';
+import { LockedBox } from '../LockedBox/LockedBox';
 import { Notice } from '@/components/Notice/Notice';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Stack } from '@/components/Stack/Stack';
@@ -12,7 +12,7 @@ import { limits } from '@/config';
 import { useChange } from '@/state/database';
 import { ask, saveDraft } from '@/state/readings/followups';
 import { useAnswering, useThread } from '@/state/readings/hooks';
-import { usePass } from '@/state/store/hooks';
+import { usePass } from '@/state/purchases/hooks';
 import { questionSchema } from '@/types/contract';
 import { countCharacters } from '@/types/text';
 

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Bubble } from '@/components/Bubble/Bubble';
+import { Bubble } from '../Bubble/Bubble';
 import { Card } from '@/components/Card/Card';
-import { Paragraphs } from '@/components/Paragraphs/Paragraphs';
+import { Paragraphs } from '../Paragraphs/Paragraphs';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import type { Message } from '@/types/reading';

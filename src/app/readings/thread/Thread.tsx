@@ -5,15 +5,15 @@ import type { LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
-import { Progress } from '@/components/Progress/Progress';
+import { Progress } from '../Progress/Progress';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { limits } from '@/config';
 import { useAnswering, useLastMessages, useThread } from '@/state/readings/hooks';
-import { usePass } from '@/state/store/hooks';
+import { usePass } from '@/state/purchases/hooks';
 
 import { type PassOffer, useAppNavigation } from '../../routes';
-import { PassBadge } from '../store/PassBadge';
+import { PassBadge } from '../../purchases/PassBadge';
 import { MessageView } from './MessageView';
 
 const PAGE = 10;
@@ -55,7 +55,7 @@ export function Thread({
             <PassBadge targetId={id} />
             <Button
               kind="plain"
-              label={t('store.pass.extend')}
+              label={t('purchases.pass.extend')}
               onPress={() => navigation.navigate('Paywall', offer)}
             />
           </Stack>

@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text/Text';
+import { styles } from './AdBanner.styles';
+
+/** What an ad vendor's adapter provides: a banner that needs nothing from the app. */
+export type AdBanner = ComponentType;
+
+/** Marks the banner's place, and asks nothing of the network. */
+export const LocalAdBanner: AdBanner = () => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.banner}>
+      <Text size="small" tone="secondary">
+        {t('common.ad')}
+      </Text>
+    </View>
+  );
+};

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { tokens } from '@/tokens';
+
+import { Icon, type IconName } from '@/components/Icon/Icon';
+import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import { inks, styles } from './PagedPaper.styles';
+import type { Swipe, Turn } from './useSwipe';
+
+export interface PagedPaperProps {
+  /** Stands between the two arrows. */
+  caption: string;
+  swipe: Swipe;
+  children: ReactNode;
+}
+
+/** A paper card whose page turns by a swipe, or by its arrows. */
+export function PagedPaper({ caption, swipe, children }: PagedPaperProps): ReactElement {
+  const { gesture, offset, previous, next, isDragging } = swipe;
+  const drawnAside = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const arrow = (icon: IconName, { label, onTurn }: Turn): ReactElement => (
+    <Tap
+      aria-label={label}
+      disabled={!onTurn}
+      onPress={() => isDragging() || onTurn?.()}
+      style={styles.arrow}
+    >
+      <Icon name={icon} size={20} color={tokens.paper.faint} />
+    </Tap>
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View style={styles.paper}>
+        <View style={styles.head}>
+          {arrow('chevron-back', previous)}
+          <Text center size="detail" maxScale={BAR_MAX_SCALE} style={[styles.caption, inks.faint]}>
+            {caption}
+          </Text>
+          {arrow('chevron-forward', next)}
+        </View>
+        <Animated.View style={drawnAside}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+import { useRecord } from '@/state/database';
+import { profilesTable } from '@/state/profiles';
+import { usePairing } from '@/state/readings/hooks';
+import { useActivePasses, useEntitlements } from '@/state/purchases/hooks';
+import type { Pass } from '@/types/purchases';
+
+import { useAppNavigation } from '../routes';
+import { dayText, pairingName } from '../readings/wording';
+import { PassBadge } from './PassBadge';
+import { QuotaText } from './QuotaText';
+import { RestorePurchases } from './RestorePurchases';
+import { UnconfirmedOrders } from './UnconfirmedOrders';
+
+/** The purchase status in Settings. */
+export function PurchasesCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { adsRemoved } = useEntitlements();
+  const passes = useActivePasses();
+
+  return (
+    <Card title={t('purchases.purchases')}>
+      <Text>{t(adsRemoved ? 'purchases.ads.removed' : 'purchases.ads.shown')}</Text>
+      <QuotaText kind="profile" />
+      <QuotaText kind="pairing" />
+      {passes.length === 0 && <Text>{t('purchases.pass.none')}</Text>}
+      {passes.map((pass) => (
+        <PassLine key={pass.targetId} pass={pass} />
+      ))}
+      <UnconfirmedOrders />
+      <Button
+        kind="outline"
+        label={t('purchases.open')}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+      <RestorePurchases />
+    </Card>
+  );
+}
+
+function PassLine({ pass: { targetId, expiresAt } }: { pass: Pass }): ReactElement {
+  const { t } = useTranslation();
+  const { data: profile } = useRecord(profilesTable, targetId);
+  const pairing = usePairing(targetId);
+  const name = pairing ? pairingName(t, pairing.profileSnapshot, pairing.type) : profile?.name;
+
+  return (
+    <Stack gap="tight">
+      <Text>{name}</Text>
+      <Stack wrap gap="tight">
+        <PassBadge targetId={targetId} />
+        <Text size="small" tone="secondary">
+          {t('purchases.pass.until', { date: dayText(t, expiresAt) })}
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/Text/Text';
+import { quotaOf } from '@/rules/quota';
+import { useEntitlements } from '@/state/purchases/hooks';
+import type { Target } from '@/types/contract';
+
+export function QuotaText({ kind }: Pick<Target, 'kind'>): ReactElement {
+  const { t } = useTranslation();
+  return <Text>{t(`purchases.quota.${kind}`, { ...quotaOf(useEntitlements(), kind) })}</Text>;
+}

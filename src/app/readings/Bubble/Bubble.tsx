@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text/Text';
+import { styles } from './Bubble.styles';
+
+/** What the user said. */
+export function Bubble({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.bubble}>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+}

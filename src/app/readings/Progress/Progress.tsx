@@ -1,0 +1,36 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+
+export interface ProgressProps {
+  label: string;
+  /** In milliseconds since 1970. */
+  startedAt: number;
+}
+
+/** A wait of unknown length, with the seconds so far. */
+export function Progress({ label, startedAt }: ProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <Stack row>
+      <ActivityIndicator aria-label={t('common.loading')} color={tokens.color.accent} />
+      <Stack fill gap="none">
+        <Text aria-live="polite">{label}</Text>
+        <Text size="detail" tone="secondary">
+          {t('reading.waited', { seconds: Math.max(0, Math.round((now - startedAt) / 1000)) })}
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}
