@@ -23,8 +23,8 @@ export interface PassOffer {
 export type Routes = {
   Tabs: undefined;
   DayDetail: { date: IsoDate };
-  /** With no profile, it opens on the form for a new one. */
-  Chart: { profileId: string } | undefined;
+  Chart: { profileId: string };
+  NewProfile: undefined;
   EditProfile: { profileId: string };
   Divination: undefined;
   SolarTerms: undefined;

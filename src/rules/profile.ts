@@ -1,8 +1,14 @@
 import { type Birth, buildChart } from '@/engine';
+import type { Profile } from '@/types/profile';
 
 /** Whether an edit counts as changing the birth data. Taiwan for Taipei, say, does not. */
 export function changesChart(before: Birth, after: Birth): boolean {
   return JSON.stringify(buildChart(before)) !== JSON.stringify(buildChart(after));
+}
+
+/** The people whom the almanac speaks of. */
+export function isFamily({ isOwn, group = '家人' }: Pick<Profile, 'isOwn' | 'group'>): boolean {
+  return isOwn === true || group === '家人';
 }
 
 /** A longer list of profiles offers a search by name. */

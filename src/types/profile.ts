@@ -4,6 +4,9 @@ import { type Birth, FIRST_DATE, LAST_DATE, PLACE_IDS, PLACES } from '@/engine';
 
 import { birthFields } from './chart';
 
+/** The groups that the app names in each language. */
+export const GROUPS = ['家人', '朋友', '客戶'] as const;
+
 export const profileSchema = z.object({
   id: z.uuid(),
   name: z.string().min(1),
@@ -21,6 +24,12 @@ export const profileSchema = z.object({
   repeatedHour: birthFields.repeatedHour,
   placeId: z.enum(PLACE_IDS),
   trueSolarTime: z.boolean(),
+  /** One of `GROUPS`, or the user's own word. */
+  group: z.string().optional(),
+  /** Private: it is never sent. */
+  note: z.string().optional(),
+  /** True of one profile at most: the user's own. */
+  isOwn: z.boolean().optional(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });

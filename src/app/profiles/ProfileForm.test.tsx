@@ -8,7 +8,7 @@ import { profilesTable } from '@/state/profiles';
 const storedProfiles = async () => (await storedData()).list(profilesTable);
 
 async function enterPerson(name = 'Example') {
-  await openApp('Chart');
+  await openApp('NewProfile');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
   await press('Male', 'radio');
 }

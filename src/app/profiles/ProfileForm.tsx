@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
@@ -31,11 +31,9 @@ const TYPICAL_BIRTH_YEAR = 1980;
 
 interface ProfileFormProps {
   editing?: Profile;
-  /** Told of each state of the form that could be saved. */
-  onComplete?: (fields: ProfileFields) => void;
 }
 
-export function ProfileForm({ editing, onComplete }: ProfileFormProps): ReactElement {
+export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const { lastPlaceId = languageOf(t) === 'zh-Hans' ? 'mainland-china' : 'taiwan' } = useSettings();
   const [start] = useState(() => (editing ? draftOfProfile(editing) : newDraft(lastPlaceId)));
@@ -46,9 +44,6 @@ export function ProfileForm({ editing, onComplete }: ProfileFormProps): ReactEle
   const { save, isSaving, error, warning } = useSaveProfile(editing);
 
   const { problems, moment, fields } = useMemo(() => reviewDraft(draft), [draft]);
-  useEffect(() => {
-    if (fields) onComplete?.(fields);
-  }, [fields, onComplete]);
   const shownFor = useRef(JSON.stringify(moment));
   const form = {
     draft,

@@ -17,7 +17,7 @@ export function ProfilesActions(): ReactElement {
       <IconButton
         icon="add"
         label={t('profile.add')}
-        onPress={() => navigation.navigate('Chart')}
+        onPress={() => navigation.navigate('NewProfile')}
       />
     </>
   );

@@ -67,7 +67,10 @@ const ProfileList = memo(function ProfileList({
                 title={t('profile.empty.title')}
                 body={t('profile.empty.body')}
               >
-                <Button label={t('profile.add')} onPress={() => navigation.navigate('Chart')} />
+                <Button
+                  label={t('profile.add')}
+                  onPress={() => navigation.navigate('NewProfile')}
+                />
               </EmptyState>
             )
           }

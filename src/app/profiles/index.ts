@@ -1,7 +1,10 @@
 import type { StackScreens } from '../routes';
 import { EditProfileScreen } from './EditProfileScreen';
+import { NewProfileScreen } from './NewProfileScreen';
 
-export { ProfileForm } from './ProfileForm';
 export { ProfilesScreen } from './ProfilesScreen';
 
-export const profileScreens: StackScreens = { EditProfile: EditProfileScreen };
+export const profileScreens: StackScreens = {
+  NewProfile: NewProfileScreen,
+  EditProfile: EditProfileScreen,
+};

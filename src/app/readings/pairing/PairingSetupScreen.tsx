@@ -41,7 +41,7 @@ export function PairingSetupScreen({
             title={t('pairing.tooFew.title')}
             body={t('pairing.tooFew.body')}
           >
-            <Button label={t('profile.add')} onPress={() => navigation.navigate('Chart')} />
+            <Button label={t('profile.add')} onPress={() => navigation.navigate('NewProfile')} />
           </EmptyState>
         ) : (
           <PairForm profiles={profiles} firstId={route.params?.profileId} />
