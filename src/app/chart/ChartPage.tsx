@@ -2,11 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
+import { useExplanation } from '@/components/ExplanationSheet/useExplanation';
 import { PillarTable } from '@/components/PillarTable/PillarTable';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Screen } from '@/components/Screen/Screen';
 import { Text } from '@/components/Text/Text';
 import type { ChartCandidate } from '@/engine';
+import { explain, type Topic } from '@/explain/chart';
 import { birthSummary } from '@/i18n/profile';
 import type { ChartedProfile } from '@/state/profiles';
 
@@ -16,14 +18,13 @@ import { ChartActions } from './ChartActions';
 import { ChartCards } from './ChartCards';
 import { ChartNotes } from './ChartNotes';
 import { TableKey } from './TableKey';
-import { useExplanation } from './useExplanation';
 
 export function ChartPage({ profile, chart }: ChartedProfile): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [picked, setPicked] = useState<ChartCandidate>();
   const shown = picked && picked === chart.alternative ? picked : chart;
-  const explanation = useExplanation(shown);
+  const explanation = useExplanation((topic: Topic) => explain(t, shown, topic));
   const summary = birthSummary(t, profile);
   const isCramped = useIsCramped();
 

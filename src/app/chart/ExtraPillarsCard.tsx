@@ -8,7 +8,7 @@ import { Text } from '@/components/Text/Text';
 import { Tile } from './Tile/Tile';
 import { EXTRA_PILLARS } from '@/engine';
 
-import type { ExplainedProps } from './useExplanation';
+import type { ExplainedProps } from './explained';
 
 export function ExtraPillarsCard({ chart, onExplain }: ExplainedProps): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FlowStrip } from './FlowStrip/FlowStrip';
 import { FoldCard } from '@/components/FoldCard/FoldCard';
-import { NextFrame } from '@/components/NextFrame/NextFrame';
 import { Notice } from '@/components/Notice/Notice';
 import {
   animalOf,
@@ -68,24 +67,22 @@ function Flows({ chart }: LuckProps): ReactElement {
         selected={picked.period}
         onSelect={(index) => setPicked({ period: index })}
       />
-      <NextFrame>
-        <FlowStrip
-          key={`years ${picked.period}`}
-          title={t('chart.luck.years')}
-          items={years}
-          captions={(flow) => [String(flow.year), t(`cycle.animal.${animalOf(flow.branch)}`)]}
-          present={presentYear}
-          selected={yearIndex}
-          onSelect={(index) => setPicked({ ...picked, year: index })}
-        />
-        <FlowStrip
-          key={`months ${year}`}
-          title={t('chart.luck.months', { year })}
-          items={months}
-          captions={({ term, date }) => [shortDateText(t, date), t(`cycle.solarTerm.${term}`)]}
-          present={year === thisYear ? months.filter(({ date }) => date <= today).length - 1 : -1}
-        />
-      </NextFrame>
+      <FlowStrip
+        key={`years ${picked.period}`}
+        title={t('chart.luck.years')}
+        items={years}
+        captions={(flow) => [String(flow.year), t(`cycle.animal.${animalOf(flow.branch)}`)]}
+        present={presentYear}
+        selected={yearIndex}
+        onSelect={(index) => setPicked({ ...picked, year: index })}
+      />
+      <FlowStrip
+        key={`months ${year}`}
+        title={t('chart.luck.months', { year })}
+        items={months}
+        captions={({ term, date }) => [shortDateText(t, date), t(`cycle.solarTerm.${term}`)]}
+        present={year === thisYear ? months.filter(({ date }) => date <= today).length - 1 : -1}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text/Text';
 import { Tile } from './Tile/Tile';
 import { chartRelations, isHarmony } from '@/engine';
 
-import type { ExplainedProps } from './useExplanation';
+import type { ExplainedProps } from './explained';
 
 export function RelationsCard({ chart, onExplain }: ExplainedProps): ReactElement {
   const { t } = useTranslation();

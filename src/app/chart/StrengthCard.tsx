@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
 import { strengthReason, strengthSummary } from '@/explain/chart';
 
-import type { ExplainedProps } from './useExplanation';
+import type { ExplainedProps } from './explained';
 
 export function StrengthCard({ chart, onExplain }: ExplainedProps): ReactElement {
   const { t } = useTranslation();

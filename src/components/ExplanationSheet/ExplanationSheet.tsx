@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Explanation } from '@/explain/chart';
+import type { Explanation } from '@/explain/explanation';
 
 import { MarkedText } from '../MarkedText/MarkedText';
 import { NaturePill } from '../NaturePill/NaturePill';
@@ -13,9 +13,14 @@ import { styles } from './ExplanationSheet.styles';
 export interface ExplanationSheetProps {
   explanation: Explanation;
   onClose: () => void;
+  children?: ReactNode;
 }
 
-export function ExplanationSheet({ explanation, onClose }: ExplanationSheetProps): ReactElement {
+export function ExplanationSheet({
+  explanation,
+  onClose,
+  children,
+}: ExplanationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { title, context, meaning, reason, nature, source } = explanation;
 
@@ -25,21 +30,26 @@ export function ExplanationSheet({ explanation, onClose }: ExplanationSheetProps
       badge={nature && <NaturePill nature={nature} label={t(`terms.nature.${nature}`)} />}
       onClose={onClose}
     >
-      <Text size="detail" tone="secondary">
-        {context}
-      </Text>
-      <Text>{meaning}</Text>
-      <View style={styles.reason}>
-        <Text size="detail" tone="secondary" bold>
-          {t('chart.why')}
+      {context !== undefined && (
+        <Text size="detail" tone="secondary">
+          {context}
         </Text>
-        <MarkedText>{reason}</MarkedText>
-      </View>
+      )}
+      <Text>{meaning}</Text>
+      {reason !== undefined && (
+        <View style={styles.reason}>
+          <Text size="detail" tone="secondary" bold>
+            {t('chart.why')}
+          </Text>
+          <MarkedText>{reason}</MarkedText>
+        </View>
+      )}
       {source !== undefined && (
         <Text size="detail" tone="secondary">
           {t('chart.source', { source })}
         </Text>
       )}
+      {children}
     </Sheet>
   );
 }
