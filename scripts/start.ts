@@ -1,19 +1,18 @@
 /** Runs the backend and the app's development server together, in demo mode. */
-import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
+import { lanNetworkSync } from 'lan-network';
 
 import { DEFAULT_PORT } from '@/config';
 
 const LOOPBACK = '127.0.0.1';
 
+/** This computer's address on its default route, found as Expo finds it for the QR code. */
 function lanAddress(): string {
-  const outward = Object.values(networkInterfaces())
-    .flat()
-    .find((each) => each?.family === 'IPv4' && !each.internal);
-  if (!outward) throw new Error('--phone needs this computer to be on a network.');
-  return outward.address;
+  const { address, internal } = lanNetworkSync();
+  if (internal) throw new Error('--phone needs this computer to be on a network.');
+  return address;
 }
 
 const { phone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
@@ -40,7 +39,8 @@ concurrently(
         EXPO_PUBLIC_DEMO: '1',
         EXPO_PUBLIC_API_URL: backend,
         EXPO_NO_TELEMETRY: '1',
-        EXPO_OFFLINE: '1',
+        // Expo Go on an iPhone opens a project only from a CLI that is signed in, and so online.
+        ...(!phone && { EXPO_OFFLINE: '1' }),
         // A browser needs neither Expo's debugger, which it would download, nor its adverts on the LAN.
         EXPO_UNSTABLE_HEADLESS: phone ? '0' : '1',
       },
