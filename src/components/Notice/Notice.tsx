@@ -4,13 +4,20 @@ import { View } from 'react-native';
 import { tokens } from '@/tokens';
 
 import { Icon } from '../Icon/Icon';
+import { LiveText } from '../LiveText/LiveText';
 import { Text } from '../Text/Text';
 import { useTextScale } from '../Text/textScale';
 import { styles } from './Notice.styles';
 
+const KINDS = {
+  info: { icon: 'information-circle-outline', tone: 'secondary' },
+  done: { icon: 'checkmark-circle-outline', tone: 'good' },
+  error: { icon: 'alert-circle-outline', tone: 'error' },
+} as const;
+
 export interface NoticeProps {
-  /** An error is announced as it appears. */
-  kind?: 'info' | 'error';
+  /** An error, or word that something is done, is announced as it appears. */
+  kind?: keyof typeof KINDS;
   /** Nothing is drawn without it. */
   children: ReactNode;
 }
@@ -18,22 +25,17 @@ export interface NoticeProps {
 export function Notice({ kind = 'info', children }: NoticeProps): ReactElement | null {
   const scale = useTextScale();
   if (!children) return null;
-  const tone = kind === 'error' ? 'error' : 'secondary';
+  const { icon, tone } = KINDS[kind];
+  const look = { size: 'detail', tone, style: styles.text } as const;
 
   return (
-    <View
-      role={kind === 'error' ? 'alert' : undefined}
-      aria-live={kind === 'error' ? 'assertive' : undefined}
-      style={styles.notice}
-    >
-      <Icon
-        name={kind === 'error' ? 'alert-circle-outline' : 'information-circle-outline'}
-        size={17 * scale}
-        color={tokens.color[tone]}
-      />
-      <Text size="detail" tone={tone} style={styles.text}>
-        {children}
-      </Text>
+    <View role={kind === 'error' ? 'alert' : undefined} style={styles.notice}>
+      <Icon name={icon} size={17 * scale} color={tokens.color[tone]} />
+      {kind !== 'info' && typeof children === 'string' ? (
+        <LiveText {...look}>{children}</LiveText>
+      ) : (
+        <Text {...look}>{children}</Text>
+      )}
     </View>
   );
 }

@@ -29,6 +29,8 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <KeyboardAvoidingView
           behavior="padding"
+          // A view that only lays out its children is flattened away, and its handler with it.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.stage, styles[place], { paddingTop: top }]}
         >

@@ -37,7 +37,8 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps): R
         )}
       </Tap>
       <Switch
-        aria-label={label}
+        // On phones, Switch does not translate `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={TRACK}

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import { LiveText } from '@/components/LiveText/LiveText';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 
@@ -26,7 +27,7 @@ export function Progress({ label, startedAt }: ProgressProps): ReactElement {
     <Stack row>
       <ActivityIndicator aria-label={t('common.loading')} color={tokens.color.accent} />
       <Stack fill gap="none">
-        <Text aria-live="polite">{label}</Text>
+        <LiveText>{label}</LiveText>
         <Text size="detail" tone="secondary">
           {t('reading.waited', { seconds: Math.max(0, Math.round((now - startedAt) / 1000)) })}
         </Text>
