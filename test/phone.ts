@@ -30,6 +30,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => btoa('picture')) }));
 jest.mock('react-native-get-random-values', () => ({}));
 
 configure({ asyncUtilTimeout: 10_000 });

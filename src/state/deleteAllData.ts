@@ -1,4 +1,4 @@
-import { deleteSharedPdfs } from '@/services/pdf';
+import { deleteSharedFiles } from '@/services/sharing';
 
 import type { Session } from './session';
 
@@ -6,5 +6,5 @@ import type { Session } from './session';
 export async function deleteAllData({ db, queryClient }: Session): Promise<void> {
   await db.transact((tx) => tx.removeEverything());
   queryClient.removeQueries({ type: 'inactive' });
-  await deleteSharedPdfs();
+  deleteSharedFiles();
 }

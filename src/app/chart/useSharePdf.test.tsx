@@ -6,7 +6,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { deleteSharedPdfs } from '@/services/pdf';
+import { deleteSharedFiles } from '@/services/sharing';
 import { profilesTable } from '@/state/profiles';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -16,14 +16,14 @@ const filesIn = (folder) =>
   folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
 
 beforeEach(async () => {
-  await deleteSharedPdfs();
+  deleteSharedFiles();
   shareAsync.mockReset();
   // Both native modules write to this folder. The file holds the HTML that it was made from.
   printToFileAsync.mockReset().mockImplementation(async ({ html }) => {
     const file = new File(Paths.cache, 'Print', '5d1f.pdf');
     file.create({ intermediates: true });
     file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
+    return { uri: file.uri, numberOfPages: 1, base64: file.base64Sync() };
   });
 });
 afterEach(() => onlineManager.setOnline(true));
@@ -65,7 +65,7 @@ test('a name stays text in the page, and is safe in the name of the one file kep
   expect(page).toContain('<h1>&#60;b&#62;&#38;&#34;/..</h1>');
   expect(page).not.toContain('<b>&"');
   expect(filesIn(Paths.cache)).toEqual(['Bazi-chart-b.pdf']);
-  await deleteSharedPdfs();
+  deleteSharedFiles();
   expect(filesIn(Paths.cache)).toEqual([]);
 });
 

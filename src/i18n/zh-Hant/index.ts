@@ -16,6 +16,7 @@ import { reading } from './reading';
 import { refusals } from './refusals';
 import { settings } from './settings';
 import { purchases } from './purchases';
+import { sharing } from './sharing';
 import { terms } from './terms';
 import { tools } from './tools';
 
@@ -38,6 +39,7 @@ export const zhHant = {
   refusals,
   settings,
   purchases,
+  sharing,
   terms,
   tools,
 };

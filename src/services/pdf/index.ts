@@ -1,2 +1,3 @@
 export { chartPdf } from './chartPdf';
-export { deleteSharedPdfs, sharePdf } from './sharePdf';
+export type { PdfDocument } from './document';
+export { sharePdf } from './sharePdf';

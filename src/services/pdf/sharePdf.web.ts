@@ -1,17 +1,11 @@
+import { deleteSharedFiles } from '../sharing';
 import type { PdfDocument } from './document';
-
-let frame: HTMLIFrameElement | undefined;
-
-export async function deleteSharedPdfs(): Promise<void> {
-  frame?.remove();
-  frame = undefined;
-}
 
 /** The frame outlives the call, since some browsers read it only after `print` has returned. */
 export async function sharePdf({ title, html }: PdfDocument): Promise<void> {
-  await deleteSharedPdfs();
+  deleteSharedFiles();
   const page = document.createElement('iframe');
-  frame = page;
+  page.dataset.printed = '';
   page.title = title;
   page.setAttribute('sandbox', 'allow-same-origin allow-modals');
   page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';

@@ -1,0 +1,4 @@
+export { copyText } from './clipboard';
+export { deleteSharedFiles, shareFile } from './files';
+export { sharePicture } from './picture';
+export { canShareText, shareText } from './text';
