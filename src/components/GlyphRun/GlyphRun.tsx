@@ -6,29 +6,29 @@ import type { Branch, Stem } from '@/engine';
 import { pinyinOf } from '@/i18n/dates';
 
 import { Glyph } from '../Glyph/Glyph';
-import { Text } from '../Text/Text';
+import { Text, type TextProps } from '../Text/Text';
 import { styles } from './GlyphRun.styles';
 
-export interface GlyphRunProps {
+export interface GlyphRunProps extends Pick<TextProps, 'size' | 'maxScale'> {
+  /** None draws a dash, as for an unknown hour. */
   characters: readonly (Stem | Branch)[];
 }
 
-const SIZE = 24;
-
 /** A few stems or branches side by side, over their pinyin in English. */
-export function GlyphRun({ characters }: GlyphRunProps): ReactElement {
+export function GlyphRun({ characters, size = 24, maxScale }: GlyphRunProps): ReactElement {
   const { t } = useTranslation();
   const pinyin = pinyinOf(t, ...characters);
 
   return (
     <View style={styles.run}>
-      <Text size={SIZE} center>
+      <Text size={size} maxScale={maxScale} tone="secondary" center>
+        {characters.length === 0 && '—'}
         {characters.map((character, index) => (
-          <Glyph key={index} serif size={SIZE} character={character} />
+          <Glyph key={index} serif size={size} maxScale={maxScale} character={character} />
         ))}
       </Text>
-      {pinyin !== undefined && (
-        <Text size="small" center>
+      {Boolean(pinyin) && (
+        <Text size="small" maxScale={maxScale} center>
           {pinyin}
         </Text>
       )}

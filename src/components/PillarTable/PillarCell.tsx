@@ -1,16 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import {
-  type Branch,
-  elementOf,
-  NATURES,
-  type Pillar,
-  type PillarName,
-  spiritNature,
-  type Stem,
-} from '@/engine';
-import type { Topic } from '@/explain/chart';
+import { type Branch, elementOf, NATURES, spiritNature, type Stem } from '@/engine';
 import { pinyinOf, spelled } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 import { tokens } from '@/tokens';
@@ -20,22 +11,21 @@ import { NaturePill } from '../NaturePill/NaturePill';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { inked } from '../Text/Text.styles';
-import { fitPill, isList, type ROWS, type TableLayout } from './layout';
+import type { Cell, PillarColumn } from './columns';
+import { fitPill, isList, type PillarRow, type TableLayout } from './layout';
 import { styles } from './PillarTable.styles';
 import type { Frame } from './useRowFrames';
 
 interface PillarCellProps {
   /** Handed down, since the hook costs more than the rest of a cell. */
   t: Translate;
-  row: (typeof ROWS)[number];
-  name: PillarName;
-  pillar: Pillar | null;
+  row: PillarRow;
+  column: PillarColumn;
   layout: TableLayout;
   frame: Frame;
-  onExplain: (topic: Topic) => void;
 }
 
-const GLYPH_SIZE = 40;
+const glyphSize = ({ isBrief }: TableLayout): number => (isBrief ? 31 : 40);
 const GLYPH_MAX_SCALE = 1.25;
 
 const ROOM_FOR_DETAIL = { han: 50, latin: 80 };
@@ -43,30 +33,24 @@ const ROOM_FOR_DETAIL = { han: 50, latin: 80 };
 /** Every English ten god takes two lines, so that hidden stems stay level across the pillars. */
 const twoLines = (name: string): string => `${name} \u00A0`.split(' ').slice(0, 2).join('\n');
 
-export function PillarCell({
-  t,
-  row,
-  name,
-  pillar,
-  layout,
-  frame,
-  onExplain,
-}: PillarCellProps): ReactElement {
+export function PillarCell(props: PillarCellProps): ReactElement {
+  const { t, row, column, layout, frame } = props;
+  const { pillar } = column;
   const { room, isLatin } = layout;
   const size = room < ROOM_FOR_DETAIL[isLatin ? 'latin' : 'han'] ? 'small' : 'detail';
-  if (!pillar) return <UnknownCell t={t} row={row} frame={frame} />;
+  if (!pillar) return <UnknownCell {...props} />;
 
-  function tappable(topic: Topic, value: string, content?: ReactNode): ReactElement {
-    const label = `${t(`terms.pillar.${name}`)} ${t(`terms.kind.${row}`)}`;
+  function tappable(cell: Cell, value: string, content?: ReactNode): ReactElement {
+    const label = `${column.title} ${t(`terms.kind.${row}`)}`;
     return (
       <Tap
-        key={value}
+        key={isList(row) ? value : row}
         aria-label={t('common.labelled', { label, value })}
-        onPress={() => onExplain(topic)}
+        onPress={() => column.onExplain(cell)}
         {...(isList(row) ? { style: styles.item } : frame)}
       >
         {content ?? (
-          <Text size={size} center bold={row === 'tenGod' && name === 'day'}>
+          <Text size={size} center bold={row === 'tenGod' && pillar?.tenGod === '日主'}>
             {value}
           </Text>
         )}
@@ -76,20 +60,20 @@ export function PillarCell({
 
   switch (row) {
     case 'tenGod':
-      return tappable({ kind: row, pillar: name }, t(`terms.tenGod.${pillar.tenGod}`));
+      return tappable({ kind: row }, t(`terms.tenGod.${pillar.tenGod}`));
     case 'stem':
     case 'branch':
       return tappable(
-        { kind: row, pillar: name },
+        { kind: row },
         `${spelled(t, pillar[row])} ${t(`cycle.element.${elementOf(pillar[row])}`)}`,
-        <LargeGlyph t={t} character={pillar[row]} hasSideNote={layout.isCompact} />,
+        <LargeGlyph t={t} character={pillar[row]} layout={layout} />,
       );
     case 'hiddenStem':
       return (
         <View {...frame}>
           {pillar.hiddenStems.map(({ stem, tenGod }) =>
             tappable(
-              { kind: row, pillar: name, stem },
+              { kind: row, stem },
               `${spelled(t, stem)} ${t(`terms.tenGod.${tenGod}`)}`,
               <Text size="small" tone="secondary" center>
                 <Glyph character={stem} size={size} />
@@ -104,10 +88,10 @@ export function PillarCell({
       );
     case 'lifeStage':
     case 'selfSeat':
-      return tappable({ kind: row, pillar: name }, t(`terms.lifeStage.${pillar[row]}`));
+      return tappable({ kind: row }, t(`terms.lifeStage.${pillar[row]}`));
     case 'voidPair':
       return tappable(
-        { kind: row, pillar: name },
+        { kind: row },
         spelled(t, ...pillar.voidPair),
         <>
           <Text size={size}>{pillar.voidPair.join('')}</Text>
@@ -119,7 +103,7 @@ export function PillarCell({
         </>,
       );
     case 'nayin':
-      return tappable({ kind: row, pillar: name }, t(`terms.nayin.${pillar.nayin}`));
+      return tappable({ kind: row }, t(`terms.nayin.${pillar.nayin}`));
     case 'spirit':
       return (
         <View {...frame}>
@@ -129,7 +113,7 @@ export function PillarCell({
               .map((spirit) => {
                 const label = t(`terms.spirit.${spirit}`);
                 return tappable(
-                  { kind: row, pillar: name, spirit },
+                  { kind: row, spirit },
                   label + t('common.separator') + t(`terms.nature.${nature}`),
                   <NaturePill nature={nature} {...fitPill(label, layout)} />,
                 );
@@ -143,54 +127,50 @@ export function PillarCell({
 function LargeGlyph({
   t,
   character,
-  hasSideNote,
+  layout,
 }: {
   t: Translate;
   character: Stem | Branch;
-  hasSideNote: boolean;
+  layout: TableLayout;
 }): ReactElement {
   const element = elementOf(character);
   const pinyin = pinyinOf(t, character);
 
   return (
-    <View style={[styles.glyph, !hasSideNote && styles.captioned]}>
-      <Glyph serif character={character} size={GLYPH_SIZE} maxScale={GLYPH_MAX_SCALE} />
+    <View style={[styles.glyph, !layout.isCompact && !layout.isBrief && styles.captioned]}>
+      <Glyph serif character={character} size={glyphSize(layout)} maxScale={GLYPH_MAX_SCALE} />
       {pinyin !== undefined && (
         <Text size="small" style={styles.underGlyph}>
           {pinyin}
         </Text>
       )}
-      <Text
-        size="small"
-        style={[
-          inked(tokens.element[element]),
-          hasSideNote ? styles.sideNote : !pinyin && styles.underGlyph,
-        ]}
-      >
-        {t(`cycle.element.${element}`)}
-      </Text>
+      {!layout.isBrief && (
+        <Text
+          size="small"
+          style={[
+            inked(tokens.element[element]),
+            layout.isCompact ? styles.sideNote : !pinyin && styles.underGlyph,
+          ]}
+        >
+          {t(`cycle.element.${element}`)}
+        </Text>
+      )}
     </View>
   );
 }
 
-function UnknownCell({
-  t,
-  row,
-  frame,
-}: Pick<PillarCellProps, 't' | 'row' | 'frame'>): ReactElement {
+function UnknownCell({ t, row, column, layout, frame }: PillarCellProps): ReactElement {
   if (row !== 'stem' && row !== 'branch') return <View {...frame} />;
 
   return (
-    <View
+    <Tap
       {...frame}
-      accessible
-      role="img"
       aria-label={t('profile.hourUnknown')}
-      aria-hidden={row === 'branch'}
+      onPress={() => column.onExplain({ kind: row })}
     >
-      <Text serif center size={GLYPH_SIZE} maxScale={1} tone="secondary">
+      <Text serif center size={glyphSize(layout)} maxScale={1} tone="secondary">
         —
       </Text>
-    </View>
+    </Tap>
   );
 }

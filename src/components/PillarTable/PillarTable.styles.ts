@@ -9,10 +9,14 @@ export const atLeast = remembered(
   (minHeight: number) => StyleSheet.create({ row: { minHeight } }).row,
 );
 
+export const tints = StyleSheet.create({
+  day: { backgroundColor: tokens.color.highlight },
+  flow: { backgroundColor: tokens.color.field },
+});
+
 export const styles = StyleSheet.create({
   grid: { flexDirection: 'row' },
   column: { flex: 1 },
-  dayColumn: { backgroundColor: tokens.color.highlight },
   ruled: { borderTopWidth: 1, borderTopColor: tokens.color.line },
   single: {
     alignItems: 'center',
@@ -20,6 +24,7 @@ export const styles = StyleSheet.create({
     paddingVertical: 2,
     paddingHorizontal: 3,
   },
+  briefSingle: { alignItems: 'center', justifyContent: 'center' },
   list: { paddingVertical: tokens.space.tight },
   label: { paddingLeft: 8, paddingVertical: 2, justifyContent: 'center' },
   listLabel: { paddingLeft: 8, paddingVertical: tokens.space.gutter },
@@ -28,10 +33,12 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 2,
-    paddingHorizontal: 1,
   },
   captioned: { paddingBottom: tokens.space.tight },
   glyph: { alignItems: 'center' },
   underGlyph: { marginTop: -6 },
   sideNote: { position: 'absolute', left: '100%', bottom: 6, marginLeft: 2 },
+  people: { padding: tokens.space.gutter },
+  person: { width: 60, paddingLeft: 4, alignSelf: 'center' },
+  pair: { flex: 1, alignItems: 'center', paddingVertical: 4 },
 });

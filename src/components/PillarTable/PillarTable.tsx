@@ -1,43 +1,48 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { type ChartCandidate, PILLAR_NAMES } from '@/engine';
-import type { Topic } from '@/explain/chart';
 import { languageOf } from '@/i18n/instance';
 
 import { usePageWidth } from '../Screen/pageWidth';
 import { AppScale, useTextScale } from '../Text/textScale';
-import { tableLayout } from './layout';
+import type { PillarColumn } from './columns';
+import { type PillarRow, tableLayout } from './layout';
 import { PillarGrid } from './PillarGrid';
 
 export interface PillarTableProps {
-  pillars: ChartCandidate['pillars'];
-  onExplain: (topic: Topic) => void;
+  columns: readonly PillarColumn[];
+  /** For many columns: no row labels, and no row under the hidden stems. */
+  brief?: boolean;
+  onExplainRow?: (row: PillarRow) => void;
 }
 
-export const PillarTable = memo(function PillarTable({
-  pillars,
-  onExplain,
+export function PillarTable({
+  columns,
+  brief = false,
+  onExplainRow,
 }: PillarTableProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const layout = tableLayout(usePageWidth(), useTextScale(), languageOf(t) === 'en');
-  const columns = PILLAR_NAMES.map((name, index) => ({ name, pillar: pillars[index] ?? null }));
-  const starts = [0, 1, 2, 3].filter((index) => index % layout.across === 0);
-  // Rows only ever grow to fit, so other words or another width start a new grid.
-  const contents = JSON.stringify([layout, languageOf(t), pillars]);
+  const layout = tableLayout(usePageWidth(), useTextScale(), {
+    count: columns.length,
+    isLatin: languageOf(t) === 'en',
+    isBrief: brief,
+  });
+  const starts = [...columns.keys()].filter((index) => index % layout.across === 0);
+  // Rows only ever grow to fit, so another language or text size starts a new grid.
+  const measure = [layout.scale, layout.isCompact, languageOf(t)].join();
 
   return (
     <AppScale value={layout.scale / fontScale}>
       {starts.map((start) => (
         <PillarGrid
-          key={start + contents}
+          key={`${start} ${measure}`}
           columns={columns.slice(start, start + layout.across)}
           layout={layout}
-          onExplain={onExplain}
+          onExplainRow={onExplainRow}
         />
       ))}
     </AppScale>
   );
-});
+}

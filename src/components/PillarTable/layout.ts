@@ -12,7 +12,10 @@ export const ROWS = [
   'spirit',
 ] as const;
 
-export type Row = (typeof ROWS)[number] | 'head';
+export const BRIEF_ROWS = ['tenGod', 'stem', 'branch', 'hiddenStem'] as const;
+
+export type PillarRow = (typeof ROWS)[number];
+export type Row = PillarRow | 'head';
 
 /** Its cells hold several things to tap. */
 export function isList(row: Row): boolean {
@@ -28,42 +31,46 @@ export interface TableLayout {
   /** A pillar's width, in points of unenlarged text. */
   room: number;
   isLatin: boolean;
-  /** Every cell is one line, and a stem's element fits beside it. */
+  isBrief: boolean;
+  /** Every cell is one line, and in the whole table a stem's element fits beside it. */
   isCompact: boolean;
 }
 
 const LARGEST_SCALE = 2;
 const TABLET_WIDTH = 600;
 const TABLET_SCALE = 1.2;
-const MAY_SHRINK_TO = 0.88;
-/** A star of three Chinese characters, or the longest English word, with a little air. */
-const LEAST_ROOM = { han: 55, latin: 60 };
+const MAY_SHRINK_TO = { whole: 0.88, brief: 0.75 };
+/** Three Chinese characters or the longest English word, and in the whole table a star's mark. */
+const LEAST_ROOM = { whole: { han: 55, latin: 60 }, brief: { han: 40, latin: 52 } };
 const LABEL_TEXT = { han: 25, latin: 42 };
 const LABEL_PADDING = 8;
 const ROOM_FOR_COMPACT = 72;
+/** A star of four Chinese characters, in a pill with all its padding. */
+const ROOM_TO_SPARE = 80;
 
 /**
- * All four pillars stand side by side while their words fit, if need be a little less enlarged
- * than was asked, and otherwise two or one.
+ * All `count` pillars stand side by side while their words fit, if need be a little less enlarged
+ * than was asked, and otherwise four, two or one.
  */
-export function tableLayout(width: number, textScale: number, isLatin: boolean): TableLayout {
+export function tableLayout(
+  width: number,
+  textScale: number,
+  { count, isLatin, isBrief }: { count: number; isLatin: boolean; isBrief: boolean },
+): TableLayout {
   const script = isLatin ? 'latin' : 'han';
+  const kind = isBrief ? 'brief' : 'whole';
+  const [labelText, labelPadding] = isBrief ? [0, 0] : [LABEL_TEXT[script], LABEL_PADDING];
   const asked = Math.min(textScale * (width >= TABLET_WIDTH ? TABLET_SCALE : 1), LARGEST_SCALE);
   const mostWith = (across: number): number =>
-    (width - LABEL_PADDING - 1) / (across * LEAST_ROOM[script] + LABEL_TEXT[script]);
-  const least = Math.max(asked * MAY_SHRINK_TO, Math.min(asked, 1));
-  const across = [4, 2].find((count) => mostWith(count) >= least) ?? 1;
+    (width - labelPadding - 1) / (across * LEAST_ROOM[kind][script] + labelText);
+  const least = Math.max(asked * MAY_SHRINK_TO[kind], Math.min(asked, 1));
+  const across = [count, 4, 2].find((each) => mostWith(each) >= least) ?? 1;
   const scale = Math.min(asked, mostWith(across));
-  const labelWidth = Math.ceil(LABEL_TEXT[script] * scale) + LABEL_PADDING;
+  const spare = isBrief ? 0 : Math.min(tokens.size.touch, width - across * ROOM_TO_SPARE * scale);
+  const labelWidth = Math.max(Math.ceil(labelText * scale) + labelPadding, spare);
   const room = (width - labelWidth) / across / scale;
-  return {
-    scale,
-    across,
-    labelWidth,
-    room,
-    isLatin,
-    isCompact: !isLatin && room >= ROOM_FOR_COMPACT,
-  };
+  const isCompact = !isLatin && (isBrief || room >= ROOM_FOR_COMPACT);
+  return { scale, across, labelWidth, room, isLatin, isBrief, isCompact };
 }
 
 /** What a pill takes beside its name: the mark, and its full or its tight padding. */
