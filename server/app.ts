@@ -54,7 +54,11 @@ export async function buildApp(
   });
 
   await prepare?.(app);
-  await app.register(cors, { origin: [LOCAL_PAGE, ...settings.ALLOWED_ORIGINS], maxAge: 7200 });
+  await app.register(cors, {
+    origin: [LOCAL_PAGE, ...settings.ALLOWED_ORIGINS],
+    exposedHeaders: ['retry-after'],
+    maxAge: 7200,
+  });
   const guards = await createGuards(app, settings);
   for (const routes of ROUTES) await app.register(routes, { parts, guards });
   if (settings.WEB_DIR) await app.register(staticFiles, { root: settings.WEB_DIR });

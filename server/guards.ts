@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { DEVICE_HEADER } from '@/types/contract';
 
-import { Refusal } from './refusal';
+import { ComeBackLater, Refusal } from './refusal';
 import type { Settings } from './settings';
 
 /** Room for a follow-up whose reading and thread are all at their longest. */
@@ -16,7 +16,7 @@ const KEYS_REMEMBERED = 20_000;
 
 export const deviceHeadersSchema = z.looseObject({ [DEVICE_HEADER]: z.uuid() });
 
-function deviceOf(request: FastifyRequest): string {
+export function deviceOf(request: FastifyRequest): string {
   const headers = deviceHeadersSchema.safeParse(request.headers);
   if (!headers.success) throw new Refusal('badRequest');
   return headers.data[DEVICE_HEADER].toLowerCase();
@@ -36,11 +36,10 @@ export async function createGuards(app: FastifyInstance, settings: Settings): Pr
   ): onRequestAsyncHookHandler {
     const options = { max, timeWindow, cache: KEYS_REMEMBERED, ...by };
     const count = app.createRateLimit(options);
-    return async (request, reply) => {
+    return async (request) => {
       const result = await count(request);
       if (result.isAllowed || !result.isExceeded) return;
-      reply.header('retry-after', result.ttlInSeconds);
-      throw new Refusal('tooManyRequests');
+      throw new ComeBackLater('tooManyRequests', result.ttlInSeconds);
     };
   }
 

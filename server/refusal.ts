@@ -29,6 +29,16 @@ export class Refusal extends Error {
   }
 }
 
+/** A refusal that carries `Retry-After`. */
+export class ComeBackLater extends Refusal {
+  constructor(
+    code: 'busy' | 'tooManyRequests',
+    readonly seconds: number,
+  ) {
+    super(code);
+  }
+}
+
 function refusalFor(error: FastifyError | Error): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof EngineError) return new Refusal('badRequest');
@@ -40,9 +50,17 @@ function refusalFor(error: FastifyError | Error): Refusal {
   return new Refusal('serverError', `${name} ${code}${frames.join('')}`);
 }
 
+/** The refusal that answers an error. One that has a note for the operator is logged. */
+export function loggedRefusal(error: Error, { routeOptions }: FastifyRequest): Refusal {
+  const refusal = refusalFor(error);
+  const { note, message } = refusal;
+  if (note) console.error(`${new Date().toISOString()} ${routeOptions.url} ${message}`);
+  return refusal;
+}
+
 /** Answers any error with `{ code }` alone. */
 export function sendRefusal(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, note, message } = refusalFor(error);
-  if (note) console.error(`${new Date().toISOString()} ${request.routeOptions.url} ${message}`);
+  const { code } = loggedRefusal(error, request);
+  if (error instanceof ComeBackLater) reply.header('retry-after', error.seconds);
   reply.code(REFUSAL_STATUS[code]).type('application/json').send({ code });
 }

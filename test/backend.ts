@@ -8,7 +8,7 @@ import { Client } from 'pg';
 import { startBackend } from '../server/backend';
 import { readSettings } from '../server/settings';
 import { post } from './requests';
-import { FIXED } from './standIn';
+import { FIXED, WRITTEN } from './standIn';
 
 const postgresUrl = process.env.TEST_DATABASE_URL;
 
@@ -48,7 +48,7 @@ export async function emptyDatabase(kind = 'SQLite') {
 }
 
 export const fixedWriter = {
-  reading: async () => FIXED['/readings'],
+  reading: async () => WRITTEN['/readings'],
   pairing: async () => FIXED['/pairings'],
   followup: async () => FIXED['/followups'],
 };

@@ -1,5 +1,5 @@
 import { REFUSAL_STATUS } from '../server/refusal';
-import { ASPECTS, type RefusalCode } from '../src/types/contract';
+import { ASPECTS, EVENT_STREAM, PAIRING_PARTS, type RefusalCode } from '../src/types/contract';
 import { listen } from './listen';
 
 const passage = (about: string) => ({ pro: `Pro ${about}`, plain: `Plain ${about}` });
@@ -14,7 +14,8 @@ export const FIXED = {
     advice: passage('advice'),
     writer: 'model',
   },
-  '/followups': { ...passage('answer'), writer: 'model' },
+  '/followups': { ...passage('answer'), writer: 'model', outcome: 'answered' },
+  '/reports': { status: 'recorded' },
   '/holidays': [
     {
       date: '2024-02-15',
@@ -27,11 +28,28 @@ export const FIXED = {
   ],
 };
 
+const aspects = ASPECTS.map((key) => ({ key, ...passage(key), grounds: [{ kind: 'structure' }] }));
+
+/** The texts as a writer gives them and a stream ends with them: a reading has its grounds. */
+export const WRITTEN = {
+  '/readings': { ...FIXED['/readings'], aspects },
+  '/pairings': FIXED['/pairings'],
+  '/followups': FIXED['/followups'],
+};
+
+const CARDS: Record<string, object[]> = {
+  '/readings': aspects,
+  '/pairings': PAIRING_PARTS.map((key) => ({ key, ...passage(key) })),
+};
+
 const MALFORMED: Record<string, unknown> = {
   '/readings': { ...FIXED['/readings'], aspects: FIXED['/readings'].aspects.slice(0, 10) },
   '/pairings': { ...FIXED['/pairings'], score: 101 },
   '/followups': { pro: 'Pro answer', writer: 'model' },
 };
+
+/** The `Retry-After` of a `busy` refusal. */
+export const BUSY_SECONDS = 20;
 
 type Route = keyof typeof FIXED | '/receipts' | '/restore';
 
@@ -42,6 +60,10 @@ interface Fault {
   refuse?: RefusalCode;
   /** Sends 10 aspects, a score of 101, or an answer with no plain part. */
   malform?: boolean;
+  /** Fields that replace the fixed reply's, such as an `outcome`. */
+  change?: object;
+  /** A stream sends this many cards first, and only then is delayed, dropped or refused. */
+  cards?: number;
   /** How many requests meet the fault. Without it, all do. */
   times?: number;
 }
@@ -65,6 +87,7 @@ export async function startStandIn(port = 0) {
   const server = await listen(async ({ request, response, body, wait, send }) => {
     response.setHeader('access-control-allow-origin', '*');
     response.setHeader('access-control-allow-headers', '*');
+    response.setHeader('access-control-expose-headers', '*');
     // A browser silently sends a request again if a connection that it reused is dropped.
     response.setHeader('connection', 'close');
     if (request.method === 'OPTIONS') return response.writeHead(204).end();
@@ -74,12 +97,29 @@ export async function startStandIn(port = 0) {
     const fault = faults.get(route) ?? {};
     if (fault.times !== undefined && --fault.times === 0) faults.delete(route);
 
+    const isStream = route in WRITTEN && request.headers.accept?.includes(EVENT_STREAM);
+    function emit(event: string, data: unknown) {
+      if (!response.headersSent) response.writeHead(200, { 'content-type': EVENT_STREAM });
+      const text = `event: ${event}\ndata: ${JSON.stringify(data)}\n\n`;
+      return new Promise((sent) =>
+        event === 'card' ? response.write(text, sent) : sent(response.end(text)),
+      );
+    }
+    const finish = (reply: unknown) => (isStream ? emit('done', reply) : send(200, reply));
+
+    const early = (isStream && CARDS[route]?.slice(0, fault.cards ?? 0)) || [];
+    for (const card of early) await emit('card', card);
     if (fault.delayMs && !(await wait(fault.delayMs))) return;
     if (fault.drop) return request.socket.destroy();
+    if (fault.refuse && response.headersSent) return emit('refusal', { code: fault.refuse });
+    if (fault.refuse === 'busy') response.setHeader('retry-after', BUSY_SECONDS);
     if (fault.refuse) return send(REFUSAL_STATUS[fault.refuse], { code: fault.refuse });
-    if (fault.malform) return send(200, MALFORMED[route] ?? { malformed: true });
-    const reply = replyTo(route, searchParams, body);
-    return reply ? send(200, reply) : send(404, { code: 'notFound' });
+    if (fault.malform) return finish(MALFORMED[route] ?? { malformed: true });
+    const reply = isStream
+      ? WRITTEN[route as keyof typeof WRITTEN]
+      : replyTo(route, searchParams, body);
+    if (!reply) return send(404, { code: 'notFound' });
+    return finish(fault.change ? { ...reply, ...fault.change } : reply);
   }, port);
 
   return {

@@ -17,7 +17,7 @@ export function responses<Reply>(reply: Reply): Responses<Reply> {
   return { 200: reply, default: refusalSchema };
 }
 
-export function postSchema<Body extends z.ZodType, Reply extends z.ZodType>(
+export function postSchema<Body extends z.ZodType, Reply>(
   summary: string,
   body: Body,
   reply: Reply,

@@ -56,7 +56,7 @@ describe.each(DATABASES)('on %s', (kind) => {
       .fn(fixedWriter.followup)
       .mockRejectedValueOnce(new Refusal('modelFailed'))
       .mockResolvedValueOnce({ pro: '', plain: '', writer: 'model' })
-      .mockImplementationOnce(async (_, signal) => {
+      .mockImplementationOnce(async (_, { signal }) => {
         hangUp.abort();
         await once(signal, 'abort');
         isAbandoned = true;

@@ -1,28 +1,33 @@
-import type { FastifyReply } from 'fastify';
+import type { z } from 'zod';
 
 import { isPassActive } from '@/rules/passes';
 import {
+  EVENT_STREAM,
+  type FollowupReply,
   followupReplySchema,
+  type FollowupRequest,
   followupRequestSchema,
   pairingReplySchema,
   pairingRequestSchema,
   readingReplySchema,
   readingRequestSchema,
+  writtenReadingSchema,
 } from '@/types/contract';
 
 import { Refusal } from '../refusal';
 import { takeFollowup } from '../storage/followupCounts';
 import { passesOf } from '../storage/purchases';
-import type { Writer } from '../writers/writer';
+import type { Listener, Writer } from '../writers/writer';
+import { deliver } from './deliver';
 import { postSchema, type Routes } from './routes';
 
-/** Aborts when the app stops waiting. Its reason is a refusal that nobody hears or logs. */
-function hangUpOf({ raw }: FastifyReply): AbortSignal {
-  const controller = new AbortController();
-  raw.once('close', () => {
-    if (!raw.writableEnded) controller.abort(new Refusal('badRequest'));
-  });
-  return controller.signal;
+interface TextRoute<Body, Written> {
+  summary: string;
+  body: z.ZodType<Body>;
+  /** The JSON reply keeps only these fields of what was written. */
+  json: z.ZodType;
+  written: z.ZodType<Written>;
+  write(body: Body, listener: Listener<object>): Promise<Written>;
 }
 
 export const textRoutes: Routes = async (app, { parts, guards }) => {
@@ -31,46 +36,59 @@ export const textRoutes: Routes = async (app, { parts, guards }) => {
     return parts.writer;
   }
 
-  app.post(
-    '/readings',
-    {
-      onRequest: guards.text,
-      schema: postSchema('Read one chart', readingRequestSchema, readingReplySchema),
-    },
-    ({ body }, reply) => requireWriter().reading(body, hangUpOf(reply)),
-  );
+  /** Only a question that is answered, to an app that still listens, uses one of the day's. */
+  async function answer(request: FollowupRequest, listener: Listener): Promise<FollowupReply> {
+    const writer = requireWriter();
+    const now = parts.now();
+    if (!isPassActive(await passesOf(parts.db, request.target), now)) throw new Refusal('noPass');
+    const giveBack = await takeFollowup(parts.db, request.target, now);
+    if (!giveBack) throw new Refusal('dailyLimit');
+    let isUsed = false;
+    try {
+      // Checked here, since a reply that fails on its way out would not be given back.
+      const written = followupReplySchema.parse(await writer.followup(request, listener));
+      listener.signal.throwIfAborted();
+      isUsed = written.outcome === 'answered';
+      return written;
+    } finally {
+      if (!isUsed) await giveBack();
+    }
+  }
 
-  app.post(
-    '/pairings',
-    {
-      onRequest: guards.text,
-      schema: postSchema('Compare two charts', pairingRequestSchema, pairingReplySchema),
-    },
-    ({ body }, reply) => requireWriter().pairing(body, hangUpOf(reply)),
-  );
+  function add<Body, Written>(path: string, route: TextRoute<Body, Written>): void {
+    const content = {
+      'application/json': { schema: route.json },
+      [EVENT_STREAM]: { schema: route.written.describe('The data of the `done` event') },
+    };
+    app.post(
+      path,
+      { onRequest: guards.text, schema: postSchema(route.summary, route.body, { content }) },
+      ({ body }, reply) =>
+        deliver(reply, route.written, (listener) => route.write(body as Body, listener)),
+    );
+  }
 
-  app.post(
-    '/followups',
-    {
-      onRequest: guards.text,
-      schema: postSchema('Ask a follow-up question', followupRequestSchema, followupReplySchema),
-    },
-    async ({ body }, reply) => {
-      const writer = requireWriter();
-      const hangUp = hangUpOf(reply);
-      const now = parts.now();
-      if (!isPassActive(await passesOf(parts.db, body.target), now)) throw new Refusal('noPass');
-      const giveBack = await takeFollowup(parts.db, body.target, now);
-      if (!giveBack) throw new Refusal('dailyLimit');
-      try {
-        // Checked here, since a reply that fails on its way out would not be given back.
-        const answer = followupReplySchema.parse(await writer.followup(body, hangUp));
-        hangUp.throwIfAborted();
-        return answer;
-      } catch (error) {
-        await giveBack();
-        throw error;
-      }
-    },
-  );
+  add('/readings', {
+    summary: 'Read one chart',
+    body: readingRequestSchema,
+    json: readingReplySchema,
+    written: writtenReadingSchema,
+    write: (body, listener) => requireWriter().reading(body, listener),
+  });
+
+  add('/pairings', {
+    summary: 'Compare two charts',
+    body: pairingRequestSchema,
+    json: pairingReplySchema,
+    written: pairingReplySchema,
+    write: (body, listener) => requireWriter().pairing(body, listener),
+  });
+
+  add('/followups', {
+    summary: 'Ask a follow-up question',
+    body: followupRequestSchema,
+    json: followupReplySchema,
+    written: followupReplySchema,
+    write: answer,
+  });
 };

@@ -1,15 +1,10 @@
-import type { Side } from '@/engine';
-import { LONGEST_TEXT, type Passage, type Person } from '@/types/contract';
+import { LONGEST_TEXT, type PairingRequest, type Passage } from '@/types/contract';
+import { fillNames } from '@/types/placeholders';
 
-import { PLACEHOLDERS } from '../findings';
+type People = Pick<PairingRequest, 'a' | 'b' | 'keepPlaceholders'>;
 
-/** Splits at one placeholder before filling the other, so that a name is never searched. */
-export function withNames({ pro, plain }: Passage, { a, b }: Record<Side, Person>): Passage {
+export function withNames({ pro, plain }: Passage, { a, b, keepPlaceholders }: People): Passage {
   const named = (text: string): string =>
-    text
-      .split(PLACEHOLDERS.a)
-      .map((piece) => piece.split(PLACEHOLDERS.b).join(b.name))
-      .join(a.name)
-      .slice(0, LONGEST_TEXT);
+    (keepPlaceholders ? text : fillNames(text, { a: a.name, b: b.name })).slice(0, LONGEST_TEXT);
   return { pro: named(pro), plain: named(plain) };
 }

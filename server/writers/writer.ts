@@ -1,15 +1,26 @@
 import type {
   FollowupReply,
   FollowupRequest,
+  PairingCard,
   PairingReply,
   PairingRequest,
-  ReadingReply,
+  ReadingCard,
   ReadingRequest,
+  WrittenReading,
 } from '@/types/contract';
 
-/** Turns a request's findings into text. `signal` aborts when the app hangs up. */
+/** Whoever waits for a text. */
+export interface Listener<Card = never> {
+  device: string;
+  /** Aborts when the app hangs up. */
+  signal: AbortSignal;
+  /** Takes a finished card ahead of the whole. A writer that is done at once need not call it. */
+  onCard(card: Card): void;
+}
+
+/** Turns a request's findings into text. */
 export interface Writer {
-  reading(request: ReadingRequest, signal: AbortSignal): Promise<ReadingReply>;
-  pairing(request: PairingRequest, signal: AbortSignal): Promise<PairingReply>;
-  followup(request: FollowupRequest, signal: AbortSignal): Promise<FollowupReply>;
+  reading(request: ReadingRequest, listener: Listener<ReadingCard>): Promise<WrittenReading>;
+  pairing(request: PairingRequest, listener: Listener<PairingCard>): Promise<PairingReply>;
+  followup(request: FollowupRequest, listener: Listener): Promise<FollowupReply>;
 }

@@ -65,7 +65,7 @@ function passageIn(replies: Record<string, Part>[], key: string): Passage {
 
 export function modelWriter(ask: AskModel): Writer {
   return {
-    async reading(request, signal) {
+    async reading(request, { signal }) {
       const findings = readingFindings(request);
       const context = { today: request.today, person: who(request.person) };
       const prompts = GROUPS.map((group) => {
@@ -75,12 +75,16 @@ export function modelWriter(ask: AskModel): Writer {
       const replies = await ask(prompts, signal);
       const aspects = ASPECTS.map((key) => {
         const passage = passageIn(replies, key);
-        return { key, ...(key === 'overview' ? withDoubts(passage, request) : passage) };
+        return {
+          key,
+          grounds: [],
+          ...(key === 'overview' ? withDoubts(passage, request) : passage),
+        };
       });
       return { aspects, writer: 'model' };
     },
 
-    async pairing(request, signal) {
+    async pairing(request, { signal }) {
       const { language, today, type, a, b } = request;
       const { score, strengths, challenges, advice } = pairingFindings(request);
       const context = { today, type, a: who(a), b: who(b), score };
@@ -97,7 +101,7 @@ export function modelWriter(ask: AskModel): Writer {
       };
     },
 
-    async followup(request, signal) {
+    async followup(request, { signal }) {
       const { language, today, target, question } = request;
       const messages = request.messages.map((message) => ({
         role: message.role,
@@ -109,7 +113,11 @@ export function modelWriter(ask: AskModel): Writer {
       const task = isPair ? `${TASKS.followup} ${NAMING}` : TASKS.followup;
       const replies = await ask([promptFor(task, language, facts, context)], signal);
       const answer = passageIn(replies, 'answer');
-      return { ...(isPair ? withNames(answer, target) : answer), writer: 'model' };
+      return {
+        ...(isPair ? withNames(answer, target) : answer),
+        outcome: 'answered',
+        writer: 'model',
+      };
     },
   };
 }

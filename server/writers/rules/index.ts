@@ -20,7 +20,7 @@ function passageOf(findings: Finding[], people?: Record<Side, Person>): Passage 
 export const rulesWriter: Writer = {
   async reading(request) {
     const findings = readingFindings(request);
-    const aspects = ASPECTS.map((key) => ({ key, ...passageOf(findings[key]) }));
+    const aspects = ASPECTS.map((key) => ({ key, ...passageOf(findings[key]), grounds: [] }));
     return { aspects, writer: 'rules' };
   },
 
@@ -37,6 +37,6 @@ export const rulesWriter: Writer = {
 
   async followup(request) {
     const people = request.target.kind === 'pairing' ? request.target : undefined;
-    return { ...passageOf(answerFindings(request), people), writer: 'rules' };
+    return { ...passageOf(answerFindings(request), people), writer: 'rules', outcome: 'answered' };
   },
 };

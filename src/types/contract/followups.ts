@@ -10,9 +10,13 @@ import { askingSchema, passageSchema, personSchema, writerKindSchema } from './s
 
 export const questionSchema = typedText(limits.questionCharacters);
 
+/** Only `answered` uses one of the day's follow-ups. `referred` is to a help line. */
+export const OUTCOMES = ['answered', 'declined', 'referred'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
 const sentMessageSchema = z.discriminatedUnion('role', [
   z.object({ role: z.literal('user'), text: questionSchema }),
-  passageSchema.extend({ role: z.literal('assistant') }),
+  passageSchema.extend({ role: z.literal('assistant'), outcome: z.enum(OUTCOMES).optional() }),
 ]);
 
 export const followupRequestSchema = askingSchema.extend({
@@ -35,5 +39,24 @@ export const followupRequestSchema = askingSchema.extend({
 });
 export type FollowupRequest = z.infer<typeof followupRequestSchema>;
 
-export const followupReplySchema = passageSchema.extend({ writer: writerKindSchema });
+/** `region` and `name` are in the request's language. It has a number, an address or both. */
+export const helpLineSchema = z.object({
+  region: z.string().min(1),
+  name: z.string().min(1),
+  phone: z
+    .string()
+    .regex(/^\d[\d -]*$/)
+    .optional(),
+  url: z.string().startsWith('https://').optional(),
+});
+export type HelpLine = z.infer<typeof helpLineSchema>;
+
+export const followupReplySchema = passageSchema.extend({
+  writer: writerKindSchema,
+  outcome: z.enum(OUTCOMES),
+  /** With `declined`: questions that can be answered. */
+  suggestions: z.array(z.string().min(1)).optional(),
+  /** With `referred`. The text gives them too, for a client that shows nothing else. */
+  helpLines: z.array(helpLineSchema).optional(),
+});
 export type FollowupReply = z.infer<typeof followupReplySchema>;

@@ -4,4 +4,6 @@ export * from './pairings';
 export * from './purchases';
 export * from './readings';
 export * from './refusals';
+export * from './reports';
 export * from './shared';
+export * from './stream';

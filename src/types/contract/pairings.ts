@@ -6,7 +6,16 @@ export const PAIRING_TYPES = ['friend', 'love', 'business', 'family'] as const;
 export const pairingTypeSchema = z.enum(PAIRING_TYPES);
 export type PairingType = z.infer<typeof pairingTypeSchema>;
 
-export const pairSchema = z.object({ type: pairingTypeSchema, a: personSchema, b: personSchema });
+export const PAIRING_PARTS = ['strengths', 'challenges', 'advice'] as const;
+export type PairingPart = (typeof PAIRING_PARTS)[number];
+
+export const pairSchema = z.object({
+  type: pairingTypeSchema,
+  a: personSchema,
+  b: personSchema,
+  /** Leaves `[A]` and `[B]` in the text, for a client that puts the names in itself. */
+  keepPlaceholders: z.boolean().optional(),
+});
 
 export const pairingResultSchema = z.object({
   score: z.int().min(0).max(100),
@@ -20,3 +29,7 @@ export type PairingRequest = z.infer<typeof pairingRequestSchema>;
 
 export const pairingReplySchema = pairingResultSchema.extend({ writer: writerKindSchema });
 export type PairingReply = z.infer<typeof pairingReplySchema>;
+
+/** The data of a `card` event. */
+export const pairingCardSchema = z.object({ key: z.enum(PAIRING_PARTS), ...passageSchema.shape });
+export type PairingCard = z.infer<typeof pairingCardSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { groundSchema } from '../ground';
 import { askingSchema, passageSchema, personSchema, writerKindSchema } from './shared';
 
 export const ASPECTS = [
@@ -17,14 +18,33 @@ export const ASPECTS = [
 ] as const;
 export type Aspect = (typeof ASPECTS)[number];
 
+const keyed = z.object({ key: z.enum(ASPECTS) });
+
 /** Each aspect exactly once. The backend sends them in the order of `ASPECTS`. */
-export const aspectsSchema = z
-  .array(z.object({ key: z.enum(ASPECTS), ...passageSchema.shape }))
-  .length(ASPECTS.length)
-  .refine((aspects) => new Set(aspects.map(({ key }) => key)).size === aspects.length);
+function everyAspect<Item extends { key: Aspect }>(item: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(item)
+    .length(ASPECTS.length)
+    .refine((aspects) => new Set(aspects.map(({ key }) => key)).size === aspects.length);
+}
+
+export const aspectsSchema = everyAspect(keyed.extend(passageSchema.shape));
 
 export const readingRequestSchema = askingSchema.extend({ person: personSchema });
 export type ReadingRequest = z.infer<typeof readingRequestSchema>;
 
 export const readingReplySchema = z.object({ aspects: aspectsSchema, writer: writerKindSchema });
 export type ReadingReply = z.infer<typeof readingReplySchema>;
+
+/** The data of a `card` event: an aspect with what it rests on. */
+export const readingCardSchema = keyed.extend({
+  ...passageSchema.shape,
+  grounds: z.array(groundSchema),
+});
+export type ReadingCard = z.infer<typeof readingCardSchema>;
+
+/** The data of the `done` event: the reply, with each card's grounds. */
+export const writtenReadingSchema = readingReplySchema.extend({
+  aspects: everyAspect(readingCardSchema),
+});
+export type WrittenReading = z.infer<typeof writtenReadingSchema>;
