@@ -29,6 +29,11 @@ const zones = [
     })),
   ),
   { target: src('engine'), from: ['tokens.ts', 'config.ts'].map(src) },
+  {
+    target: [src('types/*.ts'), src('state/tables.ts')],
+    from: src('types/contract'),
+    message: 'A stored record has its own schema, so that a change to the API hides none.',
+  },
   { target: './server', from: LAYERS.slice(0, 3).flat().map(src) },
 ];
 

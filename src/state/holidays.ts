@@ -11,13 +11,14 @@ import {
 } from '@/engine';
 import { request } from '@/services/backend';
 import { holidaysReplySchema } from '@/types/contract';
+import { holidaySchema } from '@/types/holiday';
 
 import { type Database, recordQuery, table, useDatabase } from './database';
 import { useShownRegions } from './settings';
 import { useToday } from './today';
 
 /** A fetched year that differs from the built-in one, under an id such as `TW.2028`. */
-export const holidaysTable = table('holidays', holidaysReplySchema);
+export const holidaysTable = table('holidays', holidaySchema.array());
 
 export interface HolidayYear {
   region: Region;

@@ -1,9 +1,16 @@
 import { z } from 'zod';
 
-import { purchaseSchema, receiptSchema, targetSchema } from './contract';
+import { targetSchema } from './target';
+
+export const PRODUCT_IDS = ['pass30', 'removeAds'] as const;
+export type ProductId = (typeof PRODUCT_IDS)[number];
+
+const sold = { transactionId: z.string().min(1), purchasedAt: z.iso.datetime() };
+const goods = { productId: z.enum(PRODUCT_IDS), target: targetSchema.optional() };
 
 /** One transaction's 30 days. A renewal is a record of its own, which expires later. */
-export const passSchema = purchaseSchema.pick({ transactionId: true, purchasedAt: true }).extend({
+export const passSchema = z.object({
+  ...sold,
   targetKind: targetSchema.shape.kind,
   targetId: targetSchema.shape.id,
   expiresAt: z.iso.datetime(),
@@ -29,7 +36,8 @@ export const NO_ENTITLEMENTS: Entitlements = {
 };
 
 /** A purchase from before the store is asked until the backend has recorded it. */
-export const orderSchema = purchaseSchema
-  .pick({ productId: true, target: true })
-  .extend({ receipt: receiptSchema.optional() });
+export const orderSchema = z.object({
+  ...goods,
+  receipt: z.object({ ...sold, ...goods, proof: z.string() }).optional(),
+});
 export type Order = z.infer<typeof orderSchema>;

@@ -4,22 +4,17 @@ import { PLACE_IDS } from '@/engine';
 
 import { languageSchema } from './language';
 
+/** Each setting has a default or is optional, so that those stored before it was added still open. */
 export const settingsSchema = z.object({
-  showTW: z.boolean(),
-  showCN: z.boolean(),
-  showJP: z.boolean(),
-  language: z.union([languageSchema, z.literal('device')]),
-  largeText: z.boolean(),
+  showTW: z.boolean().default(true),
+  showCN: z.boolean().default(true),
+  showJP: z.boolean().default(false),
+  language: z.union([languageSchema, z.literal('device')]).default('device'),
+  largeText: z.boolean().default(false),
   /** The birthplace that a new profile starts from. */
   lastPlaceId: z.enum(PLACE_IDS).optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = {
-  showTW: true,
-  showCN: true,
-  showJP: false,
-  language: 'device',
-  largeText: false,
-};
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -3,10 +3,11 @@ import type { Purchase, Receipt, Target } from '@/types/contract';
 
 import { ONLY, type Transaction } from '../database';
 import { findTarget } from '../readings/subject';
+import { passFrom } from '../replies';
 import { addPass, entitlementsTable, readEntitlements } from './tables';
 
 /** Buying, confirming and restoring share one job, so that no two of them overlap. */
-export const PURCHASE_JOB = 'store';
+export const PURCHASE_JOB = 'purchases';
 
 export function receiptOf(sold: StoreTransaction, target: Target | undefined): Receipt {
   const { transactionId, productId, purchasedAt, proof } = sold;
@@ -18,6 +19,6 @@ export async function grant(tx: Transaction, purchase: Purchase): Promise<void> 
   if (purchase.productId === 'removeAds') {
     tx.put(entitlementsTable, ONLY, { ...(await readEntitlements(tx)), adsRemoved: true });
   } else if (purchase.target && (await findTarget(tx, purchase.target.id))) {
-    await addPass(tx, purchase.target, purchase);
+    await addPass(tx, purchase.target, passFrom(purchase));
   }
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { passExpiry } from '@/rules/passes';
-import type { Purchase, Target } from '@/types/contract';
 import {
   type Entitlements,
   entitlementsSchema,
@@ -11,6 +10,7 @@ import {
   type Pass,
   passSchema,
 } from '@/types/purchases';
+import type { Target } from '@/types/target';
 
 import { ONLY, type Reader, secureTable, table, type Transaction } from '../database';
 
@@ -40,7 +40,11 @@ export async function readPasses(reader: Reader, targetId: string): Promise<Pass
 }
 
 /** A transaction that the target already has changes nothing. */
-export async function addPass(tx: Transaction, target: Target, bought: Purchase): Promise<void> {
+export async function addPass(
+  tx: Transaction,
+  target: Target,
+  bought: Pick<Pass, 'transactionId' | 'purchasedAt'>,
+): Promise<void> {
   const held = await readPasses(tx, target.id);
   if (held.some(({ transactionId }) => transactionId === bought.transactionId)) return;
   const all = [...held, bought].sort(

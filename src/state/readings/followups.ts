@@ -5,6 +5,7 @@ import type { Message } from '@/types/reading';
 
 import type { Database } from '../database';
 import { runJob } from '../jobs';
+import { answerFrom } from '../replies';
 import { type Session, timestamp } from '../session';
 import { confirmOrders, isOrderFor } from '../purchases/purchases';
 import { readOrders, readPasses } from '../purchases/tables';
@@ -63,7 +64,12 @@ export function ask(
           const shared = { threadKind, threadId, createdAt: timestamp(session) } as const;
           const added: Message[] = [
             { ...shared, id: messageId(threadId, length), role: 'user', text: question },
-            { ...shared, id: messageId(threadId, length + 1), role: 'assistant', ...answer },
+            {
+              ...shared,
+              id: messageId(threadId, length + 1),
+              role: 'assistant',
+              ...answerFrom(answer),
+            },
           ];
           for (const message of added) tx.put(messagesTable, message.id, message);
           tx.put(threadsTable, threadId, { length: length + added.length, draft: '' });

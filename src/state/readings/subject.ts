@@ -16,6 +16,7 @@ import type { Pairing, Partner } from '@/types/reading';
 
 import type { Reader, Transaction } from '../database';
 import { profilesTable } from '../profiles';
+import { analysisFrom, readingFrom } from '../replies';
 import { pairingsTable, readingsTable } from './tables';
 
 export interface Subject<Reply = unknown> {
@@ -70,7 +71,7 @@ async function profileSubject(
     about: { person },
     // An edit of the birth removes the request itself, so no stale reply gets this far.
     async save(tx, reply, createdAt) {
-      tx.put(readingsTable, id, { ...reply, id: newId(), profileId: id, createdAt });
+      tx.put(readingsTable, id, { ...readingFrom(reply), id: newId(), profileId: id, createdAt });
       return true;
     },
     written: reading && { kind: 'profile', id, person, reading: { aspects: reading.aspects } },
@@ -91,7 +92,12 @@ async function pairingSubject(
     schema: pairingReplySchema,
     about: pairOf(partners),
     async save(tx, reply, createdAt) {
-      const analysed = { ...pairing, profileSnapshot: partners, result: reply, createdAt };
+      const analysed = {
+        ...pairing,
+        profileSnapshot: partners,
+        result: analysisFrom(reply),
+        createdAt,
+      };
       if (birthsDiffer(partners, await currentPartners(tx, analysed))) return false;
       tx.put(pairingsTable, id, analysed);
       return true;

@@ -1,19 +1,17 @@
 import { z } from 'zod';
 
+import { PRODUCT_IDS } from '../purchases';
+import { targetSchema } from '../target';
 import { refusalSchema } from './refusals';
 
-export const PRODUCT_IDS = ['pass30', 'removeAds'] as const;
-export type ProductId = (typeof PRODUCT_IDS)[number];
+export { PRODUCT_IDS, type ProductId } from '../purchases';
+export { type Target, targetSchema } from '../target';
 
 /** The `proof` of a receipt that no store issued. Only a backend run with `DEMO=1` accepts it. */
 export const CANNED_PROOF = 'canned';
 
 /** A longer history is restored in several requests. */
 export const RECEIPTS_A_RESTORE = 50;
-
-/** What a pass is bound to. */
-export const targetSchema = z.object({ kind: z.enum(['profile', 'pairing']), id: z.uuid() });
-export type Target = z.infer<typeof targetSchema>;
 
 export const purchaseSchema = z.object({
   transactionId: z.string().regex(/^[!-~]{1,200}$/),

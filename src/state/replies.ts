@@ -1,0 +1,32 @@
+/** What the device keeps of each reply. A field that is not named here is never stored. */
+import type { FollowupReply, PairingReply, Purchase, ReadingReply } from '@/types/contract';
+import type { Pass } from '@/types/purchases';
+import type { Analysis, Answer, Reading } from '@/types/reading';
+
+export function readingFrom({
+  aspects,
+  writer,
+}: ReadingReply): Pick<Reading, 'aspects' | 'writer'> {
+  return { aspects, writer };
+}
+
+export function analysisFrom({
+  score,
+  strengths,
+  challenges,
+  advice,
+  writer,
+}: PairingReply): Analysis {
+  return { score, strengths, challenges, advice, writer };
+}
+
+export function answerFrom({ pro, plain, writer }: FollowupReply): Answer {
+  return { pro, plain, writer };
+}
+
+export function passFrom({
+  transactionId,
+  purchasedAt,
+}: Purchase): Pick<Pass, 'transactionId' | 'purchasedAt'> {
+  return { transactionId, purchasedAt };
+}
