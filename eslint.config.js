@@ -14,6 +14,16 @@ const LAYERS = [
   ['engine'],
 ];
 
+/** The same inside `state`. What is not listed, such as `launch.ts`, stands above them all. */
+const STATE_ORDER = [
+  ['profiles.ts', 'holidays.ts'],
+  ['readings'],
+  ['purchases'],
+  ['jobs.ts', 'replies.ts', 'settings.ts', 'today.ts'],
+  ['session.ts', 'tables.ts'],
+  ['database'],
+];
+
 const src = (name) => `./src/${name}`;
 const zones = [
   ...LAYERS.flatMap((row, depth) =>
@@ -26,6 +36,13 @@ const zones = [
           .filter((other) => other !== layer)
           .map(src),
       ],
+    })),
+  ),
+  ...STATE_ORDER.flatMap((row, depth) =>
+    row.map((part) => ({
+      target: src(`state/${part}`),
+      from: src('state'),
+      except: [part, ...STATE_ORDER.slice(depth + 1).flat()],
     })),
   ),
   { target: src('engine'), from: ['tokens.ts', 'config.ts'].map(src) },

@@ -11,14 +11,11 @@ import {
 } from '@/engine';
 import { request } from '@/services/backend';
 import { holidaysReplySchema } from '@/types/contract';
-import { holidaySchema } from '@/types/holiday';
 
-import { type Database, recordQuery, table, useDatabase } from './database';
+import { type Database, recordQuery, useDatabase } from './database';
 import { useShownRegions } from './settings';
+import { holidaysTable } from './tables';
 import { useToday } from './today';
-
-/** A fetched year that differs from the built-in one, under an id such as `TW.2028`. */
-export const holidaysTable = table('holidays', holidaySchema.array());
 
 export interface HolidayYear {
   region: Region;

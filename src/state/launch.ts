@@ -4,9 +4,8 @@ import { deviceStorage } from '@/services/storage';
 
 import { createQueryClient, type Database, ONLY, openDatabase, recordQuery } from './database';
 import { deviceSession } from './session';
-import { settingsTable } from './settings';
 import { confirmOrders } from './purchases/purchases';
-import { entitlementsTable } from './purchases/tables';
+import { entitlementsTable, settingsTable } from './tables';
 
 export interface AppState {
   db: Database;

@@ -1,24 +1,13 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { z } from 'zod';
 
 import { buildChart, type Chart, CHART_RULES_VERSION } from '@/engine';
 import { changesChart } from '@/rules/profile';
-import { chartSchema } from '@/types/chart';
 import { birthOf, type Profile, type ProfileFields, profileSchema } from '@/types/profile';
 
-import { type Database, storedQuery, table, useDatabase, useNewestFirst } from './database';
+import { type Database, storedQuery, useDatabase, useNewestFirst } from './database';
 import { clearReading, removeReadingsOf } from './readings/removal';
 import { putSettings } from './settings';
-
-export const profilesTable = table('profile', profileSchema);
-
-/** `birth` is the JSON that the chart was built from. A record that does not fit is just stale. */
-export const chartsTable = table(
-  'chart',
-  z
-    .object({ profileId: z.string(), birth: z.string(), chart: chartSchema.nullable() })
-    .catch({ profileId: '', birth: '', chart: null }),
-);
+import { chartsTable, profilesTable } from './tables';
 
 export interface ChartedProfile {
   profile: Profile;
@@ -73,12 +62,6 @@ export async function loadChart(db: Database, id: string): Promise<ChartedProfil
     if ((await tx.get(profilesTable, id)) === profile) tx.put(chartsTable, id, fresh);
   }).catch(() => undefined); // It is only a cache: a full store still shows the chart.
   return { profile, chart: fresh.chart };
-}
-
-/** What `loadChart` would give for these fields, but for the id and the times of saving. */
-export function unsavedChart(fields: ProfileFields): ChartedProfile {
-  const profile = { id: '', ...fields, createdAt: '', updatedAt: '' };
-  return { profile, chart: chartSchema.parse(chartRecord(profile).chart) };
 }
 
 export function chartQuery(db: Database, id: string): UseQueryOptions<ChartedProfile | null> {

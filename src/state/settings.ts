@@ -1,19 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { keysOf, type Region, REGIONS } from '@/engine';
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/types/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 
 import {
   type Database,
   ONLY,
   recordQuery,
-  table,
   type Transaction,
   useDatabase,
   useRecord,
 } from './database';
-
-export const settingsTable = table('settings', settingsSchema);
+import { settingsTable } from './tables';
 
 export async function putSettings(tx: Transaction, changed: Partial<Settings>): Promise<void> {
   const stored = (await tx.get(settingsTable, ONLY)) ?? DEFAULT_SETTINGS;

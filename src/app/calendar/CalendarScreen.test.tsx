@@ -4,8 +4,8 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { holidays } from '@/engine';
-import { holidaysTable } from '@/state/holidays';
 import { changeSettings } from '@/state/settings';
+import { holidaysTable } from '@/state/tables';
 import { useToday } from '@/state/today';
 import { tokens } from '@/tokens';
 

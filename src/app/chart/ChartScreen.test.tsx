@@ -3,7 +3,7 @@ import { exampleProfile } from '@test/profiles';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildChart } from '@/engine';
-import { chartsTable, profilesTable } from '@/state/profiles';
+import { chartsTable, profilesTable } from '@/state/tables';
 import { birthOf } from '@/types/profile';
 
 async function openChart(profile = exampleProfile(), seed = () => {}) {

@@ -7,7 +7,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { deleteSharedFiles } from '@/services/sharing';
-import { profilesTable } from '@/state/profiles';
+import { profilesTable } from '@/state/tables';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

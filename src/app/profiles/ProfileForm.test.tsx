@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { choose, openApp, openTab, pickWithSystem, press, storedData } from '@test/app';
 import { exampleProfile } from '@test/profiles';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-import { profilesTable } from '@/state/profiles';
+import { profilesTable } from '@/state/tables';
 
 const storedProfiles = async () => (await storedData()).list(profilesTable);
 

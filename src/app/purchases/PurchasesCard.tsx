@@ -6,9 +6,9 @@ import { Card } from '@/components/Card/Card';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { useRecord } from '@/state/database';
-import { profilesTable } from '@/state/profiles';
 import { usePairing } from '@/state/readings/hooks';
 import { useActivePasses, useEntitlements } from '@/state/purchases/hooks';
+import { profilesTable } from '@/state/tables';
 import type { Pass } from '@/types/purchases';
 
 import { useAppNavigation } from '../routes';

@@ -5,7 +5,7 @@ import { useLocales } from 'expo-localization';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { ONLY } from '@/state/database';
-import { settingsTable } from '@/state/settings';
+import { settingsTable } from '@/state/tables';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 afterEach(() => useLocales.mockReturnValue([{ languageTag: 'en-US' }]));

@@ -2,9 +2,9 @@ import type { StoreTransaction } from '@/services/billing';
 import type { Purchase, Receipt, Target } from '@/types/contract';
 
 import { ONLY, type Transaction } from '../database';
-import { findTarget } from '../readings/subject';
 import { passFrom } from '../replies';
-import { addPass, entitlementsTable, readEntitlements } from './tables';
+import { entitlementsTable, findTarget } from '../tables';
+import { addPass, readEntitlements } from './holdings';
 
 /** Buying, confirming and restoring share one job, so that no two of them overlap. */
 export const PURCHASE_JOB = 'purchases';

@@ -6,8 +6,8 @@ import { passDaysLeft } from '@/rules/passes';
 import { type Entitlements, NO_ENTITLEMENTS, type Order, type Pass } from '@/types/purchases';
 
 import { ONLY, type Reader, storedQuery, useDatabase, useRecord } from '../database';
-import { findTarget } from '../readings/subject';
-import { entitlementsTable, ordersTable, passesTable, readPasses } from './tables';
+import { entitlementsTable, findTarget, ordersTable, passesTable } from '../tables';
+import { readPasses } from './holdings';
 
 const CLOCK_CHECK_MS = 5000;
 

@@ -6,7 +6,7 @@ import { BackendError } from '@/services/backend';
 
 import { ask } from '../readings/followups';
 import { buy } from './purchases';
-import { readEntitlements, readOrders, readPasses } from './tables';
+import { readEntitlements, readOrders, readPasses } from './holdings';
 
 const profile = exampleProfile();
 const target = { kind: 'profile', id: profile.id };

@@ -10,8 +10,9 @@ import type { Order } from '@/types/purchases';
 import { ONLY, type Transaction } from '../database';
 import { runJob } from '../jobs';
 import { requireConnection, type Session } from '../session';
+import { ordersTable } from '../tables';
 import { grant, receiptOf, PURCHASE_JOB } from './grant';
-import { ordersTable, readOrders, readPasses } from './tables';
+import { readOrders, readPasses } from './holdings';
 
 export function isOrderFor(order: Order, target: Target | undefined): boolean {
   return order.target?.id === target?.id;

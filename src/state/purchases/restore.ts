@@ -9,10 +9,10 @@ import {
 
 import { ONLY } from '../database';
 import { runJob } from '../jobs';
-import { findTarget } from '../readings/subject';
 import { requireConnection, type Session } from '../session';
+import { findTarget, ordersTable } from '../tables';
 import { grant, receiptOf, PURCHASE_JOB } from './grant';
-import { ordersTable, readOrders, readPasses } from './tables';
+import { readOrders, readPasses } from './holdings';
 
 export interface Restored {
   adsRemoved: boolean;

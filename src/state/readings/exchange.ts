@@ -8,7 +8,7 @@ import type { Language } from '@/types/language';
 
 import type { Reader, Transaction } from '../database';
 import { requireConnection, type Session, timestamp } from '../session';
-import { requestsTable } from './tables';
+import { requestsTable } from '../tables';
 
 export interface Asking {
   target: Target;

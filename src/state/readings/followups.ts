@@ -8,17 +8,11 @@ import { runJob } from '../jobs';
 import { answerFrom } from '../replies';
 import { type Session, timestamp } from '../session';
 import { confirmOrders, isOrderFor } from '../purchases/purchases';
-import { readOrders, readPasses } from '../purchases/tables';
+import { readOrders, readPasses } from '../purchases/holdings';
+import { findTarget, messagesTable, threadsTable } from '../tables';
 import { type Asking, exchange, type Outcome } from './exchange';
-import { findTarget, readSubject } from './subject';
-import {
-  lastMessages,
-  messageId,
-  messagesTable,
-  readThread,
-  requestId,
-  threadsTable,
-} from './tables';
+import { readSubject } from './subject';
+import { lastMessages, messageId, readThread, requestId } from './threads';
 
 export function saveDraft(db: Database, threadId: string, draft: string): Promise<void> {
   return db.transact(async (tx) => {

@@ -4,10 +4,11 @@ import type { Target } from '@/types/contract';
 import { ONLY, type Reader } from '../database';
 import { runJob } from '../jobs';
 import { type Session, timestamp } from '../session';
-import { entitlementsTable, readEntitlements, readPasses } from '../purchases/tables';
+import { readEntitlements, readPasses } from '../purchases/holdings';
+import { entitlementsTable } from '../tables';
 import { type Asking, exchange, type Outcome } from './exchange';
 import { readSubject } from './subject';
-import { requestId } from './tables';
+import { requestId } from './threads';
 
 async function hasPass(reader: Reader, { id }: Target): Promise<boolean> {
   return (await readPasses(reader, id)).length > 0;

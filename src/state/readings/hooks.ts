@@ -7,17 +7,15 @@ import type { Message, Pairing, Partner, Reading, Thread } from '@/types/reading
 
 import { storedQuery, useDatabase, useNewestFirst, useRecord } from '../database';
 import { type Job, useJob } from '../jobs';
-import { profilesTable } from '../profiles';
 import {
-  lastMessages,
   messagesTable,
   pairingsTable,
+  profilesTable,
   readingsTable,
-  readThread,
-  requestId,
   requestsTable,
   threadsTable,
-} from './tables';
+} from '../tables';
+import { lastMessages, readThread, requestId } from './threads';
 
 /** Undefined while it loads, and null where there is none. */
 export function useReading(profileId: string): Reading | null | undefined {

@@ -5,9 +5,9 @@ import type { Language } from '@/types/language';
 import type { PairChoice } from '@/types/reading';
 
 import { requireConnection, type Session, timestamp } from '../session';
+import { pairingsTable } from '../tables';
 import { generate, mayGenerate } from './generate';
 import { partnerOf } from './subject';
-import { pairingsTable } from './tables';
 
 /** The id follows from the two people, in either order, and the type, so a pairing has only one. */
 export function pairingTarget({ profileAId, profileBId, type }: PairChoice): Target {

@@ -2,15 +2,15 @@
 import type { Pairing } from '@/types/reading';
 
 import type { Database, Transaction } from '../database';
-import { passesTable } from '../purchases/tables';
 import {
   messagesTable,
   pairingsTable,
+  passesTable,
   readingsTable,
-  requestId,
   requestsTable,
   threadsTable,
-} from './tables';
+} from '../tables';
+import { requestId } from './threads';
 
 function dropRequests(tx: Transaction, targetId: string): void {
   tx.remove(requestsTable, requestId(targetId, 'text'));

@@ -6,15 +6,23 @@ import fc from 'fast-check';
 
 import { BackendError } from '@/services/backend';
 
-import { deleteProfile, profilesTable, saveProfile } from '../profiles';
+import { deleteProfile, saveProfile } from '../profiles';
 import { buy } from '../purchases/purchases';
 import { restore } from '../purchases/restore';
-import { passesTable, readEntitlements, readOrders } from '../purchases/tables';
+import { readEntitlements, readOrders } from '../purchases/holdings';
+import {
+  messagesTable,
+  pairingsTable,
+  passesTable,
+  profilesTable,
+  readingsTable,
+  requestsTable,
+  threadsTable,
+} from '../tables';
 import { ask } from './followups';
 import { generate } from './generate';
 import { analyse, createPairing, pairingTarget } from './pairings';
 import { deletePairing } from './removal';
-import { messagesTable, pairingsTable, readingsTable, requestsTable, threadsTable } from './tables';
 
 const USED_AT_START = 3;
 const PEOPLE = [0, 1, 2, 3].map((index) =>

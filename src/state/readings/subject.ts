@@ -15,9 +15,8 @@ import { birthOf } from '@/types/profile';
 import type { Pairing, Partner } from '@/types/reading';
 
 import type { Reader, Transaction } from '../database';
-import { profilesTable } from '../profiles';
 import { analysisFrom, readingFrom } from '../replies';
-import { pairingsTable, readingsTable } from './tables';
+import { pairingsTable, profilesTable, readingsTable } from '../tables';
 
 export interface Subject<Reply = unknown> {
   path: string;
@@ -28,11 +27,6 @@ export interface Subject<Reply = unknown> {
   save(tx: Transaction, reply: Reply, createdAt: string): Promise<boolean>;
   /** What a follow-up is about, once there is a text. */
   written: FollowupRequest['target'] | null;
-}
-
-export async function findTarget(reader: Reader, id: string): Promise<Target | null> {
-  if (await reader.get(profilesTable, id)) return { kind: 'profile', id };
-  return (await reader.get(pairingsTable, id)) && { kind: 'pairing', id };
 }
 
 export async function partnerOf(reader: Reader, profileId: string): Promise<Partner | null> {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PassageCard } from '../PassageCard/PassageCard';
 import { useRecord } from '@/state/database';
-import { profilesTable } from '@/state/profiles';
 import { useReading } from '@/state/readings/hooks';
+import { profilesTable } from '@/state/tables';
 
 import { Missing } from '../../Missing';
 import type { PassOffer, RouteProps } from '../../routes';

@@ -1,26 +1,9 @@
-import { z } from 'zod';
-
 import { passExpiry } from '@/rules/passes';
-import {
-  type Entitlements,
-  entitlementsSchema,
-  NO_ENTITLEMENTS,
-  type Order,
-  orderSchema,
-  type Pass,
-  passSchema,
-} from '@/types/purchases';
+import { type Entitlements, NO_ENTITLEMENTS, type Order, type Pass } from '@/types/purchases';
 import type { Target } from '@/types/target';
 
-import { ONLY, type Reader, secureTable, table, type Transaction } from '../database';
-
-export const entitlementsTable = table('entitlements', entitlementsSchema);
-
-/** Ids are `<targetId>.0`, `<targetId>.1` and so on, oldest first, so no renewal grows a record. */
-export const passesTable = secureTable('pass', passSchema);
-
-/** One record, so that launch finds what is unfinished without listing keys. */
-export const ordersTable = table('orders', z.array(orderSchema));
+import { ONLY, type Reader, type Transaction } from '../database';
+import { entitlementsTable, ordersTable, passesTable } from '../tables';
 
 export async function readEntitlements(reader: Reader): Promise<Entitlements> {
   return (await reader.get(entitlementsTable, ONLY)) ?? NO_ENTITLEMENTS;

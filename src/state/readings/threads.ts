@@ -1,22 +1,7 @@
-import {
-  type Message,
-  messageSchema,
-  pairingSchema,
-  readingSchema,
-  requestSchema,
-  type Thread,
-  threadSchema,
-} from '@/types/reading';
+import type { Message, Thread } from '@/types/reading';
 
-import { type Reader, table } from '../database';
-
-/** By the profile's id. */
-export const readingsTable = table('reading', readingSchema);
-export const pairingsTable = table('pairing', pairingSchema);
-/** By the id of the profile or pairing. */
-export const threadsTable = table('thread', threadSchema);
-export const messagesTable = table('message', messageSchema);
-export const requestsTable = table('request', requestSchema);
+import type { Reader } from '../database';
+import { messagesTable, threadsTable } from '../tables';
 
 const SEQUENCE_DIGITS = 6;
 

@@ -1,0 +1,67 @@
+/** Every kind of record that the app stores. A new kind is one line here. */
+import { z } from 'zod';
+
+import { SECURE_PREFIX } from '@/services/storage';
+import { chartSchema } from '@/types/chart';
+import { holidaySchema } from '@/types/holiday';
+import { profileSchema } from '@/types/profile';
+import { entitlementsSchema, orderSchema, passSchema } from '@/types/purchases';
+import {
+  messageSchema,
+  pairingSchema,
+  readingSchema,
+  requestSchema,
+  threadSchema,
+} from '@/types/reading';
+import { settingsSchema } from '@/types/settings';
+import type { Target } from '@/types/target';
+
+import type { Reader, Table } from './database';
+
+const declared: Table<unknown>[] = [];
+export const TABLES: readonly Table<unknown>[] = declared;
+
+function table<T>(name: string, schema: z.ZodType<T>): Table<T> {
+  const made = { prefix: `${name}.`, schema };
+  declared.push(made);
+  return made;
+}
+
+export const settingsTable = table('settings', settingsSchema);
+
+/** A fetched year that differs from the built-in one, under an id such as `TW.2028`. */
+export const holidaysTable = table('holidays', z.array(holidaySchema));
+
+export const profilesTable = table('profile', profileSchema);
+
+/** A cache. `birth` is the JSON that the chart was built from. A record that does not fit is stale. */
+export const chartsTable = table(
+  'chart',
+  z
+    .object({ profileId: z.string(), birth: z.string(), chart: chartSchema.nullable() })
+    .catch({ profileId: '', birth: '', chart: null }),
+);
+
+/** By the profile's id. */
+export const readingsTable = table('reading', readingSchema);
+export const pairingsTable = table('pairing', pairingSchema);
+/** By the id of the profile or pairing. */
+export const threadsTable = table('thread', threadSchema);
+export const messagesTable = table('message', messageSchema);
+export const requestsTable = table('request', requestSchema);
+
+export const entitlementsTable = table('entitlements', entitlementsSchema);
+
+/**
+ * In the keychain, where a record stays under 2 KB. Ids are `<targetId>.0`, `<targetId>.1` and so
+ * on, oldest first, so no renewal grows a record.
+ */
+export const passesTable = table(`${SECURE_PREFIX}pass`, passSchema);
+
+/** One record, so that launch finds what is unfinished without listing keys. */
+export const ordersTable = table('orders', z.array(orderSchema));
+
+export async function findTarget(reader: Reader, id: string): Promise<Target | null> {
+  if (await reader.get(profilesTable, id)) return { kind: 'profile', id };
+  return (await reader.get(pairingsTable, id)) && { kind: 'pairing', id };
+}
