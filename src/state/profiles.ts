@@ -2,7 +2,7 @@ import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import { buildChart, type Chart, CHART_RULES_VERSION } from '@/engine';
 import { changesChart } from '@/rules/profile';
-import { birthOf, type Profile, type ProfileFields, profileSchema } from '@/types/profile';
+import { birthOf, type Profile, type ProfileFields } from '@/types/profile';
 
 import { type Database, storedQuery, useDatabase, useNewestFirst } from './database';
 import { clearReading, removeReadingsOf } from './readings/removal';

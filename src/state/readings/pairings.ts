@@ -2,8 +2,9 @@ import { v5 } from 'uuid';
 
 import type { Target } from '@/types/contract';
 import type { Language } from '@/types/language';
-import type { PairChoice } from '@/types/reading';
+import type { PairChoice, Pairing } from '@/types/reading';
 
+import type { Reader } from '../database';
 import { requireConnection, type Session, timestamp } from '../session';
 import { pairingsTable } from '../tables';
 import { generate, mayGenerate } from './generate';
@@ -15,15 +16,24 @@ export function pairingTarget({ profileAId, profileBId, type }: PairChoice): Tar
   return { kind: 'pairing', id: v5(`${second} ${type}`, first) };
 }
 
+/** A pairing that is yet to be stored and analysed, or null if either profile is gone. */
+export async function draftPairing(
+  session: Session,
+  choice: PairChoice,
+  reader: Reader = session.db,
+): Promise<Pairing | null> {
+  const { id } = pairingTarget(choice);
+  const a = await partnerOf(reader, choice.profileAId);
+  const b = await partnerOf(reader, choice.profileBId);
+  const createdAt = timestamp(session);
+  return a && b && { ...choice, id, createdAt, profileSnapshot: [a, b], result: null };
+}
+
 /** Stores a pairing that is yet to be analysed, unless it is there already. */
 export function createPairing(session: Session, choice: PairChoice): Promise<void> {
-  const { id } = pairingTarget(choice);
   return session.db.transact(async (tx) => {
-    const a = await partnerOf(tx, choice.profileAId);
-    const b = await partnerOf(tx, choice.profileBId);
-    if (!a || !b || (await tx.get(pairingsTable, id))) return;
-    const createdAt = timestamp(session);
-    tx.put(pairingsTable, id, { ...choice, id, createdAt, profileSnapshot: [a, b], result: null });
+    const draft = await draftPairing(session, choice, tx);
+    if (draft && !(await tx.get(pairingsTable, draft.id))) tx.put(pairingsTable, draft.id, draft);
   });
 }
 
