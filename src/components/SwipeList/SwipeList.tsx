@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
@@ -19,7 +19,7 @@ export interface SwipeListProps<Item> {
 
 const PRESS_AFTER_SWIPE_MS = 100;
 
-/** Rows that slide left to offer Delete. */
+/** Rows that slide left to offer Delete. Offer it elsewhere too, for those who cannot swipe. */
 export function SwipeList<Item extends { id: string }>({
   items,
   renderRow,
@@ -28,6 +28,11 @@ export function SwipeList<Item extends { id: string }>({
   empty,
 }: SwipeListProps<Item>): ReactElement {
   const quietUntil = useRef(0);
+  const [swipedId, setSwipedId] = useState<string>();
+  // A swipe always ends in an open or a closed row, even when a scroll takes the touch from it.
+  const endSwipe = (): void => {
+    quietUntil.current = Math.min(quietUntil.current, performance.now() + PRESS_AFTER_SWIPE_MS);
+  };
   const unlessSwiped = (press: () => void) => (): void => {
     if (performance.now() >= quietUntil.current) press();
   };
@@ -40,8 +45,16 @@ export function SwipeList<Item extends { id: string }>({
       rightOpenValue={-ACTION_WIDTH}
       stopRightSwipe={-ACTION_WIDTH}
       closeOnRowPress={false}
-      swipeGestureBegan={() => (quietUntil.current = Infinity)}
-      swipeGestureEnded={() => (quietUntil.current = performance.now() + PRESS_AFTER_SWIPE_MS)}
+      closeOnRowBeginSwipe
+      disableHiddenLayoutCalculation
+      swipeGestureBegan={(id) => {
+        quietUntil.current = Infinity;
+        setSwipedId(id);
+      }}
+      onRowOpen={endSwipe}
+      onRowClose={endSwipe}
+      onRowDidClose={(id) => setSwipedId((swiped) => (swiped === id ? undefined : swiped))}
+      extraData={swipedId}
       keyboardShouldPersistTaps="handled"
       windowSize={5}
       contentContainerStyle={styles.list}
@@ -49,16 +62,18 @@ export function SwipeList<Item extends { id: string }>({
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item, unlessSwiped)}</View>}
       renderHiddenItem={({ item }, rows) => (
         <View style={styles.behind}>
-          <Tap
-            aria-label={deleteLabel(item)}
-            onPress={() => {
-              rows[item.id]?.closeRow();
-              onDelete(item);
-            }}
-            style={styles.action}
-          >
-            <Icon name="trash-outline" color={tokens.color.onAccent} />
-          </Tap>
+          {item.id === swipedId && (
+            <Tap
+              aria-label={deleteLabel(item)}
+              onPress={() => {
+                rows[item.id]?.closeRow();
+                onDelete(item);
+              }}
+              style={styles.action}
+            >
+              <Icon name="trash-outline" color={tokens.color.onAccent} />
+            </Tap>
+          )}
         </View>
       )}
     />
