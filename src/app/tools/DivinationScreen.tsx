@@ -21,6 +21,7 @@ const BLANK = { upper: '', lower: '', line: '' };
 export function DivinationScreen(): ReactElement {
   const { t } = useTranslation();
   const page = useRef<ScrollView>(null);
+  const isNewResult = useRef(false);
   const [result, setResult] = useState<Divination>();
   const [typed, setTyped] = useState(BLANK);
   const boxes = useRef<Record<PropertyKey, TextInput | null>>({});
@@ -32,7 +33,13 @@ export function DivinationScreen(): ReactElement {
     setHasTried(true);
     if (!numbers.success) return boxes.current[inCycle(wrong, 0)]?.focus();
     Keyboard.dismiss();
+    isNewResult.current = result === undefined;
     setResult(divine(numbers.data.upper, numbers.data.lower, numbers.data.line));
+  }
+
+  function showResult(y: number): void {
+    if (isNewResult.current) page.current?.scrollTo({ y, animated: false });
+    isNewResult.current = false;
   }
 
   return (
@@ -63,11 +70,7 @@ export function DivinationScreen(): ReactElement {
       </Card>
       <Button label={t('tools.divination.cast')} onPress={cast} />
       {result && (
-        <Stack
-          onLayout={({ nativeEvent }) =>
-            page.current?.scrollTo({ y: nativeEvent.layout.y, animated: false })
-          }
-        >
+        <Stack onLayout={({ nativeEvent }) => showResult(nativeEvent.layout.y)}>
           <DivinationResult {...result} />
         </Stack>
       )}
