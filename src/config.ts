@@ -1,6 +1,8 @@
 /** The limits that the app and the backend both keep. */
 export const limits = {
   nameCharacters: 20,
+  groupCharacters: 12,
+  noteCharacters: 1000,
   questionCharacters: 300,
   freeReadings: 5,
   freePairings: 5,

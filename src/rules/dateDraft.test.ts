@@ -27,9 +27,16 @@ test('a day that stops existing is named, never moved', () => {
   );
 });
 
-test('the leap flag drops when the month has no leap twin', () => {
-  expect(withParts(lunar(1938, 7, 15, true), { year: 1939 }).isLeapMonth).toBe(false);
+test('a leap tick outlasts a change of year, and is named while it cannot be', () => {
+  const moved = withParts(lunar(1938, 7, 15, true), { year: 1939 });
+  expect(resolveDraft(moved).error.code).toBe('noLeapMonthInYear');
+  expect(resolveDraft(withParts(moved, { year: 1938 })).date).toBe('1938-09-08');
   expect(withParts(lunar(1938, 7, 15, true), { day: 16 }).isLeapMonth).toBe(true);
+});
+
+test('an impossible date becomes no date in the other calendar', () => {
+  expect(inCalendar(lunar(2026, 4, 30), 'solar')).toEqual(solar(2026));
+  expect(inCalendar(solar(2023, 2, 29), 'lunar')).toEqual(lunar(2023));
 });
 
 test('switching calendars keeps the day', () => {

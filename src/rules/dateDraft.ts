@@ -3,19 +3,26 @@ import {
   type DateParts,
   daysInMonth,
   EngineError,
+  FIRST_LUNAR_YEAR,
   type IsoDate,
   isoDate,
+  LAST_YEAR,
   lunarMonthsOf,
   toLunar,
   toSolar,
 } from '@/engine';
 
-export type CalendarKind = 'solar' | 'lunar';
+import { type CalendarKind, readTypedDate, type TypedDateProblem } from './typedDate';
+
+export type { CalendarKind };
 
 /** A date as far as it has been entered. */
 export interface DateDraft extends Partial<DateParts> {
   calendar: CalendarKind;
   isLeapMonth: boolean;
+  /** The text that it was read from, and what is wrong with that text. */
+  typed?: string;
+  problem?: TypedDateProblem | 'outOfRange';
 }
 
 /** Holds neither a date nor an error while a part is still missing. */
@@ -45,9 +52,23 @@ export function resolveDraft({ calendar, year, month, day, isLeapMonth }: DateDr
   }
 }
 
-/** A whole date stays the same day in the other calendar; a partial one keeps its numbers. */
+export function typedDraft(typed: string, calendar: CalendarKind): DateDraft {
+  const blank = { ...emptyDraft(calendar), typed };
+  if (typed.trim() === '') return blank;
+  const read = readTypedDate(typed);
+  if (typeof read === 'string') return { ...blank, problem: read };
+  if (read.year < FIRST_LUNAR_YEAR || read.year > LAST_YEAR)
+    return { ...blank, problem: 'outOfRange' };
+  return { ...read, calendar: read.calendar ?? calendar, typed };
+}
+
+/**
+ * A whole date stays the same day in the other calendar, and a partial one keeps its numbers. An
+ * impossible one is no day there either, so only its year is kept.
+ */
 export function inCalendar(draft: DateDraft, calendar: CalendarKind): DateDraft {
-  const { date } = resolveDraft(draft);
+  const { date, error } = resolveDraft(draft);
+  if (error) return { ...emptyDraft(calendar), year: draft.year };
   return date ? draftOf(date, calendar) : { ...draft, calendar, isLeapMonth: false };
 }
 
@@ -55,12 +76,9 @@ export function leapMonthOf(lunarYear: number): number | undefined {
   return lunarMonthsOf(lunarYear).find((month) => month.isLeapMonth)?.lunarMonth;
 }
 
-/** The draft with some parts changed. Its leap flag lasts only while the month has a leap twin. */
+/** The draft with some parts picked, which take the place of any typed text. */
 export function withParts(draft: DateDraft, parts: Partial<DateDraft>): DateDraft {
-  const next = { ...draft, ...parts };
-  const isLeapMonth =
-    next.isLeapMonth && next.year !== undefined && leapMonthOf(next.year) === next.month;
-  return { ...next, isLeapMonth };
+  return { ...draft, ...parts, typed: undefined, problem: undefined };
 }
 
 /** How many days to offer: those of the chosen month, or the most that any month has. */

@@ -5,15 +5,17 @@ import { View } from 'react-native';
 import { toLunar } from '@/engine';
 import { lunarDateText, lunarMonthName, solarDateWithWeekday } from '@/i18n/dates';
 import { engineErrorText } from '@/i18n/engineError';
-import { inCalendar, leapMonthOf, resolveDraft, withParts } from '@/rules/dateDraft';
+import { inCalendar, leapMonthOf, resolveDraft, typedDraft, withParts } from '@/rules/dateDraft';
 
 import { CheckRow } from '../CheckRow/CheckRow';
 import { type DateFieldProps, DateLists } from '../DateLists/DateLists';
 import { Field } from '../Field/Field';
+import { LiveText } from '../LiveText/LiveText';
 import { Segmented } from '../Segmented/Segmented';
 import { SolarDateField } from '../SolarDateField/SolarDateField';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
+import { TextBox } from '../TextBox/TextBox';
 import { styles } from './DateEntry.styles';
 
 export interface DateEntryProps extends DateFieldProps {
@@ -21,6 +23,7 @@ export interface DateEntryProps extends DateFieldProps {
   isRequired?: boolean;
 }
 
+const LONGEST_TYPED = 40;
 const CALENDARS = ['solar', 'lunar'] as const;
 
 /** A date in either calendar, with the same day in the other one under it. */
@@ -29,7 +32,9 @@ export function DateEntry({ isRequired, ...field }: DateEntryProps): ReactElemen
   const { label, value, onChange } = field;
   const { date, error } = resolveDraft(value);
   const isLunar = value.calendar === 'lunar';
-  const missing = isRequired && !date ? t('common.date.incomplete') : undefined;
+  const lunar = date && toLunar(date);
+  const { problem } = value;
+  const missing = isRequired && !date && !problem ? t('common.date.incomplete') : undefined;
 
   return (
     <Field label={label} error={error ? engineErrorText(t, error) : missing}>
@@ -44,15 +49,34 @@ export function DateEntry({ isRequired, ...field }: DateEntryProps): ReactElemen
           calendar !== value.calendar && onChange(inCalendar(value, calendar))
         }
       />
+      <TextBox
+        label={t('common.date.typed', { label })}
+        placeholder={t('common.date.typedHint')}
+        autoCorrect={false}
+        maxLength={LONGEST_TYPED}
+        value={value.typed ?? ''}
+        problem={
+          problem &&
+          t(
+            problem === 'outOfRange'
+              ? 'errors.engine.outOfRange'
+              : `common.date.problem.${problem}`,
+          )
+        }
+        onChangeText={(typed) => onChange(typedDraft(typed, value.calendar))}
+      />
       {isLunar ? <DateLists {...field} /> : <SolarDateField {...field} />}
       {isLunar && <LeapMonthRow {...field} />}
-      {date && (
-        <View style={styles.converted} aria-live="polite">
-          <Text>
+      {lunar && (
+        <View style={styles.converted}>
+          <LiveText>
             {isLunar
               ? t('common.date.solarIs', { date: solarDateWithWeekday(t, date) })
-              : t('common.date.lunarIs', { date: lunarDateText(t, toLunar(date)) })}
-          </Text>
+              : t('common.date.lunarWithYear', {
+                  year: lunar.lunarYear,
+                  date: lunarDateText(t, lunar),
+                })}
+          </LiveText>
         </View>
       )}
     </Field>
@@ -68,7 +92,7 @@ function LeapMonthRow({ value, onChange }: DateFieldProps): ReactElement {
       <CheckRow
         label={t('common.date.leap')}
         value={value.isLeapMonth}
-        disabled={leapMonth === undefined || leapMonth !== value.month}
+        disabled={!value.isLeapMonth && (leapMonth === undefined || leapMonth !== value.month)}
         onChange={(isLeapMonth) => onChange(withParts(value, { isLeapMonth }))}
       />
       {value.year !== undefined && (

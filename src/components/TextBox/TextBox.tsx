@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import { Notice } from '../Notice/Notice';
 import { useAppScale } from '../Text/textScale';
 import { styles } from './TextBox.styles';
 
@@ -10,22 +11,27 @@ export interface TextBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'>
   /** Names the box for screen readers. Put it in a Field to show a label. */
   label: string;
   ref?: Ref<TextInput>;
+  /** Shown under the box once the user has left it, since half-typed text is seldom right. */
+  problem?: string;
 }
 
-export function TextBox({ label, style, ...rest }: TextBoxProps): ReactElement {
+export function TextBox({ label, problem, style, ...rest }: TextBoxProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const fontSize = tokens.font.heading * useAppScale();
 
   return (
-    <TextInput
-      aria-label={label}
-      placeholderTextColor={tokens.color.secondary}
-      cursorColor={tokens.color.accent}
-      keyboardAppearance="dark"
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      style={[styles.box, { fontSize }, isFocused && styles.focused, style]}
-      {...rest}
-    />
+    <>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={tokens.color.secondary}
+        cursorColor={tokens.color.accent}
+        keyboardAppearance="dark"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.box, { fontSize }, isFocused && styles.focused, style]}
+        {...rest}
+      />
+      <Notice kind="error">{!isFocused && problem}</Notice>
+    </>
   );
 }
