@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/engine';
 import { tokens } from '@/tokens';
 
-import { calendarScreens } from './calendar';
 import { chartScreens } from './chart';
+import { dayScreens } from './day';
+import { goodDayScreens } from './goodDays';
 import { Guarded } from './Guarded';
 import { profileScreens } from './profiles';
 import { readingScreens } from './readings';
@@ -20,7 +21,8 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const SCREENS: StackScreens = {
   Tabs,
-  ...calendarScreens,
+  ...dayScreens,
+  ...goodDayScreens,
   ...profileScreens,
   ...chartScreens,
   ...toolScreens,

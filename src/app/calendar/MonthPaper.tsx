@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedPaper } from './PagedPaper/PagedPaper';
-import { type Turn, useSwipe } from './PagedPaper/useSwipe';
+import { PagedPaper } from '@/components/PagedPaper/PagedPaper';
+import { type Turn, useSwipe } from '@/components/PagedPaper/useSwipe';
 import type { IsoDate } from '@/engine';
 import { lunarSpanText } from '@/i18n/calendar';
 

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
-import { DayAdvice } from './DayAdvice/DayAdvice';
+import { DayAdvice } from '../day/DayAdvice/DayAdvice';
 import { Icon } from '@/components/Icon/Icon';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';

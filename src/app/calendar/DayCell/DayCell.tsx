@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import { inks } from '../PagedPaper/PagedPaper.styles';
+import { inks } from '@/components/PagedPaper/PagedPaper.styles';
 import { Tap } from '@/components/Tap/Tap';
 import { styles, typeAt, wordsAt } from './DayCell.styles';
 

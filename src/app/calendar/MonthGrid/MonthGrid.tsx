@@ -6,7 +6,7 @@ import { weekdayName } from '@/i18n/dates';
 import { tokens } from '@/tokens';
 
 import { type CellRoom, DayCell, type DayCellContent } from '../DayCell/DayCell';
-import { inks } from '../PagedPaper/PagedPaper.styles';
+import { inks } from '@/components/PagedPaper/PagedPaper.styles';
 import { usePageWidth } from '@/components/Screen/pageWidth';
 import { Text } from '@/components/Text/Text';
 import { useTextScale } from '@/components/Text/textScale';

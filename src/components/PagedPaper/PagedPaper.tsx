@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { tokens } from '@/tokens';
 
-import { Icon, type IconName } from '@/components/Icon/Icon';
-import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
-import { Tap } from '@/components/Tap/Tap';
-import { Text } from '@/components/Text/Text';
+import { Icon, type IconName } from '../Icon/Icon';
+import { BAR_MAX_SCALE } from '../ScreenBar/ScreenBar';
+import { Tap } from '../Tap/Tap';
+import { Text } from '../Text/Text';
 import { inks, styles } from './PagedPaper.styles';
 import type { Swipe, Turn } from './useSwipe';
 

@@ -5,12 +5,12 @@ import { Card } from '@/components/Card/Card';
 import { DayAdvice } from './DayAdvice/DayAdvice';
 import { DayLeaf } from './DayLeaf/DayLeaf';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
-import { HolidayRow } from './HolidayRow/HolidayRow';
+import { HolidayRow } from '../calendar/HolidayRow/HolidayRow';
 import { HourTable } from './HourTable/HourTable';
 import { NextFrame } from '@/components/NextFrame/NextFrame';
 import { Notice } from '@/components/Notice/Notice';
-import { PagedPaper } from './PagedPaper/PagedPaper';
-import { type Turn, useSwipe } from './PagedPaper/useSwipe';
+import { PagedPaper } from '@/components/PagedPaper/PagedPaper';
+import { type Turn, useSwipe } from '@/components/PagedPaper/useSwipe';
 import { Screen } from '@/components/Screen/Screen';
 import {
   calendarDay,
@@ -27,8 +27,8 @@ import { solarDateText } from '@/i18n/dates';
 
 import type { RouteProps } from '../routes';
 import { DayOmens } from './DayOmens';
-import { nearestSupported } from './months';
-import { useObservances } from './useObservances';
+import { nearestSupported } from '../calendar/months';
+import { useObservances } from '../calendar/useObservances';
 
 export function DayDetailScreen({ route, navigation }: RouteProps<'DayDetail'>): ReactElement {
   const { t } = useTranslation();

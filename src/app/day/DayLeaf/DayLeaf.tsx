@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { type CalendarDay, ganzhiText, keysOf } from '@/engine';
 import { lunarDateText, pinyinOf } from '@/i18n/dates';
 
-import { inks } from '../PagedPaper/PagedPaper.styles';
+import { inks } from '@/components/PagedPaper/PagedPaper.styles';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Text } from '@/components/Text/Text';
 import { styles } from './DayLeaf.styles';

@@ -1,0 +1,4 @@
+import type { StackScreens } from '../routes';
+import { GoodDaysScreen } from './GoodDaysScreen';
+
+export const goodDayScreens: StackScreens = { GoodDays: GoodDaysScreen };
