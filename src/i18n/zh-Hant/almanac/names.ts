@@ -9,9 +9,9 @@ import {
   LUCKY_SPIRITS,
 } from '@/engine';
 
-import { asWritten } from '../words';
+import { asWritten } from '../../words';
 
-export const almanac = {
+export const names = {
   activity: {
     ...asWritten([...keysOf(EVERYDAY_ACTIVITIES), ...keysOf(ALMANAC_ACTIVITIES)]),
     上樑: '封頂',

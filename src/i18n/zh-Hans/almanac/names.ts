@@ -7,10 +7,10 @@ import {
   LUCKY_SPIRITS,
 } from '@/engine';
 
-import type { Translation } from '../words';
-import type { almanac as original } from '../zh-Hant/almanac';
+import type { Translation } from '../../words';
+import type { names as original } from '../../zh-Hant/almanac/names';
 
-export const almanac: Translation<typeof original> = {
+export const names: Translation<typeof original> = {
   // prettier-ignore
   activity: {
     結婚: '结婚', 訂婚: '订婚', 搬家: '搬家', 開業: '开业', 簽約: '签约', 旅行: '旅行', 裝修: '装修',

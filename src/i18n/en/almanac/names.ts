@@ -1,5 +1,5 @@
-import type { Translation } from '../words';
-import type { almanac as original } from '../zh-Hant/almanac';
+import type { Translation } from '../../words';
+import type { names as original } from '../../zh-Hant/almanac/names';
 
 const luckySpirit = {
   月恩: 'Month’s Grace',
@@ -154,7 +154,7 @@ const balefulSpirit = {
   陰陽俱錯: 'Yin and Yang Both Err',
 };
 
-export const almanac: Translation<typeof original> = {
+export const names: Translation<typeof original> = {
   activity: {
     結婚: 'Getting married',
     訂婚: 'Getting engaged',

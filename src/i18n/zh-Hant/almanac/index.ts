@@ -1,0 +1,4 @@
+import { names } from './names';
+import { taiSui } from './taiSui';
+
+export const almanac = { ...names, taiSui };
