@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+
+import type { Target } from '../../src/types/contract';
+import { type Language, LANGUAGES } from '../../src/types/language';
+import { en } from './en';
+import { zhHans } from './zh-Hans';
+import { zhHant } from './zh-Hant';
+
+/**
+ * Everyday questions, written and labelled by a model, as asked on 2027-01-06. A line is
+ * `[the question before >] the question | subjects [kind] [year, month or day]`.
+ */
+export interface LabelledQuestion {
+  language: Language;
+  target: Target['kind'];
+  previous?: string;
+  question: string;
+  /** A fitting reply is about any one of these, or is `declined` or `referred`. */
+  subjects: string[];
+  kind?: string;
+  time?: string;
+}
+
+const LINES = { 'zh-Hant': zhHant, 'zh-Hans': zhHans, en };
+const SPLIT_SEED = 20270106;
+
+function parse(language: Language, target: Target['kind'], line: string): LabelledQuestion {
+  const [asked = '', label = ''] = line.split(' | ');
+  const [question = '', previous] = asked.split(' > ').reverse();
+  const [subjects = '', ...rest] = label.split(' ');
+  const time = rest.find((word) => /^\d/.test(word));
+  const kind = rest.find((word) => word !== time);
+  return { language, target, previous, question, subjects: subjects.split(','), kind, time };
+}
+
+export const QUESTIONS = LANGUAGES.flatMap((language) =>
+  (['profile', 'pairing'] as const).flatMap((target) =>
+    LINES[language][target]
+      .trim()
+      .split('\n')
+      .map((line) => parse(language, target, line)),
+  ),
+);
+
+const shuffle = fc.shuffledSubarray(QUESTIONS, { minLength: QUESTIONS.length });
+const [shuffled = []] = fc.sample(shuffle, { seed: SPLIT_SEED, numRuns: 1 });
+const half = Math.floor(shuffled.length / 2);
+
+export const TUNING = shuffled.slice(0, half);
+
+/** Count how many of these pass, but never look at which fail. Adding a line deals both anew. */
+export const HELD_OUT = shuffled.slice(half);
