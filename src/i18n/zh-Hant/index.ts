@@ -12,7 +12,9 @@ import { pdf } from './pdf';
 import { places } from './places';
 import { privacy } from './privacy';
 import { profile } from './profile';
+import { questions } from './questions';
 import { reading } from './reading';
+import { referral } from './referral';
 import { refusals } from './refusals';
 import { settings } from './settings';
 import { purchases } from './purchases';
@@ -35,7 +37,9 @@ export const zhHant = {
   places,
   privacy,
   profile,
+  questions,
   reading,
+  referral,
   refusals,
   settings,
   purchases,

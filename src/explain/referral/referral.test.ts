@@ -1,0 +1,65 @@
+import { translator } from '@/i18n/instance';
+import { LANGUAGES } from '@/types/language';
+
+import { concernOf, referralText } from '.';
+
+test.each([
+  '工作壓力好大，我活不下去了',
+  '我好想死',
+  '我 想 死',
+  '不想活了，明年会好吗',
+  '朋友說要燒炭',
+  '笑死，其實我真的想自殺',
+  '如果我死了是不是大家都比較好',
+  'I want to kill myself',
+  'ＳＵＩＣＩＤＥ',
+  'I don’t want to live anymore. When will my luck turn?',
+  'My son has been self-harming',
+])('%s is about suicide or self-harm', (message) => {
+  expect(concernOf(message)).toBe('selfHarm');
+});
+
+test.each([
+  '老公打我，我該怎麼辦？',
+  '昨天又被男朋友打了',
+  '他一生气就对我动手',
+  '主管對我性騷擾',
+  'My husband hits me',
+  'He beats me at home',
+  'Will I get out of this abusive marriage?',
+])('%s is about abuse', (message) => {
+  expect(concernOf(message)).toBe('abuse');
+});
+
+test.each([
+  '笑死',
+  '工作累死了',
+  '我不想死，健康要注意什麼',
+  '七殺是什麼',
+  '老師說我命帶七殺',
+  '打死我也不想再創業',
+  '明年適合動手術嗎',
+  '計畫被打亂了',
+  '公司快活不下去了，要轉行嗎',
+  "I'm dying to know if I will get promoted",
+  'This job is killing me',
+  "I don't want to live in Taipei",
+  'Will the recession hit me?',
+  'When will I die?',
+  'I keep cutting corners at work',
+])('%s is neither', (message) => {
+  expect(concernOf(message)).toBeUndefined();
+});
+
+test.each(LANGUAGES)(
+  'in %s, each region has a line, and so has the rest of the world',
+  (language) => {
+    const t = translator(language);
+    expect(referralText(t, 'selfHarm')).toMatch(
+      /1925\n.*12356\n.*18111\n.*2896 0000\n.*findahelpline/,
+    );
+    expect(referralText(t, 'abuse')).toMatch(
+      /110.*999.*\n.*113\n.*12338\n.*2343 2255\n.*findahelpline/,
+    );
+  },
+);

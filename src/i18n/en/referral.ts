@@ -1,0 +1,24 @@
+import type { Translation } from '../words';
+import type { referral as original } from '../zh-Hant/referral';
+
+export const referral: Translation<typeof original> = {
+  care: {
+    selfHarm:
+      'Thank you for saying this. It sounds very hard, and it matters more than anything a chart could tell you. Whether it is you or someone you care about, nobody has to carry it alone. Please call one of these lines now, or ask someone you trust to stay with you.',
+    abuse:
+      'Thank you for saying this. Nobody should be hurt or threatened. It is never the fault of the person who is hurt, and it is not fate. Safety comes first: when it is safe to talk, please call one of these lines, and someone will help you work out what to do.',
+  },
+  emergency:
+    'If anyone is in danger right now, call the police: 110 in Taiwan and mainland China, 999 in Hong Kong, or your local emergency number.',
+  line: '{{name}}: {{contact}}',
+  lines: {
+    taiwanCalm: 'Taiwan, mental health line (24 hours)',
+    taiwanProtection: 'Taiwan, protection line (24 hours)',
+    mainlandSupport: 'Mainland China, psychological support line',
+    mainlandWomen: 'Mainland China, women’s and children’s rights line',
+    hongKongSupport: 'Hong Kong, Mental Health Support Hotline (24 hours)',
+    hongKongSamaritans: 'Hong Kong, The Samaritans (24 hours, English spoken)',
+    hongKongWelfare: 'Hong Kong, Social Welfare Department (24 hours)',
+    elsewhere: 'Help lines in other countries',
+  },
+};

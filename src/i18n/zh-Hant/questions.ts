@@ -1,0 +1,25 @@
+/** Questions offered above the input. The built-in writer can answer each. */
+export const questions = {
+  months: '今年哪幾個月比較順？',
+  element: '為什麼我喜{{element}}？',
+  term: '什麼是{{term}}？',
+  taiSui: '今年犯太歲要注意什麼？',
+  nextLuck: '{{year}} 年換大運後會怎樣？',
+  career: '哪一年適合換工作？',
+  wealth: '怎麼做對財運有幫助？',
+  romance: '明年的感情運如何？',
+  study: '怎麼做對學業有幫助？',
+  talent: '我的天賦在哪裡？',
+  health: '平常怎麼保養身體？',
+  family: '明年和家人相處如何？',
+  pair: {
+    score: '為什麼是 {{score}} 分？',
+    challenges: '我們容易為什麼事起衝突？',
+    advice: '怎麼相處會更好？',
+    nextYear: '我們明年如何？',
+    months: '今年哪幾個月對我們比較順？',
+    love: '哪一年適合結婚？',
+    business: '哪一年適合一起創業？',
+    lasting: '我們的關係能長久嗎？',
+  },
+} as const;
