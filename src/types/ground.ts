@@ -1,34 +1,22 @@
 import { z } from 'zod';
 
-import {
-  BRANCHES,
-  ELEMENTS,
-  PILLAR_NAMES,
-  RELATION_KINDS,
-  SOLAR_TERMS,
-  SPIRITS,
-  STEMS,
-  TEN_GODS,
-} from '@/engine';
+import { ELEMENTS, PILLAR_NAMES, RELATION_KINDS, SPIRITS, STEMS } from '@/engine';
 
-/** Something in a chart that a text rests on. It holds terms only, and the app words it. */
+const pillar = z.enum(PILLAR_NAMES);
+
+/** Something on a chart that a card of a reading rests on. */
 export const groundSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['dayMaster', 'strength', 'structure', 'favourable', 'climate']) }),
-  z.object({ kind: z.literal('element'), element: z.enum(ELEMENTS) }),
-  z.object({ kind: z.literal('pillar'), pillar: z.enum(PILLAR_NAMES) }),
-  z.object({ kind: z.literal('tenGod'), tenGod: z.enum(TEN_GODS) }),
-  z.object({ kind: z.literal('spirit'), spirit: z.enum(SPIRITS) }),
+  z.object({ kind: z.enum(['strength', 'structure', 'favour']) }),
+  z.object({ kind: z.enum(['stem', 'branch', 'tenGod']), pillar }),
+  z.object({ kind: z.literal('hiddenStem'), pillar, stem: z.enum(STEMS) }),
+  z.object({ kind: z.literal('spirit'), pillar, spirit: z.enum(SPIRITS) }),
   z.object({
     kind: z.literal('relation'),
     relation: z.enum(RELATION_KINDS),
-    characters: z
-      .array(z.enum([...STEMS, ...BRANCHES]))
-      .min(2)
-      .max(3),
+    pillars: z.array(pillar).max(PILLAR_NAMES.length),
   }),
-  z.object({ kind: z.literal('luck'), startYear: z.int() }),
-  z.object({ kind: z.literal('year'), year: z.int() }),
-  /** The month that `term` opens, in the annual flow of `year`. */
-  z.object({ kind: z.literal('month'), year: z.int(), term: z.enum(SOLAR_TERMS) }),
+  z.object({ kind: z.literal('element'), element: z.enum(ELEMENTS) }),
+  /** A luck period goes by the year in which it starts. */
+  z.object({ kind: z.enum(['luck', 'year']), year: z.int() }),
 ]);
 export type Ground = z.infer<typeof groundSchema>;

@@ -1,0 +1,2 @@
+export { explainGround, groundName } from './grounds';
+export { suggestPairQuestions, suggestQuestions } from './suggestions';
