@@ -1,2 +1,2 @@
 export { type Concern, concernOf, CONCERNS } from './concern';
-export { type HelpLine, helpLines, referralText } from './referral';
+export { helpLines, referralText } from './referral';
