@@ -1,10 +1,10 @@
 import {
-  type Balance,
-  balanceOf,
   type Chart,
   dateParts,
   type Gender,
   type IsoDate,
+  type Judgement,
+  judgementOf,
   labelledPillars,
   type Role,
 } from '@/engine';
@@ -21,14 +21,14 @@ type Stage = 'unborn' | 'child' | 'adult' | 'elder';
 export interface Subject {
   readonly voice: Voice;
   readonly chart: Chart;
-  readonly balance: Balance;
+  readonly balance: Judgement;
   readonly gender: Gender;
   readonly born: IsoDate;
   readonly today: IsoDate;
 }
 
 export function subjectOf({ birth, chart }: Person, today: IsoDate, voice: Voice): Subject {
-  const balance = balanceOf(chart);
+  const balance = judgementOf(chart);
   return { voice, chart, balance, gender: birth.gender, born: birth.birthSolar, today };
 }
 

@@ -9,6 +9,9 @@ export type EngineErrorCode =
   | 'notATime'
   | 'unknownTimeZone'
   | 'solarTimeNeedsMinute'
+  | 'notAPillar'
+  | 'monthDoesNotFit'
+  | 'hourDoesNotFit'
   | 'reversedRange'
   | 'rangeTooLong'
   | 'notPositiveWhole';

@@ -5,11 +5,12 @@ import {
   chartRelations,
   dayAlmanac,
   holidays,
+  judgeFlows,
+  judgementOf,
   lunarMonthsOf,
   monthGrid,
   monthlyFlows,
   solarTerms,
-  structureReason,
 } from '@/engine';
 
 /** Overwrites all that can be overwritten, as a careless caller might. */
@@ -28,7 +29,8 @@ test.each(
     annualFlows: () => annualFlows(chart(), chart().luckPeriods[0]),
     monthlyFlows: () => monthlyFlows(chart(), 2024),
     chartRelations: () => chartRelations(chart()),
-    structureReason: () => structureReason(chart()),
+    judgementOf: () => judgementOf(chart()),
+    judgeFlows: () => judgeFlows(chart(), { luck: chart().luckPeriods[0] }),
     calendarDay: () => calendarDay('2024-02-10'),
     dayAlmanac: () => dayAlmanac('2026-12-01'),
     monthGrid: () => monthGrid(2024, 2),

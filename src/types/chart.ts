@@ -5,6 +5,8 @@ import {
   BRANCHES,
   type Chart,
   DAY_MASTER_STRENGTHS,
+  DOUBTS,
+  ELEMENTS,
   EngineError,
   examineBirth,
   FIRST_YEAR,
@@ -35,6 +37,7 @@ export const birthFields = {
   repeatedHour: repeatedHour.optional(),
   timeZone: z.string().max(64).optional(),
   longitude: z.number().optional(),
+  lateZi: z.enum(['nextDay', 'sameDay']).optional(),
 } satisfies Record<keyof Birth, z.ZodType>;
 
 /** Refuses what the engine refuses. The message is the engine's error code. */
@@ -53,6 +56,8 @@ export const birthSchema = z
 
 const stem = z.enum(STEMS);
 const branch = z.enum(BRANCHES);
+const element = z.enum(ELEMENTS);
+const term = z.enum(SOLAR_TERMS);
 const tenGod = z.enum(TEN_GODS);
 const lifeStage = z.enum(LIFE_STAGES);
 const ganzhi = z.strictObject({ stem, branch });
@@ -87,12 +92,21 @@ const note = z.discriminatedUnion('kind', [
   z.strictObject({ kind: z.literal('skippedTime'), clock: time }),
   z.strictObject({ kind: z.literal('repeatedTime'), clock: time, answer: repeatedHour.nullable() }),
   z.strictObject({
-    kind: z.enum(['beforeSpring', 'afterSpring', 'lateNight', 'previousDay']),
+    kind: z.enum([
+      'beforeSpring',
+      'afterSpring',
+      'lateNight',
+      'lateZi',
+      'previousDay',
+      'dayAssumed',
+    ]),
     pillar: ganzhi,
   }),
+  z.strictObject({ kind: z.literal('twoHours'), clock: time, first: branch, second: branch }),
+  z.strictObject({ kind: z.literal('termAbroad'), term, date: z.iso.date(), time, side: termSide }),
   z.strictObject({
     kind: z.enum(['termUncertain', 'termChosen']),
-    term: z.enum(SOLAR_TERMS),
+    term,
     time,
     side: termSide,
     isLikelier: z.boolean(),
@@ -124,6 +138,11 @@ const candidate = z.strictObject({
   isProvisional: z.boolean(),
   structure: z.enum(STRUCTURES),
   following: z.enum(FOLLOWINGS).nullable(),
+  // A chart of rules version 1 lacks these four.
+  favourable: z.tuple([element, element]).readonly().optional(),
+  unfavourable: z.array(element).max(2).readonly().optional(),
+  doubt: z.enum(DOUBTS).nullish(),
+  climate: z.array(stem).min(1).max(3).readonly().optional(),
   notes: z.array(note).max(MOST_NOTES).readonly(),
 });
 

@@ -5,6 +5,7 @@ import {
   elementsByShare,
   seasonStateOf,
   shareOf,
+  structureGod,
   tenGodOf,
 } from '@/engine';
 import type { Passage } from '@/types/contract';
@@ -13,6 +14,8 @@ import { AMPLE_SHARE } from '../roles';
 import { starFindings } from '../stars';
 import { caveats, citePillars, type Subject } from '../subject';
 import { say } from '../voice';
+
+const METHODS = { strong: 'drain', weak: 'support', balanced: 'season' } as const;
 
 function elementSlots({ voice, chart }: Subject, element: Element): Record<string, string> {
   const share = `${shareOf(chart, element)}`;
@@ -46,7 +49,7 @@ export function overview(subject: Subject): Passage[] {
     ? [say(words.following, { structure: voice.t(`terms.structure.${chart.following}`) })]
     : [];
   const favour = say(words.favour, {
-    method: words.method[balance.method],
+    method: words.method[structureGod(chart.structure) ? METHODS[balance.strength] : 'follow'],
     favourable: elements(balance.favourable),
     unfavourable: elements(balance.unfavourable),
     ...elementSlots(subject, balance.favourable[0]),

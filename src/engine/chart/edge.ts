@@ -2,6 +2,7 @@ import { clockText, SOLAR_TERMS } from '../calendar';
 import { inCycle, mod, twoDigits } from '../util';
 import { spanAt } from './clock';
 import { type Moment, momentOf } from './moment';
+import { placingOf } from './placing';
 import type { Birth, ClockNote, TermEdge, TermSide } from './types';
 
 export function termEdgeOf(moment: Moment): TermEdge | null {
@@ -27,6 +28,8 @@ interface BirthExamination {
   readonly notes: readonly ClockNote[];
   /** The clock showed this time twice. It stays true once `repeatedHour` is given. */
   readonly asksRepeatedHour: boolean;
+  /** The time that gives the day is from 23:00 to 23:59, so `lateZi` changes the chart. */
+  readonly asksLateZi: boolean;
   /** The 節 to ask about. It stays present once `termSide` is given. */
   readonly termEdge: TermEdge | null;
 }
@@ -35,9 +38,12 @@ interface BirthExamination {
 export function examineBirth(birth: Birth): BirthExamination {
   const moment = momentOf(birth);
   const { notes } = moment.timing;
+  const termEdge = termEdgeOf(moment);
+  const side = (termEdge && birth.termSide) ?? likelierSide(moment);
   return {
     notes,
     asksRepeatedHour: notes.some(({ kind }) => kind === 'repeatedTime'),
-    termEdge: termEdgeOf(moment),
+    asksLateZi: placingOf(moment, side, birth.lateZi).isLate,
+    termEdge,
   };
 }

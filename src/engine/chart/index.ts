@@ -1,10 +1,46 @@
+export { ADULT_AGE, type AgeGroup, ageGroupOn, type Ages, agesOn } from './ages';
 export { buildChart, CHART_RULES_VERSION } from './build';
 export { examineBirth } from './edge';
-export { annualFlow, annualFlows, flowYearOf, monthlyFlows, monthlyFlowStart } from './flows';
+export { findBirths, type FoundBirth } from './findBirths';
+export {
+  type ColumnName,
+  effectNature,
+  FLOW_MARKS,
+  type FlowEffect,
+  type FlowMark,
+  isFlowMark,
+} from './flows/effects';
+export {
+  type AnnualFlow,
+  annualFlow,
+  annualFlows,
+  type DatedMonth,
+  datedMonths,
+  flowYearOf,
+  type MinorLuck,
+  minorLuck,
+  type MonthlyFlow,
+  monthlyFlows,
+  monthlyFlowStart,
+} from './flows/flows';
+export * from './flows/judgeFlows';
+export * from './flows/timeline';
+export * from './flows/timing';
 export { elementRelation, HIDDEN_STEMS, polarityOf, TEN_GODS, type TenGod, tenGodOf } from './gods';
+export { type HourChoice, hourChoices } from './hourChoices';
+export { FAVOUR_METHODS, type FavourMethod, favourOf, type FavourView } from './judgement/favour';
+export { type Judgement, judgementOf, judgePillars } from './judgement/judge';
+export * from './judgement/roles';
+export { type Correction, seasonStateOf, type Working } from './judgement/strength';
+export { structureGod, type StructureReason } from './judgement/structure';
+export type { Root } from './judgement/survey';
+export * from './judgement/terms';
 export { LUCK_PERIOD_COUNT, luckPeriodOn, YEARS_A_PERIOD } from './luck';
+export { precisionOf } from './moment';
+export { monthRulers, type NatalFacts, natalFacts } from './natalFacts';
 export { NAYIN, type Nayin, nayinElement } from './nayin';
-export { dayMasterOf, decadeOf, labelledPillars } from './pillars';
+export { dayMasterOf, decadeOf, type Labelled, labelledPillars } from './pillars';
+export { fittingHours, fittingMonths, type PillarTexts } from './pillarTexts';
 export {
   chartRelations,
   findRelations,
@@ -14,8 +50,7 @@ export {
   type RelationKind,
 } from './relations';
 export { FIRST_STAGE_AT, LIFE_STAGES, type LifeStage, lifeStageOf } from './stages';
-export { spiritsCarried } from './stars/place';
-export { type SpiritReason, spiritReason } from './stars/reason';
+export { type SpiritReason, spiritReason, spiritsCarried } from './stars/place';
 export {
   type Nature,
   SOURCE_CHAPTERS,
@@ -25,18 +60,4 @@ export {
   SPIRITS,
   spiritSource,
 } from './stars/register';
-export {
-  DAY_MASTER_STRENGTHS,
-  type DayMasterStrength,
-  ELEMENT_KEYS,
-  type ElementStrength,
-  seasonStateOf,
-} from './strength';
-export {
-  type Following,
-  FOLLOWINGS,
-  type Structure,
-  structureReason,
-  STRUCTURES,
-} from './structure';
 export * from './types';

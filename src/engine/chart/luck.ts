@@ -24,7 +24,8 @@ function dateAfter(date: DateParts, years: number, months: number, days: number)
 }
 
 /** `jie` opens the month of birth. */
-export function luckOf({ date, timing }: Moment, jie: number, direction: LuckDirection): Luck {
+export function luckOf(moment: Moment, jie: number, direction: LuckDirection): Luck {
+  const { date, timing, precision } = moment;
   const isForward = direction === 'forward';
   const term = Math.floor(instantOfTerm(isForward ? jie + 2 : jie) / 60);
   const birth = Math.floor(timing.instant / 60);
@@ -34,15 +35,21 @@ export function luckOf({ date, timing }: Moment, jie: number, direction: LuckDir
   const months = Math.floor((minutes % MINUTES_A_YEAR) / MINUTES_A_MONTH);
   const days = Math.floor((minutes % MINUTES_A_MONTH) / MINUTES_A_DAY);
   const startDate = dateAfter(date, years, months, days);
-  return { direction, years, months, days, startDate, isApproximate: timing.localMinutes === null };
+  const isApproximate = precision === 'day' || precision === 'doubleHour';
+  return { direction, years, months, days, startDate, isApproximate };
 }
 
-export function luckPeriodsOf(luck: Luck, monthPlace: number, dayMaster: Stem): LuckPeriod[] {
+export function luckPeriodsOf(
+  luck: Luck,
+  monthPlace: number,
+  dayMaster: Stem,
+  count = LUCK_PERIOD_COUNT,
+): LuckPeriod[] {
   const flows = flowsSeenBy(dayMaster);
   const step = luck.direction === 'forward' ? 1 : 59;
   const firstYear = +luck.startDate.slice(0, 4);
-  const periods = new Array<LuckPeriod>(LUCK_PERIOD_COUNT);
-  for (let n = 0; n < LUCK_PERIOD_COUNT; n += 1) {
+  const periods = new Array<LuckPeriod>(count);
+  for (let n = 0; n < count; n += 1) {
     const { stem, branch, tenGod, branchTenGod } = flows[
       (monthPlace + step * (n + 1)) % 60
     ] as Flow;

@@ -9,8 +9,10 @@ import {
 } from '../calendar';
 import { termSeconds } from '../calendar/adapter';
 import { jieOfMonth } from '../calendar/terms';
+import { type Branch, BRANCHES } from '../cycle';
 import { EngineError } from '../errors';
 import type { ZoneSpan } from '../places';
+import { inCycle, mod } from '../util';
 import { readWall, spansOf } from './clock';
 import { solarWall } from './solarTime';
 import type { Birth, ClockNote } from './types';
@@ -18,14 +20,17 @@ import type { Birth, ClockNote } from './types';
 const MINUTE = 60;
 const HOUR = 3600;
 
+/** How closely the time of birth is known. */
+type Precision = 'minute' | 'hour' | 'doubleHour' | 'day';
+
 interface Timing {
   /** The instant that stands for the birth, in UTC seconds. */
   readonly instant: number;
   /** The birth data allows any instant from `earliest` up to, but not including, `latest`. */
   readonly earliest: number;
   readonly latest: number;
-  /** The time that gives the day and hour pillars, in minutes from the birth date's midnight. */
-  readonly localMinutes: number | null;
+  /** `instant` in the time that gives the day and hour, as minutes from the birth date's midnight. */
+  readonly localMinutes: number;
   readonly notes: readonly ClockNote[];
 }
 
@@ -33,6 +38,7 @@ export interface Moment {
   readonly date: DateParts;
   readonly dayNumber: number;
   readonly spans: readonly ZoneSpan[];
+  readonly precision: Precision;
   readonly timing: Timing;
   /** A 節 falls days away from either end of its month, so in any zone no other can be in doubt. */
   readonly nearestJie: number;
@@ -43,6 +49,16 @@ export function instantOfTerm(termNumber: number): number {
   return termSeconds(termNumber) - UTC_PLUS_8;
 }
 
+export function hourBranchAt(localMinutes: number): Branch {
+  return inCycle(BRANCHES, Math.floor((localMinutes + 60) / 120));
+}
+
+export function precisionOf(birth: Birth): Precision {
+  if ((birth.birthHour ?? null) === null) return 'day';
+  if (birth.byDoubleHour) return 'doubleHour';
+  return (birth.birthMinute ?? null) === null ? 'hour' : 'minute';
+}
+
 function checkWhole(value: number | null | undefined, below: number): void {
   if (value === null || value === undefined) return;
   if (!Number.isInteger(value) || value < 0 || value >= below) throw new EngineError('notATime');
@@ -50,11 +66,12 @@ function checkWhole(value: number | null | undefined, below: number): void {
 
 function wholeDay(spans: readonly ZoneSpan[], midnight: number): Timing {
   const instantOf = (wall: number): number => wall - readWall(spans, wall).first.offset;
+  const { offset, standardOffset } = readWall(spans, midnight + 12 * HOUR).first;
   return {
     instant: instantOf(midnight + 12 * HOUR),
     earliest: instantOf(midnight),
     latest: instantOf(midnight + SECONDS_A_DAY),
-    localMinutes: null,
+    localMinutes: Math.round((12 * HOUR + standardOffset - offset) / MINUTE),
     notes: [],
   };
 }
@@ -99,6 +116,15 @@ function clockTime(
     localMinutes = Math.round((solarWall(instant, wall, longitude) - midnight) / MINUTE);
     notes.push({ kind: 'solarTime', clock: clockText(minutes), solar: clockText(localMinutes) });
   }
+  const untilNext = 120 - mod(localMinutes + 60, 120);
+  if (birthMinute === null && untilNext < 60) {
+    notes.push({
+      kind: 'twoHours',
+      clock: clockText(minutes + untilNext),
+      first: hourBranchAt(localMinutes),
+      second: hourBranchAt(localMinutes + untilNext),
+    });
+  }
   const latest = lastStart + (birthMinute === null ? HOUR : MINUTE);
   return { instant, earliest: instant, latest, localMinutes, notes };
 }
@@ -120,10 +146,6 @@ export function momentOf(birth: Birth): Moment {
   else if (birth.byDoubleHour) timing = doubleHour(spans, midnight, hour);
   else timing = clockTime(spans, midnight, hour, birth);
   const nearestJie = jieOfMonth(date.year, date.month);
-  return { date, dayNumber, spans, timing, nearestJie, jieInstant: instantOfTerm(nearestJie) };
-}
-
-/** 時辰 since 23:00 on the eve of the birth date. Twelve make a day, so the day turns at 23:00. */
-export function doubleHoursOf({ timing }: Moment): number | null {
-  return timing.localMinutes === null ? null : Math.floor((timing.localMinutes + 60) / 120);
+  const jieInstant = instantOfTerm(nearestJie);
+  return { date, dayNumber, spans, precision: precisionOf(birth), timing, nearestJie, jieInstant };
 }

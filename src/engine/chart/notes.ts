@@ -1,10 +1,22 @@
-import { dayNumberOf } from '../calendar';
+import {
+  clockText,
+  dayNumberOf,
+  fromDayNumber,
+  SECONDS_A_DAY,
+  SOLAR_TERMS,
+  UTC_PLUS_8,
+} from '../calendar';
 import { moonOfDay, newMoonDay } from '../calendar/adapter';
 import { lunarOfDay } from '../calendar/lunar';
 import { yearOfJie } from '../calendar/terms';
 import { ganzhiAt } from '../cycle';
-import { doubleHoursOf, type Moment } from './moment';
-import type { ChartNote, Four } from './types';
+import { inCycle } from '../util';
+import { spanAt } from './clock';
+import { hourBranchAt, type Moment } from './moment';
+import { LATE_ZI_MINUTES, localMinutesAt, type Placing } from './placing';
+import type { ChartNote } from './types';
+
+export type EdgeNote = Extract<ChartNote, { isLikelier: boolean }>;
 
 /** In the supported range, a lunar year begins from 21 January to 20 February. */
 const NEW_YEAR_SPAN = { january: 21, february: 20 };
@@ -17,17 +29,47 @@ function isBeforeNewYear({ date, dayNumber }: Moment): boolean {
   return early === 0 ? lunarOfDay(dayNumber, date.year).lunarYear < date.year : early > 0;
 }
 
-/** Why the pillars at `places` may not be those that their owner expects. */
-export function notesOf(moment: Moment, jie: number, places: Four<number>): ChartNote[] {
-  const notes: ChartNote[] = moment.timing.notes.slice();
-  if (yearOfJie(jie) < moment.date.year) {
-    notes.unshift({ kind: 'beforeSpring', pillar: ganzhiAt(places[0]) });
-  } else if (isBeforeNewYear(moment)) {
-    notes.unshift({ kind: 'afterSpring', pillar: ganzhiAt(places[0]) });
-  }
-  const hours = doubleHoursOf(moment) ?? 0;
-  if (hours < 0 || hours >= 12) {
-    notes.push({ kind: hours < 0 ? 'previousDay' : 'lateNight', pillar: ganzhiAt(places[2]) });
-  }
-  return notes;
+/** An almanac prints a 節 in UTC+8, and a birth on another clock may seem to lie across it. */
+function abroadNote(moment: Moment, { side }: Placing): ChartNote | undefined {
+  const { spans, timing, jieInstant, nearestJie } = moment;
+  const { offset } = spanAt(spans, jieInstant);
+  const seeming = jieInstant + UTC_PLUS_8 - offset;
+  const isMisleading = side === 'after' ? timing.earliest < seeming : timing.latest > seeming;
+  if (!isMisleading) return undefined;
+  const minutes = Math.round((jieInstant + offset) / 60);
+  const date = fromDayNumber(Math.floor((minutes * 60) / SECONDS_A_DAY));
+  const term = inCycle(SOLAR_TERMS, nearestJie);
+  return { kind: 'termAbroad', term, date, time: clockText(minutes), side };
+}
+
+function yearNote(moment: Moment, { jie, places }: Placing): ChartNote | undefined {
+  const pillar = ganzhiAt(places[0]);
+  if (yearOfJie(jie) < moment.date.year) return { kind: 'beforeSpring', pillar };
+  return isBeforeNewYear(moment) ? { kind: 'afterSpring', pillar } : undefined;
+}
+
+function dayNote(moment: Moment, placing: Placing): ChartNote | undefined {
+  const { localMinutes, isLate, dayShift, places } = placing;
+  const pillar = ganzhiAt(places[2]);
+  if (isLate && dayShift === Math.floor(localMinutes / (24 * 60)))
+    return { kind: 'lateZi', pillar };
+  if (dayShift !== 0) return { kind: dayShift < 0 ? 'previousDay' : 'lateNight', pillar };
+  const mayBeLate =
+    moment.precision !== 'minute' && localMinutesAt(moment, placing.last) >= LATE_ZI_MINUTES;
+  return mayBeLate ? { kind: 'dayAssumed', pillar: ganzhiAt(places[2] + 1) } : undefined;
+}
+
+/** Why the pillars may not be those that their owner expects, and what they assume. */
+export function notesOf(moment: Moment, placing: Placing, edge?: EdgeNote): ChartNote[] {
+  const isYearInDoubt = edge?.kind === 'termUncertain' && edge.term === '立春';
+  // The side of a 節 may settle which of two 時辰 it was.
+  const ofClock = moment.timing.notes.filter(
+    (note) => note.kind !== 'twoHours' || note.first === hourBranchAt(placing.localMinutes),
+  );
+  return [
+    edge ?? abroadNote(moment, placing),
+    isYearInDoubt ? undefined : yearNote(moment, placing),
+    ...ofClock,
+    dayNote(moment, placing),
+  ].filter((note) => note !== undefined);
 }

@@ -72,6 +72,11 @@ function withStars(seen: Omit<Pillar, 'spirits'>, spirits: Spirit[], tenGod = se
   return { stem, branch, tenGod, hiddenStems, spirits, nayin, lifeStage, selfSeat, voidPair };
 }
 
+/** A pillar from outside the chart, as its day master sees it. */
+export function pillarSeenBy(dayMaster: Stem, pillar: Ganzhi, spirits: Spirit[]): Pillar {
+  return withStars(pillarsSeenBy(STEMS.indexOf(dayMaster))(placeOf(pillar)), spirits);
+}
+
 export function pillarsAt(places: Four<number>, stars: StarsOfChart): Four<Pillar> {
   const seen = pillarsSeenBy(places[2] % 10);
   return [

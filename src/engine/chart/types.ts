@@ -1,20 +1,29 @@
 import type { IsoDate, SolarTerm } from '../calendar';
 import type { Branch, Ganzhi, Stem } from '../cycle';
 import type { TenGod } from './gods';
+import type {
+  DayMasterStrength,
+  ElementStrength,
+  Following,
+  Guidance,
+  Structure,
+} from './judgement/terms';
 import type { Nayin } from './nayin';
 import type { LifeStage } from './stages';
 import type { Spirit } from './stars/register';
-import type { DayMasterStrength, ElementStrength } from './strength';
-import type { Following, Structure } from './structure';
 
 export const PILLAR_NAMES = ['year', 'month', 'day', 'hour'] as const;
+/** 大運, 小運, 流年 and 流月. */
+export const FLOW_NAMES = ['luck', 'minor', 'annual', 'monthly'] as const;
 export const EXTRA_PILLARS = ['胎元', '命宮', '身宮'] as const;
 
 export type PillarName = (typeof PILLAR_NAMES)[number];
+export type FlowName = (typeof FLOW_NAMES)[number];
 export type ExtraPillar = (typeof EXTRA_PILLARS)[number];
 export type Gender = 'M' | 'F';
 export type TermSide = 'before' | 'after';
 export type RepeatedHour = 'first' | 'second';
+export type LateZi = 'nextDay' | 'sameDay';
 export type LuckDirection = 'forward' | 'backward';
 
 /** Year, month, day and hour. The last is null when the hour is unknown. */
@@ -36,6 +45,8 @@ export interface Birth {
   timeZone?: string;
   /** Degrees east, present only when true solar time is wanted. It shifts only a clock time. */
   longitude?: number;
+  /** The day pillar from 23:00 to 23:59. Absent means `nextDay`; `sameDay` is the 夜子時 school. */
+  lateZi?: LateZi;
 }
 
 interface HiddenStem {
@@ -77,7 +88,7 @@ export interface Luck {
   readonly days: number;
   /** It may lie past 2100. */
   readonly startDate: IsoDate;
-  /** The hour is unknown, so the start may be two months out. */
+  /** No clock time was given: the start may be ten days out for a 時辰, or two months for a day. */
   readonly isApproximate: boolean;
 }
 
@@ -94,6 +105,13 @@ export type ClockNote =
   | { readonly kind: 'solarTime'; readonly clock: string; readonly solar: string }
   | { readonly kind: 'skippedTime'; readonly clock: string }
   | {
+      /** An hour with no minute spans two 時辰. The first is assumed; the second begins at `clock`. */
+      readonly kind: 'twoHours';
+      readonly clock: string;
+      readonly first: Branch;
+      readonly second: Branch;
+    }
+  | {
       readonly kind: 'repeatedTime';
       readonly clock: string;
       /** Null when the user has not said, and the first is assumed. */
@@ -104,10 +122,14 @@ export type ClockNote =
 export type ChartNote =
   | ClockNote
   | {
-      readonly kind: 'beforeSpring' | 'afterSpring' | 'lateNight' | 'previousDay';
+      readonly kind: 'beforeSpring' | 'afterSpring' | 'lateNight' | 'lateZi' | 'previousDay';
       /** The year pillar for the first two kinds, the day pillar for the others. */
       readonly pillar: Ganzhi;
     }
+  /** The time is vague, and taken to be before 23:00. From then on the day would be `pillar`. */
+  | { readonly kind: 'dayAssumed'; readonly pillar: Ganzhi }
+  /** The birthplace's clock, held against the 節's time in UTC+8, would suggest the other side. */
+  | (TermEdge & { readonly kind: 'termAbroad'; readonly date: IsoDate; readonly side: TermSide })
   | (TermEdge & {
       readonly kind: 'termUncertain' | 'termChosen';
       /** The side that this chart takes. */
@@ -115,7 +137,20 @@ export type ChartNote =
       readonly isLikelier: boolean;
     });
 
-export interface ChartCandidate {
+/** A chart of rules version 1 lacks the guidance, so read it through `judgementOf`. */
+export interface Verdicts extends Partial<Guidance> {
+  readonly elementStrength: ElementStrength;
+  /** The day master's support, 0–100, to one decimal. */
+  readonly score: number;
+  readonly dayMasterStrength: DayMasterStrength;
+  /** The hour is unknown, so every verdict could change. */
+  readonly isProvisional: boolean;
+  readonly structure: Structure;
+  /** A following that is possible but not true, so the structure stays a regular one. */
+  readonly following: Following | null;
+}
+
+export interface ChartCandidate extends Verdicts {
   readonly rulesVersion: number;
   readonly pillars: Four<Pillar>;
   /** 命宮 and 身宮 need the hour. */
@@ -126,15 +161,6 @@ export interface ChartCandidate {
   };
   readonly luck: Luck;
   readonly luckPeriods: readonly LuckPeriod[];
-  readonly elementStrength: ElementStrength;
-  /** The day master's support, 0–100, to one decimal. */
-  readonly score: number;
-  readonly dayMasterStrength: DayMasterStrength;
-  /** The hour is unknown, so strength and structure could change. */
-  readonly isProvisional: boolean;
-  readonly structure: Structure;
-  /** "May also be read as": a note beside the structure, never the verdict. */
-  readonly following: Following | null;
   readonly notes: readonly ChartNote[];
 }
 

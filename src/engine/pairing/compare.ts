@@ -2,7 +2,11 @@ import {
   type ChartCandidate,
   dayMasterOf,
   elementRelation,
+  elementsByShare,
+  type Favour,
+  favourOf,
   findRelations,
+  judgementOf,
   labelledPillars,
   nayinElement,
   type PillarName,
@@ -11,7 +15,6 @@ import {
 } from '../chart';
 import { type Element, elementOf } from '../cycle';
 import { inCycle, keysOf } from '../util';
-import { balanceOf, elementsByShare, favourOf } from './balance';
 import {
   ACROSS_PILLARS,
   BASE,
@@ -55,7 +58,9 @@ interface Match<Bond> extends Directed {
 }
 
 export interface Complement extends Directed {
+  /** The giver's largest element, and what it is to the other. */
   readonly element: Element;
+  readonly favour: Favour;
 }
 
 export interface Gift extends Directed {
@@ -68,7 +73,9 @@ type Tie = Relation<Seat> & Factor;
 
 /** Lists hold only what moves the score, the weightiest first. */
 export interface Comparison {
+  /** The base and every factor's points, kept within 0–100. */
   readonly score: number;
+  readonly base: number;
   readonly dayMasters: Match<keyof typeof DAY_MASTER_POINTS>;
   readonly nayin: Match<keyof typeof NAYIN_POINTS>;
   readonly ties: readonly Tie[];
@@ -141,11 +148,18 @@ function weighTies(relations: Relation<Seat>[], column: Column): Tie[] {
   );
 }
 
+/** Where two schools read a chart differently, only what both say counts. */
+function agreedFavour(chart: ChartCandidate, element: Element): Favour {
+  const judgement = judgementOf(chart);
+  const favour = favourOf(judgement, element);
+  return favourOf(judgement.otherView ?? judgement, element) === favour ? favour : 'neutral';
+}
+
 function complementsOf(charts: Charts, column: Column): Complement[] {
   return [FORWARD, BACKWARD].map((way) => {
     const element = elementsByShare(charts[way.from]).most;
-    const favour = favourOf(balanceOf(charts[way.to]), element);
-    return { ...way, element, points: column(COMPLEMENT_POINTS[favour]) };
+    const favour = agreedFavour(charts[way.to], element);
+    return { ...way, element, favour, points: column(COMPLEMENT_POINTS[favour]) };
   });
 }
 
@@ -179,5 +193,5 @@ export function comparePair(a: ChartCandidate, b: ChartCandidate, type: PairType
   const total = Object.values(factors)
     .flat()
     .reduce((sum, { points }) => sum + points, column(BASE));
-  return { score: Math.max(0, Math.min(100, total)), ...factors };
+  return { score: Math.max(0, Math.min(100, total)), base: column(BASE), ...factors };
 }

@@ -1,14 +1,4 @@
-export {
-  type Balance,
-  balanceOf,
-  elementInRole,
-  elementsByShare,
-  type Favour,
-  favourOf,
-  type Role,
-  roleOf,
-  shareOf,
-} from './balance';
+export * from './bands';
 export {
   comparePair,
   type Comparison,

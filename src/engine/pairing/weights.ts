@@ -1,6 +1,5 @@
 /** Every number behind a pair's score. No classical book gives any, so these are the app's own. */
-import type { PillarName, RelationKind, Spirit } from '../chart';
-import type { Favour } from './balance';
+import type { Favour, PillarName, RelationKind, Spirit } from '../chart';
 
 export const PAIR_TYPES = ['friend', 'love', 'business', 'family'] as const;
 

@@ -2,6 +2,7 @@ import {
   BRANCHES,
   chartRelations,
   EXTRA_PILLARS,
+  judgementOf,
   labelledPillars,
   LIFE_STAGES,
   NAYIN,
@@ -9,7 +10,6 @@ import {
   SPIRITS,
   spiritReason,
   STEMS,
-  structureReason,
   STRUCTURES,
   TEN_GODS,
 } from '@/engine';
@@ -49,7 +49,7 @@ function topicsOf(chart) {
     ...EXTRA_PILLARS.map((name) => ({ term: name, topic: { kind: 'extraPillar', name } })),
     {
       term: chart.structure,
-      rule: structureReason(chart).rule + chart.following,
+      rule: judgementOf(chart).structureReason.rule + chart.following,
       topic: { kind: 'structure' },
     },
   ];

@@ -1,6 +1,6 @@
 import type { ChartNote } from '@/engine';
 
-import { ganzhiName } from '@/i18n/dates';
+import { doubleHourName, ganzhiName, shortDateText } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 
 export interface NoteText {
@@ -14,12 +14,18 @@ function slotsOf(t: Translate, note: ChartNote): Record<string, string> {
   if ('answer' in note) {
     return { clock: note.clock, choice: t(`explain.notes.choice.${note.answer ?? 'assumed'}`) };
   }
+  if ('first' in note) {
+    const [first, second] = [doubleHourName(t, note.first), doubleHourName(t, note.second)];
+    return { clock: note.clock, first, second };
+  }
   if ('term' in note) {
     return {
       term: t(`cycle.solarTerm.${note.term}`),
       time: note.time,
       side: t(`explain.notes.side.${note.side}`),
-      odds: t(`explain.notes.odds.${note.isLikelier ? 'likelier' : 'other'}`),
+      ...('date' in note
+        ? { date: shortDateText(t, note.date) }
+        : { odds: t(`explain.notes.odds.${note.isLikelier ? 'likelier' : 'other'}`) }),
       pillars: t(`explain.notes.turned.${note.term === '立春' ? 'year' : 'month'}`),
     };
   }

@@ -2,24 +2,16 @@ import {
   type ChartCandidate,
   dayMasterOf,
   elementOf,
+  judgementOf,
   labelledPillars,
   seasonStateOf,
-  structureReason,
   tenGodOf,
 } from '@/engine';
 
 import { spelled } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 import type { ExplanationBody } from './explanation';
-import {
-  charactersOf,
-  elementName,
-  listed,
-  marked,
-  placeName,
-  sentences,
-  withElement,
-} from './phrases';
+import { elementName, listed, marked, placeName, sentences, withElement } from './phrases';
 
 /** One line on why the day master is strong, weak or balanced. It is plain text, with no marks. */
 export function strengthReason(t: Translate, chart: ChartCandidate): string {
@@ -42,7 +34,7 @@ export function strengthReason(t: Translate, chart: ChartCandidate): string {
 }
 
 function ruleText(t: Translate, chart: ChartCandidate): string {
-  const finding = structureReason(chart);
+  const finding = judgementOf(chart).structureReason;
   const master = dayMasterOf(chart);
   const slots = { master: marked(t, master), month: marked(t, chart.pillars[1].branch) };
   switch (finding.rule) {
@@ -51,7 +43,7 @@ function ruleText(t: Translate, chart: ChartCandidate): string {
         ...slots,
         branches: listed(
           t,
-          charactersOf(finding.branches).map((branch) => marked(t, branch)),
+          finding.set.branches.map((branch) => marked(t, branch)),
         ),
         element: elementName(t, master),
       });
@@ -68,6 +60,8 @@ function ruleText(t: Translate, chart: ChartCandidate): string {
         stem: marked(t, finding.stem),
         god: t(`terms.tenGod.${tenGodOf(master, finding.stem)}`),
       });
+    case 'following':
+      return t('explain.reasons.structure.followed', { ...slots, score: chart.score });
     default:
       return t(`explain.reasons.structure.${finding.rule}`, { ...slots, score: chart.score });
   }

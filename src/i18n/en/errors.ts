@@ -13,6 +13,12 @@ export const errors: Translation<typeof original> = {
     notATime: 'The time must be between 00:00 and 23:59.',
     unknownTimeZone: 'That birthplace is not in the list. Choose it again.',
     solarTimeNeedsMinute: 'True solar time needs the hour and the minute.',
+    notAPillar:
+      '“{{pillar}}” is not one of the sixty pillars. A pillar is a stem and a branch, both yang or both yin.',
+    monthDoesNotFit:
+      'The month pillar {{month}} does not fit the year pillar {{year}}: in that year, the month is {{fitting}}.',
+    hourDoesNotFit:
+      'The hour pillar {{hour}} does not fit the day pillar {{day}}: on that day, the hour is {{fitting}}.',
     reversedRange: 'The end date is before the start date.',
     rangeTooLong: 'Search at most {{most}} days at a time. This range has {{days}}.',
     notPositiveWhole: 'Enter a whole number greater than 0.',

@@ -1,7 +1,6 @@
 import {
   type DayMasterStrength,
   EXTRA_PILLARS,
-  FOLLOWINGS,
   LIFE_STAGES,
   type Nature,
   NAYIN,
@@ -20,7 +19,7 @@ export const terms = {
   nayin: asWritten(NAYIN),
   lifeStage: asWritten(LIFE_STAGES),
   relation: { ...asWritten(RELATION_KINDS), 五合: '天干五合', 相沖: '天干相沖' },
-  structure: asWritten([...STRUCTURES, ...FOLLOWINGS]),
+  structure: asWritten(STRUCTURES),
   extraPillar: asWritten(EXTRA_PILLARS),
   nature: { auspicious: '吉', neutral: '中性', inauspicious: '宜留意' } satisfies Record<
     Nature,

@@ -207,6 +207,12 @@ export const meanings: Translation<typeof original> = {
       'The Day Master’s own element prevails. It stands for self-direction, and favours following one’s nature.',
     從強格:
       'What feeds the Day Master prevails. It stands for deep reserves, and favours going with that support.',
+    從官殺格:
+      'A very weak Day Master goes with authority. It stands for thriving within a team or an institution.',
+    從財格:
+      'A very weak Day Master goes with wealth. It stands for being practical, and quick to follow an opportunity.',
+    從兒格:
+      'A very weak Day Master goes with its output. It stands for giving oneself wholly to a talent.',
     化氣格:
       'The Day Master merges with a neighbouring stem. It stands for being changed through partnership.',
   },

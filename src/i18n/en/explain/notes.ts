@@ -14,6 +14,10 @@ export const notes: Translation<typeof original> = {
     repeatedTime: '{{clock}} came twice',
     termUncertain: 'Either side of {{term}}',
     termChosen: 'Born {{side}} {{term}}',
+    lateZi: 'Late Zi school: the day turns at midnight',
+    dayAssumed: 'Assumes a birth before 23:00',
+    twoHours: 'Either the {{first}} or the {{second}}',
+    termAbroad: '{{term}} came at {{time}} on {{date}}, local time',
   },
   full: {
     beforeSpring:
@@ -35,6 +39,14 @@ export const notes: Translation<typeof original> = {
       '{{term}} came at {{time}} at the birthplace, and the birth could lie on either side, so the {{pillars}} could differ. This chart assumes a birth {{side}} the term, {{odds}}.',
     termChosen:
       '{{term}} came at {{time}} at the birthplace. As you chose, a birth {{side}} it sets the {{pillars}}.',
+    lateZi:
+      'By the Late Zi school, which you chose, the day does not turn until midnight, so the day pillar is {{pillar}}. The hour stem still comes from the next day. By default the day turns at 23:00.',
+    dayAssumed:
+      'The exact time is not known, so this chart assumes a birth before 23:00 standard time. After that, the day pillar would be the next day’s, {{pillar}}, with another Day Master.',
+    twoHours:
+      'This hour spans two double-hours: the {{first}} until {{clock}} on the clock, and then the {{second}}. With no minute given, the first is assumed.',
+    termAbroad:
+      'Almanacs give solar terms in UTC+8. On the birthplace’s clock, {{term}} came at {{time}} on {{date}}, so the birth is {{side}} it. That sets the {{pillars}}.',
   },
   side: {
     before: 'before',

@@ -144,6 +144,10 @@ export const reasons: Translation<typeof original> = {
   structure: {
     dominant:
       'The branches, the month’s among them, gather as {{element}} ({{branches}}). The Day Master {{master}} is strong, and nothing outside that set controls it.',
+    allEarth:
+      'All four branches are Earth, the Day Master {{master}} is strong, and no stem controls it.',
+    followed:
+      'The Day Master {{master}} scores only {{score}}, so it follows the largest force in the chart.',
     overwhelming:
       'Support for the Day Master {{master}} scores {{score}}, and no stem or branch is of its Wealth or Officer element.',
     transformed:

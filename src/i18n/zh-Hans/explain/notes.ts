@@ -14,6 +14,10 @@ export const notes: Translation<typeof original> = {
     repeatedTime: '{{clock}} 出现过两次',
     termUncertain: '{{term}}前后未定',
     termChosen: '生于{{term}}{{side}}',
+    lateZi: '夜子时派：日柱算当日',
+    dayAssumed: '假设生于 23:00 之前',
+    twoHours: '可能是{{first}}或{{second}}',
+    termAbroad: '当地{{term}}在 {{date}} {{time}}',
   },
   full: {
     beforeSpring: '年柱在立春才更换，不看元旦或春节。出生时还没到立春，所以年柱仍是{{pillar}}。',
@@ -31,6 +35,14 @@ export const notes: Translation<typeof original> = {
       '{{term}}交节于出生地时间 {{time}}，无法确定出生在它之前或之后，{{pillars}}因此有两种可能。这张命盘假设生于{{term}}{{side}}，{{odds}}。',
     termChosen:
       '{{term}}交节于出生地时间 {{time}}。按你的选择，以生于{{term}}{{side}}来排{{pillars}}。',
+    lateZi:
+      '按你选择的夜子时派，23:00 到 23:59 不换日，所以日柱是{{pillar}}；时干仍按次日的日干来排。默认的排法则在 23:00 换日。',
+    dayAssumed:
+      '出生时间不够确切，这里假设生于标准时间 23:00 之前。若在那之后，日柱会是次日的{{pillar}}，日主也跟着不同。',
+    twoHours:
+      '这一个小时跨了两个时辰：时钟上的 {{clock}} 之前是{{first}}，之后是{{second}}。因为没有填分钟，这里暂按{{first}}来排。',
+    termAbroad:
+      '历书上的交节时刻是 UTC+8。按出生地的时钟，{{term}}在 {{date}} {{time}}，所以出生在它{{side}}，{{pillars}}据此而定。',
   },
   side: {
     before: '之前',

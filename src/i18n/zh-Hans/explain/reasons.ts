@@ -130,6 +130,8 @@ export const reasons: Translation<typeof original> = {
   structure: {
     dominant:
       '地支会齐 {{branches}} 的{{element}}气，月支也在其中，日主 {{master}} 身强，又没有外来的官杀克制。',
+    allEarth: '四个地支都属土，日主 {{master}} 身强，天干又不见官杀。',
+    followed: '日主 {{master}} 只得 {{score}} 分，便顺从盘中最大的力量。',
     overwhelming: '扶助日主 {{master}} 的力量得 {{score}} 分，天干地支又都不见财与官杀。',
     transformed:
       '日主 {{master}} 与紧邻的 {{stem}} 相合化{{element}}，得月支 {{month}} 支持，又没有争合或克制。',

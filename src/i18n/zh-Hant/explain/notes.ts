@@ -12,6 +12,10 @@ export const notes = {
     repeatedTime: '{{clock}} 出現過兩次',
     termUncertain: '{{term}}前後未定',
     termChosen: '生於{{term}}{{side}}',
+    lateZi: '夜子時派：日柱算當日',
+    dayAssumed: '假設生於 23:00 之前',
+    twoHours: '可能是{{first}}或{{second}}',
+    termAbroad: '當地{{term}}在 {{date}} {{time}}',
   },
   full: {
     beforeSpring: '年柱在立春才更換，不看元旦或春節。出生時還沒到立春，所以年柱仍是{{pillar}}。',
@@ -29,6 +33,14 @@ export const notes = {
       '{{term}}交節於出生地時間 {{time}}，無法確定出生在它之前或之後，{{pillars}}因此有兩種可能。這張命盤假設生於{{term}}{{side}}，{{odds}}。',
     termChosen:
       '{{term}}交節於出生地時間 {{time}}。依你的選擇，以生於{{term}}{{side}}來排{{pillars}}。',
+    lateZi:
+      '依你選擇的夜子時派，23:00 到 23:59 不換日，所以日柱是{{pillar}}；時干仍依次日的日干來排。預設的排法則在 23:00 換日。',
+    dayAssumed:
+      '出生時間不夠確切，這裡假設生於標準時間 23:00 之前。若在那之後，日柱會是次日的{{pillar}}，日主也跟著不同。',
+    twoHours:
+      '這一個鐘頭跨了兩個時辰：時鐘上的 {{clock}} 之前是{{first}}，之後是{{second}}。因為沒有填分鐘，這裡暫以{{first}}來排。',
+    termAbroad:
+      '曆書上的交節時刻是 UTC+8。依出生地的時鐘，{{term}}在 {{date}} {{time}}，所以出生在它{{side}}，{{pillars}}依此而定。',
   },
   side: {
     before: '之前',

@@ -132,6 +132,8 @@ export const reasons = {
   structure: {
     dominant:
       '地支會齊 {{branches}} 的{{element}}氣，月支也在其中，日主 {{master}} 身強，又沒有外來的官殺剋制。',
+    allEarth: '四個地支都屬土，日主 {{master}} 身強，天干又不見官殺。',
+    followed: '日主 {{master}} 只得 {{score}} 分，便順從盤中最大的力量。',
     overwhelming: '扶助日主 {{master}} 的力量得 {{score}} 分，天干地支又都不見財與官殺。',
     transformed:
       '日主 {{master}} 與緊鄰的 {{stem}} 相合化{{element}}，得月支 {{month}} 支持，又沒有爭合或剋制。',

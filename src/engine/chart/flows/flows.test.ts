@@ -1,7 +1,7 @@
 import { chartOf } from '@test/births';
 
 import { annualFlow, flowYearOf, monthlyFlows, monthlyFlowStart } from './flows';
-import { luckPeriodOn } from './luck';
+import { luckPeriodOn } from '../luck';
 
 const chart = chartOf('1990-02-03 10:00');
 
