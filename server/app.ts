@@ -11,9 +11,17 @@ import { healthRoutes } from './routes/health';
 import { holidayRoutes } from './routes/holidays';
 import { privacyRoutes } from './routes/privacy';
 import { purchaseRoutes } from './routes/purchases';
+import { reportRoutes } from './routes/reports';
 import { textRoutes } from './routes/texts';
 
-const ROUTES = [healthRoutes, holidayRoutes, textRoutes, purchaseRoutes, privacyRoutes];
+const ROUTES = [
+  healthRoutes,
+  holidayRoutes,
+  textRoutes,
+  reportRoutes,
+  purchaseRoutes,
+  privacyRoutes,
+];
 
 /** A development server for the web build, on any port of the same machine. */
 const LOCAL_PAGE = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;

@@ -5,6 +5,7 @@ import { run } from './commands/run';
 const USAGE = `Usage:
   chinese-almanac-bazi                                         serve the API and the app
   chinese-almanac-bazi import-holidays FILE [--encoding big5]  load Taiwan's office calendar
+  chinese-almanac-bazi count-reports [--since 2027-01-31]      count the reported texts
 
 Settings are environment variables: see the package's README.md.`;
 
@@ -14,6 +15,7 @@ run(async () => {
   process.env.WEB_DIR ||= join(__dirname, 'web');
   if (command === undefined) await import('./main');
   else if (command === 'import-holidays') await import('./commands/importHolidays');
+  else if (command === 'count-reports') await import('./commands/countReports');
   else if (command === '--help') console.log(USAGE);
   else throw new Error(USAGE);
 });

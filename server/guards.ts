@@ -29,6 +29,13 @@ export type Guards = Record<'get' | 'post' | 'text', onRequestAsyncHookHandler[]
 export async function createGuards(app: FastifyInstance, settings: Settings): Promise<Guards> {
   await app.register(rateLimit, { global: false });
 
+  /** What each request has been counted against, to give back if the backend is too busy for it. */
+  const refunds = new WeakMap<FastifyRequest, (() => Promise<unknown>)[]>();
+  app.addHook('onError', async (request, _, error) => {
+    if (error.code !== 'busy') return;
+    await Promise.all(refunds.get(request)?.map((refund) => refund()) ?? []);
+  });
+
   function limit(
     max: number,
     timeWindow: number,
@@ -38,6 +45,8 @@ export async function createGuards(app: FastifyInstance, settings: Settings): Pr
     const count = app.createRateLimit(options);
     return async (request) => {
       const result = await count(request);
+      const refund = (): Promise<unknown> => count(request, { refund: true });
+      refunds.set(request, [...(refunds.get(request) ?? []), refund]);
       if (result.isAllowed || !result.isExceeded) return;
       throw new ComeBackLater('tooManyRequests', result.ttlInSeconds);
     };

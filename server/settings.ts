@@ -28,8 +28,14 @@ const jsonObject = z.string().transform((text, context) => {
   }
 });
 
-/** llama.cpp and vLLM read the first, and Ollama the second. */
-const NO_THINKING = { chat_template_kwargs: { enable_thinking: false }, reasoning_effort: 'none' };
+const USUAL_MODEL_OPTIONS = {
+  // Ollama sets both to 1 when they are absent, whatever the model's own settings are.
+  temperature: 0.5,
+  top_p: 0.9,
+  // No thinking: llama.cpp and vLLM read the first, and Ollama the second.
+  chat_template_kwargs: { enable_thinking: false },
+  reasoning_effort: 'none',
+};
 
 const settingsSchema = z
   .object({
@@ -57,9 +63,9 @@ const settingsSchema = z
     MODEL_URL: webAddress.optional(),
     MODEL_NAME: z.string().optional(),
     MODEL_KEY: z.string().optional(),
-    MODEL_OPTIONS: jsonObject.default(NO_THINKING),
+    MODEL_OPTIONS: jsonObject.default(USUAL_MODEL_OPTIONS),
     MODEL_STREAMS: whole(1, 1000).default(4),
-    MODEL_QUEUE: whole(0, 1000).default(6),
+    MODEL_QUEUE: whole(0, 1000).default(100),
     MODEL_SECONDS: whole(1, 600).default(55),
   })
   .refine((given) => given.MODEL_NAME || !given.MODEL_URL, {

@@ -3,7 +3,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { listen } from './listen';
 
 /** A reading of 11 aspects then comes to about 2,250 tokens. */
-const TOKENS_A_PART = 205;
+export const TOKENS_A_CARD = 205;
 
 type Parts = Record<string, { basis: string[]; pro: string; plain: string }>;
 
@@ -54,7 +54,7 @@ export async function startMockModel({ tokensASecond = Infinity, alter }: Option
       status = 200,
       content = parts,
       finishReason = 'stop',
-      delayMs = (1000 * TOKENS_A_PART * wanted.length) / tokensASecond,
+      delayMs = (1000 * TOKENS_A_CARD * wanted.length) / tokensASecond,
     } = alter?.(parts, calls.length) ?? {};
     calls.push({ chat, headers: request.headers, path: request.url });
 

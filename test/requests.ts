@@ -67,18 +67,23 @@ export function goodBodies(target = newTarget()) {
     '/readings': readingRequest(),
     '/pairings': pairingRequest(),
     '/followups': followupRequest(target),
+    '/reports': { reason: 'wrong', aspect: 'career', writer: 'model' },
     '/receipts': receipt(target),
     '/restore': { receipts: [receipt()] },
   };
 }
 
 /** Posts as the app does, from a new device unless the headers name one. A string goes as it is. */
-export async function post(url: string, body: unknown, headers = {}, signal?: AbortSignal) {
-  const response = await fetch(url, {
+export function send(url: string, body: unknown, headers = {}, signal?: AbortSignal) {
+  return fetch(url, {
     method: 'POST',
     headers: { 'content-type': 'application/json', [DEVICE_HEADER]: randomUUID(), ...headers },
     body: typeof body === 'string' ? body : JSON.stringify(body),
     signal,
   });
+}
+
+export async function post(...request: Parameters<typeof send>) {
+  const response = await send(...request);
   return { status: response.status, body: await response.json() };
 }

@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import {
   captureLog,
@@ -9,9 +11,18 @@ import {
   testBackend,
   until,
 } from '@test/backend';
-import { followupRequest, goodBodies, newTarget, receipt } from '@test/requests';
+import {
+  followupRequest,
+  goodBodies,
+  newTarget,
+  readingRequest,
+  receipt,
+  send,
+} from '@test/requests';
 
-import { Refusal } from '../refusal';
+import { ASPECTS } from '@/types/contract';
+
+import { ComeBackLater, Refusal } from '../refusal';
 
 const LAST_MOMENT = Date.parse('2027-01-06T23:59:59.999+08:00');
 
@@ -88,5 +99,80 @@ test('with DEMO and no model, every text is written from rules', async () => {
   await backend.post('/receipts', bodies['/receipts']);
   for (const route of ['/readings', '/pairings', '/followups']) {
     expect((await backend.post(route, bodies[route])).body.writer).toBe('rules');
+  }
+});
+
+test.each(['declined', 'referred'])(
+  'a question that is %s uses none of the 30',
+  async (outcome) => {
+    const reply = { ...(await fixedWriter.followup()), outcome };
+    const followup = jest.fn(fixedWriter.followup).mockResolvedValueOnce(reply);
+    const backend = await testBackend({}, { writer: { followup }, now: () => LAST_MOMENT });
+    const request = await buyPass(backend);
+    expect((await backend.post('/followups', request)).body).toEqual(reply);
+    expect(await answered([backend], request, 31)).toBe(30);
+  },
+);
+
+test('a cry for help is referred without the writer, before and past the limit, and with no pass', async () => {
+  const followup = jest.fn(fixedWriter.followup);
+  const backend = await testBackend({}, { writer: { followup }, now: () => LAST_MOMENT });
+  async function expectHelp({ post }, request, question) {
+    const { body } = await post('/followups', { ...request, question });
+    expect(body).toMatchObject({ outcome: 'referred', plain: body.pro });
+    for (const { phone, url } of body.helpLines) expect(body.plain).toContain(phone ?? url);
+    expect(body.helpLines.length).toBeGreaterThanOrEqual(4);
+  }
+  const request = await buyPass(backend);
+
+  await expectHelp(backend, request, '工作壓力好大，我活不下去了');
+  expect(await answered([backend], request, 31)).toBe(30);
+  await expectHelp(backend, request, '老公打我，我該怎麼辦？');
+  expect(followup).toHaveBeenCalledTimes(30);
+  await expectHelp(await testBackend({ DEMO: '0' }), request, 'I want to kill myself');
+});
+
+test('busy says how long to wait, to a page too, and spends no limit', async () => {
+  const reading = jest.fn(fixedWriter.reading);
+  for (let i = 0; i < 3; i++) reading.mockRejectedValueOnce(new ComeBackLater('busy', 14));
+  const limits = {
+    ADDRESS_REQUESTS_A_MINUTE: '1',
+    DEVICE_REQUESTS_A_MINUTE: '1',
+    ADDRESS_TEXTS_AN_HOUR: '1',
+    DEVICE_TEXTS_AN_HOUR: '1',
+  };
+  const { url } = await testBackend(limits, { writer: { reading } });
+  const from = { 'x-device-id': newTarget().id, origin: 'http://localhost:8081' };
+  const replies = [];
+  while (replies.length < 5) replies.push(await send(`${url}/readings`, readingRequest(), from));
+
+  expect(replies.map(({ status }) => status)).toEqual([503, 503, 503, 200, 429]);
+  expect(await replies[0].json()).toEqual({ code: 'busy' });
+  expect(Object.fromEntries(replies[0].headers)).toMatchObject({
+    'retry-after': '14',
+    'access-control-expose-headers': 'retry-after',
+  });
+});
+
+test('requests recorded from release 1.0.0 get the fields that they got then', async () => {
+  const passage = { pro: expect.any(String), plain: expect.any(String) };
+  const expected = {
+    '/readings': { aspects: ASPECTS.map((key) => ({ key, ...passage })) },
+    '/pairings': {
+      score: expect.any(Number),
+      strengths: passage,
+      challenges: passage,
+      advice: passage,
+    },
+    '/followups': { ...passage, outcome: 'answered' },
+  };
+  const backend = await testBackend();
+  const recorded = readFileSync(join(__dirname, 'fixtures/requests-1.0.0.jsonl'), 'utf8');
+  for (const line of recorded.trim().split('\n')) {
+    const { route, body } = JSON.parse(line);
+    if (body.target) await backend.post('/receipts', receipt(body.target));
+    const reply = await backend.post(route, body);
+    expect(reply).toEqual({ status: 200, body: { ...expected[route], writer: 'rules' } });
+    expect(JSON.stringify(reply)).not.toMatch(/\[[AB]]/);
   }
 });

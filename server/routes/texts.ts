@@ -14,6 +14,7 @@ import {
   writtenReadingSchema,
 } from '@/types/contract';
 
+import { concernOf, referral } from '../referral';
 import { Refusal } from '../refusal';
 import { takeFollowup } from '../storage/followupCounts';
 import { passesOf } from '../storage/purchases';
@@ -38,6 +39,11 @@ export const textRoutes: Routes = async (app, { parts, guards }) => {
 
   /** Only a question that is answered, to an app that still listens, uses one of the day's. */
   async function answer(request: FollowupRequest, listener: Listener): Promise<FollowupReply> {
+    // Help needs no writer, no pass and no follow-up left.
+    const concern = concernOf(request.question);
+    if (concern) {
+      return { ...referral(request.language, concern), writer: 'rules', outcome: 'referred' };
+    }
     const writer = requireWriter();
     const now = parts.now();
     if (!isPassActive(await passesOf(parts.db, request.target), now)) throw new Refusal('noPass');

@@ -6,7 +6,7 @@ import { type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect } from '
 import { Pool } from 'pg';
 
 import type { IsoDate } from '@/engine';
-import type { ProductId, Target } from '@/types/contract';
+import type { ProductId, Report, Target } from '@/types/contract';
 
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
@@ -24,6 +24,7 @@ export type Database = Kysely<{
   purchases: PurchaseRow;
   followup_counts: { day: IsoDate; target_kind: Target['kind']; target_id: string; used: number };
   holiday_years: { region: string; year: number; rows_json: string };
+  report_counts: Report & { day: IsoDate; reports: number };
 }>;
 
 const PATIENCE_MS = 10_000;

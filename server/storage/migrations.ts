@@ -42,4 +42,18 @@ export const migrations: Record<string, Migration> = {
         .execute();
     },
   },
+  '002-reports': {
+    async up({ schema }) {
+      await schema
+        .createTable('report_counts')
+        .ifNotExists()
+        .addColumn('day', 'text', (column) => column.notNull())
+        .addColumn('writer', 'text', (column) => column.notNull())
+        .addColumn('aspect', 'text', (column) => column.notNull())
+        .addColumn('reason', 'text', (column) => column.notNull())
+        .addColumn('reports', 'integer', (column) => column.notNull())
+        .addPrimaryKeyConstraint('report_counts_key', ['day', 'writer', 'aspect', 'reason'])
+        .execute();
+    },
+  },
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { Refusal } from '../../refusal';
 import type { Settings } from '../../settings';
+import type { Listener } from '../writer';
 import { createQueue } from './queue';
 
 /** One call to the model. Users' words go in `data` alone, which is sent as JSON. */
@@ -14,7 +15,7 @@ export interface Prompt<Reply> {
 }
 
 /** Resolves to every prompt's reply, or stops them all and rejects with a `Refusal`. */
-export type AskModel = <Reply>(prompts: Prompt<Reply>[], hangUp: AbortSignal) => Promise<Reply[]>;
+export type AskModel = <Reply>(prompts: Prompt<Reply>[], asker: Listener) => Promise<Reply[]>;
 
 const completionSchema = z.object({
   choices: z.array(
@@ -43,7 +44,7 @@ function causeOf(error: unknown): string {
 }
 
 export function connectModel(baseURL: string, model: string, settings: Settings): AskModel {
-  const queue = createQueue(settings.MODEL_STREAMS, settings.MODEL_QUEUE);
+  const queue = createQueue(settings);
   // The client would otherwise take a key, an account and a log level from OPENAI_ variables.
   const client = new OpenAI({
     baseURL,
@@ -85,22 +86,11 @@ export function connectModel(baseURL: string, model: string, settings: Settings)
     });
   }
 
-  return async (prompts, hangUp) => {
-    const stop = new AbortController();
-    const signal = AbortSignal.any([hangUp, stop.signal]);
-    const deadline = setTimeout(
-      () => stop.abort(new Refusal('modelTimeout', 'no reply within MODEL_SECONDS')),
-      settings.MODEL_SECONDS * 1000,
-    );
-    try {
-      const calls = prompts.map((prompt) => () => callTwiceAtMost(prompt, signal));
-      return await queue(calls, signal);
-    } catch (error) {
-      signal.throwIfAborted();
+  return (prompts, asker) =>
+    queue(
+      prompts.map((prompt) => (signal) => callTwiceAtMost(prompt, signal)),
+      asker,
+    ).catch((error: unknown) => {
       throw error instanceof Refusal ? error : new Refusal('modelFailed', causeOf(error));
-    } finally {
-      clearTimeout(deadline);
-      stop.abort();
-    }
-  };
+    });
 }

@@ -65,14 +65,14 @@ function passageIn(replies: Record<string, Part>[], key: string): Passage {
 
 export function modelWriter(ask: AskModel): Writer {
   return {
-    async reading(request, { signal }) {
+    async reading(request, listener) {
       const findings = readingFindings(request);
       const context = { today: request.today, person: who(request.person) };
       const prompts = GROUPS.map((group) => {
         const facts = Object.fromEntries(group.map((key) => [key, findings[key]]));
         return promptFor(TASKS.reading, request.language, facts, context);
       });
-      const replies = await ask(prompts, signal);
+      const replies = await ask(prompts, listener);
       const aspects = ASPECTS.map((key) => {
         const passage = passageIn(replies, key);
         return {
@@ -84,14 +84,14 @@ export function modelWriter(ask: AskModel): Writer {
       return { aspects, writer: 'model' };
     },
 
-    async pairing(request, { signal }) {
+    async pairing(request, listener) {
       const { language, today, type, a, b } = request;
       const { score, strengths, challenges, advice } = pairingFindings(request);
       const context = { today, type, a: who(a), b: who(b), score };
       const prompts = Object.entries({ strengths, challenges, advice }).map(([key, facts]) =>
         promptFor(TASKS.pairing, language, { [key]: facts }, context),
       );
-      const replies = await ask(prompts, signal);
+      const replies = await ask(prompts, listener);
       return {
         score,
         strengths: withNames(withDoubts(passageIn(replies, 'strengths'), request), request),
@@ -101,7 +101,7 @@ export function modelWriter(ask: AskModel): Writer {
       };
     },
 
-    async followup(request, { signal }) {
+    async followup(request, listener) {
       const { language, today, target, question } = request;
       const messages = request.messages.map((message) => ({
         role: message.role,
@@ -111,7 +111,7 @@ export function modelWriter(ask: AskModel): Writer {
       const context = { today, ...aboutTarget(request), messages, question };
       const isPair = target.kind === 'pairing';
       const task = isPair ? `${TASKS.followup} ${NAMING}` : TASKS.followup;
-      const replies = await ask([promptFor(task, language, facts, context)], signal);
+      const replies = await ask([promptFor(task, language, facts, context)], listener);
       const answer = passageIn(replies, 'answer');
       return {
         ...(isPair ? withNames(answer, target) : answer),

@@ -147,7 +147,9 @@ test('one deadline covers the running and the waiting calls', async () => {
 
 test('four groups run side by side, a full queue refuses at once, and hanging up frees it', async () => {
   const readLog = captureLog();
-  const { model, read } = await start((_, call) => (call < 4 ? NEVER : undefined));
+  const { model, read } = await start((_, call) => (call < 4 ? NEVER : undefined), {
+    MODEL_QUEUE: '1',
+  });
   const hangUp = new AbortController();
   const first = read({}, hangUp.signal).catch(({ name }) => name);
   await until(() => model.streams.open === 4);

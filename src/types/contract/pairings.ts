@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { PAIRING_TYPES } from '../reading';
 import { askingSchema, passageSchema, personSchema, writerKindSchema } from './shared';
 
-export const PAIRING_TYPES = ['friend', 'love', 'business', 'family'] as const;
+export { PAIRING_TYPES };
 export const pairingTypeSchema = z.enum(PAIRING_TYPES);
 export type PairingType = z.infer<typeof pairingTypeSchema>;
 

@@ -1,21 +1,10 @@
 import { z } from 'zod';
 
 import { groundSchema } from '../ground';
+import { ASPECTS } from '../reading';
 import { askingSchema, passageSchema, personSchema, writerKindSchema } from './shared';
 
-export const ASPECTS = [
-  'overview',
-  'personality',
-  'career',
-  'wealth',
-  'romance',
-  'marriage',
-  'health',
-  'family',
-  'study',
-  'relationships',
-  'trend',
-] as const;
+export { ASPECTS };
 export type Aspect = (typeof ASPECTS)[number];
 
 const keyed = z.object({ key: z.enum(ASPECTS) });

@@ -1,0 +1,18 @@
+import { reportReplySchema, reportSchema } from '@/types/contract';
+
+import { recordReport } from '../storage/reports';
+import { postSchema, type Routes } from './routes';
+
+export const reportRoutes: Routes = async (app, { parts, guards }) => {
+  app.post(
+    '/reports',
+    {
+      onRequest: guards.post,
+      schema: postSchema('Report a generated text', reportSchema, reportReplySchema),
+    },
+    async ({ body }) => {
+      await recordReport(parts.db, body, parts.now());
+      return { status: 'recorded' as const };
+    },
+  );
+};

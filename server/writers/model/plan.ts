@@ -1,0 +1,50 @@
+/** A request for text, as the queue sees it. Times are in milliseconds. */
+export interface Claim {
+  readonly device: string;
+  readonly deadline: number;
+  /** Its calls that have not started. */
+  readonly calls: readonly unknown[];
+  /** Once it has begun it keeps its place, so that no work is thrown away. */
+  hasBegun: boolean;
+}
+
+/** Calls vary in length, so a forecast allows each this much more than the usual time. */
+const HEADROOM = 1.1;
+
+/**
+ * Those that have begun go first. Then each device has one turn before any has a second, and the
+ * one served least recently leads. `claims` are in order of arrival, which settles a tie.
+ */
+export function inFairOrder<Each extends Claim>(
+  claims: readonly Each[],
+  lastServed: ReadonlyMap<string, number>,
+): Each[] {
+  const turns = new Map<string, number>();
+  return claims
+    .map((claim) => {
+      const turn = (turns.get(claim.device) ?? 0) + 1;
+      turns.set(claim.device, turn);
+      return claim.hasBegun
+        ? { claim, turn: 0, served: 0 }
+        : { claim, turn, served: lastServed.get(claim.device) ?? -1 };
+    })
+    .sort((x, y) => x.turn - y.turn || x.served - y.served)
+    .map(({ claim }) => claim);
+}
+
+/** Tells when so many more calls would be done, given when each of the running ones started. */
+export function forecast(
+  streams: number,
+  starts: readonly number[],
+  usualMs: number,
+  now: number,
+): (calls: number) => number {
+  // Calls that outlast the usual time show that the model has slowed, before any of them ends.
+  const meanAge = starts.reduce((sum, start) => sum + (now - start) / starts.length, 0);
+  const callMs = HEADROOM * Math.max(usualMs, meanAge);
+  const idle = streams - starts.length;
+  return (calls) => {
+    const start = starts[((calls - 1) % streams) - idle] ?? -Infinity;
+    return Math.max(now, start + callMs) + Math.ceil(calls / streams) * callMs;
+  };
+}
