@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { SwipeRow } from 'react-native-swipe-list-view';
 
 import { App } from '@/app/App';
 import { deviceStorage } from '@/services/storage';
@@ -49,4 +50,15 @@ export async function pickWithSystem(field, instant) {
   await act(async () => props.onValueChange({}, new Date(instant)));
   if (!isAndroid) await press('OK');
   return props;
+}
+
+/** Drags a row of a list leftward. It ends in a release, or by a scroll taking the touch. */
+export async function swipeRow({ place = 0, by = 80, isTaken = false } = {}) {
+  const row = screen.UNSAFE_getAllByType(SwipeRow)[place].instance;
+  const gesture = { dx: -by, dy: 0, vx: 0 };
+  await act(async () => {
+    row.handlePanResponderMove({}, gesture);
+    if (isTaken) row.handlePanResponderEnd({}, gesture);
+    else row.handlePanResponderRelease({}, gesture);
+  });
 }

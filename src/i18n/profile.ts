@@ -1,8 +1,8 @@
-import { BRANCHES, clockText, inCycle, twoDigits } from '@/engine';
-import type { BirthData } from '@/types/profile';
+import { BRANCHES, clockText, inCycle, type PlaceId, twoDigits } from '@/engine';
+import { type BirthData, GROUPS } from '@/types/profile';
 
 import { doubleHourName } from './dates';
-import type { Translate } from './instance';
+import { languageOf, type Translate } from './instance';
 import { placeName } from './places';
 
 /** The first hour of each 時辰. 子 comes twice, since midnight falls in it. */
@@ -30,4 +30,20 @@ function birthTimeText(t: Translate, { birthHour, birthMinute, byDoubleHour }: B
 export function birthSummary(t: Translate, birth: BirthData, beforePlace = ' · '): string {
   const when = `${birth.birthSolar} ${birthTimeText(t, birth)}`;
   return `${t(`common.gender.${birth.gender}`)} · ${when}${beforePlace}${placeName(t, birth.placeId)}`;
+}
+
+export function groupName(t: Translate, group: string): string {
+  const named = GROUPS.find((each) => each === group);
+  return named ? t(`profile.group.${named}`) : group;
+}
+
+/** The group that a typed word means: "Family" is the app's own 家人, not a second group. */
+export function groupOfName(t: Translate, typed: string): string {
+  const word = typed.toLowerCase();
+  return GROUPS.find((group) => groupName(t, group).toLowerCase() === word) ?? typed;
+}
+
+/** The birthplace that a new profile starts from. */
+export function homePlace(t: Translate): PlaceId {
+  return languageOf(t) === 'zh-Hans' ? 'mainland-china' : 'taiwan';
 }

@@ -1,5 +1,5 @@
 import { type Birth, buildChart } from '@/engine';
-import type { Profile } from '@/types/profile';
+import { GROUPS, type Profile } from '@/types/profile';
 
 /** Whether an edit counts as changing the birth data. Taiwan for Taipei, say, does not. */
 export function changesChart(before: Birth, after: Birth): boolean {
@@ -19,4 +19,19 @@ const folded = (text: string): string => text.normalize('NFKC').trim().toLowerCa
 export function matchingName<Named extends { name: string }>(all: Named[], query: string): Named[] {
   const wanted = folded(query);
   return wanted ? all.filter(({ name }) => folded(name).includes(wanted)) : all;
+}
+
+/** Those of a group, or of any, whose name or note holds the query. The user's own comes first. */
+export function listedProfiles(all: Profile[], query: string, group?: string): Profile[] {
+  const wanted = folded(query);
+  return all
+    .filter((profile) => group === undefined || (profile.group ?? '') === group)
+    .filter(({ name, note = '' }) => !wanted || folded(`${name}\n${note}`).includes(wanted))
+    .sort((a, b) => Number(b.isOwn ?? false) - Number(a.isOwn ?? false));
+}
+
+/** The groups that have someone in them, the app's own first. */
+export function groupsInUse(all: Profile[]): string[] {
+  const used = new Set(all.flatMap(({ group }) => group ?? []));
+  return [...new Set([...GROUPS.filter((group) => used.has(group)), ...used])];
 }

@@ -1,8 +1,10 @@
+import { limits } from '@/config';
 import { type PlaceId, PLACES, type RepeatedHour, type TermSide, toLunar } from '@/engine';
 import type { BirthData, Profile, ProfileFields } from '@/types/profile';
-import { nameSchema } from '@/types/text';
+import { nameSchema, typedText } from '@/types/text';
 
 import { type DateDraft, draftOf, emptyDraft, resolveDraft } from './dateDraft';
+import type { Clock } from './typedTime';
 
 export const TIME_KINDS = ['clock', 'doubleHour', 'unknown'] as const;
 
@@ -12,13 +14,16 @@ export interface ProfileDraft {
   gender?: Profile['gender'];
   date: DateDraft;
   timeKind: (typeof TIME_KINDS)[number];
-  clock: { hour?: number; minute?: number };
+  clock: Clock;
   /** The first hour of the 時辰 picked by name. */
   doubleHour?: number;
   placeId: PlaceId;
   trueSolarTime: boolean;
   termSide?: TermSide;
   repeatedHour?: RepeatedHour;
+  group?: string;
+  note?: string;
+  isOwn?: boolean;
 }
 
 export interface DraftProblems {
@@ -27,6 +32,8 @@ export interface DraftProblems {
   date?: 'missing';
   time?: 'missing';
   solarTime?: 'needsCity' | 'needsMinute';
+  group?: 'tooLong';
+  note?: 'tooLong';
 }
 
 export interface DraftReview {
@@ -49,9 +56,9 @@ export function newDraft(placeId: PlaceId): ProfileDraft {
 }
 
 export function draftOfProfile(profile: Profile): ProfileDraft {
-  const { name, gender, placeId, trueSolarTime, termSide, repeatedHour, birthHour } = profile;
+  const { placeId, birthHour } = profile;
   const date = draftOf(profile.birthSolar, profile.inputCalendar);
-  const draft = { ...newDraft(placeId), name, gender, date, trueSolarTime, termSide, repeatedHour };
+  const draft = { ...newDraft(placeId), ...profile, date };
   if (birthHour === null) return { ...draft, timeKind: 'unknown' };
   if (profile.byDoubleHour) return { ...draft, timeKind: 'doubleHour', doubleHour: birthHour };
   return { ...draft, clock: { hour: birthHour, minute: profile.birthMinute ?? undefined } };
@@ -75,9 +82,19 @@ function solarTimeProblem(draft: ProfileDraft): DraftProblems['solarTime'] {
   return draft.clock.minute === undefined ? 'needsMinute' : undefined;
 }
 
+const groupSchema = typedText(limits.groupCharacters);
+const noteSchema = typedText(limits.noteCharacters);
+
+/** For text that may be left empty. */
+function lengthProblem({ error }: ReturnType<typeof noteSchema.safeParse>): 'tooLong' | undefined {
+  return error?.issues[0]?.message === 'tooLong' ? 'tooLong' : undefined;
+}
+
 export function reviewDraft(draft: ProfileDraft): DraftReview {
   const { gender, timeKind, clock, placeId, termSide, repeatedHour } = draft;
   const name = nameSchema.safeParse(draft.name);
+  const group = groupSchema.safeParse(draft.group);
+  const note = noteSchema.safeParse(draft.note);
   const { date } = resolveDraft(draft.date);
   const birthHour = { clock: clock.hour, doubleHour: draft.doubleHour, unknown: null }[timeKind];
   const problems: DraftProblems = {
@@ -86,6 +103,8 @@ export function reviewDraft(draft: ProfileDraft): DraftReview {
     date: date ? undefined : 'missing',
     time: birthHour === undefined ? 'missing' : undefined,
     solarTime: solarTimeProblem(draft),
+    group: lengthProblem(group),
+    note: lengthProblem(note),
   };
   if (!date || birthHour === undefined || problems.solarTime) return { problems };
 
@@ -99,8 +118,9 @@ export function reviewDraft(draft: ProfileDraft): DraftReview {
     termSide,
     repeatedHour,
   };
-  if (!name.success || !gender) return { problems, moment };
+  if (!name.success || !gender || problems.group || problems.note) return { problems, moment };
 
   const entered = { name: name.data, gender, inputCalendar: draft.date.calendar };
-  return { problems, moment, fields: { ...entered, ...toLunar(date), ...moment } };
+  const filing = { group: group.data, note: note.data, isOwn: draft.isOwn || undefined };
+  return { problems, moment, fields: { ...entered, ...filing, ...toLunar(date), ...moment } };
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { type QueryClient, skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import { buildChart, type Chart, CHART_RULES_VERSION } from '@/engine';
 import { changesChart } from '@/rules/profile';
@@ -12,6 +12,8 @@ import { chartsTable, profilesTable } from './tables';
 export interface ChartedProfile {
   profile: Profile;
   chart: Chart;
+  /** A quick chart: it lives in memory until it is saved. */
+  isUnsaved?: boolean;
 }
 
 function chartRecord(profile: Profile): { profileId: string; birth: string; chart: Chart } {
@@ -34,6 +36,12 @@ export function saveProfile(db: Database, { id, fields, now }: ProfileChange): P
     tx.put(profilesTable, id, profile);
     tx.put(chartsTable, id, chartRecord(profile));
     if (before && changesChart(birthOf(before), birthOf(profile))) clearReading(tx, id);
+    if (profile.isOwn && !before?.isOwn) {
+      for (const other of await tx.list(profilesTable)) {
+        if (other.isOwn && other.id !== id)
+          tx.put(profilesTable, other.id, { ...other, isOwn: undefined, updatedAt });
+      }
+    }
     if (before?.placeId !== profile.placeId)
       await putSettings(tx, { lastPlaceId: profile.placeId });
   });
@@ -68,9 +76,26 @@ export function chartQuery(db: Database, id: string): UseQueryOptions<ChartedPro
   return storedQuery(profilesTable, id, 'charted', () => loadChart(db, id));
 }
 
-/** Undefined while it loads or has no id, and null where there is no such profile. */
-export function useChart(id: string | undefined): ChartedProfile | null | undefined {
-  return useQuery({ ...chartQuery(useDatabase(), id ?? ''), enabled: id !== undefined }).data;
+const quickKey = (id: string): string[] => ['quickChart', id];
+
+export function holdQuickChart(client: QueryClient, { id, fields, now }: ProfileChange): void {
+  const profile = { id, ...fields, createdAt: now.toISOString(), updatedAt: now.toISOString() };
+  const chart = buildChart(birthOf(profile));
+  client.setQueryData<ChartedProfile>(quickKey(id), { profile, chart, isUnsaved: true });
+}
+
+export function dropQuickChart(client: QueryClient, id: string): void {
+  client.setQueryData(quickKey(id), null);
+}
+
+/** Undefined while it loads, and null where there is no such profile. */
+export function useChart(id: string): ChartedProfile | null | undefined {
+  const stored = useQuery(chartQuery(useDatabase(), id)).data;
+  const quick = useQuery<ChartedProfile | null>({
+    queryKey: quickKey(id),
+    queryFn: skipToken,
+  }).data;
+  return stored ?? quick ?? stored;
 }
 
 /** Newest first, and undefined while they load. */

@@ -11,7 +11,7 @@ export const settingsSchema = z.object({
   showJP: z.boolean().default(false),
   language: z.union([languageSchema, z.literal('device')]).default('device'),
   largeText: z.boolean().default(false),
-  /** The birthplace that a new profile starts from. */
+  /** The birthplace last chosen, which the list of places offers first. */
   lastPlaceId: z.enum(PLACE_IDS).optional(),
 });
 

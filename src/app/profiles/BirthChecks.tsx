@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
+import { LiveText } from '@/components/LiveText/LiveText';
 import { Notice } from '@/components/Notice/Notice';
 import { Segmented, type SegmentedProps } from '@/components/Segmented/Segmented';
-import { Text } from '@/components/Text/Text';
 import { examineBirth } from '@/engine';
 import { noteText } from '@/explain/chart';
 import { type BirthData, birthOf } from '@/types/profile';
@@ -25,9 +25,9 @@ export function BirthChecks({ moment, onChange, onAppear }: BirthChecksProps): R
   if (notes.length === 0 && !termEdge) return null;
 
   return (
-    <Card aria-live="polite" onLayout={onAppear}>
+    <Card onLayout={onAppear}>
       {notes.map((note) => (
-        <Text key={note.kind}>{noteText(t, note).full}</Text>
+        <LiveText key={note.kind}>{noteText(t, note).full}</LiveText>
       ))}
       {asksRepeatedHour && (
         <Question
@@ -75,7 +75,7 @@ function Question<Answer extends string>({
 
   return (
     <>
-      <Text bold>{label}</Text>
+      <LiveText bold>{label}</LiveText>
       <Segmented<Answer | 'unsure'>
         label={label}
         options={[...options, { value: 'unsure', label: t('profile.notSure') }]}

@@ -7,6 +7,6 @@ import type { RouteProps } from '../routes';
 import { ProfileForm } from './ProfileForm';
 
 export function EditProfileScreen({ route }: RouteProps<'EditProfile'>): ReactElement {
-  const stored = useChart(route.params.profileId);
-  return stored ? <ProfileForm editing={stored.profile} /> : <Missing record={stored} />;
+  const charted = useChart(route.params.profileId);
+  return charted ? <ProfileForm editing={charted} /> : <Missing record={charted} />;
 }

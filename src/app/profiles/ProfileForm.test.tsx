@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { choose, openApp, openTab, pickWithSystem, press, storedData } from '@test/app';
+import { choose, openApp, openTab, pickWithSystem, press, storedData, swipeRow } from '@test/app';
 import { exampleProfile } from '@test/profiles';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { profilesTable } from '@/state/tables';
@@ -52,13 +52,11 @@ test('the minute is optional', async () => {
   ]);
 });
 
-test('the chart waits out of sight until the save, and is that of the last answers', async () => {
+test('no chart is drawn until the save, and then it is that of the last answers', async () => {
   await enterPerson();
   await pickWithSystem('Date of birth', '1984-06-15T12:00:00Z');
   await press('Unknown', 'radio');
-  expect(
-    screen.getByLabelText(/^Year Stem: 甲/, { includeHiddenElements: true }),
-  ).not.toBeVisible();
+  expect(screen.queryByLabelText(/^Year Stem/, { includeHiddenElements: true })).toBeNull();
 
   await pickWithSystem('Date of birth', '1990-06-15T12:00:00Z');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Renamed');
@@ -115,6 +113,7 @@ test('the list deletes a profile after asking, and then says that it is empty', 
   await openTab('Profiles');
   expect(await screen.findByText('Male · 1990-02-03 10:00 · Taiwan')).toBeVisible();
 
+  await swipeRow();
   await press('Delete Example');
   await press('Delete');
 

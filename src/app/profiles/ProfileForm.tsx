@@ -5,9 +5,12 @@ import { Keyboard, type ScrollView } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { DateEntry } from '@/components/DateEntry/DateEntry';
+import { FoldCard } from '@/components/FoldCard/FoldCard';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
-import { languageOf } from '@/i18n/instance';
+import { Stack } from '@/components/Stack/Stack';
+import type { Translate } from '@/i18n/instance';
+import { groupName, homePlace } from '@/i18n/profile';
 import {
   draftOfProfile,
   editDraft,
@@ -15,14 +18,15 @@ import {
   type ProfileDraft,
   reviewDraft,
 } from '@/rules/profileDraft';
-import { useSettings } from '@/state/settings';
-import type { Profile, ProfileFields } from '@/types/profile';
+import type { ChartedProfile } from '@/state/profiles';
 
+import { useAppNavigation } from '../routes';
 import { BirthChecks } from './BirthChecks';
 import { DeleteProfileButton } from './DeleteProfileButton';
 import { DiscardGuard } from './DiscardGuard';
+import { FilingFields } from './FilingFields';
 import { PersonFields } from './PersonFields';
-import { PlaceFields } from './PlaceFields';
+import { PlaceField } from './PlaceField';
 import { TimeFields } from './TimeFields';
 import { useSaveProfile } from './useSaveProfile';
 
@@ -30,24 +34,35 @@ import { useSaveProfile } from './useSaveProfile';
 const TYPICAL_BIRTH_YEAR = 1980;
 
 interface ProfileFormProps {
-  editing?: Profile;
+  editing?: ChartedProfile;
+}
+
+function startingDraft(t: Translate, editing?: ChartedProfile): ProfileDraft {
+  if (!editing) return newDraft(homePlace(t));
+  const draft = draftOfProfile(editing.profile);
+  const isUnnamed = editing.isUnsaved && draft.name === t('profile.quick.name');
+  return isUnnamed ? { ...draft, name: '' } : draft;
 }
 
 export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
-  const { lastPlaceId = languageOf(t) === 'zh-Hans' ? 'mainland-china' : 'taiwan' } = useSettings();
-  const [start] = useState(() => (editing ? draftOfProfile(editing) : newDraft(lastPlaceId)));
+  const [start] = useState(() => startingDraft(t, editing));
+  const navigation = useAppNavigation();
   const [draft, setDraft] = useState(start);
   const [hasTried, setHasTried] = useState(false);
   const page = useRef<ScrollView>(null);
   const dateTop = useRef(0);
-  const { save, isSaving, error, warning } = useSaveProfile(editing);
+  const { save, isSaving, error, warning } = useSaveProfile(editing?.profile, (profileId) =>
+    navigation.popTo('Chart', { profileId }),
+  );
+  const stored = editing?.isUnsaved ? undefined : editing?.profile;
 
-  const { problems, moment, fields } = useMemo(() => reviewDraft(draft), [draft]);
+  const { problems, moment } = useMemo(() => reviewDraft(draft), [draft]);
+  const { solarTime, group, note } = problems;
   const shownFor = useRef(JSON.stringify(moment));
   const form = {
     draft,
-    problems: hasTried ? problems : { solarTime: problems.solarTime },
+    problems: hasTried ? problems : { solarTime, group, note },
     onChange: (changed: Partial<ProfileDraft>) => setDraft((now) => editDraft(now, changed)),
   };
 
@@ -57,24 +72,44 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
     shownFor.current = asked;
   }
 
-  function submit(): void {
+  function submit(isQuick: boolean): void {
     Keyboard.dismiss();
-    if (fields) return save(fields);
+    const name = isQuick && draft.name.trim() === '' ? t('profile.quick.name') : draft.name;
+    const { fields, problems: found } = reviewDraft({ ...draft, name });
+    if (fields) return save(fields, { isQuick });
     setHasTried(true);
-    if (problems.name ?? problems.gender) page.current?.scrollTo({ y: 0 });
-    else if (problems.date) page.current?.scrollTo({ y: dateTop.current });
+    if (found.name ?? found.gender) page.current?.scrollTo({ y: 0 });
+    else if (found.date) page.current?.scrollTo({ y: dateTop.current });
     else page.current?.scrollToEnd();
   }
 
   return (
     <Screen
-      title={t(editing ? 'profile.edit' : 'profile.add')}
-      actions={editing && <DeleteProfileButton profile={editing} />}
+      title={t(stored ? 'profile.edit' : 'profile.add')}
+      actions={stored && <DeleteProfileButton profile={stored} />}
       scrollRef={page}
       footer={
         <>
           <Notice kind="error">{error}</Notice>
-          <Button label={t('profile.save')} busy={isSaving} onPress={submit} />
+          <PlaceField {...form} />
+          <Stack row>
+            {!stored && (
+              <Stack fill>
+                <Button
+                  kind="outline"
+                  label={t('profile.quick.show')}
+                  onPress={() => submit(true)}
+                />
+              </Stack>
+            )}
+            <Stack fill>
+              <Button
+                label={t(editing?.isUnsaved ? 'profile.quick.save' : 'profile.save')}
+                busy={isSaving}
+                onPress={() => submit(false)}
+              />
+            </Stack>
+          </Stack>
         </>
       }
     >
@@ -92,8 +127,14 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
       </Card>
       <Card>
         <TimeFields {...form} />
-        <PlaceFields {...form} />
       </Card>
+      <FoldCard
+        title={t('profile.filing')}
+        summary={draft.group && groupName(t, draft.group)}
+        isHeldOpen={Boolean(group ?? note)}
+      >
+        <FilingFields {...form} />
+      </FoldCard>
       {moment && <BirthChecks moment={moment} onChange={form.onChange} onAppear={showChecks} />}
 
       {warning}

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Stack } from '@/components/Stack/Stack';
-import { birthSummary } from '@/i18n/profile';
-import type { Profile } from '@/types/profile';
+import { Text } from '@/components/Text/Text';
+import { animalOf, buildChart, ganzhiText } from '@/engine';
+import { birthSummary, groupName } from '@/i18n/profile';
+import { birthOf, type Profile } from '@/types/profile';
 
 import { ProfileBadges } from '../readings/reading/ProfileBadges';
 
@@ -19,6 +21,14 @@ interface ProfileRowProps {
 export function ProfileRow({ profile, onOpen, onEdit }: ProfileRowProps): ReactElement {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
+  const { pillars, alternative } = useMemo(() => buildChart(birthOf(profile)), [profile]);
+  const facts = [
+    pillars.flatMap((pillar) => (pillar ? ganzhiText(pillar) : [])).join(' '),
+    alternative && t('profile.undecided'),
+    t('profile.animal', { animal: t(`cycle.animal.${animalOf(pillars[0].branch)}`) }),
+    profile.isOwn && t('profile.own'),
+    profile.group && groupName(t, profile.group),
+  ];
 
   return (
     <Stack row gap="none">
@@ -29,6 +39,7 @@ export function ProfileRow({ profile, onOpen, onEdit }: ProfileRowProps): ReactE
           end={false}
           onPress={onOpen}
         >
+          <Text size="detail">{facts.filter(Boolean).join(' · ')}</Text>
           <ProfileBadges profileId={profile.id} />
         </ListRow>
       </Stack>

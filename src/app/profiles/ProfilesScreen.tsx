@@ -1,5 +1,6 @@
-import { memo, type ReactElement, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
@@ -7,15 +8,18 @@ import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { SwipeList } from '@/components/SwipeList/SwipeList';
 import { TextBox } from '@/components/TextBox/TextBox';
-import { matchingName, MOST_WITHOUT_SEARCH } from '@/rules/profile';
+import { groupsInUse, listedProfiles, MOST_WITHOUT_SEARCH } from '@/rules/profile';
 import { useProfiles } from '@/state/profiles';
 import type { Profile } from '@/types/profile';
 
 import { useAppNavigation } from '../routes';
 import { UnreadableNotice } from '../UnreadableNotice';
 import { DeleteProfileDialog } from './DeleteProfileDialog';
+import { GroupChips } from './GroupChips';
 import { ProfileRow } from './ProfileRow';
 import { ProfilesActions } from './ProfilesActions';
+import { styles } from './ProfilesScreen.styles';
+import { useProfileFilter } from './useProfileFilter';
 
 /** After a save the list is out of sight, and must not hold up the chart. */
 export function ProfilesScreen(): ReactElement {
@@ -29,24 +33,44 @@ const ProfileList = memo(function ProfileList({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [query, setQuery] = useState('');
+  const { query, group, narrow } = useProfileFilter(profiles);
+  const groups = useMemo(() => groupsInUse(profiles ?? []), [profiles]);
   const [deleting, setDeleting] = useState<Profile>();
-  const hasSearch = query !== '' || (profiles?.length ?? 0) > MOST_WITHOUT_SEARCH;
+  const hasSearch =
+    query !== '' ||
+    (profiles?.length ?? 0) > MOST_WITHOUT_SEARCH ||
+    profiles?.some(({ note }) => note);
 
   return (
     <Screen title={t('common.tabs.profiles')} actions={<ProfilesActions />} scroll={false}>
       <UnreadableNotice />
       {hasSearch && (
         <TextBox
-          label={t('profile.searchName')}
-          placeholder={t('profile.searchName')}
+          label={t('profile.searchAll')}
+          placeholder={t('profile.searchAll')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={(typed) => narrow({ query: typed })}
         />
+      )}
+      {(groups.length > 0 || group !== undefined) && (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t('profile.group.label')}
+          keyboardShouldPersistTaps="handled"
+          style={styles.groups}
+          contentContainerStyle={styles.chips}
+        >
+          <GroupChips
+            groups={[undefined, ...groups, '']}
+            value={group}
+            onChange={(chosen) => narrow({ group: chosen })}
+          />
+        </ScrollView>
       )}
       {profiles && (
         <SwipeList
-          items={matchingName(profiles, query)}
+          items={listedProfiles(profiles, query, group)}
           renderRow={(profile, unlessSwiped) => (
             <ProfileRow
               profile={profile}

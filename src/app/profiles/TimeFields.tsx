@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClockField } from './ClockField/ClockField';
 import { Field } from '@/components/Field/Field';
+import { Notice } from '@/components/Notice/Notice';
 import { Segmented } from '@/components/Segmented/Segmented';
 import { Select } from '@/components/Select/Select';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { Text } from '@/components/Text/Text';
+import { TextBox } from '@/components/TextBox/TextBox';
 import { DOUBLE_HOUR_STARTS, doubleHourLabel, doubleHourSpan } from '@/i18n/profile';
 import { TIME_KINDS } from '@/rules/profileDraft';
+import { readTypedTime } from '@/rules/typedTime';
 
+import { ClockField } from './ClockField/ClockField';
 import type { FormProps } from './form';
+
+const LONGEST_TYPED = 20;
 
 export function TimeFields({ draft, problems, onChange }: FormProps): ReactElement {
   const { t } = useTranslation();
@@ -19,10 +25,11 @@ export function TimeFields({ draft, problems, onChange }: FormProps): ReactEleme
     label: doubleHourLabel(t, value),
     detail: doubleHourSpan(value),
   }));
+  const problem = draft.timeKind === 'clock' ? draft.clock.problem : undefined;
   const picked = doubleHours.find(({ value }) => value === draft.doubleHour);
 
   return (
-    <Field label={label} error={problems.time && t('profile.problem.time')}>
+    <Field label={label} error={problems.time && !problem ? t('profile.problem.time') : undefined}>
       <Segmented
         label={label}
         options={TIME_KINDS.map((value) => ({ value, label: t(`profile.timeKind.${value}`) }))}
@@ -30,7 +37,18 @@ export function TimeFields({ draft, problems, onChange }: FormProps): ReactEleme
         onChange={(timeKind) => onChange({ timeKind })}
       />
       {draft.timeKind === 'clock' && (
-        <ClockField label={label} value={draft.clock} onChange={(clock) => onChange({ clock })} />
+        <>
+          <TextBox
+            label={t('common.date.typed', { label })}
+            placeholder={t('profile.typedTime')}
+            autoCorrect={false}
+            maxLength={LONGEST_TYPED}
+            value={draft.clock.typed ?? ''}
+            problem={problem && t(`profile.problem.clock.${problem}`)}
+            onChangeText={(typed) => onChange({ clock: readTypedTime(typed) })}
+          />
+          <ClockField label={label} value={draft.clock} onChange={(clock) => onChange({ clock })} />
+        </>
       )}
       {draft.timeKind === 'doubleHour' && (
         <Select
@@ -45,6 +63,17 @@ export function TimeFields({ draft, problems, onChange }: FormProps): ReactEleme
       <Text size="small" tone="secondary">
         {t(`profile.timeHint.${draft.timeKind}`)}
       </Text>
+      {draft.timeKind === 'clock' && (
+        <SwitchRow
+          label={t('profile.solarTime.label')}
+          detail={t('profile.solarTime.detail')}
+          value={draft.trueSolarTime}
+          onChange={(trueSolarTime) => onChange({ trueSolarTime })}
+        />
+      )}
+      <Notice kind="error">
+        {problems.solarTime && t(`profile.problem.solarTime.${problems.solarTime}`)}
+      </Notice>
     </Field>
   );
 }

@@ -6,32 +6,41 @@ import { Dialog } from '@/components/Dialog/Dialog';
 import { changesChart } from '@/rules/profile';
 import { newId } from '@/services/ids';
 import { useChange } from '@/state/database';
-import { chartQuery, saveProfile } from '@/state/profiles';
+import {
+  chartQuery,
+  dropQuickChart,
+  holdQuickChart,
+  saveProfile,
+  useChart,
+} from '@/state/profiles';
 import { useGeneration, useReading } from '@/state/readings/hooks';
 import { birthOf, type Profile, type ProfileFields } from '@/types/profile';
 
 import { errorText } from '../errorText';
-import { useAppNavigation } from '../routes';
 
 interface ProfileSaving {
-  /** Stores the profile and opens its chart. */
-  save: (fields: ProfileFields) => void;
+  /** Stores the profile, or only holds it as a quick chart. By default it stays what it is. */
+  save: (fields: ProfileFields, how?: { isQuick: boolean }) => void;
   isSaving: boolean;
   error?: string;
   /** A question that must be answered before the save goes on. */
   warning?: ReactNode;
 }
 
-export function useSaveProfile(editing: Profile | undefined): ProfileSaving {
+export function useSaveProfile(
+  editing: Profile | undefined,
+  onSaved?: (profileId: string) => void,
+): ProfileSaving {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const [id] = useState(() => editing?.id ?? newId());
   const queryClient = useQueryClient();
+  const isUnsaved = useChart(id)?.isUnsaved ?? false;
   const saving = useChange(async (db, fields: ProfileFields) => {
     await saveProfile(db, { id, fields, now: new Date() });
     // With its record in hand, the chart's screen is whole in its first frame.
     await queryClient.prefetchQuery(chartQuery(db, id));
-    navigation.popTo('Chart', { profileId: id });
+    dropQuickChart(queryClient, id);
+    onSaved?.(id);
   });
   const [unconfirmed, setUnconfirmed] = useState<ProfileFields>();
   const hasReading = Boolean(useReading(id));
@@ -48,7 +57,11 @@ export function useSaveProfile(editing: Profile | undefined): ProfileSaving {
     changesChart(birthOf(editing), birthOf(fields));
 
   return {
-    save: (fields) => (clearsReading(fields) ? setUnconfirmed(fields) : store(fields)),
+    save(fields, { isQuick } = { isQuick: isUnsaved }) {
+      if (!isQuick) return clearsReading(fields) ? setUnconfirmed(fields) : store(fields);
+      holdQuickChart(queryClient, { id, fields, now: new Date() });
+      onSaved?.(id);
+    },
     isSaving: saving.isPending,
     error: errorText(t, saving.error),
     warning: unconfirmed && (

@@ -15,6 +15,8 @@ export interface FoldCardProps {
   /** What the card says while it is folded. */
   summary?: string;
   startsOpen?: boolean;
+  /** Keeps it from folding, as while it holds an error. */
+  isHeldOpen?: boolean;
   children: ReactNode;
 }
 
@@ -22,13 +24,18 @@ export function FoldCard({
   title,
   summary,
   startsOpen = false,
+  isHeldOpen = false,
   children,
 }: FoldCardProps): ReactElement {
   const [isOpen, setIsOpen] = useState(startsOpen);
 
   return (
     <Card flush>
-      <Tap aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.head}>
+      <Tap
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(isHeldOpen || !isOpen)}
+        style={styles.head}
+      >
         <View style={styles.words}>
           <Text bold style={styles.shrink}>
             {title}

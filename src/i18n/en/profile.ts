@@ -44,7 +44,43 @@ export const profile: Translation<typeof original> = {
   },
   notSure: 'Not sure',
   save: 'Build chart',
+  searchAll: 'Search names and notes',
+  typedTime: 'Type it, as 10:30',
+  group: {
+    label: 'Group',
+    own: 'Or name your own group',
+    all: 'All',
+    none: 'No group',
+    家人: 'Family',
+    朋友: 'Friends',
+    客戶: 'Clients',
+  },
+  animal: '{{animal}}',
+  undecided: 'undecided',
+  filing: 'Group and note',
+  note: 'Note',
+  noteHint: 'The note stays on this device, and is never sent.',
+  isOwn: 'This is my own chart',
+  own: 'Me',
+  lateZiSchool: {
+    question: 'Which day’s pillar does a birth after 23:00 take?',
+    nextDay: 'Next day',
+    sameDay: 'Same day (late Zǐ)',
+    hint: 'Schools differ. If you follow none, keep Next day.',
+  },
+  quick: {
+    show: 'Just look',
+    name: 'Quick chart',
+    notice: 'This chart is not saved. Save it to keep it, or to get a reading or pairing.',
+    save: 'Save profile',
+  },
   problem: {
+    tooLong: 'It can have {{most}} characters. This one has {{length}}.',
+    clock: {
+      unreadable: 'That time cannot be read. Type it as 10:30 or 3:30 pm.',
+      midnight:
+        'That could be on either of two days. After midnight, type a time such as 00:30, and check the date.',
+    },
     name: {
       empty: 'Enter a name.',
       tooLong: 'A name can have {{most}} characters. This one has {{length}}.',

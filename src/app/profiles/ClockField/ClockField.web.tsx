@@ -22,7 +22,7 @@ export function ClockField({ label, value, onChange }: ClockFieldProps): ReactEl
         )}
         cellWidth={58}
         value={value.hour}
-        onChange={(hour) => onChange({ ...value, hour })}
+        onChange={(hour) => onChange({ hour, minute: value.minute })}
       />
       <Select
         label={t('common.date.minute')}
@@ -36,7 +36,7 @@ export function ClockField({ label, value, onChange }: ClockFieldProps): ReactEl
         cellWidth={66}
         value={value.minute}
         onChange={(minute) =>
-          onChange({ ...value, minute: minute === UNKNOWN ? undefined : minute })
+          onChange({ hour: value.hour, minute: minute === UNKNOWN ? undefined : minute })
         }
       />
     </Stack>

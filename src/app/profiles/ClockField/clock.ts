@@ -1,8 +1,4 @@
-/** A clock time as far as it is known. */
-interface Clock {
-  hour?: number;
-  minute?: number;
-}
+import type { Clock } from '@/rules/typedTime';
 
 export interface ClockFieldProps {
   label: string;

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip/Chip';
+import { groupName } from '@/i18n/profile';
+
+interface GroupChipsProps<Group> {
+  /** An empty word is no group, and undefined is every group. */
+  groups: Group[];
+  value: Group;
+  onChange: (group: Group) => void;
+}
+
+export function GroupChips<Group extends string | undefined>({
+  groups,
+  value,
+  onChange,
+}: GroupChipsProps<Group>): ReactElement[] {
+  const { t } = useTranslation();
+
+  return groups.map((group, place) => (
+    <Chip
+      key={place}
+      label={group ? groupName(t, group) : t(`profile.group.${group === '' ? 'none' : 'all'}`)}
+      selected={group === value}
+      onPress={() => onChange(group)}
+    />
+  ));
+}
