@@ -49,7 +49,9 @@ export async function createWorld(records = {}) {
         db,
         queryClient: createQueryClient(db),
         request: whileAlive(request),
-        billing: { buy: whileAlive(billing.buy), restore: whileAlive(billing.restore) },
+        billing: Object.fromEntries(
+          Object.entries(billing).map(([name, action]) => [name, whileAlive(action)]),
+        ),
         isOnline: async () => world.isOnline,
         now: () => world.now,
         writing: new Map(),
@@ -57,7 +59,12 @@ export async function createWorld(records = {}) {
       await confirmOrders(world.session).catch(() => undefined);
     },
   };
-  const billing = localBilling({ ledger: world.ledger, demo: true, now: () => world.now });
+  const billing = localBilling({
+    ledger: world.ledger,
+    account: async () => [],
+    demo: true,
+    now: () => world.now,
+  });
 
   function request(path, schema, { body, signal }) {
     if (path === '/receipts' || path === '/restore') {

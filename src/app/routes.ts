@@ -6,17 +6,13 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { IsoDate } from '@/engine';
-import type { Target } from '@/types/contract';
 import type { PairChoice } from '@/types/reading';
 
-export interface PassOffer {
-  target: Target;
-  /** What the user calls the target. */
-  name: string;
+/** The two profiles and the type are given only for a pairing that is not stored yet. */
+export interface PassOffer extends Partial<PairChoice> {
+  targetId: string;
   /** What the user was refused, which goes ahead once the pass is bought. */
   wanted?: 'text' | 'answer';
-  /** For a pairing that is not stored yet. */
-  choice?: PairChoice;
 }
 
 /** The screens of the stack, and what each is opened with. */

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { LocalAdBanner } from './AdBanner/AdBanner';
-import { useEntitlements } from '@/state/purchases/hooks';
+import { useEntitlements, useUnconfirmedOrders } from '@/state/purchases/hooks';
 
-/** The banner for a screen's footer, or nothing once ads are removed. */
+import { LocalAdBanner } from './AdBanner/AdBanner';
+import { OpenOrdersLink } from './purchases/OpenOrdersLink';
+
+/** The banner for a screen's footer, unless ads are removed. An open order takes its place. */
 export function useAdBanner(): ReactElement | null {
-  return useEntitlements().adsRemoved ? null : <LocalAdBanner />;
+  const { adsRemoved } = useEntitlements();
+  if (useUnconfirmedOrders().length > 0) return <OpenOrdersLink />;
+  return adsRemoved ? null : <LocalAdBanner />;
 }

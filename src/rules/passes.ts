@@ -8,8 +8,10 @@ type Passes = readonly Pick<Purchase, 'transactionId' | 'purchasedAt'>[];
 const DAY = SECONDS_A_DAY * 1000;
 
 /** Each transaction adds 30 days, once, to the later of its own time and the expiry so far. */
-export function passExpiry(passes: Passes): number | null {
-  const times = new Map(passes.map((pass) => [pass.transactionId, Date.parse(pass.purchasedAt)]));
+export function passExpiry(passes: Passes, latestStart = Infinity): number | null {
+  const times = new Map(
+    passes.map((pass) => [pass.transactionId, Math.min(Date.parse(pass.purchasedAt), latestStart)]),
+  );
   return [...times.values()]
     .sort((a, b) => a - b)
     .reduce<number | null>(
@@ -18,9 +20,9 @@ export function passExpiry(passes: Passes): number | null {
     );
 }
 
-/** Rounded up, so an active pass never shows 0. */
+/** Rounded up, so an active pass never shows 0. One dated in the future gains no days by it. */
 export function passDaysLeft(passes: Passes, now: number): number {
-  return Math.max(0, Math.ceil(((passExpiry(passes) ?? now) - now) / DAY));
+  return Math.max(0, Math.ceil(((passExpiry(passes, now) ?? now) - now) / DAY));
 }
 
 export function isPassActive(passes: Passes, now: number): boolean {

@@ -1,10 +1,11 @@
 import { deleteSharedFiles } from '@/services/sharing';
 
 import type { Session } from './session';
+import { receiptsTable } from './tables';
 
 /** Replies on their way are dropped, since their requests' records go with everything else. */
 export async function deleteAllData({ db, queryClient }: Session): Promise<void> {
-  await db.transact((tx) => tx.removeEverything());
+  await db.transact((tx) => tx.removeEverything(receiptsTable));
   queryClient.removeQueries({ type: 'inactive' });
   deleteSharedFiles();
 }

@@ -4,7 +4,7 @@ import { deviceStorage } from '@/services/storage';
 
 import { createQueryClient, type Database, ONLY, openDatabase, recordQuery } from './database';
 import { deviceSession } from './session';
-import { confirmOrders } from './purchases/purchases';
+import { watchOrders } from './purchases/purchases';
 import { entitlementsTable, settingsTable } from './tables';
 
 export interface AppState {
@@ -20,7 +20,6 @@ export async function launch(): Promise<AppState> {
     queryClient.fetchQuery(recordQuery(db, settingsTable, ONLY)),
     queryClient.fetchQuery(recordQuery(db, entitlementsTable, ONLY)),
   ]);
-  // An order that stays unconfirmed is shown, with Retry, in the store and in Settings.
-  confirmOrders(deviceSession(db, queryClient)).catch(() => undefined);
+  watchOrders(deviceSession(db, queryClient));
   return { db, queryClient };
 }

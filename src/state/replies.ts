@@ -1,6 +1,6 @@
 /** What the device keeps of each reply. A field that is not named here is never stored. */
 import type { FollowupReply, PairingReply, Purchase, ReadingReply } from '@/types/contract';
-import type { Pass } from '@/types/purchases';
+import type { BoughtPass } from '@/types/purchases';
 import type { Analysis, Answer, Reading } from '@/types/reading';
 
 export function readingFrom({
@@ -24,9 +24,6 @@ export function answerFrom({ pro, plain, writer }: FollowupReply): Answer {
   return { pro, plain, writer };
 }
 
-export function passFrom({
-  transactionId,
-  purchasedAt,
-}: Purchase): Pick<Pass, 'transactionId' | 'purchasedAt'> {
-  return { transactionId, purchasedAt };
+export function passFrom({ transactionId, purchasedAt, startsAt }: Purchase): BoughtPass {
+  return { transactionId, purchasedAt, startsAt };
 }

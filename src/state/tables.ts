@@ -5,7 +5,7 @@ import { SECURE_PREFIX } from '@/services/storage';
 import { chartSchema } from '@/types/chart';
 import { holidaySchema } from '@/types/holiday';
 import { profileSchema } from '@/types/profile';
-import { entitlementsSchema, orderSchema, passSchema } from '@/types/purchases';
+import { entitlementsSchema, keptReceiptSchema, orderSchema, passSchema } from '@/types/purchases';
 import {
   messageSchema,
   pairingSchema,
@@ -60,6 +60,9 @@ export const passesTable = table(`${SECURE_PREFIX}pass`, passSchema);
 
 /** One record, so that launch finds what is unfinished without listing keys. */
 export const ordersTable = table('orders', z.array(orderSchema));
+
+/** Kept because a store may not list a pass once it is finished. Ids come from `receiptId`. */
+export const receiptsTable = table('receipt', keptReceiptSchema);
 
 export async function findTarget(reader: Reader, id: string): Promise<Target | null> {
   if (await reader.get(profilesTable, id)) return { kind: 'profile', id };

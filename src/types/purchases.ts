@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { pairingSchema } from './reading';
 import { targetSchema } from './target';
 
 export const PRODUCT_IDS = ['pass30', 'removeAds'] as const;
@@ -13,9 +14,12 @@ export const passSchema = z.object({
   ...sold,
   targetKind: targetSchema.shape.kind,
   targetId: targetSchema.shape.id,
+  /** When the backend began it, if it was bought on a clock that ran ahead. */
+  startsAt: z.iso.datetime().optional(),
   expiresAt: z.iso.datetime(),
 });
 export type Pass = z.infer<typeof passSchema>;
+export type BoughtPass = Pick<Pass, 'transactionId' | 'purchasedAt' | 'startsAt'>;
 
 export const entitlementsSchema = z.object({
   adsRemoved: z.boolean(),
@@ -35,9 +39,20 @@ export const NO_ENTITLEMENTS: Entitlements = {
   quotaPairingIds: [],
 };
 
-/** A purchase from before the store is asked until the backend has recorded it. */
+/** The store's proof of a sale. It grants nothing until the backend has accepted it. */
+export const keptReceiptSchema = z.object({ ...sold, ...goods, proof: z.string() });
+export type KeptReceipt = z.infer<typeof keptReceiptSchema>;
+
+/** A purchase from before the store is asked until it is granted. */
 export const orderSchema = z.object({
   ...goods,
-  receipt: z.object({ ...sold, ...goods, proof: z.string() }).optional(),
+  /** A new pairing waits here until it is paid for, so that cancelling leaves nothing behind. */
+  draft: pairingSchema.optional(),
+  /** When the store said that the payment is yet to be approved or made. */
+  pendingSince: z.iso.datetime().optional(),
+  /** Present once it is paid for. */
+  receipt: keptReceiptSchema.optional(),
+  /** Why the backend last refused the receipt. */
+  refusal: z.enum(['receiptRefused', 'receiptUsed']).optional(),
 });
 export type Order = z.infer<typeof orderSchema>;

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
@@ -12,36 +12,60 @@ import { limits } from '@/config';
 import { quotaOf } from '@/rules/quota';
 import type { Product } from '@/services/billing';
 import { useSession } from '@/state/session';
-import { useEntitlements, usePass } from '@/state/purchases/hooks';
+import { useEntitlements, usePass, useUnconfirmedOrders } from '@/state/purchases/hooks';
 import type { ProductId } from '@/types/contract';
 
+import { Missing } from '../Missing';
 import type { PassOffer, RouteProps } from '../routes';
 import { BuyButton } from './BuyButton';
 import { PassBadge } from './PassBadge';
 import { QuotaText } from './QuotaText';
 import { RestorePurchases } from './RestorePurchases';
-import { UnconfirmedOrders } from './UnconfirmedOrders';
+import { OrderStatus } from './UnconfirmedOrders';
 import { useCarryOn } from './useCarryOn';
+import { type Offered, useOffered } from './useOffered';
 
 const TERMS = { days: limits.passDays, most: limits.followupsADay };
 
-export function PaywallScreen({ route: { params: offer } }: RouteProps<'Paywall'>): ReactElement {
+export function PaywallScreen({ route: { params } }: RouteProps<'Paywall'>): ReactElement {
+  return params?.targetId ? <PassPaywall {...params} /> : <Paywall />;
+}
+
+function PassPaywall(offer: PassOffer): ReactElement {
+  const offered = useOffered(offer);
+  return offered ? (
+    <Paywall offered={offered} wanted={offer.wanted} />
+  ) : (
+    <Missing record={offered} />
+  );
+}
+
+interface OfferProps extends Pick<PassOffer, 'wanted'> {
+  offered: Offered;
+}
+
+function Paywall({ offered, wanted }: Partial<OfferProps>): ReactElement {
   const { t } = useTranslation();
   const { billing } = useSession();
   const entitlements = useEntitlements();
+  const otherOrders = useUnconfirmedOrders().filter(
+    ({ target }) => target && target.id !== offered?.target.id,
+  );
   const products = useQuery({ queryKey: ['products'], queryFn: () => billing.getProducts() });
   const product = (id: ProductId): Product | undefined =>
     products.data?.find((each) => each.id === id);
 
   return (
     <Screen title={t('purchases.title')}>
+      <OrderStatus orders={otherOrders} />
       <Card title={t('purchases.free')}>
         <QuotaText kind="profile" />
         <QuotaText kind="pairing" />
         <Notice>
-          {offer?.wanted === 'text' &&
+          {offered &&
+            wanted === 'text' &&
             t(
-              quotaOf(entitlements, offer.target.kind).left > 0
+              quotaOf(entitlements, offered.target.kind).left > 0
                 ? 'purchases.held'
                 : 'purchases.usedUp',
             )}
@@ -57,8 +81,8 @@ export function PaywallScreen({ route: { params: offer } }: RouteProps<'Paywall'
         </>
       )}
       <Card title={t('purchases.pass.title', TERMS)}>
-        {offer ? (
-          <PassTerms offer={offer} product={product('pass30')} />
+        {offered ? (
+          <PassTerms offered={offered} wanted={wanted} product={product('pass30')} />
         ) : (
           <Text>{t('purchases.pass.where')}</Text>
         )}
@@ -67,39 +91,43 @@ export function PaywallScreen({ route: { params: offer } }: RouteProps<'Paywall'
         <Text>{t(entitlements.adsRemoved ? 'purchases.ads.removed' : 'purchases.ads.terms')}</Text>
         {!entitlements.adsRemoved && (
           <BuyButton
-            kind={offer ? 'outline' : 'primary'}
+            kind={offered ? 'outline' : 'primary'}
             label={t('purchases.ads.buy')}
             product={product('removeAds')}
           />
         )}
       </Card>
-      <UnconfirmedOrders />
       <RestorePurchases />
     </Screen>
   );
 }
 
 function PassTerms({
-  offer,
+  offered,
+  wanted,
   product,
-}: {
-  offer: PassOffer;
-  product: Product | undefined;
-}): ReactElement {
+}: OfferProps & { product: Product | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { daysLeft } = usePass(offer.target.id);
-  useCarryOn(offer);
+  const { target, name } = offered;
+  const { bought } = usePass(target.id);
+  const [boughtBefore, setBoughtBefore] = useState(bought);
+  if (boughtBefore === undefined && bought !== undefined) setBoughtBefore(bought);
+  useCarryOn(offered, wanted);
 
   return (
     <>
       <Stack wrap>
-        <Text tone="accentText">{t('purchases.pass.for', { name: offer.name })}</Text>
-        <PassBadge targetId={offer.target.id} />
+        <Text tone="accentText">{t('purchases.pass.for', { name })}</Text>
+        <PassBadge targetId={target.id} />
       </Stack>
-      <Text>{t(`purchases.pass.terms.${offer.target.kind}`, TERMS)}</Text>
+      <Text>{t(`purchases.pass.terms.${target.kind}`, TERMS)}</Text>
       <Notice>{t('purchases.pass.bound', TERMS)}</Notice>
-      {/* A pass that arrives another way clears Retry, which would now buy a second one. */}
-      <BuyButton key={daysLeft} label={t('purchases.pass.buy')} product={product} offer={offer} />
+      <BuyButton
+        label={t('purchases.pass.buy')}
+        product={product}
+        offered={offered}
+        hasArrived={bought !== boughtBefore}
+      />
     </>
   );
 }

@@ -7,9 +7,10 @@ import { useSession } from '@/state/session';
 import { usePass } from '@/state/purchases/hooks';
 
 import { type PassOffer, useAppNavigation } from '../routes';
+import type { Offered } from './useOffered';
 
 /** Once the pass is in hand, however it came, leaves the Paywall for what the user had wanted. */
-export function useCarryOn({ target, wanted, choice }: PassOffer): void {
+export function useCarryOn({ target, draft }: Offered, wanted: PassOffer['wanted']): void {
   const { t } = useTranslation();
   const session = useSession();
   const navigation = useAppNavigation();
@@ -22,7 +23,7 @@ export function useCarryOn({ target, wanted, choice }: PassOffer): void {
     // The next screen shows how it ends.
     if (wanted === 'text')
       generate(session, { target, language: languageOf(t) }).catch(() => undefined);
-    if (choice) navigation.replace('PairingResult', { pairingId: target.id });
+    if (draft) navigation.replace('PairingResult', { pairingId: target.id });
     else navigation.goBack();
-  }, [isActive, wanted, choice, target, session, navigation, t]);
+  }, [isActive, wanted, draft, target, session, navigation, t]);
 }

@@ -7,7 +7,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { deviceStorage } from '@/services/storage';
 
-jest.mock('@/services/network', () => ({ isOnline: async () => true }));
+jest.mock('@/services/network', () => ({
+  ...jest.requireActual('@/services/network'),
+  isOnline: async () => true,
+}));
 
 const profile = exampleProfile();
 const other = exampleProfile({ name: '乙', birthSolar: '1992-08-15' });

@@ -50,6 +50,8 @@ export const purchases: Translation<typeof original> = {
   restore: {
     action: 'Restore Purchases',
     ads: 'Ad removal restored.',
+    refused_one: 'The server could not verify {{count}} purchase. Try restoring again later.',
+    refused_other: 'The server could not verify {{count}} purchases. Try restoring again later.',
     passes_one: '{{count}} pass restored.',
     passes_other: '{{count}} passes restored.',
     nothing:
@@ -59,7 +61,10 @@ export const purchases: Translation<typeof original> = {
     'A purchase is paid for and waiting for the server to confirm it. It will not be lost or charged again.',
   unconfirmed_other:
     '{{count}} purchases are paid for and waiting for the server to confirm them. They will not be lost or charged again.',
-  confirm: 'Confirm now',
+  pending:
+    'The store is still waiting for the payment. Your purchase will arrive by itself once it is made, so there is no need to buy again.',
+  seeOrders: 'See your unfinished purchase',
+  bought: 'Bought',
   failure: {
     unavailable:
       'This build is not connected to an app store, so nothing can be bought or restored.',

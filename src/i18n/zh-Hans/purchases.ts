@@ -47,13 +47,17 @@ export const purchases: Translation<typeof original> = {
   restore: {
     action: '恢复购买',
     ads: '已恢复去广告权益。',
+    refused_one: '有 {{count}} 笔购买未通过服务器验证，请稍后再恢复一次。',
+    refused_other: '有 {{count}} 笔购买未通过服务器验证，请稍后再恢复一次。',
     passes_one: '已恢复 {{count}} 张通行证。',
     passes_other: '已恢复 {{count}} 张通行证。',
     nothing: '没有可恢复的购买项目。通行证须尚未到期，且所属项目仍在这台设备上。',
   },
   unconfirmed_one: '有 {{count}} 笔购买已付款，正在等待服务器确认。不会丢失，也不会重复扣款。',
   unconfirmed_other: '有 {{count}} 笔购买已付款，正在等待服务器确认。不会丢失，也不会重复扣款。',
-  confirm: '立即确认',
+  pending: '商店还在等待付款完成。完成后会自动生效，无需再次购买。',
+  seeOrders: '查看尚未完成的购买',
+  bought: '已购买',
   failure: {
     unavailable: '这个版本没有接入应用商店，无法购买或恢复。',
     declined: '商店没有接受这笔购买，并未扣款。',

@@ -44,13 +44,17 @@ export const purchases = {
   restore: {
     action: '恢復購買',
     ads: '已恢復「移除廣告」。',
+    refused_one: '有 {{count}} 筆購買未通過伺服器驗證，請稍後再恢復一次。',
+    refused_other: '有 {{count}} 筆購買未通過伺服器驗證，請稍後再恢復一次。',
     passes_one: '已恢復 {{count}} 張通行證。',
     passes_other: '已恢復 {{count}} 張通行證。',
     nothing: '沒有可恢復的購買項目。通行證須尚未到期，而且所屬項目還在這部裝置上。',
   },
   unconfirmed_one: '有 {{count}} 筆購買已付款，正等候伺服器確認。不會遺失，也不會重複扣款。',
   unconfirmed_other: '有 {{count}} 筆購買已付款，正等候伺服器確認。不會遺失，也不會重複扣款。',
-  confirm: '立即確認',
+  pending: '商店還在等候付款完成。完成後會自動生效，不必再買一次。',
+  seeOrders: '查看尚未完成的購買',
+  bought: '已購買',
   failure: {
     unavailable: '這個版本沒有連接應用程式商店，無法購買或恢復。',
     declined: '商店沒有接受這筆購買，並未扣款。',

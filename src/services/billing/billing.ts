@@ -12,9 +12,15 @@ export type StoreTransaction = Omit<Receipt, 'target'> & { targetId?: string };
 /** What an adapter for an app store provides. */
 export interface Billing {
   getProducts(): Promise<Product[]>;
-  /** Resolves to null if the user cancels. */
-  buy(productId: ProductId, targetId?: string): Promise<StoreTransaction | null>;
-  /** Every transaction of this store account, from any install. */
+  /** Resolves to null if the user cancels, and to `pending` if the payment will be made later. */
+  buy(productId: ProductId, targetId?: string): Promise<StoreTransaction | 'pending' | null>;
+  /** What is paid for and not finished. The store offers these again at every launch. */
+  unfinished(): Promise<StoreTransaction[]>;
+  /** Calls back when a transaction joins those outside `buy`. Returns the way to stop. */
+  onTransaction(listener: () => void): () => void;
+  /** Tells the store that the goods are granted. Google Play refunds a sale that is not finished. */
+  finish(transactionId: string): Promise<void>;
+  /** This store account's transactions, from any install. Finished passes may be left out. */
   restore(): Promise<StoreTransaction[]>;
 }
 

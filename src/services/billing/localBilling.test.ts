@@ -3,7 +3,8 @@ import { memoryStore } from '@test/memoryStore';
 import { billing } from '.';
 import { localBilling } from './localBilling';
 
-const demoStore = (ledger) => localBilling({ ledger, demo: true, now: () => 0 });
+const demoStore = (ledger) =>
+  localBilling({ ledger, account: async () => [], demo: true, now: () => 0 });
 
 test('a build without the demo flag sells and restores nothing', async () => {
   expect(await billing.getProducts()).toEqual([]);

@@ -11,7 +11,7 @@ export interface Transaction extends Reader {
   put<T>(table: Table<T>, id: string, record: T): void;
   remove(table: Table<unknown>, id: string): void;
   removeAll(table: Table<unknown>, idPrefix: string): void;
-  removeEverything(): void;
+  removeEverything(spared?: Table<unknown>): Promise<void>;
 }
 
 export interface Database extends Reader {
@@ -79,7 +79,13 @@ export async function openDatabase(storage: KeyValueStore): Promise<Database> {
         void changes.push([prefix + id, JSON.stringify(schema.parse(record))]),
       remove: ({ prefix }, id) => void changes.push([prefix + id, null]),
       removeAll: ({ prefix }, idPrefix) => void changes.push([`${prefix}${idPrefix}*`, null]),
-      removeEverything: () => void changes.push(['*', null], formatStamp()),
+      async removeEverything(spared) {
+        // One sweep for each kind of key, so that the change fits the journal of a full store.
+        const keys = await withChanges(store, changes).keys();
+        const kinds = new Set(keys.map((key) => key.replace(/\..*/, '.*')));
+        if (spared) kinds.delete(`${spared.prefix}*`);
+        changes.push(...[...kinds].map((kind): Change => [kind, null]), formatStamp());
+      },
     });
     if (changes.length > 0) await commit(changes);
     return result;

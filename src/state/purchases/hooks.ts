@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { passDaysLeft } from '@/rules/passes';
@@ -7,7 +7,7 @@ import { type Entitlements, NO_ENTITLEMENTS, type Order, type Pass } from '@/typ
 
 import { ONLY, type Reader, storedQuery, useDatabase, useRecord } from '../database';
 import { entitlementsTable, findTarget, ordersTable, passesTable } from '../tables';
-import { readPasses } from './holdings';
+import { isMisdated, putPasses, readPasses } from './holdings';
 
 const CLOCK_CHECK_MS = 5000;
 
@@ -28,14 +28,17 @@ export function useEntitlements(): Entitlements {
   return useRecord(entitlementsTable, ONLY).data ?? NO_ENTITLEMENTS;
 }
 
-/** What the store has sold and the backend has not yet recorded. */
+/** What is paid for and not yet granted, or waits for its payment. */
 export function useUnconfirmedOrders(): Order[] {
-  return (useRecord(ordersTable, ONLY).data ?? []).filter(({ receipt }) => receipt);
+  const orders = useRecord(ordersTable, ONLY).data ?? [];
+  return orders.filter(({ receipt, pendingSince }) => receipt ?? pendingSince);
 }
 
 export interface PassState {
   /** Whether a pass was ever bought. */
   hasPass: boolean;
+  /** How many were, and undefined while it loads. */
+  bought: number | undefined;
   /** Follows the clock. It is 0 without an active pass, and undefined while it loads. */
   daysLeft: number | undefined;
 }
@@ -50,7 +53,16 @@ export function usePass(targetId: string): PassState {
     hasPass ? onClock : never,
     () => data && passDaysLeft(data, Date.now()),
   );
-  return { hasPass, daysLeft };
+
+  useEffect(() => {
+    const misdated = data?.find((pass) => isMisdated(pass, Date.now()));
+    if (!misdated) return;
+    const target = { kind: misdated.targetKind, id: misdated.targetId };
+    // If the device is full, the backend still ends the pass on time.
+    db.transact((tx) => putPasses(tx, target, Date.now())).catch(() => undefined);
+  }, [db, data, daysLeft]);
+
+  return { hasPass, bought: data?.length, daysLeft };
 }
 
 /** Each target's latest pass, longest first. On iOS a pass can outlive its target, in a reinstall. */

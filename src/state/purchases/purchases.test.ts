@@ -15,7 +15,7 @@ const start = (more) =>
 
 test('wherever the app stops in a purchase, the next launch grants just what was sold', async () => {
   const sales = new Set();
-  for (let writes = 0; writes < 6; writes++) {
+  for (let writes = 0; writes < 12; writes++) {
     const world = await start();
     world.device.writesLeft = writes;
     await buy(world.session, target).catch(() => undefined);
@@ -34,7 +34,7 @@ test('a double tap, and a retry after an outage, pay once', async () => {
   await Promise.allSettled([buy(world.session, target), buy(world.session, target)]);
   world.receiptError = null;
 
-  expect(await buy(world.session, target)).toBe(true);
+  expect(await buy(world.session, target)).toBe('granted');
   expect(await world.sold()).toHaveLength(1);
 });
 
@@ -52,11 +52,11 @@ test('an unconfirmed renewal is sent again before a follow-up', async () => {
   expect(await asked).toBe('done');
 });
 
-test('a receipt that the backend refuses grants nothing', async () => {
+test('a receipt that the backend refuses grants nothing, and its order is kept', async () => {
   const world = await start();
   world.receiptError = new BackendError('refused', 'receiptRefused');
 
   await expect(buy(world.session)).rejects.toMatchObject({ code: 'receiptRefused' });
   expect((await readEntitlements(world.session.db)).adsRemoved).toBe(false);
-  expect(await readOrders(world.session.db)).toEqual([]);
+  expect(await readOrders(world.session.db)).toMatchObject([{ refusal: 'receiptRefused' }]);
 });

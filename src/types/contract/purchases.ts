@@ -13,7 +13,7 @@ export const CANNED_PROOF = 'canned';
 /** A longer history is restored in several requests. */
 export const RECEIPTS_A_RESTORE = 50;
 
-export const purchaseSchema = z.object({
+const saleSchema = z.object({
   transactionId: z.string().regex(/^[!-~]{1,200}$/),
   productId: z.enum(PRODUCT_IDS),
   /** As the store dated it, in UTC: `2027-01-06T07:00:00.000Z`. */
@@ -21,10 +21,15 @@ export const purchaseSchema = z.object({
   /** A pass needs one, unless the backend has its transaction already. Ad removal has none. */
   target: targetSchema.optional(),
 });
+
+export const purchaseSchema = saleSchema.extend({
+  /** When a pass that was dated in the future arrived, which is when it begins. */
+  startsAt: z.iso.datetime().optional(),
+});
 export type Purchase = z.infer<typeof purchaseSchema>;
 
 /** The body of `POST /receipts`, which answers with the `Purchase` as first recorded. */
-export const receiptSchema = purchaseSchema.extend({ proof: z.string().min(1).max(8192) });
+export const receiptSchema = saleSchema.extend({ proof: z.string().min(1).max(8192) });
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const restoreRequestSchema = z.object({
@@ -37,3 +42,6 @@ export const restoreReplySchema = z.object({
   refused: z.array(refusalSchema.extend({ transactionId: purchaseSchema.shape.transactionId })),
 });
 export type RestoreReply = z.infer<typeof restoreReplySchema>;
+
+/** The demo store's one account: what it has sold to any install of this backend. */
+export const demoSalesSchema = z.array(saleSchema);

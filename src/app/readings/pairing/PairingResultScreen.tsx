@@ -6,9 +6,10 @@ import { PassageCard } from '../PassageCard/PassageCard';
 import { ScoreGauge } from '../ScoreGauge/ScoreGauge';
 import { useIsOutdated, usePairing } from '@/state/readings/hooks';
 import type { Pairing } from '@/types/reading';
+import type { Target } from '@/types/target';
 
 import { Missing } from '../../Missing';
-import type { PassOffer, RouteProps } from '../../routes';
+import type { RouteProps } from '../../routes';
 import { GenerateCard } from '../text/GenerateCard';
 import { Labels } from '../text/Labels';
 import { TextPage } from '../text/TextPage';
@@ -30,25 +31,22 @@ function PairingResult({ pairing }: { pairing: Pairing }): ReactElement {
   const { t } = useTranslation();
   const { id, type, profileSnapshot, result, createdAt } = pairing;
   const isOutdated = useIsOutdated(pairing);
-  const offer: PassOffer = {
-    target: { kind: 'pairing', id },
-    name: pairingName(t, profileSnapshot, type),
-  };
+  const target: Target = { kind: 'pairing', id };
 
   return (
     <TextPage
       title={t('pairing.result')}
-      subtitle={offer.name}
-      offer={offer}
+      subtitle={pairingName(t, profileSnapshot, type)}
+      target={target}
       isWritten={result !== null}
     >
-      <Labels target={offer.target} written={result && { writer: result.writer, createdAt }} />
+      <Labels target={target} written={result && { writer: result.writer, createdAt }} />
       {!result && (
-        <GenerateCard offer={offer} intro={t('pairing.intro')} action={t('pairing.analyse')} />
+        <GenerateCard target={target} intro={t('pairing.intro')} action={t('pairing.analyse')} />
       )}
       {isOutdated && (
         <GenerateCard
-          offer={offer}
+          target={target}
           intro={t('pairing.outdatedIntro')}
           action={t('pairing.again')}
         />

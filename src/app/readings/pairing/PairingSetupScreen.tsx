@@ -21,7 +21,6 @@ import { errorText } from '../../errorText';
 import { type RouteProps, useAppNavigation } from '../../routes';
 import { QuotaText } from '../../purchases/QuotaText';
 import { CostNote } from '../text/CostNote';
-import { pairingName } from '../wording';
 import { HistoryButton } from './PairingButtons';
 import { ProfilePicker } from './ProfilePicker';
 
@@ -69,10 +68,9 @@ function PairForm({ profiles, firstId }: { profiles: Profile[]; firstId?: string
       if (mayOpen) navigation.navigate('PairingResult', { pairingId: target.id });
       else
         navigation.navigate('Paywall', {
-          target,
-          choice,
-          name: pairingName(t, [a, b], type),
+          targetId: target.id,
           wanted: 'text',
+          ...choice,
         });
     },
   });

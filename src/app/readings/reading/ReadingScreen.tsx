@@ -5,9 +5,10 @@ import { PassageCard } from '../PassageCard/PassageCard';
 import { useRecord } from '@/state/database';
 import { useReading } from '@/state/readings/hooks';
 import { profilesTable } from '@/state/tables';
+import type { Target } from '@/types/target';
 
 import { Missing } from '../../Missing';
-import type { PassOffer, RouteProps } from '../../routes';
+import type { RouteProps } from '../../routes';
 import { GenerateCard } from '../text/GenerateCard';
 import { Labels } from '../text/Labels';
 import { TextPage } from '../text/TextPage';
@@ -19,22 +20,22 @@ export function ReadingScreen({ route }: RouteProps<'Reading'>): ReactElement {
   const reading = useReading(profileId);
   if (!profile) return <Missing record={profile} />;
   if (reading === undefined) return <Missing record={reading} />;
-  const offer: PassOffer = { target: { kind: 'profile', id: profileId }, name: profile.name };
+  const target: Target = { kind: 'profile', id: profileId };
 
   return (
     <TextPage
       key={profileId}
       title={t('reading.title')}
       subtitle={profile.name}
-      offer={offer}
+      target={target}
       isWritten={reading !== null}
     >
-      <Labels target={offer.target} written={reading} />
+      <Labels target={target} written={reading} />
       {reading?.aspects.map(({ key, ...passage }) => (
         <PassageCard key={key} title={t(`reading.aspects.${key}`)} passage={passage} />
       ))}
       <GenerateCard
-        offer={offer}
+        target={target}
         quiet={reading !== null}
         intro={t(reading ? 'reading.againIntro' : 'reading.intro')}
         action={t(reading ? 'reading.again' : 'reading.generate')}

@@ -8,14 +8,14 @@ import { Progress } from '../Progress/Progress';
 import { Text } from '@/components/Text/Text';
 import { generate } from '@/state/readings/generate';
 import { useGeneration } from '@/state/readings/hooks';
+import type { Target } from '@/types/target';
 
 import { errorText } from '../../errorText';
-import type { PassOffer } from '../../routes';
 import { CostNote } from './CostNote';
 import { useRequest } from './useRequest';
 
 interface GenerateCardProps {
-  offer: PassOffer;
+  target: Target;
   intro: string;
   action: string;
   /** For writing again what is already there. */
@@ -23,10 +23,10 @@ interface GenerateCardProps {
 }
 
 /** Asks for a reading or an analysis, and shows how the request is going. */
-export function GenerateCard({ offer, intro, action, quiet }: GenerateCardProps): ReactElement {
+export function GenerateCard({ target, intro, action, quiet }: GenerateCardProps): ReactElement {
   const { t } = useTranslation();
-  const { isPending, startedAt, hasFailed, error } = useGeneration(offer.target.id);
-  const start = useRequest({ ...offer, wanted: 'text' });
+  const { isPending, startedAt, hasFailed, error } = useGeneration(target.id);
+  const start = useRequest(target, 'text');
 
   return (
     <Card>
@@ -43,7 +43,7 @@ export function GenerateCard({ offer, intro, action, quiet }: GenerateCardProps)
           onPress={() => start(generate)}
         />
       )}
-      <CostNote kind={offer.target.kind} id={offer.target.id} />
+      <CostNote kind={target.kind} id={target.id} />
     </Card>
   );
 }

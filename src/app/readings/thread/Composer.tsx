@@ -15,9 +15,10 @@ import { useAnswering, useThread } from '@/state/readings/hooks';
 import { usePass } from '@/state/purchases/hooks';
 import { questionSchema } from '@/types/contract';
 import { countCharacters } from '@/types/text';
+import type { Target } from '@/types/target';
 
 import { errorText } from '../../errorText';
-import { type PassOffer, useAppNavigation } from '../../routes';
+import { useAppNavigation } from '../../routes';
 import { useRequest } from '../text/useRequest';
 import { styles } from './Composer.styles';
 
@@ -25,36 +26,35 @@ import { styles } from './Composer.styles';
 const LONGEST_DRAFT = 10_000;
 
 interface ComposerProps {
-  offer: PassOffer;
+  target: Target;
   onAsk: () => void;
 }
 
 /** The follow-up input, which is locked without an active pass. */
-export function Composer({ offer, onAsk }: ComposerProps): ReactElement | null {
+export function Composer({ target, onAsk }: ComposerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const thread = useThread(offer.target.id);
-  const { daysLeft } = usePass(offer.target.id);
-  const toAsk: PassOffer = { ...offer, wanted: 'answer' };
+  const thread = useThread(target.id);
+  const { daysLeft } = usePass(target.id);
   if (!thread || daysLeft === undefined) return null;
 
   return daysLeft > 0 ? (
     // Each answer lengthens the thread, which starts a fresh box.
-    <QuestionBox key={thread.length} offer={toAsk} draft={thread.draft} onAsk={onAsk} />
+    <QuestionBox key={thread.length} target={target} draft={thread.draft} onAsk={onAsk} />
   ) : (
     <LockedBox
       label={t('reading.thread.locked')}
-      onPress={() => navigation.navigate('Paywall', toAsk)}
+      onPress={() => navigation.navigate('Paywall', { targetId: target.id, wanted: 'answer' })}
     />
   );
 }
 
-function QuestionBox({ offer, draft, onAsk }: ComposerProps & { draft: string }): ReactElement {
+function QuestionBox({ target, draft, onAsk }: ComposerProps & { draft: string }): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(draft);
-  const saving = useChange((db, typed: string) => saveDraft(db, offer.target.id, typed));
-  const { isPending, error } = useAnswering(offer.target.id);
-  const start = useRequest(offer);
+  const saving = useChange((db, typed: string) => saveDraft(db, target.id, typed));
+  const { isPending, error } = useAnswering(target.id);
+  const start = useRequest(target, 'answer');
   const { data: question, error: fault } = questionSchema.safeParse(text);
   const tooLong =
     fault?.issues[0]?.message === 'tooLong' &&

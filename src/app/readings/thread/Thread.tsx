@@ -11,15 +11,16 @@ import { Text } from '@/components/Text/Text';
 import { limits } from '@/config';
 import { useAnswering, useLastMessages, useThread } from '@/state/readings/hooks';
 import { usePass } from '@/state/purchases/hooks';
+import type { Target } from '@/types/target';
 
-import { type PassOffer, useAppNavigation } from '../../routes';
+import { useAppNavigation } from '../../routes';
 import { PassBadge } from '../../purchases/PassBadge';
 import { MessageView } from './MessageView';
 
 const PAGE = 10;
 
 interface ThreadProps {
-  offer: PassOffer;
+  target: Target;
   isWritten: boolean;
   /** Where on the page the latest question, or the wait for its answer, begins. */
   onLatestAt: (y: number) => void;
@@ -27,14 +28,14 @@ interface ThreadProps {
 }
 
 export function Thread({
-  offer,
+  target,
   isWritten,
   onLatestAt,
   onShowEarlier,
 }: ThreadProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id } = offer.target;
+  const { id } = target;
   const [most, setMost] = useState(PAGE);
   const length = useThread(id)?.length ?? 0;
   const messages = useLastMessages(id, most);
@@ -56,7 +57,7 @@ export function Thread({
             <Button
               kind="plain"
               label={t('purchases.pass.extend')}
-              onPress={() => navigation.navigate('Paywall', offer)}
+              onPress={() => navigation.navigate('Paywall', { targetId: target.id })}
             />
           </Stack>
         ) : (

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+
+import { useAppNavigation } from '../routes';
+
+/** Leads from a tab to the purchases that are not yet granted. */
+export function OpenOrdersLink(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      kind="outline"
+      label={t('purchases.seeOrders')}
+      onPress={() => navigation.navigate('Paywall')}
+    />
+  );
+}
