@@ -1,6 +1,7 @@
 /** Stored records of readings, pairings and passes, by key, to seed a test. */
 import { randomUUID } from 'node:crypto';
 
+import { CHART_RULES_VERSION } from '@/engine';
 import { NO_ENTITLEMENTS } from '@/types/purchases';
 
 import { FIXED } from './standIn';
@@ -14,8 +15,18 @@ export const entitlementRecord = (changed: object) => ({
   'entitlements.only': { ...NO_ENTITLEMENTS, ...changed },
 });
 
-export const readingRecord = ({ id }: Owner) => ({
-  [`reading.${id}`]: { ...FIXED['/readings'], id: randomUUID(), profileId: id, createdAt },
+export const CONSENT = { 'settings.only': { maySend: true } };
+
+/** Written just now under today's rules, unless `changed` says otherwise. */
+export const readingRecord = ({ id }: Owner, changed: object = {}) => ({
+  [`reading.${id}`]: {
+    ...FIXED['/readings'],
+    id: randomUUID(),
+    profileId: id,
+    createdAt: new Date().toISOString(),
+    rulesVersion: CHART_RULES_VERSION,
+    ...changed,
+  },
 });
 
 /** A profile's pass, which only the device knows of. */

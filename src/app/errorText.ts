@@ -5,13 +5,13 @@ import { BackendError } from '@/services/backend';
 import { BillingError } from '@/services/billing';
 import { SaveError } from '@/state/database';
 
+import { failureText } from './readings/failureText';
+
 /** What to tell the user about an error, or nothing where there is none. */
 export function errorText(t: Translate, error: unknown): string | undefined {
   if (!error) return undefined;
   if (error instanceof EngineError) return engineErrorText(t, error);
-  if (error instanceof BackendError) {
-    return t(error.code ? `refusals.${error.code}` : `reading.failure.${error.kind}`);
-  }
+  if (error instanceof BackendError) return failureText(t, error);
   if (error instanceof BillingError) return t(`purchases.failure.${error.kind}`);
   return t(error instanceof SaveError ? 'errors.saveFailed' : 'errors.unexpected');
 }

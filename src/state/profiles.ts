@@ -49,9 +49,9 @@ export function saveProfile(db: Database, { id, fields, now }: ProfileChange): P
 
 export function deleteProfile(db: Database, id: string, withPairings = false): Promise<void> {
   return db.transact(async (tx) => {
+    await removeReadingsOf(tx, id, withPairings);
     tx.remove(profilesTable, id);
     tx.remove(chartsTable, id);
-    await removeReadingsOf(tx, id, withPairings);
   });
 }
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { birthSchema } from './chart';
+import { groundSchema } from './ground';
+import { languageSchema } from './language';
 import { targetSchema } from './target';
 
 export const ASPECTS = [
@@ -23,23 +25,37 @@ const stamped = { id: z.string(), createdAt: z.iso.datetime() };
 const passage = z.object({ pro: z.string(), plain: z.string() });
 const writer = z.enum(['model', 'rules']);
 
-export const readingSchema = z.object({
+/** How a text came to be. Release 1.0.0 kept only the writer. */
+const writtenSchema = z.object({
+  writer,
+  language: languageSchema.optional(),
+  rulesVersion: z.int().optional(),
+  /** The thread's messages before this one were about other birth data or other chart rules. */
+  firstMessage: z.int().min(0).optional(),
+});
+export type Written = z.infer<typeof writtenSchema>;
+
+/** Grounds that this release cannot read cost a card its chips, and not the whole reading. */
+const grounds = z.array(groundSchema).optional().catch(undefined);
+
+export const readingSchema = writtenSchema.extend({
   ...stamped,
   profileId: z.uuid(),
-  aspects: z.array(passage.extend({ key: z.enum(ASPECTS) })),
-  writer,
+  aspects: z.array(passage.extend({ key: z.enum(ASPECTS), grounds })),
 });
 export type Reading = z.infer<typeof readingSchema>;
 
 const partnerSchema = z.object({ name: z.string().min(1), birth: birthSchema });
 export type Partner = z.infer<typeof partnerSchema>;
 
-const analysisSchema = z.object({
+const partnersSchema = z.tuple([partnerSchema, partnerSchema]);
+export type Partners = z.infer<typeof partnersSchema>;
+
+const analysisSchema = writtenSchema.extend({
   score: z.int().min(0).max(100),
   strengths: passage,
   challenges: passage,
   advice: passage,
-  writer,
 });
 export type Analysis = z.infer<typeof analysisSchema>;
 
@@ -49,7 +65,10 @@ export const pairingSchema = z.object({
   profileBId: z.uuid(),
   type: z.enum(PAIRING_TYPES),
   /** The two people as they were analysed, so that the result outlives their profiles. */
-  profileSnapshot: z.tuple([partnerSchema, partnerSchema]),
+  profileSnapshot: partnersSchema,
+  /** The two as they were when a profile was last deleted, which may be after an edit. */
+  lastKnown: partnersSchema.optional(),
+  updatedAt: z.iso.datetime().optional(),
   /** Null until the first analysis is done. */
   result: analysisSchema.nullable(),
 });
@@ -58,7 +77,20 @@ export type PairChoice = Pick<Pairing, 'profileAId' | 'profileBId' | 'type'>;
 
 const inThread = { ...stamped, threadKind: z.enum(['reading', 'pairing']), threadId: z.uuid() };
 
-const answerSchema = passage.extend({ writer });
+const helpLineSchema = z.object({
+  region: z.string(),
+  name: z.string(),
+  phone: z.string().optional(),
+  url: z.string().startsWith('https://').optional(),
+});
+export type HelpLine = z.infer<typeof helpLineSchema>;
+
+const answerSchema = passage.extend({
+  writer,
+  outcome: z.enum(['answered', 'declined', 'referred']).optional(),
+  suggestions: z.array(z.string()).optional(),
+  helpLines: z.array(helpLineSchema).optional(),
+});
 export type Answer = z.infer<typeof answerSchema>;
 
 export const messageSchema = z.discriminatedUnion('role', [

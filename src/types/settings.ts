@@ -11,6 +11,8 @@ export const settingsSchema = z.object({
   showJP: z.boolean().default(false),
   language: z.union([languageSchema, z.literal('device')]).default('device'),
   largeText: z.boolean().default(false),
+  /** Consent to send births and charts to the backend, where a model may see them. */
+  maySend: z.boolean().default(false),
   /** The birthplace last chosen, which the list of places offers first. */
   lastPlaceId: z.enum(PLACE_IDS).optional(),
 });

@@ -67,6 +67,7 @@ test('a fresh clone installs itself with npm start, and gives a chart and a read
   await expectChartToWork(page);
   await button(page, '命盤解讀').click();
   await button(page, '產生解讀').click();
+  await button(page, '同意並繼續').click();
   await radio(page, '專業').first().click();
   await expectOnPage(text(page, '己亥').first()).toBeVisible();
 });

@@ -49,7 +49,7 @@ function PassLine({ pass: { targetId, expiresAt } }: { pass: Pass }): ReactEleme
   const { t } = useTranslation();
   const { data: profile } = useRecord(profilesTable, targetId);
   const pairing = usePairing(targetId);
-  const name = pairing ? pairingName(t, pairing.profileSnapshot, pairing.type) : profile?.name;
+  const name = pairing ? pairingName(t, pairing.partners, pairing.type) : profile?.name;
 
   return (
     <Stack gap="tight">

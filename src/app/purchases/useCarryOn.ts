@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { languageOf } from '@/i18n/instance';
-import { generate } from '@/state/readings/generate';
+import { generate } from '@/state/readings/request';
 import { useSession } from '@/state/session';
 import { usePass } from '@/state/purchases/hooks';
 

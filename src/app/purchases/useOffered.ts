@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Translate } from '@/i18n/instance';
-import { draftPairing } from '@/state/readings/pairings';
+import { draftPairing, readPartners } from '@/state/readings/pairings';
 import { type Session, useSession } from '@/state/session';
 import { pairingsTable, profilesTable } from '@/state/tables';
 import { type Pairing, pairingSchema } from '@/types/reading';
@@ -34,7 +34,7 @@ async function readOffered(
   const choice = choiceSchema.safeParse(offer).data;
   const pairing = stored ?? (choice && (await draftPairing(session, choice)));
   if (!pairing || pairing.id !== id) return null;
-  const name = pairingName(t, pairing.profileSnapshot, pairing.type);
+  const name = pairingName(t, await readPartners(session.db, pairing), pairing.type);
   return { target: { kind: 'pairing', id }, name, draft: stored ? undefined : pairing };
 }
 

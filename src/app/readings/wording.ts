@@ -23,3 +23,8 @@ export function bothNames(t: Translate, [a, b]: Two): string {
 export function pairingName(t: Translate, two: Two, type: PairingType): string {
   return `${bothNames(t, two)} · ${t(`pairing.types.${type}`)}`;
 }
+
+/** A passage under its heading, as it is pasted into a chat. */
+export function titled(t: Translate, title: string, text: string): string {
+  return `${t('reading.share.heading', { title })}\n${text}`;
+}

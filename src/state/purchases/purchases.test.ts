@@ -1,17 +1,22 @@
 import { exampleProfile } from '@test/profiles';
-import { passRecord, readingRecord } from '@test/readings';
+import { CONSENT, passRecord, readingRecord } from '@test/readings';
 import { createWorld, settle } from '@test/world';
 
 import { BackendError } from '@/services/backend';
 
-import { ask } from '../readings/followups';
+import { ask } from '../readings/request';
 import { buy } from './purchases';
 import { readEntitlements, readOrders, readPasses } from './holdings';
 
 const profile = exampleProfile();
 const target = { kind: 'profile', id: profile.id };
 const start = (more) =>
-  createWorld({ [`profile.${profile.id}`]: profile, ...readingRecord(profile), ...more });
+  createWorld({
+    [`profile.${profile.id}`]: profile,
+    ...readingRecord(profile),
+    ...CONSENT,
+    ...more,
+  });
 
 test('wherever the app stops in a purchase, the next launch grants just what was sold', async () => {
   const sales = new Set();

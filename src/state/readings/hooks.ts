@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { changesChart } from '@/rules/profile';
-import { birthOf } from '@/types/profile';
-import type { Message, Pairing, Partner, Reading, Thread } from '@/types/reading';
+import { currentPartners, isOutdated } from '@/rules/texts';
+import type { TextCard } from '@/services/texts';
+import type { Message, Pairing, Partners, Reading, Thread } from '@/types/reading';
 
-import { storedQuery, useDatabase, useNewestFirst, useRecord } from '../database';
+import { storedQuery, useDatabase, useNewestFirst, useRecord, useRecords } from '../database';
 import { type Job, useJob } from '../jobs';
 import {
   messagesTable,
@@ -15,6 +15,7 @@ import {
   requestsTable,
   threadsTable,
 } from '../tables';
+import { useArrivals } from './arrivals';
 import { lastMessages, readThread, requestId } from './threads';
 
 /** Undefined while it loads, and null where there is none. */
@@ -22,35 +23,46 @@ export function useReading(profileId: string): Reading | null | undefined {
   return useRecord(readingsTable, profileId).data;
 }
 
-export function usePairing(id: string): Pairing | null | undefined {
-  return useRecord(pairingsTable, id).data;
+export interface LivePairing extends Pairing {
+  /** The two people as they are now. */
+  partners: Partners;
+}
+
+export function usePairing(id: string): LivePairing | null | undefined {
+  const { data: pairing } = useRecord(pairingsTable, id);
+  const { data: a } = useRecord(profilesTable, pairing?.profileAId ?? id);
+  const { data: b } = useRecord(profilesTable, pairing?.profileBId ?? id);
+
+  return useMemo(() => {
+    if (!pairing) return pairing;
+    if (a === undefined || b === undefined) return undefined;
+    const partners = currentPartners(pairing, (wanted) => (wanted === pairing.profileAId ? a : b));
+    return { ...pairing, partners };
+  }, [pairing, a, b]);
 }
 
 /** Newest first, and undefined while they load. */
-export function usePairings(): Pairing[] | undefined {
-  return useNewestFirst(pairingsTable);
+export function usePairings(): LivePairing[] | undefined {
+  const pairings = useNewestFirst(pairingsTable);
+  const { data: profiles } = useRecords(profilesTable);
+
+  return useMemo(() => {
+    if (!pairings || !profiles) return undefined;
+    const byId = new Map(profiles.map((profile) => [profile.id, profile]));
+    return pairings.map((one) => ({
+      ...one,
+      partners: currentPartners(one, (id) => byId.get(id)),
+    }));
+  }, [pairings, profiles]);
 }
 
-function useHasChanged(profileId: string, { birth }: Partner): boolean {
-  const { data: profile } = useRecord(profilesTable, profileId);
-  return useMemo(() => (profile ? changesChart(birth, birthOf(profile)) : false), [birth, profile]);
-}
-
-/** Whether either birth has been edited since the analysis. */
-export function useIsOutdated({
-  profileAId,
-  profileBId,
-  profileSnapshot,
-  result,
-}: Pairing): boolean {
-  const changed = [
-    useHasChanged(profileAId, profileSnapshot[0]),
-    useHasChanged(profileBId, profileSnapshot[1]),
-  ];
-  return result !== null && changed.includes(true);
+export function useIsOutdated(pairing: LivePairing): boolean {
+  return useMemo(() => isOutdated(pairing, pairing.partners), [pairing]);
 }
 
 export interface Generation extends Job {
+  /** The cards so far, while the text is being written. */
+  arrivals: TextCard[] | null;
   /** Also true where the app stopped while the request ran, which leaves no `error`. */
   hasFailed: boolean;
 }
@@ -58,13 +70,20 @@ export interface Generation extends Job {
 export function useGeneration(targetId: string): Generation {
   const id = requestId(targetId, 'text');
   const job = useJob(id);
+  const arrivals = useArrivals(id);
   const { data: request, isFetching } = useRecord(requestsTable, id);
   const isUnfinished = Boolean(request) && !isFetching;
-  return { ...job, hasFailed: !job.isPending && (job.error !== null || isUnfinished) };
+  return { ...job, arrivals, hasFailed: !job.isPending && (job.error !== null || isUnfinished) };
 }
 
-export function useAnswering(threadId: string): Job {
-  return useJob(requestId(threadId, 'answer'));
+export interface Answering extends Job {
+  /** The question has been admitted, and its answer is awaited. */
+  isSent: boolean;
+}
+
+export function useAnswering(threadId: string): Answering {
+  const id = requestId(threadId, 'answer');
+  return { ...useJob(id), isSent: useArrivals(id) !== null };
 }
 
 export function useThread(id: string): Thread | undefined {

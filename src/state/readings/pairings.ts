@@ -1,14 +1,12 @@
 import { v5 } from 'uuid';
 
-import type { Target } from '@/types/contract';
-import type { Language } from '@/types/language';
-import type { PairChoice, Pairing } from '@/types/reading';
+import { currentPartners, partnerOf } from '@/rules/texts';
+import type { PairChoice, Pairing, Partners } from '@/types/reading';
+import type { Target } from '@/types/target';
 
 import type { Reader } from '../database';
-import { requireConnection, type Session, timestamp } from '../session';
-import { pairingsTable } from '../tables';
-import { generate, mayGenerate } from './generate';
-import { partnerOf } from './subject';
+import { type Session, timestamp } from '../session';
+import { profilesTable } from '../tables';
 
 /** The id follows from the two people, in either order, and the type, so a pairing has only one. */
 export function pairingTarget({ profileAId, profileBId, type }: PairChoice): Target {
@@ -23,32 +21,14 @@ export async function draftPairing(
   reader: Reader = session.db,
 ): Promise<Pairing | null> {
   const { id } = pairingTarget(choice);
-  const a = await partnerOf(reader, choice.profileAId);
-  const b = await partnerOf(reader, choice.profileBId);
-  const createdAt = timestamp(session);
-  return a && b && { ...choice, id, createdAt, profileSnapshot: [a, b], result: null };
+  const a = await reader.get(profilesTable, choice.profileAId);
+  const b = await reader.get(profilesTable, choice.profileBId);
+  if (!a || !b) return null;
+  const profileSnapshot: Partners = [partnerOf(a), partnerOf(b)];
+  return { ...choice, id, createdAt: timestamp(session), profileSnapshot, result: null };
 }
 
-/** Stores a pairing that is yet to be analysed, unless it is there already. */
-export function createPairing(session: Session, choice: PairChoice): Promise<void> {
-  return session.db.transact(async (tx) => {
-    const draft = await draftPairing(session, choice, tx);
-    if (draft && !(await tx.get(pairingsTable, draft.id))) tx.put(pairingsTable, draft.id, draft);
-  });
-}
-
-/** Resolves to true once the pairing is stored or being written, and to false if it needs a pass. */
-export async function analyse(
-  session: Session,
-  choice: PairChoice,
-  language: Language,
-): Promise<boolean> {
-  const target = pairingTarget(choice);
-  if ((await session.db.get(pairingsTable, target.id))?.result) return true;
-  if (!(await mayGenerate(session, session.db, target))) return false;
-  await requireConnection(session);
-  await createPairing(session, choice);
-  // The result's screen shows how it ends.
-  generate(session, { target, language }).catch(() => undefined);
-  return true;
+export async function readPartners(reader: Reader, pairing: Pairing): Promise<Partners> {
+  const profiles = await reader.getMany(profilesTable, [pairing.profileAId, pairing.profileBId]);
+  return currentPartners(pairing, (id) => profiles.find((profile) => profile.id === id));
 }

@@ -10,6 +10,7 @@ import {
   requestsTable,
   threadsTable,
 } from '../tables';
+import { readPartners } from './pairings';
 import { requestId } from './threads';
 
 function dropRequests(tx: Transaction, targetId: string): void {
@@ -43,6 +44,13 @@ export function pairingsWith(all: Pairing[], profileId: string): Pairing[] {
   return all.filter(({ profileAId, profileBId }) => [profileAId, profileBId].includes(profileId));
 }
 
+async function rememberPartners(tx: Transaction, pairing: Pairing): Promise<void> {
+  const lastKnown = await readPartners(tx, pairing);
+  const updatedAt = new Date().toISOString();
+  tx.put(pairingsTable, pairing.id, { ...pairing, lastKnown, updatedAt });
+}
+
+/** Call it while the profile is still there: a pairing that is kept remembers it as it was last. */
 export async function removeReadingsOf(
   tx: Transaction,
   profileId: string,
@@ -50,6 +58,8 @@ export async function removeReadingsOf(
 ): Promise<void> {
   tx.remove(readingsTable, profileId);
   removeBelongings(tx, profileId);
-  if (!withPairings) return;
-  for (const { id } of pairingsWith(await tx.list(pairingsTable), profileId)) removePairing(tx, id);
+  for (const pairing of pairingsWith(await tx.list(pairingsTable), profileId)) {
+    if (withPairings) removePairing(tx, pairing.id);
+    else await rememberPartners(tx, pairing);
+  }
 }

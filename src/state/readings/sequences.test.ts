@@ -1,6 +1,6 @@
 import { exampleProfile } from '@test/profiles';
-import { DAY_MS, entitlementRecord } from '@test/readings';
-import { FIXED } from '@test/standIn';
+import { CONSENT, DAY_MS, entitlementRecord } from '@test/readings';
+import { WRITTEN } from '@test/standIn';
 import { createWorld, settle } from '@test/world';
 import fc from 'fast-check';
 
@@ -19,10 +19,9 @@ import {
   requestsTable,
   threadsTable,
 } from '../tables';
-import { ask } from './followups';
-import { generate } from './generate';
-import { analyse, createPairing, pairingTarget } from './pairings';
+import { draftPairing, pairingTarget } from './pairings';
 import { deletePairing } from './removal';
+import { ask, generate } from './request';
 
 const USED_AT_START = 3;
 const PEOPLE = [0, 1, 2, 3].map((index) =>
@@ -45,6 +44,7 @@ const language = 'en';
 async function createRun() {
   const world = await createWorld({
     ...Object.fromEntries(PEOPLE.map((profile) => [`profile.${profile.id}`, profile])),
+    ...CONSENT,
     ...entitlementRecord({ freeReadingsUsed: USED_AT_START, freePairingsUsed: USED_AT_START }),
   });
   const used = { profile: USED_AT_START, pairing: USED_AT_START };
@@ -111,11 +111,7 @@ const STEPS = {
       !others.some(({ id }) => id === target.id) &&
       (isCovered(run, target.id) || run.used[target.kind] + held.length < 5);
 
-    const start = () =>
-      isStored || !choice
-        ? generate(world.session, { target, language })
-        : analyse(world.session, choice, language);
-    const call = await reaches(run, start);
+    const call = await reaches(run, () => generate(world.session, { target, language, choice }));
     if (call) running.set(call, target);
     if (isHealthy(world) || call) expect(Boolean(call)).toBe(Boolean(isDue));
   },
@@ -134,7 +130,7 @@ const STEPS = {
   async reply({ world, running }, _, number) {
     const call = world.calls[number % world.calls.length];
     if (!call) return;
-    const reply = JSON.parse(JSON.stringify(FIXED[call.path]));
+    const reply = JSON.parse(JSON.stringify(WRITTEN[call.path]));
     if (reply.aspects) reply.aspects[0].pro = birthsIn(call.body)[0];
     call.reply(reply);
     await settle();
@@ -145,8 +141,7 @@ const STEPS = {
   async fail(run, _, number) {
     const call = run.world.calls[number % run.world.calls.length];
     const error = new BackendError(['network', 'timeout', 'malformed'][number % 3]);
-    const retry = call && (await reaches(run, async () => call.fail(error)));
-    if (retry && run.running.has(call)) run.running.set(retry, run.running.get(call));
+    call?.fail(error);
   },
   async edit({ world, stored }, { target }, number) {
     const profile = stored.profiles.find(({ id }) => id === target.id);
@@ -165,8 +160,10 @@ const STEPS = {
   async buy({ world }, { target, choice }, number) {
     world.ledger.data.set('answer', ['cancel', 'decline'][number % 8] ?? '');
     const before = (await world.sold()).length;
-    const prepared = choice ? createPairing(world.session, choice) : Promise.resolve();
-    await attempt(prepared.then(() => buy(world.session, number % 5 === 0 ? undefined : target)));
+    const draft = choice && (await attempt(draftPairing(world.session, choice)));
+    await attempt(
+      number % 5 === 0 ? buy(world.session) : buy(world.session, target, draft ?? undefined),
+    );
     expect((await world.sold()).length - before).toBeLessThanOrEqual(1);
   },
   restore: ({ world }) => attempt(restore(world.session)),

@@ -1,7 +1,8 @@
-import type { Message, Thread } from '@/types/reading';
+import type { Answer, Message, Thread } from '@/types/reading';
+import type { Target } from '@/types/target';
 
-import type { Reader } from '../database';
-import { messagesTable, threadsTable } from '../tables';
+import type { Database, Reader, Transaction } from '../database';
+import { findTarget, messagesTable, threadsTable } from '../tables';
 
 const SEQUENCE_DIGITS = 6;
 
@@ -14,13 +15,17 @@ export function messageId(threadId: string, sequence: number): string {
   return `${threadId}.${String(sequence).padStart(SEQUENCE_DIGITS, '0')}`;
 }
 
+export function sequenceOf(id: string): number {
+  return Number(id.slice(-SEQUENCE_DIGITS));
+}
+
 /** A thread whose record is unreadable is counted from its messages, so none is overwritten. */
 export async function readThread(reader: Reader, threadId: string): Promise<Thread> {
   const thread = await reader.get(threadsTable, threadId);
   if (thread) return thread;
   if (!(await reader.get(messagesTable, messageId(threadId, 0)))) return { length: 0, draft: '' };
   const last = (await reader.ids(messagesTable, `${threadId}.`)).pop() as string;
-  return { length: Number(last.slice(-SEQUENCE_DIGITS)) + 1, draft: '' };
+  return { length: sequenceOf(last) + 1, draft: '' };
 }
 
 /** Oldest first. No keys are listed, so it takes as long however much is stored. */
@@ -35,4 +40,28 @@ export async function lastMessages(
     messageId(threadId, first + index),
   );
   return reader.getMany(messagesTable, ids);
+}
+
+export function saveDraft(db: Database, threadId: string, draft: string): Promise<void> {
+  return db.transact(async (tx) => {
+    if (!(await findTarget(tx, threadId))) return;
+    tx.put(threadsTable, threadId, { ...(await readThread(tx, threadId)), draft });
+  });
+}
+
+/** A question stays the thread's draft until this stores it together with its answer. */
+export async function addTurn(
+  tx: Transaction,
+  { kind, id: threadId }: Target,
+  { question, answer, createdAt }: { question: string; answer: Answer; createdAt: string },
+): Promise<void> {
+  const { length } = await readThread(tx, threadId);
+  const threadKind = kind === 'profile' ? 'reading' : 'pairing';
+  const shared = { threadKind, threadId, createdAt } as const;
+  const added: Message[] = [
+    { ...shared, id: messageId(threadId, length), role: 'user', text: question },
+    { ...shared, id: messageId(threadId, length + 1), role: 'assistant', ...answer },
+  ];
+  for (const message of added) tx.put(messagesTable, message.id, message);
+  tx.put(threadsTable, threadId, { length: length + added.length, draft: '' });
 }

@@ -1,33 +1,83 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Passage } from '@/types/contract';
-
 import { Card } from '@/components/Card/Card';
-import { Paragraphs } from '../Paragraphs/Paragraphs';
-import { Segmented } from '@/components/Segmented/Segmented';
+import { Stack } from '@/components/Stack/Stack';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import type { Aspect, PairingPart, Passage, WriterKind } from '@/types/contract';
 
-const WORDINGS = ['pro', 'plain'] as const;
+import { Paragraphs } from '../Paragraphs/Paragraphs';
+import { Skeleton } from '../Skeleton/Skeleton';
+import { TextMenu } from '../text/TextMenu';
+import { titled } from '../wording';
+import { styles } from './PassageCard.styles';
+
+export type Wording = keyof Passage;
+
+export interface CardContent {
+  key: Aspect | PairingPart;
+  title: string;
+  /** Undefined until it arrives. */
+  passage: Passage | undefined;
+  /** What it rests on. */
+  grounds?: ReactNode;
+}
 
 export interface PassageCardProps {
-  title: string;
-  passage: Passage;
+  card: CardContent;
+  wording: Wording;
+  onWording: (key: string, wording: Wording) => void;
+  /** Known once the whole text is there. */
+  writer: WriterKind | undefined;
+  /** Stands on a card that has not arrived. */
+  progress: string;
 }
 
 /** One topic, in a practitioner's terms or in everyday words. */
-export function PassageCard({ title, passage }: PassageCardProps): ReactElement {
+export const PassageCard = memo(function PassageCard({
+  card: { key, title, passage, grounds },
+  wording,
+  onWording,
+  writer,
+  progress,
+}: PassageCardProps): ReactElement {
   const { t } = useTranslation();
-  const [wording, setWording] = useState<keyof Passage>('plain');
+  const other = wording === 'pro' ? 'plain' : 'pro';
+  const seeOther = t(`reading.see.${other}`);
 
   return (
-    <Card title={title}>
-      <Segmented
-        label={title}
-        options={WORDINGS.map((value) => ({ value, label: t(`reading.wording.${value}`) }))}
-        value={wording}
-        onChange={setWording}
-      />
-      <Paragraphs text={passage[wording]} />
+    <Card>
+      <Stack wrap>
+        <Text bold role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {passage ? (
+          <Stack row gap="none" style={styles.actions}>
+            <Tap
+              aria-label={t('common.labelled', { label: title, value: seeOther })}
+              onPress={() => onWording(key, other)}
+              style={styles.wording}
+            >
+              <Text size="detail" tone="accentText">
+                {seeOther}
+              </Text>
+            </Tap>
+            <TextMenu
+              title={title}
+              text={titled(t, title, passage[wording])}
+              aspect={key}
+              writer={writer}
+            />
+          </Stack>
+        ) : (
+          <Text size="detail" tone="secondary">
+            {progress}
+          </Text>
+        )}
+      </Stack>
+      {passage ? <Paragraphs text={passage[wording]} /> : <Skeleton />}
+      {grounds}
     </Card>
   );
-}
+});

@@ -34,16 +34,9 @@ export function ScoreGauge({ score, label }: ScoreGaugeProps): ReactElement {
         <Path d={arc(FULL)} stroke={tokens.color.line} {...line} />
         {score > 0 && <Path d={arc(score)} stroke={tokens.color.accent} {...line} />}
       </Svg>
-      <Text size={52} bold center maxScale={1} style={styles.score}>
+      <Text size={34} bold center maxScale={1} style={styles.score}>
         {score}
       </Text>
-      <View style={styles.scale}>
-        {[0, FULL].map((mark) => (
-          <Text key={mark} size="small" tone="secondary">
-            {mark}
-          </Text>
-        ))}
-      </View>
     </View>
   );
 }

@@ -5,9 +5,8 @@ import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { Screen } from '@/components/Screen/Screen';
 import { SwipeList } from '@/components/SwipeList/SwipeList';
-import { usePairings } from '@/state/readings/hooks';
+import { type LivePairing, usePairings } from '@/state/readings/hooks';
 import { deletePairing } from '@/state/readings/removal';
-import type { Pairing } from '@/types/reading';
 
 import { DeleteDialog } from '../../DeleteDialog';
 import type { RouteProps } from '../../routes';
@@ -19,9 +18,9 @@ import { PairingRow } from './PairingRow';
 export function PairingHistoryScreen({ navigation }: RouteProps<'PairingHistory'>): ReactElement {
   const { t } = useTranslation();
   const pairings = usePairings();
-  const [deleting, setDeleting] = useState<Pairing>();
-  const deleteLabel = ({ profileSnapshot, type }: Pairing): string =>
-    t('pairing.remove.action', { name: pairingName(t, profileSnapshot, type) });
+  const [deleting, setDeleting] = useState<LivePairing>();
+  const deleteLabel = ({ partners, type }: LivePairing): string =>
+    t('pairing.remove.action', { name: pairingName(t, partners, type) });
 
   return (
     <Screen title={t('pairing.history.title')} scroll={false}>
@@ -58,7 +57,7 @@ export function PairingHistoryScreen({ navigation }: RouteProps<'PairingHistory'
       {deleting && (
         <DeleteDialog
           title={t('pairing.remove.title', {
-            name: pairingName(t, deleting.profileSnapshot, deleting.type),
+            name: pairingName(t, deleting.partners, deleting.type),
           })}
           body={t('pairing.remove.body')}
           remove={(db) => deletePairing(db, deleting.id)}

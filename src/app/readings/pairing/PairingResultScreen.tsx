@@ -1,21 +1,24 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card/Card';
-import { PassageCard } from '../PassageCard/PassageCard';
-import { ScoreGauge } from '../ScoreGauge/ScoreGauge';
-import { useIsOutdated, usePairing } from '@/state/readings/hooks';
-import type { Pairing } from '@/types/reading';
-import type { Target } from '@/types/target';
+import { PillarRows } from '@/components/PillarTable/PillarRows';
+import { buildChart, comparePair } from '@/engine';
+import { suggestPairQuestions } from '@/explain/readings';
+import { languageOf } from '@/i18n/instance';
+import { namer, namesOf } from '@/rules/names';
+import { stalenessOf } from '@/rules/texts';
+import { type LivePairing, useGeneration, useIsOutdated, usePairing } from '@/state/readings/hooks';
+import { useToday } from '@/state/today';
+import { PAIRING_PARTS } from '@/types/contract';
 
 import { Missing } from '../../Missing';
 import type { RouteProps } from '../../routes';
-import { GenerateCard } from '../text/GenerateCard';
-import { Labels } from '../text/Labels';
+import type { CardContent } from '../PassageCard/PassageCard';
+import { pairingToShare } from '../sharing';
 import { TextPage } from '../text/TextPage';
 import { pairingName } from '../wording';
-
-const PARTS = ['strengths', 'challenges', 'advice'] as const;
+import { PointsCard } from './PointsCard';
+import { ScoreCard } from './ScoreCard';
 
 export function PairingResultScreen({ route }: RouteProps<'PairingResult'>): ReactElement {
   const pairing = usePairing(route.params.pairingId);
@@ -27,43 +30,56 @@ export function PairingResultScreen({ route }: RouteProps<'PairingResult'>): Rea
   );
 }
 
-function PairingResult({ pairing }: { pairing: Pairing }): ReactElement {
+function PairingResult({ pairing }: { pairing: LivePairing }): ReactElement {
   const { t } = useTranslation();
-  const { id, type, profileSnapshot, result, createdAt } = pairing;
+  const today = useToday();
+  const { id, type, partners, result, createdAt } = pairing;
+  const { arrivals } = useGeneration(id);
   const isOutdated = useIsOutdated(pairing);
-  const target: Target = { kind: 'pairing', id };
+  const names = namesOf(partners);
+
+  // An outdated result is shown with the charts that it was written about.
+  const [first, second] = isOutdated && !arrivals ? pairing.profileSnapshot : partners;
+  const pair = useMemo(() => {
+    const a = { birth: first.birth, chart: buildChart(first.birth) };
+    const b = { birth: second.birth, chart: buildChart(second.birth) };
+    return { type, a, b, comparison: comparePair(a.chart, b.chart, type) };
+  }, [type, first, second]);
+  const score = arrivals ? pair.comparison.score : result?.score;
+
+  const named = useMemo(() => namer(pairing, namesOf(pairing.partners)), [pairing]);
+  const cards = useMemo(() => {
+    if (!arrivals && !result) return [];
+    return PAIRING_PARTS.map((key): CardContent => {
+      const text = arrivals ? arrivals.find((card) => card.key === key) : result?.[key];
+      const passage = text && { pro: named(text.pro), plain: named(text.plain) };
+      return { key, title: t(`pairing.parts.${key}`), passage };
+    });
+  }, [t, arrivals, result, named]);
+  const suggestions = useMemo(() => suggestPairQuestions(t, today, pair), [t, today, pair]);
 
   return (
     <TextPage
       title={t('pairing.result')}
-      subtitle={pairingName(t, profileSnapshot, type)}
-      target={target}
-      isWritten={result !== null}
+      subtitle={pairingName(t, partners, type)}
+      target={{ kind: 'pairing', id }}
+      written={result && { ...result, createdAt }}
+      staleness={result ? stalenessOf(result, { language: languageOf(t), isOutdated }) : undefined}
+      caveats={null}
+      cards={cards}
+      suggestions={suggestions}
+      named={named}
+      share={(wording, isPrivate) => pairingToShare(t, pairing, { wording, isPrivate })}
     >
-      <Labels target={target} written={result && { writer: result.writer, createdAt }} />
-      {!result && (
-        <GenerateCard target={target} intro={t('pairing.intro')} action={t('pairing.analyse')} />
-      )}
-      {isOutdated && (
-        <GenerateCard
-          target={target}
-          intro={t('pairing.outdatedIntro')}
-          action={t('pairing.again')}
-        />
-      )}
-      {result && (
-        <>
-          <Card title={t('pairing.score')}>
-            <ScoreGauge
-              score={result.score}
-              label={t('pairing.scoreOutOf', { score: result.score })}
-            />
-          </Card>
-          {PARTS.map((part) => (
-            <PassageCard key={part} title={t(`pairing.parts.${part}`)} passage={result[part]} />
-          ))}
-        </>
-      )}
+      {score !== undefined && <ScoreCard score={score} />}
+      <PillarRows
+        people={[
+          { name: names.a, pillars: pair.a.chart.pillars },
+          { name: names.b, pillars: pair.b.chart.pillars },
+        ]}
+      />
+      {/* A score from earlier rules is not the sum of today's points. */}
+      {score === pair.comparison.score && <PointsCard {...pair} names={names} />}
     </TextPage>
   );
 }

@@ -5,14 +5,14 @@ import { Chip } from '@/components/Chip/Chip';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Stack } from '@/components/Stack/Stack';
-import { useIsOutdated } from '@/state/readings/hooks';
-import type { Pairing } from '@/types/reading';
+import { hasEarlierRules } from '@/rules/texts';
+import { type LivePairing, useGeneration, useIsOutdated } from '@/state/readings/hooks';
 
 import { PassBadge } from '../../purchases/PassBadge';
 import { bothNames, dayText } from '../wording';
 
 interface PairingRowProps {
-  pairing: Pairing;
+  pairing: LivePairing;
   deleteLabel: string;
   onOpen: () => void;
   onDelete: () => void;
@@ -25,25 +25,24 @@ export function PairingRow({
   onDelete,
 }: PairingRowProps): ReactElement {
   const { t } = useTranslation();
-  const { id, type, profileSnapshot, result, createdAt } = pairing;
+  const { id, type, partners, result, createdAt } = pairing;
   const isOutdated = useIsOutdated(pairing);
+  const isWriting = useGeneration(id).arrivals !== null;
+  const standing = result ? t('pairing.points', { score: result.score }) : t('pairing.unfinished');
+  const mark = isOutdated ? 'birth' : result && hasEarlierRules(result) && 'rules';
 
   return (
     <Stack row gap="none">
       <Stack fill>
         <ListRow
-          title={bothNames(t, profileSnapshot)}
+          title={bothNames(t, partners)}
           detail={`${t(`pairing.types.${type}`)} · ${dayText(t, createdAt)}`}
           end={false}
           onPress={onOpen}
         >
           <Stack wrap gap="tight">
-            <Chip
-              label={
-                result ? t('pairing.points', { score: result.score }) : t('pairing.unfinished')
-              }
-            />
-            {isOutdated && <Chip tone="caution" label={t('pairing.outdated')} />}
+            <Chip label={isWriting ? t('pairing.writing') : standing} />
+            {mark && !isWriting && <Chip tone="caution" label={t(`reading.stale.${mark}.mark`)} />}
             <PassBadge targetId={id} />
           </Stack>
         </ListRow>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,10 +9,9 @@ import { Field } from '@/components/Field/Field';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
-import { languageOf } from '@/i18n/instance';
 import { useProfiles } from '@/state/profiles';
-import { analyse, pairingTarget } from '@/state/readings/pairings';
-import { useSession } from '@/state/session';
+import { useGeneration, usePairing } from '@/state/readings/hooks';
+import { pairingTarget } from '@/state/readings/pairings';
 import { PAIRING_TYPES, type PairingType } from '@/types/contract';
 import type { Profile } from '@/types/profile';
 
@@ -21,8 +19,11 @@ import { errorText } from '../../errorText';
 import { type RouteProps, useAppNavigation } from '../../routes';
 import { QuotaText } from '../../purchases/QuotaText';
 import { CostNote } from '../text/CostNote';
+import { useRequest } from '../text/useRequest';
 import { HistoryButton } from './PairingButtons';
 import { ProfilePicker } from './ProfilePicker';
+
+const UNCHOSEN = { kind: 'pairing', id: 'unchosen' } as const;
 
 export function PairingSetupScreen({
   route,
@@ -51,30 +52,27 @@ export function PairingSetupScreen({
 
 function PairForm({ profiles, firstId }: { profiles: Profile[]; firstId?: string }): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
   const navigation = useAppNavigation();
   const [aId, setAId] = useState(firstId);
   const [bId, setBId] = useState<string>();
   const [type, setType] = useState<PairingType>('friend');
   const [a, b] = [aId, bId].map((id) => profiles.find((profile) => profile.id === id));
   const choice = a && b && { profileAId: a.id, profileBId: b.id, type };
+  const target = choice ? pairingTarget(choice) : UNCHOSEN;
+  const stored = usePairing(target.id);
+  const { isPending, arrivals, error } = useGeneration(target.id);
+  const { start, dialog } = useRequest();
+  const [hasTried, setHasTried] = useState(false);
+  const missing = hasTried ? t('pairing.choose') : undefined;
 
-  const analysis = useMutation({
-    async mutationFn() {
-      if (!choice) return;
-      const target = pairingTarget(choice);
-      const mayOpen = await analyse(session, choice, languageOf(t));
-      if (!navigation.isFocused()) return;
-      if (mayOpen) navigation.navigate('PairingResult', { pairingId: target.id });
-      else
-        navigation.navigate('Paywall', {
-          targetId: target.id,
-          wanted: 'text',
-          ...choice,
-        });
-    },
-  });
-  const missing = analysis.isIdle ? undefined : t('pairing.choose');
+  function analyse(): void {
+    setHasTried(true);
+    const open = (): void => {
+      if (navigation.isFocused()) navigation.navigate('PairingResult', { pairingId: target.id });
+    };
+    if (stored?.result || arrivals) open();
+    else if (choice) start({ target, choice, onAdmitted: open });
+  }
 
   return (
     <>
@@ -110,13 +108,15 @@ function PairForm({ profiles, firstId }: { profiles: Profile[]; firstId?: string
       </Card>
       <Card>
         <QuotaText kind="pairing" />
-        <Notice kind="error">{errorText(t, analysis.error)}</Notice>
+        <Notice kind="error">{errorText(t, error)}</Notice>
         <Button
-          label={t('pairing.analyse')}
-          busy={analysis.isPending}
-          onPress={() => analysis.mutate()}
+          label={t('pairing.generate')}
+          busy={isPending && !arrivals}
+          disabled={stored === undefined}
+          onPress={analyse}
         />
-        <CostNote kind="pairing" id={choice ? pairingTarget(choice).id : 'unchosen'} />
+        <CostNote {...target} />
+        {dialog}
       </Card>
     </>
   );

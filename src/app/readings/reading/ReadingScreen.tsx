@@ -1,45 +1,100 @@
-import type { ReactElement } from 'react';
+import { getYear } from 'date-fns/getYear';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PassageCard } from '../PassageCard/PassageCard';
-import { useRecord } from '@/state/database';
-import { useReading } from '@/state/readings/hooks';
-import { profilesTable } from '@/state/tables';
-import type { Target } from '@/types/target';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { Screen } from '@/components/Screen/Screen';
+import { dateParts } from '@/engine';
+import { suggestQuestions } from '@/explain/readings';
+import { languageOf } from '@/i18n/instance';
+import { stalenessOf } from '@/rules/texts';
+import { type ChartedProfile, useChart } from '@/state/profiles';
+import { useGeneration, useReading } from '@/state/readings/hooks';
+import { useToday } from '@/state/today';
+import { birthOf } from '@/types/profile';
+import { ASPECTS, type Reading } from '@/types/reading';
 
 import { Missing } from '../../Missing';
+import { QuickChartNotice } from '../../profiles/QuickChartNotice';
 import type { RouteProps } from '../../routes';
-import { GenerateCard } from '../text/GenerateCard';
-import { Labels } from '../text/Labels';
+import type { CardContent } from '../PassageCard/PassageCard';
+import { readingToShare } from '../sharing';
 import { TextPage } from '../text/TextPage';
+import { ChartSummary } from './ChartSummary';
+import { GroundChips } from './GroundChips';
 
 export function ReadingScreen({ route }: RouteProps<'Reading'>): ReactElement {
   const { t } = useTranslation();
   const { profileId } = route.params;
-  const { data: profile } = useRecord(profilesTable, profileId);
+  const charted = useChart(profileId);
   const reading = useReading(profileId);
-  if (!profile) return <Missing record={profile} />;
+  if (!charted) return <Missing record={charted} />;
   if (reading === undefined) return <Missing record={reading} />;
-  const target: Target = { kind: 'profile', id: profileId };
+
+  return charted.isUnsaved ? (
+    <Screen title={t('reading.title')}>
+      <QuickChartNotice profileId={profileId} />
+      <EmptyState icon="document-outline" title={t('reading.unsaved')} />
+    </Screen>
+  ) : (
+    <ReadingPage key={profileId} {...charted} reading={reading} />
+  );
+}
+
+function ReadingPage({
+  profile,
+  chart,
+  reading,
+}: ChartedProfile & { reading: Reading | null }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { year } = dateParts(today);
+  const texts = useGeneration(profile.id).arrivals ?? reading?.aspects;
+
+  const cards = useMemo(() => {
+    if (!texts) return [];
+    return ASPECTS.map((key): CardContent => {
+      const passage = texts.find((text) => text.key === key);
+      const grounds = passage && 'grounds' in passage && passage.grounds;
+      return {
+        key,
+        title: t(`reading.aspects.${key}`),
+        passage,
+        grounds: grounds && (
+          <GroundChips label={t('reading.grounds')} chart={chart} grounds={grounds} />
+        ),
+      };
+    });
+  }, [t, chart, texts]);
+  const suggestions = useMemo(
+    () => suggestQuestions(t, today, { birth: birthOf(profile), chart }),
+    [t, today, profile, chart],
+  );
+  // The trend of someone yet to be born starts in the year of the birth.
+  const notBeforeBirth = (any: number): number => Math.max(any, dateParts(profile.birthSolar).year);
+  const staleness =
+    reading &&
+    stalenessOf(reading, {
+      language: languageOf(t),
+      isFromPastYear: notBeforeBirth(getYear(reading.createdAt)) < year,
+    });
 
   return (
     <TextPage
-      key={profileId}
       title={t('reading.title')}
       subtitle={profile.name}
-      target={target}
-      isWritten={reading !== null}
+      target={{ kind: 'profile', id: profile.id }}
+      written={reading}
+      staleness={staleness ?? undefined}
+      caveats={null}
+      cards={cards}
+      jumps={ASPECTS.map((key) => ({ key, label: t(`reading.jumps.${key}`) }))}
+      suggestions={suggestions}
+      share={(wording, isPrivate) =>
+        readingToShare(t, { profile, chart }, { cards, wording, isPrivate })
+      }
     >
-      <Labels target={target} written={reading} />
-      {reading?.aspects.map(({ key, ...passage }) => (
-        <PassageCard key={key} title={t(`reading.aspects.${key}`)} passage={passage} />
-      ))}
-      <GenerateCard
-        target={target}
-        quiet={reading !== null}
-        intro={t(reading ? 'reading.againIntro' : 'reading.intro')}
-        action={t(reading ? 'reading.again' : 'reading.generate')}
-      />
+      <ChartSummary chart={chart} year={notBeforeBirth(year)} />
     </TextPage>
   );
 }

@@ -1,49 +1,58 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
-import { Progress } from '../Progress/Progress';
 import { Text } from '@/components/Text/Text';
-import { generate } from '@/state/readings/generate';
+import type { Staleness } from '@/rules/texts';
 import { useGeneration } from '@/state/readings/hooks';
 import type { Target } from '@/types/target';
 
 import { errorText } from '../../errorText';
+import { UnconfirmedOrders } from '../../purchases/UnconfirmedOrders';
 import { CostNote } from './CostNote';
 import { useRequest } from './useRequest';
 
+const WORDS = { profile: 'reading', pairing: 'pairing' } as const;
+
 interface GenerateCardProps {
   target: Target;
-  intro: string;
-  action: string;
-  /** For writing again what is already there. */
-  quiet?: boolean;
+  isWritten: boolean;
+  staleness: Staleness | undefined;
+  /** What the user must know before pressing. */
+  children: ReactNode;
 }
 
-/** Asks for a reading or an analysis, and shows how the request is going. */
-export function GenerateCard({ target, intro, action, quiet }: GenerateCardProps): ReactElement {
+/** Asks for a reading or an analysis, and says why the last request failed. */
+export function GenerateCard({
+  target,
+  isWritten,
+  staleness,
+  children,
+}: GenerateCardProps): ReactElement {
   const { t } = useTranslation();
-  const { isPending, startedAt, hasFailed, error } = useGeneration(target.id);
-  const start = useRequest(target, 'text');
+  const { isPending, hasFailed, error } = useGeneration(target.id);
+  const { start, dialog } = useRequest();
+  const words = WORDS[target.kind];
+  const intro = isWritten ? 'reading.againIntro' : (`${words}.intro` as const);
 
   return (
-    <Card>
-      <Text>{intro}</Text>
+    <Card title={staleness && t(`reading.stale.${staleness}.mark`)}>
+      <Text>{t(staleness ? `reading.stale.${staleness}.body` : intro)}</Text>
+      {children}
+      <UnconfirmedOrders targetId={target.id} />
       <Notice kind="error">
         {hasFailed && (errorText(t, error) ?? t('reading.failure.unfinished'))}
       </Notice>
-      {isPending ? (
-        <Progress label={t('reading.writing')} startedAt={startedAt} />
-      ) : (
-        <Button
-          kind={quiet ? 'outline' : 'primary'}
-          label={hasFailed ? t('common.retry') : action}
-          onPress={() => start(generate)}
-        />
-      )}
-      <CostNote kind={target.kind} id={target.id} />
+      <Button
+        kind={isWritten ? 'outline' : 'primary'}
+        label={t(hasFailed ? 'common.retry' : `${words}.${isWritten ? 'again' : 'generate'}`)}
+        busy={isPending}
+        onPress={() => start({ target })}
+      />
+      <CostNote {...target} />
+      {dialog}
     </Card>
   );
 }

@@ -5,7 +5,8 @@ import { Chip } from '@/components/Chip/Chip';
 import { Stack } from '@/components/Stack/Stack';
 import { quotaOf } from '@/rules/quota';
 import { useEntitlements } from '@/state/purchases/hooks';
-import type { Target, WriterKind } from '@/types/contract';
+import type { WriterKind } from '@/types/contract';
+import type { Target } from '@/types/target';
 
 import { PassBadge } from '../../purchases/PassBadge';
 import { byline } from '../wording';

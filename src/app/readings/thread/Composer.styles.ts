@@ -2,5 +2,4 @@ import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
   box: { flex: 1, maxHeight: 120 },
-  send: { minWidth: 76 },
 });

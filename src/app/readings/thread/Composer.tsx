@@ -2,100 +2,144 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button/Button';
-import { LockedBox } from '../LockedBox/LockedBox';
+import { Icon } from '@/components/Icon/Icon';
+import { styles as iconButton } from '@/components/IconButton/IconButton.styles';
 import { Notice } from '@/components/Notice/Notice';
-import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Stack } from '@/components/Stack/Stack';
+import { Tap } from '@/components/Tap/Tap';
 import { TextBox } from '@/components/TextBox/TextBox';
 import { limits } from '@/config';
+import { concernOf } from '@/explain/referral';
+import { BackendError } from '@/services/backend';
 import { useChange } from '@/state/database';
-import { ask, saveDraft } from '@/state/readings/followups';
-import { useAnswering, useThread } from '@/state/readings/hooks';
 import { usePass } from '@/state/purchases/hooks';
+import { useAnswering, useThread } from '@/state/readings/hooks';
+import { saveDraft } from '@/state/readings/threads';
+import { tokens } from '@/tokens';
 import { questionSchema } from '@/types/contract';
-import { countCharacters } from '@/types/text';
 import type { Target } from '@/types/target';
+import { countCharacters } from '@/types/text';
 
 import { errorText } from '../../errorText';
+import { RestorePurchases } from '../../purchases/RestorePurchases';
+import { UnconfirmedOrders } from '../../purchases/UnconfirmedOrders';
 import { useAppNavigation } from '../../routes';
+import { ChipRow } from '../ChipRow/ChipRow';
+import { LockedBox } from '../LockedBox/LockedBox';
 import { useRequest } from '../text/useRequest';
 import { styles } from './Composer.styles';
+import { useSuggestions } from './useSuggestions';
 
 /** Far past any question that can be sent. It keeps a pasted book out of the stored draft. */
 const LONGEST_DRAFT = 10_000;
+const SEND_SIZE = 38;
 
 interface ComposerProps {
   target: Target;
+  /** Questions drawn from the chart. */
+  suggestions: string[];
   onAsk: () => void;
 }
 
 /** The follow-up input, which is locked without an active pass. */
-export function Composer({ target, onAsk }: ComposerProps): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const thread = useThread(target.id);
-  const { daysLeft } = usePass(target.id);
+export function Composer(props: ComposerProps): ReactElement | null {
+  const thread = useThread(props.target.id);
+  const { daysLeft } = usePass(props.target.id);
   if (!thread || daysLeft === undefined) return null;
 
-  return daysLeft > 0 ? (
-    // Each answer lengthens the thread, which starts a fresh box.
-    <QuestionBox key={thread.length} target={target} draft={thread.draft} onAsk={onAsk} />
-  ) : (
-    <LockedBox
-      label={t('reading.thread.locked')}
-      onPress={() => navigation.navigate('Paywall', { targetId: target.id, wanted: 'answer' })}
-    />
+  // Each answer lengthens the thread, which starts a fresh box.
+  return (
+    <QuestionBox key={thread.length} {...props} draft={thread.draft} isLocked={daysLeft === 0} />
   );
 }
 
-function QuestionBox({ target, draft, onAsk }: ComposerProps & { draft: string }): ReactElement {
+function QuestionBox({
+  target,
+  suggestions,
+  onAsk,
+  draft,
+  isLocked,
+}: ComposerProps & { draft: string; isLocked: boolean }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [text, setText] = useState(draft);
   const saving = useChange((db, typed: string) => saveDraft(db, target.id, typed));
-  const { isPending, error } = useAnswering(target.id);
-  const start = useRequest(target, 'answer');
-  const { data: question, error: fault } = questionSchema.safeParse(text);
+  const { isPending, isSent, error } = useAnswering(target.id);
+  const { start, dialog } = useRequest();
+  const offered = useSuggestions(target.id, suggestions);
+  const checked = questionSchema.safeParse(text);
+  // A cry for help is never sent, so it is heard however long it is.
+  const question = checked.data ?? (concernOf(text) && text.trim());
   const tooLong =
-    fault?.issues[0]?.message === 'tooLong' &&
+    !question &&
+    checked.error?.issues[0]?.message === 'tooLong' &&
     t('reading.thread.tooLong', {
       most: limits.questionCharacters,
       length: countCharacters(text.trim()),
     });
+  // A suggestion would replace the user's own words, so none is offered beside them.
+  const isOffering = offered.length > 0 && !isSent && (text === '' || offered.includes(text));
 
-  function send(): void {
-    if (!question) return;
+  function type(typed: string): void {
+    setText(typed);
+    saving.mutate(typed);
+  }
+
+  function send(words: string): void {
     Keyboard.dismiss();
     onAsk();
-    start((session, asking) => ask(session, asking, question));
+    start({ target, question: words });
   }
 
   return (
-    <>
-      <Notice kind="error">{tooLong || errorText(t, error ?? saving.error)}</Notice>
-      <Stack row>
-        <TextBox
-          multiline
-          label={t('reading.thread.question')}
-          placeholder={t('reading.thread.question')}
-          maxLength={LONGEST_DRAFT}
-          readOnly={isPending}
-          value={text}
-          onChangeText={(typed) => {
-            setText(typed);
-            saving.mutate(typed);
+    <Stack gap="tight">
+      {isLocked && <UnconfirmedOrders targetId={target.id} />}
+      <Notice kind="error">{!isLocked && (tooLong || errorText(t, error ?? saving.error))}</Notice>
+      {!isLocked && error instanceof BackendError && error.code === 'noPass' && (
+        <RestorePurchases onRestored={({ passes }) => passes > 0 && question && send(question)} />
+      )}
+      {isOffering && (
+        <ChipRow
+          label={t('reading.thread.suggested')}
+          chips={offered.map((label) => ({ key: label, label }))}
+          onPress={(suggestion) => {
+            type(suggestion);
+            send(suggestion);
           }}
-          style={styles.box}
         />
-        <Stack style={styles.send}>
-          <Button
-            label={t(error ? 'common.retry' : 'reading.thread.send')}
-            maxScale={BAR_MAX_SCALE}
-            disabled={!question || isPending}
-            onPress={send}
+      )}
+      {isLocked ? (
+        <LockedBox
+          label={t('reading.thread.locked')}
+          onPress={() => navigation.navigate('Paywall', { targetId: target.id, wanted: 'answer' })}
+        />
+      ) : (
+        <Stack row gap="tight">
+          <TextBox
+            multiline
+            label={t('reading.thread.question')}
+            placeholder={t('reading.thread.question')}
+            maxLength={LONGEST_DRAFT}
+            readOnly={isPending}
+            value={isSent ? '' : text}
+            onChangeText={type}
+            style={styles.box}
           />
+          <Tap
+            aria-label={t(error ? 'common.retry' : 'reading.thread.send')}
+            disabled={!question || isPending}
+            onPress={() => question && send(question)}
+            style={iconButton.button}
+          >
+            <Icon
+              name={error ? 'refresh-circle' : 'arrow-up-circle'}
+              size={SEND_SIZE}
+              color={tokens.color.accent}
+            />
+          </Tap>
         </Stack>
-      </Stack>
-    </>
+      )}
+      {dialog}
+    </Stack>
   );
 }

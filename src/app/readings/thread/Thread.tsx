@@ -1,55 +1,58 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
-import { Progress } from '../Progress/Progress';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { limits } from '@/config';
-import { useAnswering, useLastMessages, useThread } from '@/state/readings/hooks';
 import { usePass } from '@/state/purchases/hooks';
+import { useAnswering, useLastMessages, useThread } from '@/state/readings/hooks';
+import { sequenceOf } from '@/state/readings/threads';
 import type { Target } from '@/types/target';
 
-import { useAppNavigation } from '../../routes';
 import { PassBadge } from '../../purchases/PassBadge';
-import { MessageView } from './MessageView';
+import { useAppNavigation } from '../../routes';
+import { Bubble } from '../Bubble/Bubble';
+import { Progress } from '../Progress/Progress';
+import { Skeleton } from '../Skeleton/Skeleton';
+import { AnswerCard } from './AnswerCard';
 
 const PAGE = 10;
 
 interface ThreadProps {
   target: Target;
-  isWritten: boolean;
-  /** Where on the page the latest question, or the wait for its answer, begins. */
+  /** The first message that is about the text above, or null where no text fits the birth data. */
+  firstMessage: number | null;
+  named?: (text: string) => string;
+  /** Where in the thread's parent the latest question begins. */
   onLatestAt: (y: number) => void;
   onShowEarlier: () => void;
 }
 
 export function Thread({
-  target,
-  isWritten,
+  target: { id },
+  firstMessage,
+  named,
   onLatestAt,
   onShowEarlier,
 }: ThreadProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id } = target;
   const [most, setMost] = useState(PAGE);
-  const length = useThread(id)?.length ?? 0;
+  const { length = 0, draft } = useThread(id) ?? {};
   const messages = useLastMessages(id, most);
-  const { isPending, startedAt } = useAnswering(id);
+  const { isSent, startedAt } = useAnswering(id);
   const { hasPass, daysLeft } = usePass(id);
-  const top = useRef(0);
-  if (!isWritten && length === 0) return null;
+  if (firstMessage === null && length === 0) return null;
 
-  const onLatest = ({ nativeEvent }: LayoutChangeEvent): void =>
-    onLatestAt(top.current + nativeEvent.layout.y);
+  const onLatest = ({ nativeEvent }: LayoutChangeEvent): void => onLatestAt(nativeEvent.layout.y);
   const latest = messages?.[messages.length - 2];
 
   return (
-    <Stack onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
+    <>
       <Card title={t('reading.thread.title')}>
         {daysLeft ? (
           <Stack wrap>
@@ -57,16 +60,16 @@ export function Thread({
             <Button
               kind="plain"
               label={t('purchases.pass.extend')}
-              onPress={() => navigation.navigate('Paywall', { targetId: target.id })}
+              onPress={() => navigation.navigate('Paywall', { targetId: id })}
             />
           </Stack>
         ) : (
           <Text>{t(hasPass ? 'reading.thread.expired' : 'reading.thread.needsPass')}</Text>
         )}
         <Notice>
-          {isWritten
-            ? t('reading.sent.question', { most: limits.messagesSent })
-            : t('reading.thread.history')}
+          {firstMessage === null
+            ? t('reading.thread.history')
+            : t('reading.sent.question', { most: limits.messagesSent })}
         </Notice>
       </Card>
       {length > most && (
@@ -79,16 +82,29 @@ export function Thread({
           }}
         />
       )}
-      {messages?.map((message) => (
-        <Stack key={message.id} onLayout={message === latest ? onLatest : undefined}>
-          <MessageView message={message} />
-        </Stack>
-      ))}
-      {isPending && (
-        <Card onLayout={onLatest}>
-          <Progress label={t('reading.thread.answering')} startedAt={startedAt} />
-        </Card>
+      {messages?.map((message) =>
+        message.role === 'user' ? (
+          <Stack key={message.id} onLayout={message === latest ? onLatest : undefined}>
+            <Bubble text={message.text} />
+          </Stack>
+        ) : (
+          <AnswerCard
+            key={message.id}
+            answer={message}
+            isEarlier={sequenceOf(message.id) < (firstMessage ?? Infinity)}
+            named={named}
+          />
+        ),
       )}
-    </Stack>
+      {isSent && (
+        <Stack onLayout={onLatest}>
+          {draft ? <Bubble text={draft.trim()} /> : null}
+          <Card>
+            <Progress label={t('reading.thread.answering')} startedAt={startedAt} />
+            <Skeleton />
+          </Card>
+        </Stack>
+      )}
+    </>
   );
 }

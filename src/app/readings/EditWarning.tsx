@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/Dialog/Dialog';
+import { Text } from '@/components/Text/Text';
+import type { EditEffects } from '@/state/readings/editEffects';
+
+interface EditWarningProps {
+  effects: EditEffects;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Says what new birth data will do to a profile's reading and pairings. */
+export function EditWarning({
+  effects: { clearsReading, outdatedPairings },
+  onConfirm,
+  onCancel,
+}: EditWarningProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Dialog
+      title={t('reading.clear.title')}
+      body={clearsReading ? t('reading.clear.body') : undefined}
+      confirm={{
+        kind: 'danger',
+        label: t(clearsReading ? 'reading.clear.confirm' : 'reading.clear.change'),
+        onPress: onConfirm,
+      }}
+      onCancel={onCancel}
+    >
+      {outdatedPairings > 0 && (
+        <Text>{t('reading.clear.pairings', { count: outdatedPairings })}</Text>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
+import { Text } from '@/components/Text/Text';
+import { inked } from '@/components/Text/Text.styles';
+import type { Element } from '@/engine';
+import { tokens } from '@/tokens';
+
+/** An element in its colour: a glyph in Chinese, and a word in English. */
+export function ElementName({ element }: { element: Element }): ReactElement {
+  const { t } = useTranslation();
+  const name = t(`cycle.element.${element}`);
+  const isGlyph = name === element;
+
+  return (
+    <Text
+      serif={isGlyph}
+      bold={!isGlyph}
+      size={isGlyph ? 'title' : 'body'}
+      maxScale={BAR_MAX_SCALE}
+      style={inked(tokens.element[element])}
+    >
+      {name}
+    </Text>
+  );
+}

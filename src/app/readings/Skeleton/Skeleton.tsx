@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { styles } from './Skeleton.styles';
+
+const WIDTHS = ['95%', '100%', '60%'] as const;
+
+/** Holds the place, in a card, of a paragraph that is being written. */
+export function Skeleton(): ReactElement[] {
+  return WIDTHS.map((width) => <View key={width} style={[styles.line, { width }]} />);
+}

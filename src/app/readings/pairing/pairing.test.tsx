@@ -1,0 +1,94 @@
+import { press } from '@test/app';
+import { passRecord } from '@test/readings';
+import { open, other, profile, respond, sent } from '@test/readingScreens';
+import { FIXED } from '@test/standIn';
+import { openStream } from '@test/streams';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { CHART_RULES_VERSION } from '@/engine';
+import { pairingTarget } from '@/state/readings/pairings';
+import { birthOf } from '@/types/profile';
+
+jest.mock('@/services/network', () => ({
+  ...jest.requireActual('@/services/network'),
+  isOnline: async () => true,
+}));
+
+const choice = { profileAId: profile.id, profileBId: other.id, type: 'love' };
+const { id } = pairingTarget(choice);
+
+function openResult(result, firstWas) {
+  const pairing = {
+    ...choice,
+    id,
+    createdAt: new Date().toISOString(),
+    profileSnapshot: [
+      { name: 'Old name', birth: birthOf({ ...profile, ...firstWas }) },
+      { name: other.name, birth: birthOf(other) },
+    ],
+    result: { ...FIXED['/pairings'], rulesVersion: CHART_RULES_VERSION, ...result },
+  };
+  return open(
+    'PairingResult',
+    { [`pairing.${id}`]: pairing, ...passRecord({ id }) },
+    { pairingId: id },
+  );
+}
+
+test('a pairing shows its score on the gauge', async () => {
+  await open('PairingSetup');
+  await press(/^Second person/);
+  await press(/^乙/, 'radio');
+  await press('Love', 'radio');
+  await press('Analyse');
+
+  expect(await screen.findByLabelText('72 out of 100')).toBeVisible();
+  expect(sent('/pairings')).toMatchObject([
+    { type: 'love', a: { name: '示例' }, b: { name: '乙' } },
+  ]);
+});
+
+test.each([
+  ['this release', '[A] should listen to [B].', CHART_RULES_VERSION],
+  ['release 1.0.0', 'Old name should listen to 乙.', undefined],
+])(
+  'a rename reaches a text of %s, and a share can leave names out',
+  async (_, plain, rulesVersion) => {
+    await openResult({ advice: { pro: plain, plain }, rulesVersion });
+    expect(await screen.findByText('示例 should listen to 乙.')).toBeVisible();
+    expect(screen.getByText('示例 and 乙 · Love')).toBeVisible();
+
+    await press('Share');
+    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    await press('Copy text');
+    const [copied] = setStringAsync.mock.lastCall;
+    expect(copied).toMatch(/72 out of 100.*Person A should listen to Person B.*For entertainment/s);
+    expect(copied).not.toMatch(/示例|乙|Old name/);
+  },
+);
+
+test('an outdated pairing takes no question until it is analysed again', async () => {
+  await openResult({}, { birthSolar: '1991-07-07' });
+  expect(await screen.findByText('Outdated')).toBeVisible();
+  expect(screen.queryByLabelText('Your question')).toBeNull();
+  await press('Analyse again');
+
+  expect(await screen.findByLabelText('Your question')).toBeVisible();
+});
+
+test('the history tells a pairing that is being written from one that failed', async () => {
+  await open('PairingSetup');
+  const stream = openStream();
+  respond('/pairings', stream.response);
+  await press(/^Second person/);
+  await press(/^乙/, 'radio');
+  await press('Analyse');
+  expect(await screen.findByText('How it adds up')).toBeVisible();
+  await press('Back');
+  await press('Pairings history');
+  expect(await screen.findByText('Being written…')).toBeVisible();
+
+  stream.fail();
+  expect(await screen.findByText('Not finished')).toBeVisible();
+});

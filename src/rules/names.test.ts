@@ -1,0 +1,23 @@
+import { namer, replaceNames } from './names';
+
+test.each([
+  ['Ann', 'Ann’s Annual flow suits Ann.', 'X’s Annual flow suits X.'],
+  ['甲', '甲的日主是甲木，生於甲子日。', 'X的日主是甲木，生於甲子日。'],
+  ['小金', '小金金旺，小金壬申年生。', 'X金旺，X壬申年生。'],
+  ['a.(b', 'a.(b and aa(b', 'X and aa(b'],
+  ['𠮷', '𠮷和他', 'X和他'],
+])('%s is replaced only where it is a name', (name, text, expected) => {
+  expect(replaceNames(text, new Map([[name, 'X']]))).toBe(expected);
+});
+
+const pairingOf = (a, b, result) => ({ profileSnapshot: [{ name: a }, { name: b }], result });
+
+test('placeholders are filled, and nothing else is touched', () => {
+  const named = namer(pairingOf('我', '乙', { rulesVersion: 2 }), { a: '[B]', b: '$&' });
+  expect(named('[A]重視自我，[B]的日主是乙。')).toBe('[B]重視自我，$&的日主是乙。');
+});
+
+test('a text of release 1.0.0 gets new names, also where one name holds the other', () => {
+  expect(namer(pairingOf('小明', '小明媽', {}), { a: 'A', b: 'B' })('小明媽疼小明')).toBe('B疼A');
+  expect(namer(pairingOf('B', 'A', {}), { a: 'Bo', b: 'Al' })('B, A, [A]')).toBe('Bo, Al, Bo');
+});

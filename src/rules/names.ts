@@ -1,0 +1,45 @@
+import { BRANCHES, ELEMENTS, type Side, STEMS } from '@/engine';
+import { fillNames, PLACEHOLDERS } from '@/types/placeholders';
+import type { Pairing, Partners } from '@/types/reading';
+
+type Names = Record<Side, string>;
+
+const IN_A_WORD = /[A-Za-zÀ-ž\d]/;
+const IN_A_TERM = new RegExp(`[${[...STEMS, ...BRANCHES, ...ELEMENTS].join('')}]`);
+
+/** Ann in Annual and 甲 in 甲子 are parts of something else. */
+function isPart(name: string, before = '', after = ''): boolean {
+  const kind = name.length === 1 && IN_A_TERM.test(name) ? IN_A_TERM : IN_A_WORD;
+  const joins = (left: string, right: string): boolean => kind.test(left) && kind.test(right);
+  return joins(before, name.slice(0, 1)) || joins(name.slice(-1), after);
+}
+
+/** Replaces each name in prose that spells it out, the longest first. */
+export function replaceNames(text: string, replacements: Map<string, string>): string {
+  const anyName = [...replacements.keys()]
+    .sort((x, y) => y.length - x.length)
+    .map((name) => name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'))
+    .join('|');
+  return text.replace(new RegExp(anyName, 'g'), (name: string, at: number) =>
+    isPart(name, text[at - 1], text[at + name.length]) ? name : (replacements.get(name) ?? name),
+  );
+}
+
+export function namesOf([a, b]: Partners): Names {
+  return { a: a.name, b: b.name };
+}
+
+/** Puts these names into a pairing's texts. Those of release 1.0.0 have names, not placeholders. */
+export function namer(
+  { result, profileSnapshot: [a, b] }: Pairing,
+  names: Names,
+): (text: string) => string {
+  if (!result || result.rulesVersion !== undefined) return (text) => fillNames(text, names);
+  const asWritten = new Map([
+    [a.name, PLACEHOLDERS.a],
+    [b.name, PLACEHOLDERS.b],
+    // A later answer has placeholders already, and someone called A is not to be found in them.
+    ...Object.values(PLACEHOLDERS).map((each) => [each, each] as const),
+  ]);
+  return (text) => fillNames(replaceNames(text, asWritten), names);
+}

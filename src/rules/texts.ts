@@ -1,0 +1,59 @@
+/** When a reading or a pairing no longer fits the people that it is about. */
+import { buildChart, CHART_RULES_VERSION, comparePair, ganzhiText } from '@/engine';
+import type { Language } from '@/types/language';
+import { birthOf, type Profile, type ProfileFields } from '@/types/profile';
+import type { Pairing, Partner, Partners, Written } from '@/types/reading';
+
+/** All of a profile that ever leaves the device. */
+export function partnerOf(profile: ProfileFields): Partner {
+  return { name: profile.name, birth: birthOf(profile) };
+}
+
+/** The two people as they are now. The pairing's own record stands in for a deleted profile. */
+export function currentPartners(
+  pairing: Pairing,
+  profileOf: (id: string) => Profile | null | undefined,
+): Partners {
+  const [lastA, lastB] = pairing.lastKnown ?? pairing.profileSnapshot;
+  const [a, b] = [profileOf(pairing.profileAId), profileOf(pairing.profileBId)];
+  return [a ? partnerOf(a) : lastA, b ? partnerOf(b) : lastB];
+}
+
+function essenceOf(type: Pairing['type'], [a, b]: Partners): string {
+  const charts = [buildChart(a.birth), buildChart(b.birth)] as const;
+  return JSON.stringify([
+    [a.birth.gender, b.birth.gender],
+    charts.map(({ pillars }) => pillars.map((pillar) => pillar && ganzhiText(pillar))),
+    comparePair(...charts, type),
+  ]);
+}
+
+/** Whether the pillars, a gender or the result differ. Half an hour within a 時辰 seldom does. */
+export function changesPairing(type: Pairing['type'], before: Partners, after: Partners): boolean {
+  return essenceOf(type, before) !== essenceOf(type, after);
+}
+
+export function isOutdated(pairing: Pairing, partners: Partners): boolean {
+  return pairing.result !== null && changesPairing(pairing.type, pairing.profileSnapshot, partners);
+}
+
+export function hasEarlierRules({ rulesVersion = 1 }: Written): boolean {
+  return rulesVersion < CHART_RULES_VERSION;
+}
+
+export type Staleness = 'birth' | 'rules' | 'language' | 'year';
+
+export interface Present {
+  language: Language;
+  isOutdated?: boolean;
+  /** A reading's trend starts in the calendar year in which it was written. */
+  isFromPastYear?: boolean;
+}
+
+/** The weightiest reason to write a text again, if there is one. */
+export function stalenessOf(text: Written, present: Present): Staleness | undefined {
+  if (present.isOutdated) return 'birth';
+  if (hasEarlierRules(text)) return 'rules';
+  if (text.language && text.language !== present.language) return 'language';
+  return present.isFromPastYear ? 'year' : undefined;
+}

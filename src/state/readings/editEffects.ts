@@ -1,0 +1,37 @@
+import { changesChart } from '@/rules/profile';
+import { isOutdated, partnerOf } from '@/rules/texts';
+import { birthOf, type ProfileFields } from '@/types/profile';
+
+import type { Reader } from '../database';
+import { pairingsTable, profilesTable, readingsTable, requestsTable } from '../tables';
+import { readPartners } from './pairings';
+import { pairingsWith } from './removal';
+import { requestId } from './threads';
+
+export interface EditEffects {
+  clearsReading: boolean;
+  outdatedPairings: number;
+}
+
+/** What saving these fields would do to a profile's texts, or undefined where it does nothing. */
+export async function editEffects(
+  reader: Reader,
+  profileId: string,
+  fields: ProfileFields,
+): Promise<EditEffects | undefined> {
+  const before = await reader.get(profilesTable, profileId);
+  if (!before || !changesChart(birthOf(before), birthOf(fields))) return undefined;
+
+  const clearsReading = Boolean(
+    (await reader.get(readingsTable, profileId)) ??
+    (await reader.get(requestsTable, requestId(profileId, 'text'))),
+  );
+  const edited = partnerOf(fields);
+  let outdatedPairings = 0;
+  for (const pairing of pairingsWith(await reader.list(pairingsTable), profileId)) {
+    const [a, b] = await readPartners(reader, pairing);
+    if (isOutdated(pairing, pairing.profileAId === profileId ? [edited, b] : [a, edited]))
+      outdatedPairings++;
+  }
+  return clearsReading || outdatedPairings > 0 ? { clearsReading, outdatedPairings } : undefined;
+}
