@@ -41,7 +41,7 @@ test('the ganzhi turn on the day of 立春, and the lunar year at New Year', asy
 });
 
 test('a day that bars important matters says so', async () => {
-  await openApp('DayDetail', { date: '2026-05-02' });
+  await openApp('DayDetail', { date: '2027-10-03' });
   expectShown('Avoid important matters on this day.');
 });
 

@@ -4,10 +4,9 @@
  */
 import { LunarUtil } from 'lunar-javascript';
 
-import { clockText } from '../calendar/dates';
-import { type Branch, BRANCHES, ganzhiAt, ganzhiText, STEMS } from '../cycle';
-import { inCycle, keysOf, remembered, shared, tabulated } from '../util';
-import { CORRECTED_CELLS, MISPRINTS } from './corrections';
+import { ganzhiAt, ganzhiText, STEMS } from '../cycle';
+import { inCycle, keysOf, tabulated } from '../util';
+import { CELLS, hasRule, ruledIn } from './spirits';
 import {
   ALMANAC_ACTIVITIES,
   type AlmanacActivity,
@@ -18,20 +17,9 @@ import {
   DIRECTIONS,
   EVIL_DIRECTIONS,
   type EvilDirection,
-  HOUR_SPIRITS,
-  type HourSpirit,
   LUCKY_SPIRITS,
   type LuckySpirit,
 } from './vocabulary';
-
-export interface DoubleHourLuck {
-  readonly branch: Branch;
-  readonly lucky: boolean;
-  readonly spirit: HourSpirit;
-  /** `HH:MM`. 子 starts at 23:00 of the night before. */
-  readonly from: string;
-  readonly to: string;
-}
 
 /** What the month's branch and the day's pillar decide together. */
 export interface CellAlmanac {
@@ -46,18 +34,20 @@ export interface CellAlmanac {
 export interface PillarAlmanac {
   readonly evilDirection: EvilDirection;
   readonly directions: Readonly<Record<'joy' | 'wealth' | 'fortune', Direction>>;
-  readonly hours: readonly DoubleHourLuck[];
 }
 
-const NOTHING_AT_ALL = '诸事不宜';
-const NOTHING_ELSE = '馀事勿取';
+/** The library puts either of these under either list. */
+const CAUTIONS = ['诸事不宜', '馀事勿取'];
+
+/** Words that the library spells in an old way, and what they stand for. */
+const OLD_SPELLINGS = { 启钻: '啟攢', 安碓磑: '安碓磑' } as const;
 
 /** Reads the library's words as terms, each once. Its placeholders are no terms, so they drop out. */
 function reader<Term extends string>(
   table: Readonly<Record<Term, string>>,
-  misprints: Readonly<Record<string, NoInfer<Term>>> = {},
+  spellings: Readonly<Record<string, NoInfer<Term>>> = {},
 ): (words: readonly (string | undefined)[]) => Term[] {
-  const terms = new Map<string | undefined, Term>(Object.entries(misprints));
+  const terms = new Map<string | undefined, Term>(Object.entries(spellings));
   for (const term of keysOf(table)) terms.set(table[term], term);
   return (words) => {
     const found: Term[] = [];
@@ -69,85 +59,58 @@ function reader<Term extends string>(
   };
 }
 
-const readActivities = reader(ALMANAC_ACTIVITIES, MISPRINTS.activity);
-const readLucky = reader(LUCKY_SPIRITS, MISPRINTS.lucky);
-const readBaleful = reader(BALEFUL_SPIRITS, MISPRINTS.baleful);
-const readHourSpirits = reader(HOUR_SPIRITS);
+const readActivities = reader(ALMANAC_ACTIVITIES, OLD_SPELLINGS);
+const readLucky = reader(LUCKY_SPIRITS);
+const readBaleful = reader(BALEFUL_SPIRITS);
 const readDirections = reader(DIRECTIONS);
 const readEvilDirections = reader(EVIL_DIRECTIONS);
-
-const CELLS = 12 * 60;
-
-/** Cells are numbered by the places of the month and the day in the cycle of sixty. */
-export function cellOf(monthPlace: number, dayPlace: number): number {
-  return (monthPlace % 12) * 60 + dayPlace;
-}
 
 function pillarsOf(cell: number): [month: string, day: string] {
   return [ganzhiText(ganzhiAt(Math.floor(cell / 60))), ganzhiText(ganzhiAt(cell))];
 }
 
-/** A cell's 宜 alone, which is all that a search needs. */
-export const suitableIn = tabulated(CELLS, (cell) => {
-  const words = LunarUtil.getDayYi(...pillarsOf(cell));
+interface Listed {
+  readonly activities: readonly AlmanacActivity[];
+  readonly hasCaution: boolean;
+}
+
+function listed(words: readonly string[]): Listed {
   return {
     activities: Object.freeze(readActivities(words)),
-    forbidsAll: words.includes(NOTHING_AT_ALL),
-    forbidsOthers: words.includes(NOTHING_ELSE),
+    hasCaution: CAUTIONS.some((caution) => words.includes(caution)),
   };
-});
+}
 
-type Correction = (typeof CORRECTED_CELLS)[keyof typeof CORRECTED_CELLS];
+/** A cell's 宜 or 忌 alone, which is all that a search needs. */
+export const suitableIn = tabulated(CELLS, (cell) =>
+  listed(LunarUtil.getDayYi(...pillarsOf(cell))),
+);
+export const avoidedIn = tabulated(CELLS, (cell) => listed(LunarUtil.getDayJi(...pillarsOf(cell))));
 
-function corrected<Term extends LuckySpirit | BalefulSpirit>(
-  listed: Term[],
+/** The library's table was typed by hand, so it is trusted only for the spirits that have no rule. */
+function spiritsIn<Term extends string>(
+  cell: number,
   table: Readonly<Record<Term, string>>,
-  correction: Correction,
+  fromLibrary: readonly Term[],
 ): readonly Term[] {
-  if (!correction) return Object.freeze(listed);
-  const { drop = [], add = [] } = correction;
-  const missing = add.filter((term): term is Term => term in table);
-  return Object.freeze(
-    [...new Set([...listed, ...missing])].filter((term) => !drop.includes(term)),
-  );
+  const byRule = ruledIn(cell).filter((name): name is Term => name in table);
+  return Object.freeze(byRule.concat(fromLibrary.filter((name) => !hasRule(name))));
 }
 
 export const cellAlmanac = tabulated(CELLS, (cell): CellAlmanac => {
-  const monthIndex = Math.floor(cell / 60);
-  const [month, day] = pillarsOf(cell);
-  const { activities, forbidsAll, forbidsOthers } = suitableIn(cell);
-  const avoid = LunarUtil.getDayJi(month, day);
-  const isLimited = forbidsOthers || avoid.includes(NOTHING_ELSE) || avoid.includes(NOTHING_AT_ALL);
-  const isBarred = forbidsAll || (isLimited && activities.length === 0);
-
-  const { stem, branch } = ganzhiAt(cell);
-  const correction = CORRECTED_CELLS[`${inCycle(BRANCHES, monthIndex)}月${stem}${branch}`];
-  const lucky = readLucky(LunarUtil.getDayJiShen(monthIndex, day));
-  const baleful = readBaleful(LunarUtil.getDayXiongSha(monthIndex, day));
+  const month = Math.floor(cell / 60);
+  const [, day] = pillarsOf(cell);
+  const [suitable, avoid] = [suitableIn(cell), avoidedIn(cell)];
+  const caution = suitable.activities.length > 0 ? '餘事勿取' : '諸事不宜';
+  const lucky = readLucky(LunarUtil.getDayJiShen(month, day));
+  const baleful = readBaleful(LunarUtil.getDayXiongSha(month, day));
   return {
-    suitable: activities,
-    avoid: Object.freeze(readActivities(avoid)),
-    caution: isBarred ? '諸事不宜' : isLimited ? '餘事勿取' : null,
-    luckySpirits: corrected(lucky, LUCKY_SPIRITS, correction),
-    balefulSpirits: corrected(baleful, BALEFUL_SPIRITS, correction),
+    suitable: suitable.activities,
+    avoid: avoid.activities,
+    caution: suitable.hasCaution || avoid.hasCaution ? caution : null,
+    luckySpirits: spiritsIn(cell, LUCKY_SPIRITS, lucky),
+    balefulSpirits: spiritsIn(cell, BALEFUL_SPIRITS, baleful),
   };
-});
-
-const hoursOf = remembered((dayBranch: Branch): readonly DoubleHourLuck[] => {
-  const spirits = readHourSpirits(LunarUtil.TIAN_SHEN);
-  const offset = LunarUtil.ZHI_TIAN_SHEN_OFFSET[dayBranch] ?? 0;
-  return shared(
-    BRANCHES.map((branch, index) => {
-      const spirit = inCycle(spirits, index + offset);
-      return {
-        branch,
-        lucky: LunarUtil.TIAN_SHEN_TYPE[HOUR_SPIRITS[spirit]] === '黄道',
-        spirit,
-        from: clockText(index * 120 - 60),
-        to: clockText(index * 120 + 59),
-      };
-    }),
-  );
 });
 
 export const pillarAlmanac = tabulated(60, (dayPlace): PillarAlmanac => {
@@ -163,6 +126,5 @@ export const pillarAlmanac = tabulated(60, (dayPlace): PillarAlmanac => {
       wealth: direction(LunarUtil.POSITION_CAI),
       fortune: direction(LunarUtil.POSITION_FU_2),
     }),
-    hours: hoursOf(branch),
   };
 });

@@ -1,6 +1,13 @@
-export type { DoubleHourLuck } from './adapter';
-export { type DayAlmanac, dayAlmanac } from './dayAlmanac';
-export * from './goodDays';
-export * from './vocabulary';
+export * from './activities';
 export * from './birthYears';
+export * from './chooseDays';
+export { type DayAlmanac, dayAlmanac } from './dayAlmanac';
+export { DAY_TIES, type DayFactor, type DayFactorName, type DayTie, isMerit } from './factors';
+export { findGoodDays, MOST_SEARCH_DAYS } from './goodDays';
+export type { GoodHour } from './goodHours';
+export { type DoubleHourLuck, isYellowPath } from './hours';
+export { DAY_MARKS, type DayMark, dayMarks } from './marks';
+export { type Attendee, dayTies } from './party';
+export * from './printedDay';
 export * from './taiSui';
+export * from './vocabulary';
