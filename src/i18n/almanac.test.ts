@@ -1,8 +1,8 @@
 import { Converter } from 'opencc-js';
 
-import { ACTIVITIES, calendarDay, dayAlmanac, fromDayNumber } from '@/engine';
+import { calendarDay, dayAlmanac, fromDayNumber } from '@/engine';
 
-import { avoidText, clashText, searchActivities } from './almanac';
+import { avoidText, clashText } from './almanac';
 import { translator } from './instance';
 
 const [hant, hans, en] = ['zh-Hant', 'zh-Hans', 'en'].map(translator);
@@ -16,33 +16,6 @@ test('words the clash as an almanac does', () => {
 
 test('reads 諸事不宜 beside real activities as everything else', () => {
   expect(avoidText(en, dayAlmanac('2025-02-14'))).toBe('Everything else');
-});
-
-test.each(['訂婚', '订婚', ' 訂　婚 ', 'ENGAGED', 'ｅｎｇａｇｅ', '納采'])(
-  'finds 訂婚 first by %j',
-  (query) => {
-    expect(searchActivities(hans, query)[0]).toEqual({
-      activity: '訂婚',
-      label: '订婚',
-      detail: '订盟、纳采',
-    });
-  },
-);
-
-test.each([
-  ['wedding', '結婚'],
-  ['marriage', '結婚'],
-  ['move house', '搬家'],
-  ['启攒', '啟攢'],
-])('finds %s as %s', (query, activity) => {
-  expect(searchActivities(en, query)[0].activity).toBe(activity);
-});
-
-test('lists everything for no query, under distinct names, and nothing for nonsense', () => {
-  for (const t of [hant, hans, en]) {
-    expect(new Set(searchActivities(t, '').map(({ label }) => label)).size).toBe(ACTIVITIES.length);
-  }
-  expect(searchActivities(en, '(.*')).toEqual([]);
 });
 
 test('every word of all 720 cells is in each language and its script', () => {

@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen/Screen';
 import { Select } from '@/components/Select/Select';
 import { SolarDateField } from '@/components/SolarDateField/SolarDateField';
 import { type Activity, dateParts, MOST_SEARCH_DAYS } from '@/engine';
-import { searchActivities } from '@/i18n/almanac';
+import { searchActivities } from '@/i18n/activitySearch';
 import type { Translate } from '@/i18n/instance';
 import { useToday } from '@/state/today';
 

@@ -1,4 +1,18 @@
+import { activityMeanings } from './activityMeanings';
+import { day } from './day';
+import { factor, factorMeanings } from './factors';
+import { goodDays } from './goodDays';
 import { names } from './names';
+import { printed } from './printed';
+import { spiritMeanings } from './spiritMeanings';
 import { taiSui } from './taiSui';
 
-export const almanac = { ...names, taiSui };
+export const almanac = {
+  ...names,
+  ...printed,
+  factor,
+  meaning: { activity: activityMeanings, spirit: spiritMeanings, factor: factorMeanings },
+  day,
+  goodDays,
+  taiSui,
+};

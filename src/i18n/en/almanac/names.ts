@@ -147,7 +147,6 @@ const balefulSpirit = {
   陰道沖陽: 'Yin Path Clashes with Yang',
   陽錯陰沖: 'Yang Error with Yin Clash',
   陰陽交破: 'Yin and Yang Both Break',
-  四離: 'Four Partings',
   孤陽: 'Lone Yang',
   絕陰: 'Severed Yin',
   純陽: 'Pure Yang',
