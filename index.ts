@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
+import { keepOnDevice } from '@/services/offline';
 
 registerRootComponent(App);
+keepOnDevice();

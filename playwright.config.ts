@@ -25,6 +25,8 @@ export default defineConfig({
     timezoneId: 'Asia/Taipei',
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: chromiumOptions,
+    // A service worker would hide requests from the tests that hold or count them.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     actionTimeout: 15_000,
   },

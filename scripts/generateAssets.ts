@@ -25,10 +25,11 @@ interface IconSpec {
 }
 
 const ICONS: IconSpec[] = [
-  { file: 'icon', pixels: 1024, scale: 1, ground: tokens.color.page },
-  { file: 'adaptive', pixels: 1024, scale: 0.66 },
-  { file: 'monochrome', pixels: 1024, scale: 0.66, ink: '#FFFFFF' },
-  { file: 'favicon', pixels: 96, scale: 1.35 },
+  { file: 'assets/icons/icon', pixels: 1024, scale: 1, ground: tokens.color.page },
+  { file: 'assets/icons/adaptive', pixels: 1024, scale: 0.66 },
+  { file: 'assets/icons/monochrome', pixels: 1024, scale: 0.66, ink: '#FFFFFF' },
+  { file: 'assets/icons/favicon', pixels: 96, scale: 1.35 },
+  { file: 'public/icon', pixels: 512, scale: 1, ground: tokens.color.page },
 ];
 
 /** A leaf of a tear-off calendar, hung from four rings: one for each pillar. */
@@ -63,7 +64,7 @@ async function main(): Promise<void> {
   for (const icon of ICONS) {
     const page = await browser.newPage({ viewport: { width: icon.pixels, height: icon.pixels } });
     await page.setContent(style + drawIcon(icon));
-    await page.screenshot({ path: `assets/icons/${icon.file}.png`, omitBackground: !icon.ground });
+    await page.screenshot({ path: `${icon.file}.png`, omitBackground: !icon.ground });
   }
   await browser.close();
 }

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import manifest from '../package.json';
 import { bundleBackend } from './bundleBackend';
 import { replaceMapsWithLicences } from './licences';
+import { finishWeb } from './web/finish';
 
 const ROOT = join(__dirname, '..');
 const STAGE = join(ROOT, 'dist/package');
@@ -38,6 +39,7 @@ const imported = bundleBackend('server/bin.ts', join(STAGE, BIN));
 const dependencies = Object.fromEntries(imported.map((name) => [name, installedVersion(name)]));
 exportWeb();
 replaceMapsWithLicences(join(STAGE, 'web'));
+finishWeb(join(STAGE, 'web'));
 for (const [name, source] of Object.entries(DOCUMENTS)) {
   copyFileSync(join(ROOT, source), join(STAGE, name));
 }

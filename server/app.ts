@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import staticFiles from '@fastify/static';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -13,6 +13,7 @@ import { privacyRoutes } from './routes/privacy';
 import { purchaseRoutes } from './routes/purchases';
 import { reportRoutes } from './routes/reports';
 import { textRoutes } from './routes/texts';
+import { opensPage, serveWeb } from './web';
 
 const ROUTES = [
   healthRoutes,
@@ -25,6 +26,18 @@ const ROUTES = [
 
 /** A development server for the web build, on any port of the same machine. */
 const LOCAL_PAGE = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
+const SECURITY_HEADERS: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    directives: {
+      // A web export may be built for a backend at another address.
+      connectSrc: ["'self'", 'https:'],
+      // It would break the app over plain HTTP on a home network.
+      upgradeInsecureRequests: null,
+    },
+  },
+  strictTransportSecurity: { includeSubDomains: false },
+};
 
 /** How long a client may take to send its request. */
 const UPLOAD_MS = 30_000;
@@ -53,7 +66,8 @@ export async function buildApp(
   );
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendRefusal);
-  app.setNotFoundHandler(() => {
+  app.setNotFoundHandler((request, reply) => {
+    if (settings.WEB_DIR && opensPage(request)) return reply.sendFile('index.html');
     throw new Refusal('notFound');
   });
   // A connection kept alive after its last reply would hold up a shutdown for over a minute.
@@ -62,6 +76,7 @@ export async function buildApp(
   });
 
   await prepare?.(app);
+  await app.register(helmet, SECURITY_HEADERS);
   await app.register(cors, {
     origin: [LOCAL_PAGE, ...settings.ALLOWED_ORIGINS],
     exposedHeaders: ['retry-after'],
@@ -69,6 +84,6 @@ export async function buildApp(
   });
   const guards = await createGuards(app, settings);
   for (const routes of ROUTES) await app.register(routes, { parts, guards });
-  if (settings.WEB_DIR) await app.register(staticFiles, { root: settings.WEB_DIR });
+  if (settings.WEB_DIR) await serveWeb(app, settings.WEB_DIR);
   return app;
 }

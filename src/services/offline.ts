@@ -1,0 +1,2 @@
+/** A phone app is on the device already. */
+export function keepOnDevice(): void {}
