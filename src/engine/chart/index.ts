@@ -39,6 +39,7 @@ export { LUCK_PERIOD_COUNT, luckPeriodOn, YEARS_A_PERIOD } from './luck';
 export { precisionOf } from './moment';
 export { monthRulers, type NatalFacts, natalFacts } from './natalFacts';
 export { NAYIN, type Nayin, nayinElement } from './nayin';
+export { assumedPillars } from './notes';
 export { dayMasterOf, decadeOf, type Labelled, labelledPillars } from './pillars';
 export { fittingHours, fittingMonths, type PillarTexts } from './pillarTexts';
 export {

@@ -14,7 +14,7 @@ import { inCycle } from '../util';
 import { spanAt } from './clock';
 import { hourBranchAt, type Moment } from './moment';
 import { LATE_ZI_MINUTES, localMinutesAt, type Placing } from './placing';
-import type { ChartNote } from './types';
+import type { ChartCandidate, ChartNote, PillarName } from './types';
 
 export type EdgeNote = Extract<ChartNote, { isLikelier: boolean }>;
 
@@ -72,4 +72,25 @@ export function notesOf(moment: Moment, placing: Placing, edge?: EdgeNote): Char
     ...ofClock,
     dayNote(moment, placing),
   ].filter((note) => note !== undefined);
+}
+
+/** The pillars that the birth data does not settle, so that the chart has had to assume them. */
+export function assumedPillars({ notes, pillars }: ChartCandidate): PillarName[] {
+  const isUndecided = notes.some(({ kind }) => kind === 'termUncertain');
+  return notes.flatMap((note): PillarName[] => {
+    switch (note.kind) {
+      case 'termUncertain':
+        return note.term === '立春' ? ['year', 'month'] : ['month'];
+      case 'lateNight':
+        return isUndecided && !pillars[3] ? ['day'] : [];
+      case 'dayAssumed':
+        return ['day'];
+      case 'twoHours':
+        return ['hour'];
+      case 'repeatedTime':
+        return note.answer ? [] : ['hour'];
+      default:
+        return [];
+    }
+  });
 }

@@ -1,6 +1,21 @@
-import type { ExtraPillar, Nature, PillarName, Relation, Spirit, Stem } from '@/engine';
+import type {
+  Ages,
+  ColumnName,
+  Element,
+  ExtraPillar,
+  FlowEffect,
+  FlowJudgement,
+  HourChoice,
+  NatalFacts,
+  PillarName,
+  Relation,
+  Spirit,
+  Stem,
+} from '@/engine';
 
-export type PillarTopic = { readonly pillar: PillarName } & (
+import type { Explanation as AnyExplanation } from '../explanation';
+
+export type PillarTopic = { readonly pillar: PillarName | FlowJudgement } & (
   | {
       readonly kind: 'stem' | 'branch' | 'tenGod' | 'lifeStage' | 'selfSeat' | 'nayin' | 'voidPair';
     }
@@ -8,23 +23,47 @@ export type PillarTopic = { readonly pillar: PillarName } & (
   | { readonly kind: 'spirit'; readonly spirit: Spirit }
 );
 
+/** The label of a row, a column or a section. */
+export type Heading =
+  | PillarTopic['kind']
+  | ColumnName
+  | 'relation'
+  | 'extraPillar'
+  | 'effects'
+  | 'flowStars'
+  | 'shares'
+  | 'hours';
+
+/** A verdict on the whole chart. */
+export type Verdict =
+  | 'strength'
+  | 'roots'
+  | 'structure'
+  | 'favourable'
+  | 'unfavourable'
+  | 'doubt'
+  | 'climate'
+  | 'missing';
+
 /** Something on a chart that can be tapped. */
 export type Topic =
   | PillarTopic
+  | { readonly kind: Verdict }
   | { readonly kind: 'relation'; readonly relation: Relation }
   | { readonly kind: 'extraPillar'; readonly name: ExtraPillar }
-  | { readonly kind: 'structure' };
+  | { readonly kind: 'heading'; readonly heading: Heading }
+  | { readonly kind: 'flow'; readonly flow: FlowJudgement }
+  | { readonly kind: 'effect'; readonly effect: FlowEffect }
+  | { readonly kind: 'ruler' | 'sinceTerm' | 'animal'; readonly facts: NatalFacts }
+  | { readonly kind: 'ages'; readonly ages: Ages }
+  | { readonly kind: 'element' | 'custom'; readonly element: Element }
+  | { readonly kind: 'hourChoice'; readonly choice: HourChoice };
 
-export interface Explanation {
-  readonly title: string;
-  /** What kind of term it is, and where it stands. */
-  readonly context: string;
-  readonly meaning: string;
-  /** Why it stands here. A stem or branch to colour by its element is in brackets: `[巳]`. */
-  readonly reason: string;
-  readonly nature?: Nature;
-  /** Book and chapter, without a label. */
-  readonly source?: string;
-}
+/** On a chart, every term has its context and its reason. */
+export type Explanation = AnyExplanation & Required<Pick<AnyExplanation, 'context' | 'reason'>>;
 
 export type ExplanationBody = Omit<Explanation, 'context'>;
+
+export function columnOf(pillar: PillarTopic['pillar']): ColumnName {
+  return typeof pillar === 'string' ? pillar : pillar.label;
+}

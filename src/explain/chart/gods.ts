@@ -1,9 +1,9 @@
 import {
+  type ColumnName,
   elementOf,
   elementRelation,
   HIDDEN_STEMS,
   type Pillar,
-  type PillarName,
   polarityOf,
   type Stem,
   tenGodOf,
@@ -12,7 +12,7 @@ import {
 import { spelled } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 import type { ExplanationBody } from './explanation';
-import { elementName, listed, marked, placeName, sentences } from './phrases';
+import { elementName, marked, markedList, placeName, sentences } from './phrases';
 
 function quality(t: Translate, stem: Stem): string {
   const polarity = t(`terms.polarity.${polarityOf(stem)}`);
@@ -51,7 +51,7 @@ function compare(t: Translate, master: Stem, stem: Stem) {
 export function explainTenGod(
   t: Translate,
   master: Stem,
-  name: PillarName,
+  name: ColumnName,
   { stem, tenGod }: Pillar,
 ): ExplanationBody {
   const { stems, verdict } = compare(t, master, stem);
@@ -69,7 +69,7 @@ export function explainTenGod(
 export function explainHiddenStem(
   t: Translate,
   master: Stem,
-  name: PillarName,
+  name: ColumnName,
   { branch }: Pillar,
   stem: Stem,
 ): ExplanationBody {
@@ -80,10 +80,7 @@ export function explainHiddenStem(
     place: placeName(t, name, branch),
     branch: marked(t, branch),
     main: marked(t, hidden[0]),
-    stems: listed(
-      t,
-      hidden.map((each) => marked(t, each)),
-    ),
+    stems: markedList(t, hidden),
   };
   return {
     title: t('explain.reasons.phrase.pairTitle', {

@@ -1,6 +1,10 @@
+/** Only an explanation's `reason` holds marks. Every other text here is plain. */
+export { missingText } from './elements';
 export { explain } from './explain';
-export type { Explanation, Topic } from './explanation';
+export type { Explanation, Heading, Topic } from './explanation';
+export { climateText, doubtText, favourReason } from './favour';
+export { effectName, effectSeats } from './flows';
 export { type NoteText, noteText } from './notes';
 export { relationName } from './relations';
-export { strengthReason } from './verdicts';
+export { rootsText, strengthReason, strengthWorking } from './strength';
 export { luckKey, luckSummary, strengthSummary } from './summaries';

@@ -15,17 +15,51 @@ import {
 
 import { ganzhiName } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
-import { marked, placeName } from './phrases';
+import { assumed, marked, placeName, sentences } from './phrases';
 
-export function stemOrigin(
+const isLateZi = ({ notes }: ChartCandidate): boolean =>
+  notes.some(({ kind }) => kind === 'lateZi');
+
+/** Why a natal pillar has its stem or its branch, and whether that is only assumed. */
+export function natalOrigin(
   t: Translate,
   chart: ChartCandidate,
   name: PillarName,
   pillar: Ganzhi,
+  part: keyof Ganzhi,
 ): string {
-  if (name === 'year' || name === 'day') return cycleOrigin(t, name, pillar, 'stem');
+  const doubt = assumed(t, chart, name);
+  if (name === 'month' || name === 'hour') {
+    const origin =
+      part === 'stem' ? stemOrigin(t, chart, name, pillar) : branchOrigin(t, name, pillar);
+    return sentences(t, doubt, origin);
+  }
+  const origin = t(
+    `explain.reasons.origin.${name === 'day' && isLateZi(chart) ? 'lateZiDay' : name}`,
+    {
+      pillar: ganzhiName(t, pillar),
+      place: placeName(t, name, pillar[part]),
+      character: marked(t, pillar[part]),
+    },
+  );
+  return sentences(t, doubt, origin);
+}
+
+function stemOrigin(
+  t: Translate,
+  chart: ChartCandidate,
+  name: 'month' | 'hour',
+  pillar: Ganzhi,
+): string {
   const [year, , day] = chart.pillars;
   const isMonth = name === 'month';
+  if (!isMonth && isLateZi(chart)) {
+    return t('explain.reasons.origin.lateZiStem', {
+      leader: marked(t, ganzhiAt(placeOf(day) + 1).stem),
+      pillar: ganzhiName(t, pillar),
+      character: marked(t, pillar.stem),
+    });
+  }
   const sinceFirst = mod(
     BRANCHES.indexOf(pillar.branch) - BRANCHES.indexOf(isMonth ? '寅' : '子'),
     12,
@@ -38,8 +72,7 @@ export function stemOrigin(
   });
 }
 
-export function branchOrigin(t: Translate, name: PillarName, pillar: Ganzhi): string {
-  if (name === 'year' || name === 'day') return cycleOrigin(t, name, pillar, 'branch');
+function branchOrigin(t: Translate, name: 'month' | 'hour', pillar: Ganzhi): string {
   const character = marked(t, pillar.branch);
   const index = BRANCHES.indexOf(pillar.branch);
   if (name === 'hour') {
@@ -53,19 +86,6 @@ export function branchOrigin(t: Translate, name: PillarName, pillar: Ganzhi): st
     opens: jie(index),
     closes: jie(index + 1),
     character,
-  });
-}
-
-function cycleOrigin(
-  t: Translate,
-  name: 'year' | 'day',
-  pillar: Ganzhi,
-  part: keyof Ganzhi,
-): string {
-  return t(`explain.reasons.origin.${name}`, {
-    pillar: ganzhiName(t, pillar),
-    place: placeName(t, name, pillar[part]),
-    character: marked(t, pillar[part]),
   });
 }
 

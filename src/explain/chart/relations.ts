@@ -1,9 +1,9 @@
-import { PILLAR_NAMES, type Relation } from '@/engine';
+import { type ChartCandidate, judgementOf, PILLAR_NAMES, type Relation } from '@/engine';
 
 import { spelled } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 import type { ExplanationBody } from './explanation';
-import { listed, marked, placeName, sentences } from './phrases';
+import { listed, placed, sentences } from './phrases';
 
 /** 巳亥相沖, whatever the pillars are labelled by. */
 export function relationName(t: Translate, { kind, members, element }: Relation<unknown>): string {
@@ -21,14 +21,30 @@ export function relationPillars(t: Translate, { members }: Relation): string {
   );
 }
 
-export function explainRelation(t: Translate, relation: Relation): ExplanationBody {
-  const { kind, element } = relation;
-  const members = relation.members.map(({ label, character }) =>
-    t('explain.reasons.phrase.placed', {
-      place: placeName(t, label, character),
-      character: marked(t, character),
-    }),
-  );
+/** What a natal relation does to the strength. */
+function bearing(t: Translate, chart: ChartCandidate, relation: Relation): string | false {
+  const { kind, element, members } = relation;
+  const corrections = judgementOf(chart).working?.corrections ?? [];
+  if (element) {
+    const isCounted = corrections.some((one) => one.kind === 'set' && one.set.kind === kind);
+    return t(`explain.reasons.relation.${isCounted ? 'counted' : 'nominal'}`, {
+      element: t(`cycle.element.${element}`),
+    });
+  }
+  const halved = corrections
+    .flatMap((one) => (one.kind === 'clash' && kind === '六沖' ? one.branches : []))
+    .filter(({ pillar }) => members.some(({ label }) => label === pillar))
+    .map(({ pillar, branch }) => placed(t, pillar, branch));
+  return halved.length > 0 && t('explain.reasons.relation.halved', { members: listed(t, halved) });
+}
+
+export function explainRelation(
+  t: Translate,
+  chart: ChartCandidate,
+  relation: Relation,
+): ExplanationBody {
+  const { kind } = relation;
+  const members = relation.members.map(({ label, character }) => placed(t, label, character));
   return {
     title: relationName(t, relation),
     meaning: t(`explain.meanings.relation.${kind}`),
@@ -38,7 +54,7 @@ export function explainRelation(t: Translate, relation: Relation): ExplanationBo
         members: listed(t, members),
         kind: t(`terms.relation.${kind}`),
       }),
-      element && t('explain.reasons.relation.nominal', { element: t(`cycle.element.${element}`) }),
+      bearing(t, chart, relation),
     ),
   };
 }

@@ -1,10 +1,10 @@
 import {
   BRANCHES,
   type ChartCandidate,
+  type ColumnName,
   ganzhiText,
   lifeStageOf,
   nayinElement,
-  type PillarName,
   type Spirit,
   spiritNature,
   type SpiritReason,
@@ -14,8 +14,8 @@ import {
 
 import { ganzhiName, spelled } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
-import type { ExplanationBody } from './explanation';
-import { charactersOf, listed, marked, placeName } from './phrases';
+import { columnOf, type ExplanationBody, type PillarTopic } from './explanation';
+import { charactersOf, listed, marked, markedList, placeName, sentences } from './phrases';
 
 const SEASONS = ['寅卯辰', '巳午未', '申酉戌', '亥子丑'] as const;
 
@@ -39,12 +39,11 @@ function flankedText(t: Translate, { pillars }: ChartCandidate, hour: string): s
 function reasonText(
   t: Translate,
   chart: ChartCandidate,
-  name: PillarName,
+  name: ColumnName,
   reason: SpiritReason,
 ): string {
   if (reason.basis === 'stems') {
-    const stems = charactersOf(reason.stems).map((stem) => marked(t, stem));
-    return t('explain.reasons.star.stems', { stems: listed(t, stems) });
+    return t('explain.reasons.star.stems', { stems: markedList(t, charactersOf(reason.stems)) });
   }
   const { basis, key, column, matched, direction } = reason;
   const [year, , day] = chart.pillars;
@@ -105,13 +104,18 @@ function sourceText(t: Translate, spirit: Spirit): string | undefined {
 export function explainSpirit(
   t: Translate,
   chart: ChartCandidate,
-  name: PillarName,
+  at: PillarTopic['pillar'],
   spirit: Spirit,
 ): ExplanationBody {
-  const reason = spiritReason(chart, name, spirit);
+  const reason = spiritReason(chart, at, spirit);
+  const name = columnOf(at);
   return {
     title: t(`terms.spirit.${spirit}`),
-    meaning: t(`explain.meanings.spirit.${spirit}`),
+    meaning: sentences(
+      t,
+      t(`explain.meanings.spirit.${spirit}`),
+      at !== name && t('explain.flows.star', { name: t(`terms.pillar.${name}`) }),
+    ),
     // A pairing's snapshot may hold a chart that older rules built.
     reason: reason ? reasonText(t, chart, name, reason) : t('explain.reasons.star.absent'),
     nature: spiritNature(spirit),

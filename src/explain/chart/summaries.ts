@@ -1,6 +1,6 @@
-import type { ChartCandidate } from '@/engine';
+import { type Birth, type ChartCandidate, precisionOf } from '@/engine';
 
-import { solarDateText } from '@/i18n/dates';
+import { monthName, solarDateText } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 
 /** The strength and the structure, marked as provisional while the hour is unknown. */
@@ -18,11 +18,13 @@ export function luckSummary(t: Translate, { luck }: ChartCandidate): string {
   });
 }
 
-export function luckKey(
-  t: Translate,
-  { luck: { isApproximate, startDate } }: ChartCandidate,
-): string {
-  return t(isApproximate ? 'chart.luck.roughKey' : 'chart.luck.key', {
-    startDate: solarDateText(t, startDate),
+/** When luck starts: to the day only for a birth that is known to the minute. */
+export function luckKey(t: Translate, { luck, pillars }: ChartCandidate, birth?: Birth): string {
+  if (birth && precisionOf(birth) === 'minute') {
+    return t('explain.flows.luck.exact', { date: solarDateText(t, luck.startDate) });
+  }
+  return t(`explain.flows.luck.${pillars[3] ? 'rough' : 'noHour'}`, {
+    year: luck.startDate.slice(0, 4),
+    month: monthName(t, Number(luck.startDate.slice(5, 7))),
   });
 }

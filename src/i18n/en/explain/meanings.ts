@@ -195,9 +195,9 @@ export const meanings: Translation<typeof original> = {
       'The chart centres on expression and invention, and needs room to do things its own way.',
     建祿格: 'The month gives the Day Master a firm footing. It stands for making one’s own way.',
     月刃格:
-      'The Day Master peaks in this month. It stands for a strong will that does best with discipline.',
+      'A yang Day Master is at its Peak stage in this month. It stands for a strong will that does best with discipline.',
     月劫格:
-      'The month shares the Day Master’s element. It stands for quiet toughness that grows through teamwork and rivalry.',
+      'A yin Day Master is at its Peak stage in this month. It stands for quiet toughness that grows through teamwork and rivalry.',
     曲直格: 'Wood fills the chart. It stands for kindness and constant growth.',
     炎上格: 'Fire fills the chart. It stands for passion, openness and courtesy.',
     稼穡格: 'Earth fills the chart. It stands for honesty and patient cultivation.',

@@ -17,6 +17,18 @@ export const reasons: Translation<typeof original> = {
     monthPillar: 'month pillar',
     dayPillar: 'day pillar',
     hourPillar: 'hour pillar',
+    luckStem: 'luck stem',
+    luckBranch: 'luck branch',
+    luckPillar: 'luck pillar',
+    minorStem: 'minor luck stem',
+    minorBranch: 'minor luck branch',
+    minorPillar: 'minor luck pillar',
+    annualStem: 'annual stem',
+    annualBranch: 'annual branch',
+    annualPillar: 'annual pillar',
+    monthlyStem: 'monthly stem',
+    monthlyBranch: 'monthly branch',
+    monthlyPillar: 'monthly pillar',
   },
   phrase: {
     context: '{{kind}} · {{where}}',
@@ -25,6 +37,7 @@ export const reasons: Translation<typeof original> = {
     or: ' or ',
     sentences: '{{first}} {{second}}',
     placed: 'the {{place}} {{character}}',
+    seated: '{{place}} {{character}}',
     quality: '{{polarity}} {{element}}',
     stemTitle: '{{character}} ({{element}})',
     pairTitle: '{{term}}: {{detail}}',
@@ -46,6 +59,12 @@ export const reasons: Translation<typeof original> = {
       'A day with the stem {{leader}} opens with the hour {{first}}. Counting on to the hour of birth gives {{pillar}}, so the hour stem is {{character}}.',
     hourBranch:
       'The time used for the chart falls within {{from}}–{{to}}, so the hour branch is {{character}}.',
+    assumed:
+      'The time of birth does not settle this pillar, so what follows is this chart’s assumption.',
+    lateZiDay:
+      'By the Late Zi school, the day turns at midnight. The birth still falls in a {{pillar}} day, so the {{place}} is {{character}}.',
+    lateZiStem:
+      'The Late Zi hour takes its stem from the next day. That day has the stem {{leader}} and opens with the hour {{pillar}}, so the hour stem is {{character}}.',
   },
   god: {
     self: 'The day pillar’s stem is the Day Master. Here it is {{character}}, which is {{quality}}.',
@@ -71,8 +90,6 @@ export const reasons: Translation<typeof original> = {
   pillar: {
     nayin:
       'The sixty pillars share their nayin in pairs. {{first}} and {{second}} are {{nayin}}, and the {{place}} is {{pillar}}.',
-    voidMeaning:
-      'Ten stems meet twelve branches, so each run of ten pillars leaves two branches out. Every pillar has such a void pair, which is neither good nor bad in itself.',
     voidPair:
       'The {{place}} {{pillar}} is in the run of ten from {{decade}}, which does not reach {{first}} or {{second}}.',
     胎元: 'One step on from the month stem {{stem}} and three from the month branch {{month}} give {{pillar}}.',
@@ -128,11 +145,12 @@ export const reasons: Translation<typeof original> = {
   relation: {
     reason: 'This chart has {{members}}, and by tradition they meet in this relation.',
     nominal: 'The result is nominally {{element}}, but it does not change the element strengths.',
+    counted: 'With all three present, half of their points count as {{element}}.',
+    halved:
+      'The Day Master draws support from {{members}}, which a neighbour’s clash cuts by half.',
   },
   strength: {
     line: 'The Day Master {{master}} is {{state}} in the {{month}} month and {{roots}}; its support scores {{score}} out of 100, which counts as {{verdict}}.',
-    roots: 'is rooted in the {{places}}',
-    noRoots: 'has no root in any branch',
   },
   state: {
     旺: 'at its height',
@@ -143,15 +161,19 @@ export const reasons: Translation<typeof original> = {
   },
   structure: {
     dominant:
-      'The branches, the month’s among them, gather as {{element}} ({{branches}}). The Day Master {{master}} is strong, and nothing outside that set controls it.',
+      'The branches, the month’s among them, gather as {{element}} ({{branches}}). The Day Master {{master}} is strong, and no stem or other branch is itself of the element that controls it.',
     allEarth:
       'All four branches are Earth, the Day Master {{master}} is strong, and no stem controls it.',
     followed:
-      'The Day Master {{master}} scores only {{score}}, so it follows the largest force in the chart.',
+      'The Day Master {{master}} scores only {{score}}, and {{ground}}. So it follows the largest of Output, Wealth and Officer, which is {{rival}}.',
+    noRoot: 'has no root',
+    rootsTaken: 'a set has taken every root',
+    slightRoots: 'although slightly rooted, it is a yin stem that no other stem helps',
     overwhelming:
-      'Support for the Day Master {{master}} scores {{score}}, and no stem or branch is of its Wealth or Officer element.',
+      'Support for the Day Master {{master}} scores {{score}}, and no stem or branch is itself of its Wealth or Officer element.',
+    onlyHidden: 'The lesser hidden stems include {{stems}}, but those do not decide the structure.',
     transformed:
-      'The Day Master {{master}} combines with the adjacent {{stem}} as {{element}}. The month branch {{month}} supports this, and nothing rivals or controls it.',
+      'The Day Master {{master}} combines with the adjacent {{stem}} as {{element}}. The month branch {{month}} supports this, no stem rivals it, and no other stem or branch is itself of the element that controls {{element}}.',
     prosperity: 'The month branch {{month}} is the Stipend branch of the Day Master {{master}}.',
     blade: 'The month branch {{month}} is where the Day Master {{master}} reaches its Peak.',
     revealed:
@@ -159,7 +181,7 @@ export const reasons: Translation<typeof original> = {
     unrevealed:
       'Leaving aside the Day Master’s own element, no hidden stem of the month branch {{month}} shows among the stems, so the first is taken: {{stem}}. To the Day Master {{master}} it is {{god}}.',
     following:
-      'The Day Master is very weak and no branch supports it, so some would read the chart as {{name}}.',
+      'The Day Master scores only {{score}} and has little support, so some would read the chart as {{name}}.',
     provisional: 'The hour is unknown, so this is provisional.',
   },
   chapter: asWritten(SOURCE_CHAPTERS),

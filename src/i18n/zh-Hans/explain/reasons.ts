@@ -15,6 +15,18 @@ export const reasons: Translation<typeof original> = {
     monthPillar: '月柱',
     dayPillar: '日柱',
     hourPillar: '时柱',
+    luckStem: '大运天干',
+    luckBranch: '大运地支',
+    luckPillar: '大运',
+    minorStem: '小运天干',
+    minorBranch: '小运地支',
+    minorPillar: '小运',
+    annualStem: '流年天干',
+    annualBranch: '流年地支',
+    annualPillar: '流年',
+    monthlyStem: '流月天干',
+    monthlyBranch: '流月地支',
+    monthlyPillar: '流月',
   },
   phrase: {
     context: '{{kind}} · {{where}}',
@@ -23,6 +35,7 @@ export const reasons: Translation<typeof original> = {
     or: '、',
     sentences: '{{first}}{{second}}',
     placed: '{{place}} {{character}}',
+    seated: '{{place}}{{character}}',
     quality: '{{polarity}}{{element}}',
     stemTitle: '{{character}}{{element}}',
     pairTitle: '{{term}} {{detail}}',
@@ -41,6 +54,11 @@ export const reasons: Translation<typeof original> = {
     hourStem:
       '日干是 {{leader}} 的日子从{{first}}时起算，顺数到出生的时辰是{{pillar}}，所以时干是 {{character}}。',
     hourBranch: '排盘所用的时间落在 {{from}}–{{to}}，所以时支是 {{character}}。',
+    assumed: '出生时间还不足以确定这一柱，以下是这张命盘的假设。',
+    lateZiDay:
+      '依夜子时派，日柱到午夜才更换。出生时仍是{{pillar}}日，所以{{place}}是 {{character}}。',
+    lateZiStem:
+      '夜子时的时干依次日来排。次日的日干是 {{leader}}，从{{pillar}}时起算，所以时干是 {{character}}。',
   },
   god: {
     self: '日柱的天干就是日主，这张命盘是 {{character}}，属{{quality}}。',
@@ -65,8 +83,6 @@ export const reasons: Translation<typeof original> = {
   },
   pillar: {
     nayin: '六十甲子两两配一个纳音，{{first}}与{{second}}是{{nayin}}；{{place}}正是{{pillar}}。',
-    voidMeaning:
-      '十个天干配十二个地支，每一旬都有两个地支轮空，称为空亡。每一柱都有自己的一对，本身不分吉凶。',
     voidPair: '{{place}}{{pillar}}在{{decade}}旬，这一旬排不到 {{first}} 和 {{second}}。',
     胎元: '月干 {{stem}} 进一位，月支 {{month}} 进三位，得{{pillar}}。',
     palace:
@@ -114,11 +130,11 @@ export const reasons: Translation<typeof original> = {
   relation: {
     reason: '{{members}} 同时出现，构成{{kind}}。',
     nominal: '合成的五行名义上属{{element}}，但不计入五行强弱。',
+    counted: '三支到齐，各有一半的分数计入{{element}}。',
+    halved: '{{members}} 扶助日主，又被相邻的地支冲到，计算强弱时只算一半。',
   },
   strength: {
     line: '日主{{master}}生于{{month}}月，{{state}}，{{roots}}；扶助的力量得 {{score}} 分（满分 100），属{{verdict}}。',
-    roots: '在{{places}}有根',
-    noRoots: '地支无根',
   },
   state: {
     旺: '正当令',
@@ -129,18 +145,23 @@ export const reasons: Translation<typeof original> = {
   },
   structure: {
     dominant:
-      '地支会齐 {{branches}} 的{{element}}气，月支也在其中，日主 {{master}} 身强，又没有外来的官杀克制。',
+      '地支会齐 {{branches}} 的{{element}}气，月支也在其中。日主 {{master}} 身强，天干与其余地支的本气又都不是官杀。',
     allEarth: '四个地支都属土，日主 {{master}} 身强，天干又不见官杀。',
-    followed: '日主 {{master}} 只得 {{score}} 分，便顺从盘中最大的力量。',
-    overwhelming: '扶助日主 {{master}} 的力量得 {{score}} 分，天干地支又都不见财与官杀。',
+    followed:
+      '日主 {{master}} 只得 {{score}} 分，{{ground}}，便顺从食伤、财星、官杀中最大的{{rival}}。',
+    noRoot: '地支无根',
+    rootsTaken: '所有的根都被合化',
+    slightRoots: '虽有微根，但身为阴干，又没有别的天干相助',
+    overwhelming: '扶助日主 {{master}} 的力量得 {{score}} 分，天干与地支本气又都不是财或官杀。',
+    onlyHidden: '藏干里虽有 {{stems}}，但不是本气，不影响取格。',
     transformed:
-      '日主 {{master}} 与紧邻的 {{stem}} 相合化{{element}}，得月支 {{month}} 支持，又没有争合或克制。',
+      '日主 {{master}} 与紧邻的 {{stem}} 相合化{{element}}，得月支 {{month}} 支持，没有争合，其余天干与地支本气也不克{{element}}。',
     prosperity: '月支 {{month}} 正是日主 {{master}} 的禄。',
     blade: '月支 {{month}} 正是日主 {{master}} 的帝旺之地。',
     revealed: '月支 {{month}} 所藏的 {{stem}} 透出天干，它是日主 {{master}} 的{{god}}，依此取格。',
     unrevealed:
       '月支 {{month}} 的藏干除去日主的同类后，都没有透出天干，便取排在最前的 {{stem}}；它是日主 {{master}} 的{{god}}。',
-    following: '日主很弱，地支又无生扶，也有人会看作{{name}}。',
+    following: '日主只得 {{score}} 分，得到的扶助很少，也有人会看作{{name}}。',
     provisional: '因时辰不详，这是暂定的结果。',
   },
   chapter: {

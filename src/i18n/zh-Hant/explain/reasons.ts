@@ -17,6 +17,18 @@ export const reasons = {
     monthPillar: '月柱',
     dayPillar: '日柱',
     hourPillar: '時柱',
+    luckStem: '大運天干',
+    luckBranch: '大運地支',
+    luckPillar: '大運',
+    minorStem: '小運天干',
+    minorBranch: '小運地支',
+    minorPillar: '小運',
+    annualStem: '流年天干',
+    annualBranch: '流年地支',
+    annualPillar: '流年',
+    monthlyStem: '流月天干',
+    monthlyBranch: '流月地支',
+    monthlyPillar: '流月',
   },
   phrase: {
     context: '{{kind}} · {{where}}',
@@ -25,6 +37,7 @@ export const reasons = {
     or: '、',
     sentences: '{{first}}{{second}}',
     placed: '{{place}} {{character}}',
+    seated: '{{place}}{{character}}',
     quality: '{{polarity}}{{element}}',
     stemTitle: '{{character}}{{element}}',
     pairTitle: '{{term}} {{detail}}',
@@ -43,6 +56,11 @@ export const reasons = {
     hourStem:
       '日干是 {{leader}} 的日子從{{first}}時起算，順數到出生的時辰是{{pillar}}，所以時干是 {{character}}。',
     hourBranch: '排盤所用的時間落在 {{from}}–{{to}}，所以時支是 {{character}}。',
+    assumed: '出生時間還不足以確定這一柱，以下是這張命盤的假設。',
+    lateZiDay:
+      '依夜子時派，日柱到午夜才更換。出生時仍是{{pillar}}日，所以{{place}}是 {{character}}。',
+    lateZiStem:
+      '夜子時的時干依次日來排。次日的日干是 {{leader}}，從{{pillar}}時起算，所以時干是 {{character}}。',
   },
   god: {
     self: '日柱的天干就是日主，這張命盤是 {{character}}，屬{{quality}}。',
@@ -67,8 +85,6 @@ export const reasons = {
   },
   pillar: {
     nayin: '六十甲子兩兩配一個納音，{{first}}與{{second}}是{{nayin}}；{{place}}正是{{pillar}}。',
-    voidMeaning:
-      '十個天干配十二個地支，每一旬都有兩個地支輪空，稱為空亡。每一柱都有自己的一對，本身不分吉凶。',
     voidPair: '{{place}}{{pillar}}在{{decade}}旬，這一旬排不到 {{first}} 和 {{second}}。',
     胎元: '月干 {{stem}} 進一位，月支 {{month}} 進三位，得{{pillar}}。',
     palace:
@@ -116,11 +132,11 @@ export const reasons = {
   relation: {
     reason: '{{members}} 同時出現，構成{{kind}}。',
     nominal: '合成的五行名義上屬{{element}}，但不計入五行強弱。',
+    counted: '三支到齊，各有一半的分數計入{{element}}。',
+    halved: '{{members}} 扶助日主，又被相鄰的地支沖到，計算強弱時只算一半。',
   },
   strength: {
     line: '日主{{master}}生於{{month}}月，{{state}}，{{roots}}；扶助的力量得 {{score}} 分（滿分 100），屬{{verdict}}。',
-    roots: '在{{places}}有根',
-    noRoots: '地支無根',
   },
   state: {
     旺: '正當令',
@@ -131,18 +147,23 @@ export const reasons = {
   },
   structure: {
     dominant:
-      '地支會齊 {{branches}} 的{{element}}氣，月支也在其中，日主 {{master}} 身強，又沒有外來的官殺剋制。',
+      '地支會齊 {{branches}} 的{{element}}氣，月支也在其中。日主 {{master}} 身強，天干與其餘地支的本氣又都不是官殺。',
     allEarth: '四個地支都屬土，日主 {{master}} 身強，天干又不見官殺。',
-    followed: '日主 {{master}} 只得 {{score}} 分，便順從盤中最大的力量。',
-    overwhelming: '扶助日主 {{master}} 的力量得 {{score}} 分，天干地支又都不見財與官殺。',
+    followed:
+      '日主 {{master}} 只得 {{score}} 分，{{ground}}，便順從食傷、財星、官殺中最大的{{rival}}。',
+    noRoot: '地支無根',
+    rootsTaken: '所有的根都被合化',
+    slightRoots: '雖有微根，但身為陰干，又沒有別的天干相助',
+    overwhelming: '扶助日主 {{master}} 的力量得 {{score}} 分，天干與地支本氣又都不是財或官殺。',
+    onlyHidden: '藏干裡雖有 {{stems}}，但不是本氣，不影響取格。',
     transformed:
-      '日主 {{master}} 與緊鄰的 {{stem}} 相合化{{element}}，得月支 {{month}} 支持，又沒有爭合或剋制。',
+      '日主 {{master}} 與緊鄰的 {{stem}} 相合化{{element}}，得月支 {{month}} 支持，沒有爭合，其餘天干與地支本氣也不剋{{element}}。',
     prosperity: '月支 {{month}} 正是日主 {{master}} 的祿。',
     blade: '月支 {{month}} 正是日主 {{master}} 的帝旺之地。',
     revealed: '月支 {{month}} 所藏的 {{stem}} 透出天干，它是日主 {{master}} 的{{god}}，依此取格。',
     unrevealed:
       '月支 {{month}} 的藏干除去日主的同類後，都沒有透出天干，便取排在最前的 {{stem}}；它是日主 {{master}} 的{{god}}。',
-    following: '日主很弱，地支又無生扶，也有人會看作{{name}}。',
+    following: '日主只得 {{score}} 分，得到的扶助很少，也有人會看作{{name}}。',
     provisional: '因時辰不詳，這是暫定的結果。',
   },
   chapter: asWritten(SOURCE_CHAPTERS),
