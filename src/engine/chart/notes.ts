@@ -88,7 +88,8 @@ export function assumedPillars({ notes, pillars }: ChartCandidate): PillarName[]
       case 'twoHours':
         return ['hour'];
       case 'repeatedTime':
-        return note.answer ? [] : ['hour'];
+        // The two readings are an hour apart, and a 時辰 opens on each odd hour.
+        return !note.answer && Number(note.clock.slice(0, 2)) % 2 === 1 ? ['hour'] : [];
       default:
         return [];
     }

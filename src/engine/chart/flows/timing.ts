@@ -94,6 +94,12 @@ export function palaceEffect(
   return strongestEffect(chart, flow, palace ? [palace] : NEAREST_FIRST);
 }
 
+/** The role that stands for a matter, if one does. */
+export function matterRole(matter: Matter, gender: Gender): Role | undefined {
+  const { role }: Trigger = TRIGGERS[matter];
+  return typeof role === 'function' ? role(gender) : role;
+}
+
 export function signsOf(
   chart: ChartCandidate,
   gender: Gender,
@@ -101,7 +107,7 @@ export function signsOf(
   flow: AnyFlow,
 ): Signs {
   const trigger: Trigger = TRIGGERS[matter];
-  const role = typeof trigger.role === 'function' ? trigger.role(gender) : trigger.role;
+  const role = matterRole(matter, gender);
   const gods = [...new Set([flow.stem, HIDDEN_STEMS[flow.branch][0]])]
     .filter((stem) => roleOf(chart, elementOf(stem)) === role)
     .map((stem) => tenGodOf(dayMasterOf(chart), stem));

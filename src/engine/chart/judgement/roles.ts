@@ -63,6 +63,16 @@ export function childRole(gender: Gender): Role {
   return gender === 'M' ? 'officer' : 'output';
 }
 
+const KIN_ROLES = { mother: 'resource', father: 'wealth', sibling: 'peer' } as const;
+
+export type Kin = keyof typeof KIN_ROLES | 'spouse' | 'child';
+
+/** 六親: the role that stands for a relative. */
+export function kinRole(kin: Kin, gender: Gender): Role {
+  if (kin === 'spouse') return spouseRole(gender);
+  return kin === 'child' ? childRole(gender) : KIN_ROLES[kin];
+}
+
 /** Per cent. */
 export function shareOf(chart: ChartCandidate, element: Element): number {
   return chart.elementStrength[ELEMENT_KEYS[element]];
