@@ -1,6 +1,7 @@
 export type EngineErrorCode =
   | 'notADate'
   | 'noSuchSolarDate'
+  | 'noSuchDayInMonth'
   | 'outOfRange'
   | 'noSuchLunarDate'
   | 'noLeapMonthInYear'

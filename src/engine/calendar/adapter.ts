@@ -5,10 +5,11 @@
 import { ShouXingUtil } from 'lunar-javascript';
 
 import { remembered } from '../util';
-import { SECONDS_A_DAY } from './dates';
+import { SECONDS_A_DAY, UTC_PLUS_8 } from './dates';
 
 /** The library counts days from noon on 2000-01-01. */
 const DAY_OF_J2000 = 10_957;
+const DAYS_A_CENTURY = 36_525;
 /** The library counts the Sun's longitude from 春分 1999, in steps of 15°. */
 const TERM_AT_LONGITUDE_ZERO = 1999 * 24 + 5;
 
@@ -36,20 +37,45 @@ export const termDay = remembered(
     Math.floor(ShouXingUtil.qiHigh(longitudeOf(termNumber)) + 0.5) + DAY_OF_J2000,
 );
 
-/** A term's day in the calendars issued at the time, which is what placed their leap months. */
-export function issuedTermDay(termNumber: number): number {
-  const near = MEAN_TERM.day + (termNumber - MEAN_TERM.number) * MEAN_TERM.days;
-  return ShouXingUtil.calcQi(near) + DAY_OF_J2000;
+/** The days on which one meridian's clock sees the events that make the lunar months. */
+export interface Sky {
+  /** Moons are numbered from that of 2000-01-07. */
+  newMoonDay: (moon: number) => number;
+  /** The number of the last new moon on or before a day. */
+  moonOfDay: (dayNumber: number) => number;
+  qiDay: (termNumber: number) => number;
 }
 
-/** The day of a new moon. Moons are numbered from that of 2000-01-07. */
-export const newMoonDay = remembered(
-  (moon: number): number =>
-    ShouXingUtil.calcShuo(MEAN_MOON.first + moon * MEAN_MOON.days) + DAY_OF_J2000,
+function skyOf(dayOfMoon: Sky['newMoonDay'], qiDay: Sky['qiDay']): Sky {
+  const dayOf = remembered(dayOfMoon);
+  return {
+    newMoonDay: dayOf,
+    moonOfDay(dayNumber) {
+      const nearest = Math.round((dayNumber - DAY_OF_J2000 - MEAN_MOON.first) / MEAN_MOON.days);
+      return dayOf(nearest) <= dayNumber ? nearest : nearest - 1;
+    },
+    qiDay,
+  };
+}
+
+/** As in the calendars issued at the time, which is what placed their leap months. */
+export const CHINESE_SKY = skyOf(
+  (moon) => ShouXingUtil.calcShuo(MEAN_MOON.first + moon * MEAN_MOON.days) + DAY_OF_J2000,
+  (termNumber) => {
+    const near = MEAN_TERM.day + (termNumber - MEAN_TERM.number) * MEAN_TERM.days;
+    return ShouXingUtil.calcQi(near) + DAY_OF_J2000;
+  },
 );
 
-/** The number of the last new moon on or before a day. */
-export function moonOfDay(dayNumber: number): number {
-  const nearest = Math.round((dayNumber - DAY_OF_J2000 - MEAN_MOON.first) / MEAN_MOON.days);
-  return newMoonDay(nearest) <= dayNumber ? nearest : nearest - 1;
-}
+export const { newMoonDay, moonOfDay } = CHINESE_SKY;
+
+const UTC_PLUS_9 = 9 * 3600;
+
+export const JAPANESE_SKY = skyOf(
+  (moon) => {
+    const dynamical = ShouXingUtil.msaLonT(2 * Math.PI * moon) * DAYS_A_CENTURY;
+    const universal = dynamical - ShouXingUtil.dtT(dynamical);
+    return Math.floor(universal + UTC_PLUS_9 / SECONDS_A_DAY + 0.5) + DAY_OF_J2000;
+  },
+  (termNumber) => Math.floor((termSeconds(termNumber) + UTC_PLUS_9 - UTC_PLUS_8) / SECONDS_A_DAY),
+);

@@ -68,6 +68,18 @@ export function fromDayNumber(dayNumber: number): IsoDate {
   return isoDate(partsOfDay(dayNumber));
 }
 
+/** The date so many days on or back, held within the supported range. */
+export function daysLater(date: IsoDate, count: number): IsoDate {
+  const later = Math.min(toDayNumber(date) + count, toDayNumber(LAST_DATE));
+  return fromDayNumber(Math.max(later, toDayNumber(FIRST_DATE)));
+}
+
+/** Every date from one to another, both counted. */
+export function datesFrom(from: IsoDate, to: IsoDate): IsoDate[] {
+  const first = toDayNumber(from);
+  return Array.from({ length: toDayNumber(to) - first + 1 }, (_, n) => fromDayNumber(first + n));
+}
+
 /** Sunday is 0. */
 export function weekdayOf(dayNumber: number): number {
   return mod(dayNumber + 4, 7);

@@ -91,3 +91,9 @@ test('the ganzhi turn on the day of 立春, whose time is given', () => {
   });
   expect(calendarDay('1900-01-01')).toMatchObject({ term: { name: '冬至' }, dayOfTerm: 11 });
 });
+
+test('a week can begin on Monday', () => {
+  const ends = (year, month) => [0, -1].map((place) => monthGrid(year, month, 1).at(place).date);
+  expect(ends(2027, 2)).toEqual(['2027-02-01', '2027-02-28']);
+  expect(ends(2027, 8)).toEqual(['2027-07-26', '2027-09-05']);
+});

@@ -1,6 +1,6 @@
 import { dayPlace, type Ganzhi, ganzhiAt, yearPlace } from '../cycle';
 import { EngineError } from '../errors';
-import { inCycle, twoDigits } from '../util';
+import { inCycle, mod, twoDigits } from '../util';
 import { termDay } from './adapter';
 import {
   checkYear,
@@ -12,6 +12,7 @@ import {
   isWeekend,
   LAST_YEAR,
   partsOfDay,
+  toDayNumber,
   weekdayOf,
 } from './dates';
 import { type LunarDate, lunarOfDay } from './lunar';
@@ -69,6 +70,11 @@ export function calendarDay(date: IsoDate): CalendarDay {
   };
 }
 
+/** The solar term that begins on a date. */
+export function termOn(date: IsoDate): SolarTerm | null {
+  return runOfDays(toDayNumber(date), 1, true)[0]?.term ?? null;
+}
+
 /** `count` days of one Gregorian month, from `first` on. Days outside the range are null. */
 function runOfDays(first: number, count: number, isInMonth: boolean): (GridDay | null)[] {
   if (count === 0) return [];
@@ -94,17 +100,17 @@ function runOfDays(first: number, count: number, isInMonth: boolean): (GridDay |
   return days;
 }
 
-/** A month as whole weeks from Sunday, day by day. The days before 1900 and after 2100 are null. */
-export function monthGrid(year: number, month: number): (GridDay | null)[] {
+/** A month as whole weeks, from Sunday by default. The days before 1900 and after 2100 are null. */
+export function monthGrid(year: number, month: number, firstWeekday = 0): (GridDay | null)[] {
   checkYear(year);
   if (!Number.isInteger(month) || month < 1 || month > 12) {
     throw new EngineError('noSuchSolarDate', { year, month, day: 1 });
   }
   const first = dayNumberOf(year, month, 1);
   const length = daysInMonth(year, month);
-  const before = weekdayOf(first);
+  const before = mod(weekdayOf(first) - firstWeekday, 7);
   return runOfDays(first - before, before, false).concat(
     runOfDays(first, length, true),
-    runOfDays(first + length, 6 - weekdayOf(first + length - 1), false),
+    runOfDays(first + length, mod(-before - length, 7), false),
   );
 }

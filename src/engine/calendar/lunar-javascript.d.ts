@@ -10,6 +10,10 @@ declare module 'lunar-javascript' {
     calcQi(near: number): number;
     /** The day of the nearest new moon, likewise. */
     calcShuo(near: number): number;
+    /** When the Moon is so far ahead of the Sun, in centuries of dynamical time from J2000. */
+    msaLonT(elongation: number): number;
+    /** By how many days dynamical time is ahead of universal time. */
+    dtT(days: number): number;
   };
 
   /** Words are in Simplified Chinese. Lists by stem, and the hour spirits, start at index 1. */

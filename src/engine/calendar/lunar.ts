@@ -1,5 +1,4 @@
 import { EngineError } from '../errors';
-import { moonOfDay } from './adapter';
 import {
   checkYear,
   dateParts,
@@ -9,7 +8,7 @@ import {
   isoDate,
   partsOfDay,
 } from './dates';
-import { type LunarMonth, monthOfMoon, monthsAround } from './months';
+import { type LunarMonth, monthOfDay, monthsAround } from './months';
 
 export interface LunarDate {
   lunarYear: number;
@@ -23,7 +22,7 @@ export const FIRST_LUNAR_YEAR = FIRST_YEAR - 1;
 
 /** The lunar date of a day of the Gregorian `year`. */
 export function lunarOfDay(dayNumber: number, year: number): LunarDate {
-  const { lunarYear, lunarMonth, isLeapMonth, firstDay } = monthOfMoon(moonOfDay(dayNumber), year);
+  const { lunarYear, lunarMonth, isLeapMonth, firstDay } = monthOfDay(dayNumber, year);
   return { lunarYear, lunarMonth, lunarDay: dayNumber - firstDay + 1, isLeapMonth };
 }
 
@@ -59,4 +58,9 @@ export function toSolar(date: LunarDate): IsoDate {
   const parts = partsOfDay(dayOfLunar(date));
   checkYear(parts.year);
   return isoDate(parts);
+}
+
+/** 初一 and 十五, the days of the new and the full moon. */
+export function isMoonDay({ lunarDay }: LunarDate): boolean {
+  return lunarDay === 1 || lunarDay === 15;
 }

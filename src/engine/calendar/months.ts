@@ -3,7 +3,7 @@
  * between two of those, the first that holds no 中氣 is a leap month.
  */
 import { remembered, shared } from '../util';
-import { issuedTermDay, moonOfDay, newMoonDay } from './adapter';
+import { CHINESE_SKY, type Sky } from './adapter';
 
 export interface LunarMonth {
   readonly lunarYear: number;
@@ -14,41 +14,54 @@ export interface LunarMonth {
   readonly days: number;
 }
 
+interface LunarCalendar {
+  /** The month in which a day of the Gregorian `year` lies. */
+  monthOfDay: (dayNumber: number, year: number) => LunarMonth;
+  /** Fifteen months from the previous year's month 11: all of the lunar and the Gregorian `year`. */
+  monthsAround: (year: number) => readonly LunarMonth[];
+}
+
 function solsticeOf(year: number): number {
   return year * 24 + 23;
 }
 
-/** The moon that opens a year's month 11. */
-const eleventhMoon = remembered((year: number) => moonOfDay(issuedTermDay(solsticeOf(year))));
+export function lunarCalendarUnder({ newMoonDay, moonOfDay, qiDay }: Sky): LunarCalendar {
+  /** The moon that opens a year's month 11. */
+  const eleventhMoon = remembered((year: number) => moonOfDay(qiDay(solsticeOf(year))));
 
-/** How many moons after a year's month 11 the next leap month comes, if it comes within a year. */
-const leapAfter = remembered((year: number): number => {
-  const first = eleventhMoon(year);
-  if (eleventhMoon(year + 1) - first === 12) return Infinity;
-  let count = 1;
-  while (issuedTermDay(solsticeOf(year) + 2 * count) < newMoonDay(first + count + 1)) count += 1;
-  return count;
-});
+  /** How many moons after a year's month 11 the next leap month comes, if it comes within a year. */
+  const leapAfter = remembered((year: number): number => {
+    const first = eleventhMoon(year);
+    if (eleventhMoon(year + 1) - first === 12) return Infinity;
+    let count = 1;
+    while (qiDay(solsticeOf(year) + 2 * count) < newMoonDay(first + count + 1)) count += 1;
+    return count;
+  });
 
-/** The month that a new moon opens. It lies in the Gregorian `solarYear`, or just beside it. */
-export function monthOfMoon(moon: number, solarYear: number): LunarMonth {
-  const firstDay = newMoonDay(moon);
-  const year = moon >= eleventhMoon(solarYear) ? solarYear : solarYear - 1;
-  const count = moon - eleventhMoon(year);
-  const leap = leapAfter(year);
-  const number = 11 + (count < leap ? count : count - 1);
+  /** The month that a new moon opens. It lies in the Gregorian `solarYear`, or just beside it. */
+  function monthOfMoon(moon: number, solarYear: number): LunarMonth {
+    const firstDay = newMoonDay(moon);
+    const year = moon >= eleventhMoon(solarYear) ? solarYear : solarYear - 1;
+    const count = moon - eleventhMoon(year);
+    const leap = leapAfter(year);
+    const number = 11 + (count < leap ? count : count - 1);
+    return {
+      lunarYear: number > 12 ? year + 1 : year,
+      lunarMonth: number > 12 ? number - 12 : number,
+      isLeapMonth: count === leap,
+      firstDay,
+      days: newMoonDay(moon + 1) - firstDay,
+    };
+  }
+
   return {
-    lunarYear: number > 12 ? year + 1 : year,
-    lunarMonth: number > 12 ? number - 12 : number,
-    isLeapMonth: count === leap,
-    firstDay,
-    days: newMoonDay(moon + 1) - firstDay,
+    monthOfDay: (dayNumber, year) => monthOfMoon(moonOfDay(dayNumber), year),
+    monthsAround: remembered((year: number) =>
+      shared(
+        Array.from({ length: 15 }, (_, count) => monthOfMoon(eleventhMoon(year - 1) + count, year)),
+      ),
+    ),
   };
 }
 
-/** Fifteen months from the previous year's month 11: all of the lunar and the Gregorian `year`. */
-export const monthsAround = remembered((year: number): readonly LunarMonth[] =>
-  shared(
-    Array.from({ length: 15 }, (_, count) => monthOfMoon(eleventhMoon(year - 1) + count, year)),
-  ),
-);
+export const { monthOfDay, monthsAround } = lunarCalendarUnder(CHINESE_SKY);

@@ -5,6 +5,7 @@ export const errors: Translation<typeof original> = {
   engine: {
     notADate: 'That is not a date. Give the year, month and day.',
     noSuchSolarDate: 'Month {{month}} of {{year}} has no day {{day}}.',
+    noSuchDayInMonth: 'Month {{month}} never has a day {{day}}.',
     outOfRange: 'Only the Gregorian years 1900 to 2100 are supported.',
     noSuchLunarDate: 'Lunar months run from 1 to 12, and days from 1 to 30.',
     noLeapMonthInYear: 'Lunar {{year}} has no leap month.',

@@ -5,6 +5,7 @@ export const errors: Translation<typeof original> = {
   engine: {
     notADate: '无法识别这个日期，请按年、月、日输入。',
     noSuchSolarDate: '没有 {{year}} 年 {{month}} 月 {{day}} 日这一天。',
+    noSuchDayInMonth: '{{month}} 月没有 {{day}} 日。',
     outOfRange: '仅支持公历 1900 年至 2100 年。',
     noSuchLunarDate: '农历月份是 1 到 12，日期是 1 到 30。',
     noLeapMonthInYear: '农历 {{year}} 年没有闰月。',

@@ -4,6 +4,7 @@ export const errors = {
   engine: {
     notADate: '無法辨識這個日期，請依年、月、日輸入。',
     noSuchSolarDate: '沒有 {{year}} 年 {{month}} 月 {{day}} 日這一天。',
+    noSuchDayInMonth: '{{month}} 月沒有 {{day}} 日。',
     outOfRange: '僅支援國曆 1900 年至 2100 年。',
     noSuchLunarDate: '農曆月份是 1 到 12，日期是 1 到 30。',
     noLeapMonthInYear: '農曆 {{year}} 年沒有閏月。',
