@@ -1,27 +1,47 @@
-import { type Holiday, type HolidayName, type Region, standingOf } from '@/engine';
+import { describeRegion, type Holiday, type Region, standingOf, type WorshipDay } from '@/engine';
 
 import { type Translate, wordLists } from './instance';
 
-function isKnown(name: string): name is HolidayName {
-  return Object.hasOwn(wordLists['zh-Hant'].holidays.name, name);
+/** In full, and for a cell. */
+export interface Names {
+  full: string;
+  short: string;
 }
 
-/** A row's name in full and for a cell. A name that the app does not know stays as it came. */
-export function holidayNames(t: Translate, { name }: Holiday): { full: string; short: string } {
-  const [full = name, short = full] = isKnown(name) ? t(`holidays.name.${name}`).split('|') : [];
+function namesIn(words: string): Names {
+  const [full = words, short = full] = words.split('|');
   return { full, short };
 }
 
-/** A Japanese holiday's own name, where it differs from the one shown. */
-export function japaneseName(t: Translate, row: Holiday): string | undefined {
-  return row.region === 'JP' && row.name !== holidayNames(t, row).full ? row.name : undefined;
+/** What a region says under a key that only some regions have. */
+function ownWords(t: Translate, region: Region, key: string, slots = {}): string | undefined {
+  const path: string = `holidays.region.${region}.${key}`;
+  return t(path, { replace: slots, defaultValue: '' }) || undefined;
+}
+
+/** A name that the app does not know stays as it came. */
+export function holidayNames(t: Translate, { region, name, kind }: Holiday): Names {
+  const path: string = `holidays.name.${region}.${name}`;
+  const names = Object.hasOwn(wordLists['zh-Hant'].holidays.name[region], name)
+    ? namesIn(t(path, { defaultValue: name }))
+    : { full: name, short: name };
+  const workday = kind === 'makeupWork' && ownWords(t, region, 'workday', { name: names.full });
+  return workday ? { ...names, full: workday } : names;
+}
+
+export function worshipNames(t: Translate, day: WorshipDay): Names {
+  return namesIn(t(`holidays.worship.${day}`));
+}
+
+/** A foreign holiday's own name, where it differs from the one shown. */
+export function originalName(t: Translate, row: Holiday): string | undefined {
+  const isForeign = describeRegion(row.region).nameLanguage !== undefined;
+  return isForeign && row.name !== holidayNames(t, row).full ? row.name : undefined;
 }
 
 /** What kind of day a row makes. */
 export function holidayKindText(t: Translate, { region, kind }: Holiday): string {
-  return region === 'JP' && (kind === 'substitute' || kind === 'bridge')
-    ? t(`holidays.japanKind.${kind}`)
-    : t(`holidays.kind.${kind}`);
+  return ownWords(t, region, `kind.${kind}`) ?? t(`holidays.kind.${kind}`);
 }
 
 /** What a reader should know about a region's year, if its days off are not the announced ones. */
@@ -30,8 +50,8 @@ export function holidayYearNotice(
   { region, year, rows }: { region: Region; year: number; rows: readonly Holiday[] },
 ): string | undefined {
   const standing = standingOf(rows);
-  if (region === 'CN' || standing === 'official') return undefined;
+  if (standing === 'official') return undefined;
   return standing === 'unlisted'
-    ? t(`holidays.unlisted.${region}`)
-    : t('holidays.provisional', { region: t(`holidays.region.${region}`), year });
+    ? ownWords(t, region, 'unlisted', { year })
+    : t('holidays.provisional', { region: t(`holidays.region.${region}.label`), year });
 }

@@ -40,3 +40,26 @@ describe.each(years(2017, 2027))("Taiwan's office calendar of %i", (year) => {
     expect(taiwanRowsFromOfficial(year, official, rows[0].revised)).toEqual(rows);
   });
 });
+
+test("the mainland equals the State Council's notices, row for row", () => {
+  const official = referenceRows('mainland-days-off.csv').map(Object.values);
+  const ours = years(1900, 2100)
+    .flatMap((year) => holidays('MAINLAND', year))
+    .filter(({ kind }) => kind !== 'festival')
+    .map((row) => [row.date, isDayOff(row) ? '1' : '0', row.name]);
+
+  expect(official).toHaveLength(679);
+  expect(ours).toEqual(official);
+});
+
+test('Hong Kong equals the gazetted lists, date for date and name for name', () => {
+  // Two of the feed's names end in a stray control character.
+  const official = referenceRows('hong-kong-holidays.csv').map(({ date, name }) => [
+    date,
+    name.replace('\x80', ''),
+  ]);
+  const ours = years(2012, 2027).flatMap((year) => holidays('HK', year));
+
+  expect(official).toHaveLength(273);
+  expect(ours.map(({ date, name }) => [date, name])).toEqual(official);
+});

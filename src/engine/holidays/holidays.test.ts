@@ -31,6 +31,19 @@ test.each([
   ['CN', '2024-02-10', ['春節 festival']],
   ['CN', '2025-01-28', ['除夕 festival']],
   ['CN', '2020-05-27', []],
+  ['HK', '2012-10-02', ['國慶日翌日 substitute']],
+  ['HK', '2022-12-27', ['聖誕節後第二個周日 substitute']],
+  ['HK', '2026-04-05', []],
+  ['HK', '2026-04-06', ['清明節翌日 substitute']],
+  ['HK', '2026-04-07', ['復活節星期一翌日 substitute']],
+  ['HK', '2027-02-09', ['農曆年初四 substitute']],
+  ['HK', '2038-04-23', ['耶穌受難節 holiday']],
+  ['HK', '2049-04-19', ['復活節星期一 holiday']],
+  ['HK', '2011-10-01', []],
+  ['MAINLAND', '2013-10-12', ['国庆节 makeupWork']],
+  ['MAINLAND', '2022-12-31', ['元旦 holiday']],
+  ['MAINLAND', '2012-05-02', []],
+  ['MAINLAND', '2028-10-01', ['国庆节 festival']],
 ])('%s on %s has %j', (region, date, expected) => {
   expect(rowsOn(region, date)).toEqual(expected);
 });
@@ -86,8 +99,14 @@ test('only years after the last announced one are provisional', () => {
   const states = (region, year) => [
     ...new Set(holidays(region, year).map((row) => row.provisional)),
   ];
-  expect(REGIONS.map((region) => states(region, 2027))).toEqual([[false], [false], [false]]);
-  expect(REGIONS.map((region) => states(region, 2028))).toEqual([[true], [false], [true]]);
+  expect(REGIONS.map((region) => states(region, 2027))).toEqual(REGIONS.map(() => [false]));
+  expect(REGIONS.map((region) => states(region, 2028))).toEqual([
+    [true],
+    [false],
+    [true],
+    [true],
+    [true],
+  ]);
 });
 
 test('Taiwan has no official day off before 2017', () => {
@@ -102,7 +121,9 @@ test('rows are valid, in order and in their year, and moved days off are lone we
       expect(holidaySchema.array().parse(rows)).toEqual(rows);
       expect(dates).toEqual(dates.filter((date) => date.startsWith(year)).sort());
       for (const { date } of rows.filter(({ kind }) => kind === 'substitute')) {
-        expect([1, 2, 3, 4, 5]).toContain(new Date(date).getUTCDay());
+        expect(region === 'HK' ? [1, 2, 3, 4, 5, 6] : [1, 2, 3, 4, 5]).toContain(
+          new Date(date).getUTCDay(),
+        );
         expect(rows.filter((row) => row.date === date && isDayOff(row))).toHaveLength(1);
       }
     }),

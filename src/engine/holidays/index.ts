@@ -1,11 +1,6 @@
-export {
-  type Holiday,
-  HOLIDAY_KINDS,
-  isDayOff,
-  type Region,
-  REGIONS,
-  replacesYear,
-} from './holiday';
-export { type HolidayName, holidays } from './holidays';
+export { type Holiday, holidays, isDayOff, replacesYear } from './holidays';
 export * from './observances';
+export { HOLIDAY_KINDS, type HolidayKind } from './region';
+export * from './regions';
 export { type OfficialDay, taiwanRowsFromOfficial } from './taiwanOfficial';
+export { isYaDay, type WorshipDay, worshipDaysOn } from './worship';

@@ -3,26 +3,23 @@
  * The japanese-holidays package reads the device's zone, and moves holidays by a day in eight
  * zones (Seoul and Baghdad among them), so it only checks these rules in the tests.
  */
-import { termSeconds } from '../calendar/adapter';
-import { dayNumberOf, SECONDS_A_DAY, weekdayOf } from '../calendar/dates';
+import { JAPANESE_SKY } from '../calendar/adapter';
+import { dayNumberOf, weekdayOf } from '../calendar/dates';
 import { type SolarTerm, termNumberOf } from '../calendar/terms';
-import { type Entry, type Holiday, rowsOf } from './holiday';
-import { entriesOf, MONDAY, nth, on, type Rule, SUNDAY, type When } from './rules';
+import type { Entry, RegionDescriptor, RegionYear } from './region';
+import { entriesOf, MONDAY, namesOf, nth, on, type Rule, SUNDAY, type When } from './rules';
 
 /** The last year in the Cabinet Office's list, and that list's date. */
 const ANNOUNCED = { until: 2027, revised: '2026-02-02' };
 
 const SUBSTITUTES_BEGIN = dayNumberOf(1973, 4, 12);
 const CITIZENS_HOLIDAYS_BEGIN = dayNumberOf(1985, 12, 27);
-const TOKYO_AHEAD_SECONDS = 3600;
 
 function equinox(name: SolarTerm): When {
-  return (year) => [
-    Math.floor((termSeconds(termNumberOf(year, name)) + TOKYO_AHEAD_SECONDS) / SECONDS_A_DAY),
-  ];
+  return (year) => [JAPANESE_SKY.qiDay(termNumberOf(year, name))];
 }
 
-export const JAPAN_HOLIDAYS = [
+const JAPAN_HOLIDAYS = [
   ['元日', on(1, 1), 1949],
   ['成人の日', on(1, 15), 1949, 1999],
   ['成人の日', nth(2, MONDAY, 1), 2000],
@@ -65,7 +62,7 @@ export const JAPAN_HOLIDAYS = [
   ['即位礼正殿の儀', on(10, 22), 2019, 2019],
 ] as const satisfies readonly Rule[];
 
-export const JAPAN_EXTRA_DAYS = { substitute: '振替休日', bridge: '国民の休日' } as const;
+const JAPAN_EXTRA_DAYS = { substitute: '振替休日', bridge: '国民の休日' } as const;
 
 /** A Sunday's holiday gives the next day that is not a holiday. */
 function substitutes(holidays: ReadonlySet<number>): number[] {
@@ -86,15 +83,28 @@ function citizensHolidays(holidays: ReadonlySet<number>, taken: readonly number[
     .filter((day) => weekdayOf(day) !== SUNDAY && !taken.includes(day));
 }
 
-export function japanRows(year: number): Holiday[] {
+function yearOf(year: number): RegionYear {
   const named = entriesOf(JAPAN_HOLIDAYS, year, 'holiday');
   const days = new Set(named.map(({ day }) => day));
   const moved = substitutes(days);
   const extra = (kind: keyof typeof JAPAN_EXTRA_DAYS, list: number[]): Entry[] =>
     list.map((day) => ({ day, name: JAPAN_EXTRA_DAYS[kind], kind }));
 
-  return rowsOf(
-    [...named, ...extra('substitute', moved), ...extra('bridge', citizensHolidays(days, moved))],
-    { region: 'JP', provisional: year > ANNOUNCED.until, revised: ANNOUNCED.revised },
-  );
+  return {
+    entries: [
+      ...named,
+      ...extra('substitute', moved),
+      ...extra('bridge', citizensHolidays(days, moved)),
+    ],
+    provisional: year > ANNOUNCED.until,
+    revised: ANNOUNCED.revised,
+  };
 }
+
+export const japan = {
+  yearOf,
+  names: [...namesOf(JAPAN_HOLIDAYS), ...Object.values(JAPAN_EXTRA_DAYS)],
+  isOnByDefault: false,
+  government: { country: 'JP', firstYear: 1948 },
+  nameLanguage: 'ja',
+} satisfies RegionDescriptor;

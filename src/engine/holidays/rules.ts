@@ -3,7 +3,7 @@ import { dayNumberOf, FIRST_YEAR, LAST_YEAR, weekdayOf } from '../calendar/dates
 import { monthsAround } from '../calendar/months';
 import { type SolarTerm, termNumberOf } from '../calendar/terms';
 import { mod } from '../util';
-import type { Entry, HolidayKind } from './holiday';
+import type { Entry, HolidayKind } from './region';
 
 export const SUNDAY = 0;
 export const MONDAY = 1;
@@ -31,6 +31,19 @@ export function term(name: SolarTerm): When {
   return (year) => [termDay(termNumberOf(year, name))];
 }
 
+/** So many days from Western Easter Sunday, by the Gregorian computus. */
+export function easter(offset: number): When {
+  return (year) => {
+    const golden = year % 19;
+    const century = Math.floor(year / 100);
+    const correction = century - Math.floor(century / 4) - Math.floor((8 * century + 13) / 25);
+    const age = (19 * golden + correction + 15) % 30;
+    const isHeldBack = age === 29 || (age === 28 && golden > 10);
+    const fullMoon = dayNumberOf(year, 3, 21) + age - (isHeldBack ? 1 : 0);
+    return [fullMoon + 7 - weekdayOf(fullMoon) + offset];
+  };
+}
+
 export function isInYear(day: number, year: number): boolean {
   return day >= dayNumberOf(year, 1, 1) && day <= dayNumberOf(year, 12, 31);
 }
@@ -48,4 +61,8 @@ export function entriesOf(rules: readonly Rule[], year: number, kind: HolidayKin
   return rules.flatMap(([name, when, from = FIRST_YEAR, until = LAST_YEAR]) =>
     year >= from && year <= until ? when(year).map((day) => ({ day, name, kind })) : [],
   );
+}
+
+export function namesOf<Rules extends readonly Rule[]>(rules: Rules): Rules[number][0][] {
+  return rules.map(([name]) => name);
 }

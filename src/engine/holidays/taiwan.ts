@@ -7,8 +7,8 @@ import {
   weekdayOf,
 } from '../calendar/dates';
 import { keysOf } from '../util';
-import { type Entry, type Holiday, rowsOf } from './holiday';
-import { entriesOf, isInYear, SATURDAY, THURSDAY } from './rules';
+import type { Entry, RegionDescriptor, RegionYear } from './region';
+import { entriesOf, isInYear, namesOf, SATURDAY, THURSDAY } from './rules';
 import {
   ANNOUNCED_YEARS,
   FIRST_OFFICIAL_YEAR,
@@ -44,19 +44,19 @@ function lawfulSubstitutes(holidays: readonly Entry[], year: number): number[] {
   return given.filter((day) => isInYear(day, year));
 }
 
-/** A year's rows: its official entries, then each festival that is not among them. */
+/** A year's official entries, then each festival that is not among them. */
 export function withFestivals(
   year: number,
   official: readonly Entry[],
-  source: Pick<Holiday, 'provisional' | 'revised'>,
-): Holiday[] {
+  source: Omit<RegionYear, 'entries'>,
+): RegionYear {
   const festivals = entriesOf(TAIWAN_FESTIVALS, year, 'festival').filter(
     (festival) => !official.some(({ day, name }) => day === festival.day && name === festival.name),
   );
-  return rowsOf([...official, ...festivals], { region: 'TW', ...source });
+  return { entries: [...official, ...festivals], ...source };
 }
 
-export function taiwanRows(year: number): Holiday[] {
+function yearOf(year: number): RegionYear {
   if (year < FIRST_OFFICIAL_YEAR) {
     return withFestivals(year, [], { provisional: false, revised: FIRST_DATE });
   }
@@ -71,3 +71,14 @@ export function taiwanRows(year: number): Holiday[] {
 
   return withFestivals(year, [...holidays, ...moved], { provisional: !announced, revised });
 }
+
+export const taiwan = {
+  yearOf,
+  names: [
+    ...namesOf(TAIWAN_HOLIDAYS),
+    ...namesOf(TAIWAN_FESTIVALS),
+    ...Object.values(TAIWAN_MOVED_DAYS),
+  ],
+  isOnByDefault: true,
+  government: { country: 'TW', firstYear: FIRST_OFFICIAL_YEAR },
+} satisfies RegionDescriptor;

@@ -1,5 +1,6 @@
 import { checkYear, type IsoDate, isWeekend, toDayNumber } from '../calendar/dates';
-import type { Entry, Holiday } from './holiday';
+import { type Holiday, rowsOf } from './holidays';
+import type { Entry } from './region';
 import { entriesOf, isInYear } from './rules';
 import { withFestivals } from './taiwan';
 import { TAIWAN_HOLIDAYS, TAIWAN_MOVED_DAYS } from './taiwanTables';
@@ -58,5 +59,5 @@ export function taiwanRowsFromOfficial(
     const day = toDayNumber(date);
     return isInYear(day, year) ? entriesOfDay(day, isDayOff, note.trim(), law) : [];
   });
-  return withFestivals(year, official, { provisional: false, revised });
+  return rowsOf('TW', withFestivals(year, official, { provisional: false, revised }));
 }
