@@ -3,6 +3,7 @@ export const limits = {
   nameCharacters: 20,
   groupCharacters: 12,
   noteCharacters: 1000,
+  dateTitleCharacters: 40,
   questionCharacters: 300,
   freeReadings: 5,
   freePairings: 5,

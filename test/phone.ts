@@ -5,6 +5,7 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 import { keychain } from './keychain';
+import { resetNotifications } from './notifications';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -19,6 +20,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-secure-store', () => jest.requireActual('./keychain').secureStoreModule);
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').notificationsModule);
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
@@ -53,4 +55,5 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();
+  resetNotifications();
 });

@@ -7,6 +7,7 @@ import { keysOf } from '@/engine';
 import { tokens } from '@/tokens';
 
 import { chartScreens } from './chart';
+import { dateScreens } from './dates';
 import { dayScreens } from './day';
 import { goodDayScreens } from './goodDays';
 import { Guarded } from './Guarded';
@@ -22,6 +23,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const SCREENS: StackScreens = {
   Tabs,
   ...dayScreens,
+  ...dateScreens,
   ...goodDayScreens,
   ...profileScreens,
   ...chartScreens,

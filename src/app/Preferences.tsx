@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { AppScale } from '@/components/Text/textScale';
+import { EraShown } from '@/components/YearSelect/era';
 import { LARGE_TEXT_SCALE } from '@/config';
 import { languageForDevice } from '@/i18n/deviceLanguage';
 import { instanceFor } from '@/i18n/instance';
@@ -23,7 +24,9 @@ export function Preferences({ settings, children }: PreferencesProps): ReactElem
 
   return (
     <I18nextProvider i18n={instanceFor(language)}>
-      <AppScale value={settings.largeText ? LARGE_TEXT_SCALE : 1}>{children}</AppScale>
+      <AppScale value={settings.largeText ? LARGE_TEXT_SCALE : 1}>
+        <EraShown value={settings.showTW}>{children}</EraShown>
+      </AppScale>
     </I18nextProvider>
   );
 }

@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon/Icon';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Text } from '@/components/Text/Text';
+import { useHolidayRetry } from '@/state/holidays';
 import { tokens } from '@/tokens';
 
 import { styles } from './App.styles';
 import { CalendarScreen } from './calendar';
+import { useReminders } from './dates';
 import { Guarded } from './Guarded';
 import { ProfilesScreen } from './profiles';
 import { ToolsScreen } from './tools';
@@ -25,6 +27,8 @@ const TABS = [
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  useReminders();
+  useHolidayRetry();
 
   return (
     <Tab.Navigator

@@ -26,6 +26,10 @@ export type Routes = {
   SolarTerms: undefined;
   GoodDays: undefined;
   Converter: undefined;
+  OwnDates: undefined;
+  NewOwnDate: { date?: IsoDate } | undefined;
+  EditOwnDate: { dateId: string };
+  Reminders: undefined;
   Settings: undefined;
   Privacy: undefined;
   Credits: undefined;

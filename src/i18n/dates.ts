@@ -53,9 +53,8 @@ export function eraYear(t: Translate, year: number): string | undefined {
     : t('cycle.beforeEraYear', { year: YEAR_BEFORE_ERA + 1 - year });
 }
 
-export function yearName(t: Translate, year: number): string {
-  const era = eraYear(t, year);
-  return era ? t('cycle.withEra', { year, era }) : String(year);
+export function withEra(t: Translate, year: string, era: string | undefined): string {
+  return era ? t('cycle.withEra', { year, era }) : year;
 }
 
 /** Unlike the engine's `dateParts`, it takes a year past 2100, as a luck period may. */

@@ -1,7 +1,13 @@
-import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  useQueries,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
 import {
+  GOVERNED_REGIONS,
   type Holiday,
   holidays,
   type IsoDate,
@@ -10,6 +16,7 @@ import {
   replacesYear,
 } from '@/engine';
 import { request } from '@/services/backend';
+import { onReturnOrReconnect } from '@/services/network';
 import { holidaysReplySchema } from '@/types/contract';
 
 import { type Database, recordQuery, useDatabase } from './database';
@@ -53,21 +60,21 @@ async function fetchYear(db: Database, region: Region, year: number): Promise<Ro
   return rows;
 }
 
-/** The stored year, then the backend's, which is asked once a day. China's needs neither. */
+/** The stored year, then the backend's, which is asked once a day. Tradition needs neither. */
 function queriesFor(
   db: Database,
   region: Region,
   year: number,
   today: IsoDate,
 ): UseQueryOptions<Rows>[] {
-  const enabled = region !== 'CN';
+  const enabled = GOVERNED_REGIONS.includes(region);
   return [
     { ...recordQuery(db, holidaysTable, `${region}.${year}`), enabled, throwOnError: false },
     {
       queryKey: ['holidays', region, year, today],
       queryFn: () => fetchYear(db, region, year),
       staleTime: Infinity,
-      // Each month page asks as it mounts, and must not repeat a request that has just failed.
+      // Each card asks as it mounts, and must not repeat a request that has just failed.
       retryOnMount: false,
       enabled,
     },
@@ -87,7 +94,10 @@ export function useHolidays(firstYear: number, lastYear = firstYear): HolidayYea
   const wanted = useMemo(
     () =>
       regions.flatMap((region) =>
-        [...new Set([firstYear, lastYear])].map((year) => ({ region, year })),
+        Array.from({ length: lastYear - firstYear + 1 }, (_, count) => ({
+          region,
+          year: firstYear + count,
+        })),
       ),
     [regions, firstYear, lastYear],
   );
@@ -104,5 +114,21 @@ export function useHolidays(firstYear: number, lastYear = firstYear): HolidayYea
         rows: latest(region, year, found[2 * index], found[2 * index + 1]),
       })),
     [wanted, found],
+  );
+}
+
+/** Asks again for the years that failed, when the network or the user comes back. */
+export function useHolidayRetry(): void {
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      onReturnOrReconnect(
+        () =>
+          void queryClient.resetQueries({
+            queryKey: ['holidays'],
+            predicate: ({ state }) => state.status === 'error',
+          }),
+      ),
+    [queryClient],
   );
 }

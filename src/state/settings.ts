@@ -27,6 +27,13 @@ export function useSettings(): Settings {
   return useRecord(settingsTable, ONLY).data ?? DEFAULT_SETTINGS;
 }
 
+/** A change to any other setting redraws nothing. */
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  const query = recordQuery(useDatabase(), settingsTable, ONLY);
+  const select = (stored: Settings | null): Settings[Key] => (stored ?? DEFAULT_SETTINGS)[key];
+  return useQuery({ ...query, select }).data ?? DEFAULT_SETTINGS[key];
+}
+
 function shownRegions(stored: Settings | null): Region[] {
   return REGIONS.filter((region) => (stored ?? DEFAULT_SETTINGS)[`show${region}`]);
 }

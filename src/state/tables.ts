@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { SECURE_PREFIX } from '@/services/storage';
 import { chartSchema } from '@/types/chart';
 import { holidaySchema } from '@/types/holiday';
+import { ownDateSchema } from '@/types/ownDate';
 import { profileSchema } from '@/types/profile';
 import { entitlementsSchema, keptReceiptSchema, orderSchema, passSchema } from '@/types/purchases';
 import {
@@ -31,6 +32,8 @@ export const settingsTable = table('settings', settingsSchema);
 
 /** A fetched year that differs from the built-in one, under an id such as `TW.2028`. */
 export const holidaysTable = table('holidays', z.array(holidaySchema));
+
+export const ownDatesTable = table('date', ownDateSchema);
 
 export const profilesTable = table('profile', profileSchema);
 

@@ -11,6 +11,11 @@ export function today(): IsoDate {
   return lightFormat(Date.now(), 'yyyy-MM-dd');
 }
 
+/** `YYYY-MM-DDTHH:MM` on the device's clock. */
+export function thisMinute(): string {
+  return lightFormat(Date.now(), "yyyy-MM-dd'T'HH:mm");
+}
+
 function onNewDay(notify: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function checkAndWait(): void {

@@ -1,14 +1,31 @@
 import { z } from 'zod';
 
-import { PLACE_IDS } from '@/engine';
+import { describeRegion, PLACE_IDS, type Region, REGIONS } from '@/engine';
 
 import { languageSchema } from './language';
+import { DEFAULT_REMINDER, reminderSchema } from './ownDate';
+
+const regionSwitches = Object.fromEntries(
+  REGIONS.map((region) => [
+    `show${region}`,
+    z.boolean().default(describeRegion(region).isOnByDefault),
+  ]),
+) as Record<`show${Region}`, z.ZodDefault<z.ZodBoolean>>;
 
 /** Each setting has a default or is optional, so that those stored before it was added still open. */
 export const settingsSchema = z.object({
-  showTW: z.boolean().default(true),
-  showCN: z.boolean().default(true),
-  showJP: z.boolean().default(false),
+  ...regionSwitches,
+  /** The Calendar no longer offers the device's region. */
+  hasChosenRegions: z.boolean().default(false),
+  showWorship: z.boolean().default(true),
+  /** Sunday is 0. */
+  firstWeekday: z.int().min(0).max(6).default(0),
+  remindMoonDays: z.boolean().default(false),
+  remindYaDays: z.boolean().default(false),
+  remindWorshipDays: z.boolean().default(false),
+  remindTerms: z.boolean().default(false),
+  /** When those four come. */
+  almanacReminder: reminderSchema.default(DEFAULT_REMINDER),
   language: z.union([languageSchema, z.literal('device')]).default('device'),
   largeText: z.boolean().default(false),
   /** Consent to send births and charts to the backend, where a model may see them. */

@@ -2,23 +2,23 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
-import { HolidayRow } from './HolidayRow/HolidayRow';
-import type { Holiday } from '@/engine';
 import { shortDateText } from '@/i18n/dates';
 
 import { useAppNavigation } from '../routes';
+import { HolidayRow } from './HolidayRow/HolidayRow';
+import type { MonthSheet } from './useMonth';
 
 export const MonthHolidays = memo(function MonthHolidays({
-  rows,
-}: {
-  rows: readonly Holiday[];
-}): ReactElement | null {
+  days,
+}: Pick<MonthSheet, 'days'>): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const rows = days.flatMap((day) => (day?.isInMonth && day.observed?.rows) || []);
+  const title = t('calendar.holidaysOfMonth');
   if (rows.length === 0) return null;
 
   return (
-    <Card flush role="group" aria-label={t('calendar.holidaysOfMonth')}>
+    <Card flush role="group" title={title} aria-label={title}>
       {rows.map((row, place) => (
         <HolidayRow
           key={place}

@@ -7,16 +7,15 @@ import type { IsoDate } from '@/engine';
 import { lunarSpanText } from '@/i18n/calendar';
 
 import { useAppNavigation } from '../routes';
-import { MonthPages } from './MonthPages';
+import { MonthGrid, type MonthGridProps } from './MonthGrid/MonthGrid';
 import { lunarDaysOf, type Month, monthsLater } from './months';
 
-interface MonthPaperProps {
+interface MonthPaperProps extends Omit<MonthGridProps, 'onPressDay'> {
   shown: Month;
-  today: IsoDate;
   onShow: (month: Month) => void;
 }
 
-export function MonthPaper({ shown, today, onShow }: MonthPaperProps): ReactElement {
+export function MonthPaper({ shown, onShow, ...grid }: MonthPaperProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const turn = (label: string, to: Month | undefined): Turn => ({
@@ -35,7 +34,7 @@ export function MonthPaper({ shown, today, onShow }: MonthPaperProps): ReactElem
 
   return (
     <PagedPaper caption={lunarSpanText(t, lunarDaysOf(shown))} swipe={swipe}>
-      <MonthPages shown={shown} today={today} onPressDay={openDay} />
+      <MonthGrid {...grid} onPressDay={openDay} />
     </PagedPaper>
   );
 }

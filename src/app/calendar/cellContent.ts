@@ -1,26 +1,28 @@
-import type { DayCellContent } from './DayCell/DayCell';
 import {
   dateParts,
   dayNumberOf,
   type GridDay,
-  type Holiday,
   isDayOff,
+  isMoonDay,
   type IsoDate,
   isRedDay,
   type Observances,
+  type ObservedHoliday,
+  type Region,
   remembered,
   weekdayOf,
 } from '@/engine';
 import { cellMonthText, cellTermText, weekdayInFull } from '@/i18n/calendar';
 import { lunarDayName, lunarMonthName, monthName } from '@/i18n/dates';
-import { holidayNames } from '@/i18n/holidays';
+import { holidayNames, worshipNames } from '@/i18n/holidays';
 import type { Translate } from '@/i18n/instance';
+import { occurrenceTitle } from '@/i18n/ownDates';
+import type { OwnOccurrence } from '@/rules/ownDates';
 
-interface Surroundings {
-  today: IsoDate;
-  /** How many Chinese characters fit across a cell. */
-  characters: number;
-}
+import type { CellLine, DayCellContent } from './DayCell/DayCell';
+import type { MonthDay } from './useMonth';
+
+const MOST_OWN_NAMES = 2;
 
 /** The words that every month repeats. Translating them for each cell would slow a page's turn. */
 const commonWords = remembered((t: Translate) => ({
@@ -30,6 +32,7 @@ const commonWords = remembered((t: Translate) => ({
   spokenLunarDay: remembered((day: number) =>
     t('calendar.lunarDay', { day: lunarDayName(t, day) }),
   ),
+  ownCount: remembered((number: number) => t('calendar.ownCount', { number })),
   /** A leap month is negative. */
   spokenLunarMonth: remembered((month: number) =>
     t('calendar.lunar', { date: lunarMonthName(t, Math.abs(month), month < 0) }),
@@ -47,49 +50,88 @@ function spokenDate(t: Translate, { date, lunar }: GridDay): string[] {
   ];
 }
 
-/** The term that begins, or else the lunar month that begins, or else the lunar day. */
-function captionOf(t: Translate, { term, lunar }: GridDay): string {
-  if (term) return cellTermText(t, term);
-  if (lunar.lunarDay === 1) return cellMonthText(t, lunar.lunarMonth, lunar.isLeapMonth);
-  return commonWords(t).lunarDay(lunar.lunarDay);
+/** The lunar month that begins, or else the lunar day. */
+function lunarLine(t: Translate, { lunar, isInMonth }: GridDay): CellLine {
+  const { lunarDay, lunarMonth, isLeapMonth } = lunar;
+  return {
+    text:
+      lunarDay === 1
+        ? cellMonthText(t, lunarMonth, isLeapMonth)
+        : commonWords(t).lunarDay(lunarDay),
+    look: isInMonth && isMoonDay(lunar) ? 'moonDay' : 'lunarDay',
+  };
 }
 
-function spokenHoliday(t: Translate, row: Holiday): string {
-  const label = t(`holidays.region.${row.region}`);
-  return t('common.labelled', { label, value: holidayNames(t, row).full });
+/** A workday that another region's day off outweighs says whose it is. */
+function workLines(t: Translate, observed: Observances | undefined): CellLine[] {
+  if (!observed?.workIn.length) return [];
+  const whose = observed.isMakeupWork ? [] : marksOf(t, observed.workIn);
+  return [{ text: [...whose, t('holidays.work')].join(' '), look: 'work' }];
 }
 
-function festivalOf(t: Translate, row: Holiday, characters: number): DayCellContent['festival'] {
-  const { full, short } = holidayNames(t, row);
-  return { name: full.length <= characters ? full : short, isDayOff: isDayOff(row) };
+function marksOf(t: Translate, regions: readonly Region[] = []): string[] {
+  return regions.map((region) => t(`holidays.region.${region}.mark`));
 }
 
-/** What a day's cell shows and says. The days of other months name no festival. */
-export function cellContent(
+/** Every name of the day, but none twice. */
+function nameLines(t: Translate, { term, observed, worship }: MonthDay): CellLine[] {
+  const rows =
+    observed?.rows.filter(({ kind, name }) => kind !== 'makeupWork' && name !== term) ?? [];
+  const lines = [
+    ...rows.map((row): CellLine => ({
+      text: holidayNames(t, row).short,
+      look: isDayOff(row) ? 'dayOff' : 'festival',
+    })),
+    ...worship.map((day): CellLine => ({ text: worshipNames(t, day).short, look: 'festival' })),
+  ].filter(({ text }, place, all) => all.findIndex((line) => line.text === text) === place);
+  const termText = term && cellTermText(t, term);
+  const isTermNamed = !termText || lines.some(({ text }) => text.startsWith(termText));
+  return isTermNamed ? lines : [{ text: termText, look: 'term' }, ...lines];
+}
+
+/** Each own date by `nameOf`, or their number where they are many. */
+function ownNames(
   t: Translate,
-  gridDay: GridDay,
-  observed: Observances | undefined,
-  { today, characters }: Surroundings,
-): DayCellContent {
-  const { date, day, isInMonth, isWeekend, term } = gridDay;
-  const rows = observed?.rows ?? [];
-  const named = isInMonth && rows.find(({ kind, name }) => kind !== 'makeupWork' && name !== term);
+  { own }: MonthDay,
+  nameOf: (each: OwnOccurrence) => string,
+): string[] {
+  return own.length > MOST_OWN_NAMES ? [commonWords(t).ownCount(own.length)] : own.map(nameOf);
+}
+
+function spokenHoliday(t: Translate, row: ObservedHoliday): string {
+  const regions = row.regions.map((region) => t(`holidays.region.${region}.label`));
+  return t('common.labelled', {
+    label: regions.join(t('common.separator')),
+    value: holidayNames(t, row).full,
+  });
+}
+
+/** What a day's cell shows and says. The days of other months show no names. */
+export function cellContent(t: Translate, monthDay: MonthDay, today: IsoDate): DayCellContent {
+  const { date, day, isInMonth, isWeekend, term, observed, worship } = monthDay;
+  const own = ownNames(t, monthDay, ({ kept }) => kept.title).map((text): CellLine => ({
+    text,
+    look: 'own',
+  }));
   const spoken = [
-    ...spokenDate(t, gridDay),
+    ...spokenDate(t, monthDay),
     date === today && t('calendar.today'),
     term && t(`cycle.solarTerm.${term}`),
-    ...rows.map((row) => spokenHoliday(t, row)),
+    ...(observed?.rows ?? []).map((row) => spokenHoliday(t, row)),
+    ...worship.map((each) => worshipNames(t, each).full),
+    ...ownNames(t, monthDay, (each) => occurrenceTitle(t, each)),
   ];
 
   return {
     date,
     label: spoken.filter(Boolean).join(', '),
     day,
-    caption: captionOf(t, gridDay),
-    isTerm: term !== null,
-    festival: named ? festivalOf(t, named, characters) : undefined,
-    marks: observed?.offIn.map((region) => t(`holidays.mark.${region}`)) ?? [],
-    workTag: observed?.isMakeupWork ? t('holidays.work') : undefined,
+    lines: [
+      lunarLine(t, monthDay),
+      ...workLines(t, observed),
+      ...(isInMonth ? [...nameLines(t, monthDay), ...own] : []),
+    ],
+    marks: marksOf(t, observed?.offIn),
     isRed: isRedDay(isWeekend, observed),
     isInMonth,
     isToday: date === today,

@@ -1,11 +1,14 @@
 import {
   FIRST_DATE,
   FIRST_YEAR,
+  inCycle,
   type IsoDate,
   LAST_DATE,
   LAST_YEAR,
   type LunarDate,
   monthGrid,
+  toLunar,
+  twoDigits,
 } from '@/engine';
 
 export interface Month {
@@ -13,14 +16,9 @@ export interface Month {
   month: number;
 }
 
-/** How many months after the start of year 0. */
-export function monthNumber({ year, month }: Month): number {
-  return year * 12 + month - 1;
-}
-
 /** The month so many later, or undefined past either end of the supported range. */
-export function monthsLater(month: Month, count: number): Month | undefined {
-  const number = monthNumber(month) + count;
+export function monthsLater({ year, month }: Month, count: number): Month | undefined {
+  const number = year * 12 + month - 1 + count;
   const later = { year: Math.floor(number / 12), month: (number % 12) + 1 };
   return later.year >= FIRST_YEAR && later.year <= LAST_YEAR ? later : undefined;
 }
@@ -28,6 +26,12 @@ export function monthsLater(month: Month, count: number): Month | undefined {
 /** The lunar dates of the month's own days. */
 export function lunarDaysOf({ year, month }: Month): LunarDate[] {
   return monthGrid(year, month).flatMap((day) => (day?.isInMonth ? [day.lunar] : []));
+}
+
+/** Today's lunar year in today's month. Any other is named for the year in which it ends. */
+export function lunarYearOf(month: Month, today: IsoDate): number {
+  const holdsToday = today.startsWith(`${month.year}-${twoDigits(month.month)}`);
+  return (holdsToday ? toLunar(today) : inCycle(lunarDaysOf(month), -1)).lunarYear;
 }
 
 /** A device's clock may be set to any date. */

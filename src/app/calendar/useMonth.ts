@@ -1,13 +1,28 @@
 import { useMemo } from 'react';
 
 import { type GridDay, inCycle, monthGrid } from '@/engine';
+import { useSetting } from '@/state/settings';
 
 import type { Month } from './months';
-import { type Observed, useObservances } from './useObservances';
+import { type Events, useEvents } from './useEvents';
 
-/** A month's whole weeks, and the holidays in them. */
-export function useMonth({ year, month }: Month): Observed & { grid: readonly (GridDay | null)[] } {
-  const grid = useMemo(() => monthGrid(year, month), [year, month]);
-  const days = grid.filter((day) => day !== null);
-  return { grid, ...useObservances(year, inCycle(days, 0).date, inCycle(days, -1).date) };
+export type MonthDay = GridDay & Events;
+
+export interface MonthSheet {
+  /** Whole weeks. A day outside the supported range is null. */
+  days: readonly (MonthDay | null)[];
+  firstWeekday: number;
+  notices: string[];
+}
+
+export function useMonth({ year, month }: Month): MonthSheet {
+  const firstWeekday = useSetting('firstWeekday');
+  const grid = useMemo(() => monthGrid(year, month, firstWeekday), [year, month, firstWeekday]);
+  const dates = grid.flatMap((day) => day?.date ?? []);
+  const { eventsOn, notices } = useEvents(year, inCycle(dates, 0), inCycle(dates, -1));
+  const days = useMemo(
+    () => grid.map((day) => day && { ...day, ...eventsOn(day.date) }),
+    [grid, eventsOn],
+  );
+  return { days, firstWeekday, notices };
 }

@@ -1,7 +1,15 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dateParts, type IsoDate, type Observances, observancesByDate } from '@/engine';
+import {
+  dateParts,
+  type IsoDate,
+  isRedDay,
+  isWeekend,
+  type Observances,
+  observancesByDate,
+  toDayNumber,
+} from '@/engine';
 import { holidayYearNotice } from '@/i18n/holidays';
 import { useHolidays } from '@/state/holidays';
 
@@ -11,7 +19,7 @@ export interface Observed {
   notices: string[];
 }
 
-/** The holidays from one date to another, which lie in or beside `year`. */
+/** The holidays from one date to another. */
 export function useObservances(year: number, from: IsoDate, to = from): Observed {
   const { t } = useTranslation();
   const years = useHolidays(dateParts(from).year, dateParts(to).year);
@@ -25,4 +33,10 @@ export function useObservances(year: number, from: IsoDate, to = from): Observed
     }),
     [t, years, year, from, to],
   );
+}
+
+/** Tells which dates of a range are weekends or days off, in the regions that are switched on. */
+export function useDaysOff(from: IsoDate, to = from): (date: IsoDate) => boolean {
+  const { byDate } = useObservances(dateParts(from).year, from, to);
+  return useCallback((date) => isRedDay(isWeekend(toDayNumber(date)), byDate.get(date)), [byDate]);
 }

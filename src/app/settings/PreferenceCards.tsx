@@ -10,9 +10,8 @@ import { useChange } from '@/state/database';
 import { changeSettings, useSettings } from '@/state/settings';
 import { LANGUAGES } from '@/types/language';
 
+import { CalendarSettings } from '../calendar/CalendarSettings';
 import { errorText } from '../errorText';
-
-const REGION_SWITCHES = ['showTW', 'showCN', 'showJP'] as const;
 
 /** Each language names itself, so that a reader can find it from any other. */
 const LANGUAGE_NAMES = { 'zh-Hant': '繁體中文', 'zh-Hans': '简体中文', en: 'English' };
@@ -25,17 +24,7 @@ export function PreferenceCards(): ReactElement {
   return (
     <>
       <Notice kind="error">{errorText(t, error)}</Notice>
-      <Card title={t('settings.festivals')}>
-        {REGION_SWITCHES.map((key) => (
-          <SwitchRow
-            key={key}
-            label={t(`settings.${key}.label`)}
-            detail={t(`settings.${key}.detail`)}
-            value={settings[key]}
-            onChange={(isOn) => change({ [key]: isOn })}
-          />
-        ))}
-      </Card>
+      <CalendarSettings settings={settings} onChange={change} />
       <Card title={t('settings.display')}>
         <Field label={t('settings.language')}>
           <Select

@@ -38,17 +38,7 @@ export function DateEntry({ isRequired, ...field }: DateEntryProps): ReactElemen
 
   return (
     <Field label={label} error={error ? engineErrorText(t, error) : missing}>
-      <Segmented
-        label={label}
-        options={CALENDARS.map((kind) => ({
-          value: kind,
-          label: t(`common.calendarKind.${kind}`),
-        }))}
-        value={value.calendar}
-        onChange={(calendar) =>
-          calendar !== value.calendar && onChange(inCalendar(value, calendar))
-        }
-      />
+      <CalendarChoice {...field} />
       <TextBox
         label={t('common.date.typed', { label })}
         placeholder={t('common.date.typedHint')}
@@ -80,6 +70,21 @@ export function DateEntry({ isRequired, ...field }: DateEntryProps): ReactElemen
         </View>
       )}
     </Field>
+  );
+}
+
+export function CalendarChoice({ label, value, onChange }: DateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Segmented
+      label={label}
+      options={CALENDARS.map((kind) => ({
+        value: kind,
+        label: t(`common.calendarKind.${kind}`),
+      }))}
+      value={value.calendar}
+      onChange={(calendar) => calendar !== value.calendar && onChange(inCalendar(value, calendar))}
+    />
   );
 }
 

@@ -18,8 +18,19 @@ export interface DateFieldProps {
   startYear: number;
 }
 
+interface DateListsProps extends DateFieldProps {
+  /** The largest part to ask for, where a date repeats. */
+  from?: 'year' | 'month' | 'day';
+}
+
 /** A solar or lunar date as three of the app's own lists. */
-export function DateLists({ label, value, onChange, startYear }: DateFieldProps): ReactElement {
+export function DateLists({
+  label,
+  value,
+  onChange,
+  startYear,
+  from = 'year',
+}: DateListsProps): ReactElement {
   const { t } = useTranslation();
   const isLunar = value.calendar === 'lunar';
   const monthLabel = (month: number): string => (isLunar ? lunarMonthName : monthName)(t, month);
@@ -28,19 +39,23 @@ export function DateLists({ label, value, onChange, startYear }: DateFieldProps)
 
   return (
     <Stack wrap gap="tight" role="group" aria-label={label}>
-      <YearSelect
-        value={value.year}
-        startAt={startYear}
-        isLunar={isLunar}
-        onChange={(year) => onChange(withParts(value, { year }))}
-      />
-      <Select
-        label={t('common.date.month')}
-        options={numberOptions(1, 12, monthLabel)}
-        cellWidth={95}
-        value={value.month}
-        onChange={(month) => onChange(withParts(value, { month }))}
-      />
+      {from === 'year' && (
+        <YearSelect
+          value={value.year}
+          startAt={startYear}
+          isLunar={isLunar}
+          onChange={(year) => onChange(withParts(value, { year }))}
+        />
+      )}
+      {from !== 'day' && (
+        <Select
+          label={t('common.date.month')}
+          options={numberOptions(1, 12, monthLabel)}
+          cellWidth={95}
+          value={value.month}
+          onChange={(month) => onChange(withParts(value, { month }))}
+        />
+      )}
       <Select
         label={t('common.date.day')}
         chosen={value.day === undefined ? undefined : dayLabel(value.day)}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { eraYear, solarDateText } from '@/i18n/dates';
+import { solarDateText, withEra } from '@/i18n/dates';
 import { emptyDraft, resolveDraft } from '@/rules/dateDraft';
 
 import type { DateFieldProps } from '../DateLists/DateLists';
 import { SystemPicker } from '../SystemPicker/SystemPicker';
+import { useEraYear } from '../YearSelect/era';
 
 export function SolarDateField({
   label,
@@ -16,7 +17,7 @@ export function SolarDateField({
   const { t } = useTranslation();
   const { year = startYear, month = 1, day = 1 } = value;
   const { date } = resolveDraft(value);
-  const era = eraYear(t, year);
+  const era = useEraYear()(year);
   const text = date && solarDateText(t, date);
 
   return (
@@ -24,7 +25,7 @@ export function SolarDateField({
       mode="date"
       label={label}
       placeholder={t('common.date.chooseDate')}
-      chosen={text && era ? t('cycle.withEra', { year: text, era }) : text}
+      chosen={text && withEra(t, text, era)}
       value={new Date(Date.UTC(year, month - 1, day, 12))}
       onChange={(picked) =>
         onChange({

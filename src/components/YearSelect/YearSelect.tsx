@@ -2,11 +2,12 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FIRST_LUNAR_YEAR, FIRST_YEAR, LAST_YEAR } from '@/engine';
-import { eraYear, yearName } from '@/i18n/dates';
+import { withEra } from '@/i18n/dates';
 
 import type { Option } from '../OptionSheet/OptionSheet';
 import { numberOptions } from '../Select/numberOptions';
 import { Select } from '../Select/Select';
+import { useEraYear } from './era';
 
 export interface YearSelectProps {
   value: number | undefined;
@@ -29,24 +30,25 @@ function findYears(years: readonly Option<number>[], query: string): Option<numb
 
 export function YearSelect({ value, onChange, startAt, isLunar }: YearSelectProps): ReactElement {
   const { t } = useTranslation();
+  const eraYear = useEraYear();
   const firstYear = isLunar ? FIRST_LUNAR_YEAR : FIRST_YEAR;
   const years = useMemo(
     () =>
       numberOptions(firstYear, LAST_YEAR, String).map((year) => ({
         ...year,
-        detail: eraYear(t, year.value),
+        detail: eraYear(year.value),
       })),
-    [t, firstYear],
+    [eraYear, firstYear],
   );
 
   return (
     <Select
       label={t('common.date.year')}
-      chosen={value === undefined ? undefined : yearName(t, value)}
+      chosen={value === undefined ? undefined : withEra(t, `${value}`, eraYear(value))}
       options={years}
       cellWidth={66}
       search={{
-        label: t('common.date.searchYear'),
+        label: t(eraYear(LAST_YEAR) ? 'common.date.searchYear' : 'calendar.searchYear'),
         inputMode: 'numeric',
         find: (query) => findYears(years, query),
       }}

@@ -4,9 +4,6 @@ import type { settings as original } from '../zh-Hant/settings';
 export const settings: Translation<typeof original> = {
   title: 'Settings',
   festivals: 'Festivals and holidays',
-  showTW: { label: 'Taiwan', detail: 'Official days off, make-up workdays and festivals' },
-  showCN: { label: 'China', detail: 'Traditional festivals of the lunar year' },
-  showJP: { label: 'Japan', detail: 'Public, substitute and citizens’ holidays' },
   display: 'Display',
   language: 'Language',
   deviceLanguage: 'Same as device',

@@ -4,9 +4,6 @@ import type { settings as original } from '../zh-Hant/settings';
 export const settings: Translation<typeof original> = {
   title: '设置',
   festivals: '节日与假日',
-  showTW: { label: '台湾', detail: '政府办公日历的放假、补班与台湾节日' },
-  showCN: { label: '中国传统节日', detail: '春节、端午、中秋等农历节日' },
-  showJP: { label: '日本', detail: '法定假日、补休与国民休日' },
   display: '显示',
   language: '语言',
   deviceLanguage: '跟随系统',

@@ -7,6 +7,7 @@ import { errors } from './errors';
 import { explain } from './explain';
 import { hexagrams } from './hexagrams';
 import { holidays } from './holidays';
+import { ownDates } from './ownDates';
 import { pairing } from './pairing';
 import { pdf } from './pdf';
 import { places } from './places';
@@ -16,6 +17,7 @@ import { questions } from './questions';
 import { reading } from './reading';
 import { referral } from './referral';
 import { refusals } from './refusals';
+import { reminders } from './reminders';
 import { settings } from './settings';
 import { purchases } from './purchases';
 import { sharing } from './sharing';
@@ -32,6 +34,7 @@ export const zhHant = {
   explain,
   hexagrams,
   holidays,
+  ownDates,
   pairing,
   pdf,
   places,
@@ -41,6 +44,7 @@ export const zhHant = {
   reading,
   referral,
   refusals,
+  reminders,
   settings,
   purchases,
   sharing,

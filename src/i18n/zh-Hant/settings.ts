@@ -1,9 +1,6 @@
 export const settings = {
   title: '設定',
   festivals: '節日與假日',
-  showTW: { label: '臺灣', detail: '政府辦公日曆的放假、補班與臺灣節日' },
-  showCN: { label: '中華傳統節日', detail: '春節、端午、中秋等農曆節日' },
-  showJP: { label: '日本', detail: '國定假日、補假與國民休日' },
   display: '顯示',
   language: '語言',
   deviceLanguage: '跟隨系統',

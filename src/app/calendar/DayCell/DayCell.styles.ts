@@ -1,19 +1,35 @@
 import { StyleSheet } from 'react-native';
 
-import { remembered } from '@/engine';
 import { tokens } from '@/tokens';
 
-export const typeAt = remembered((scale: number) =>
-  StyleSheet.create({
-    day: { fontSize: 18 * scale, lineHeight: 24 * scale, fontWeight: '700', letterSpacing: -0.5 },
-    outsideDay: { fontSize: 14 * scale, lineHeight: 24 * scale },
-    small: { fontSize: tokens.font.small * scale, lineHeight: 16 * scale, textAlign: 'center' },
-  }),
-);
+const { ground, ink, faint, red, green } = tokens.paper;
+const line = { textAlign: 'center', letterSpacing: -0.3 } as const;
+const tag = {
+  ...line,
+  color: ground,
+  paddingHorizontal: 2,
+  borderRadius: 4,
+  overflow: 'hidden',
+} as const;
 
-export const wordsAt = remembered((width: number) =>
-  StyleSheet.create({ words: { width, maxWidth: width, letterSpacing: -0.3 } }),
-);
+/** The looks of a cell's lines. */
+export const looks = StyleSheet.create({
+  lunarDay: { ...line, color: faint },
+  moonDay: { ...line, color: ink, fontWeight: '700', textDecorationLine: 'underline' },
+  term: { ...line, color: green },
+  dayOff: { ...line, color: red },
+  festival: { ...line, color: ink },
+  work: { ...tag, backgroundColor: ink, marginTop: 1 },
+  marks: { ...tag, backgroundColor: red, marginTop: 1, minWidth: 14 },
+  own: {
+    ...tag,
+    backgroundColor: ink,
+    width: '96%',
+    paddingHorizontal: 0,
+    borderRadius: 8,
+    marginTop: 1,
+  },
+});
 
 export const styles = StyleSheet.create({
   cell: {
@@ -21,37 +37,24 @@ export const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 64,
     alignItems: 'center',
-    paddingTop: 7,
-    paddingBottom: 2,
+    paddingTop: 4,
+    paddingBottom: 4,
     overflow: 'visible',
   },
   ring: {
     position: 'absolute',
     insetBlock: 0,
-    insetInline: -2,
+    insetInline: -1,
     borderWidth: 2,
-    borderColor: tokens.paper.ink,
+    borderColor: ink,
     borderRadius: tokens.radius.field + 2,
   },
-  workTag: {
-    paddingHorizontal: 4,
-    borderRadius: 4,
-    overflow: 'hidden',
-    color: tokens.paper.ground,
-    backgroundColor: tokens.paper.ink,
-  },
-  mark: {
+  corner: {
     position: 'absolute',
-    top: 0,
-    right: -2,
-    width: 14,
+    top: 2,
+    right: 1,
     fontSize: tokens.font.small,
     lineHeight: 14,
-    textAlign: 'center',
-    borderRadius: 4,
-    overflow: 'hidden',
-    color: tokens.paper.ground,
-    backgroundColor: tokens.paper.red,
+    paddingHorizontal: 0,
   },
-  secondMark: { top: 15 },
 });

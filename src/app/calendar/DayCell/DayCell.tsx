@@ -3,32 +3,26 @@ import { Text, View } from 'react-native';
 
 import { inks } from '@/components/PagedPaper/PagedPaper.styles';
 import { Tap } from '@/components/Tap/Tap';
-import { styles, typeAt, wordsAt } from './DayCell.styles';
+
+import type { CellRoom } from './cellRoom';
+import { looks, styles } from './DayCell.styles';
+
+export interface CellLine {
+  text: string;
+  look: keyof typeof looks;
+}
 
 export interface DayCellContent {
   date: string;
   /** All that the cell says, in full, for screen readers. */
   label: string;
   day: number;
-  /** The lunar day, or the term that begins. */
-  caption: string;
-  isTerm: boolean;
-  festival?: { name: string; isDayOff: boolean };
+  lines: readonly CellLine[];
   /** A letter for each region that is off work. */
   marks: readonly string[];
-  workTag?: string;
   isRed: boolean;
   isInMonth: boolean;
   isToday: boolean;
-}
-
-export interface CellRoom {
-  /** As much of the app's and the system's text size as a cell has room for. */
-  scale: number;
-  /** On a narrow phone a long word may lean into the next cell's margin, rather than break. */
-  wordsWidth: number;
-  /** How many Chinese characters fit on a line. */
-  characters: number;
 }
 
 export interface DayCellProps {
@@ -37,47 +31,45 @@ export interface DayCellProps {
   onPress: (date: string) => void;
 }
 
-const FIXED = { allowFontScaling: false, numberOfLines: 2 } as const;
+/** The user's own titles may be of any length, so they are sized as a short one, and cut. */
+const SHORT_TITLE = '媽媽';
 
 /** It draws with ready-made styles, not the app's Text, since a page's turn redraws 42 of it. */
 export function DayCell({ content, room, onPress }: DayCellProps): ReactElement {
-  const { date, label, day, caption, isTerm, festival, marks, workTag } = content;
-  const { isRed, isInMonth, isToday } = content;
-  const type = typeAt(room.scale);
-  const { words } = wordsAt(room.wordsWidth);
+  const { date, label, day, lines, marks, isRed, isInMonth, isToday } = content;
   const workdayInk = isInMonth ? inks.black : inks.faint;
+  const marked = marks.join(' ');
 
   return (
     <Tap aria-label={label} onPress={() => onPress(date)} style={styles.cell}>
       {isToday && <View style={styles.ring} />}
       <Text
         allowFontScaling={false}
-        style={[isInMonth ? type.day : type.outsideDay, isRed ? inks.red : workdayInk]}
+        style={[isInMonth ? room.day : room.outsideDay, isRed ? inks.red : workdayInk]}
       >
         {day}
       </Text>
-      <Text {...FIXED} style={[type.small, words, isTerm ? inks.green : inks.faint]}>
-        {caption}
-      </Text>
-      {workTag !== undefined && (
-        <Text {...FIXED} style={[type.small, styles.workTag]}>
-          {workTag}
-        </Text>
-      )}
-      {festival && (
-        <Text {...FIXED} style={[type.small, words, festival.isDayOff ? inks.red : inks.black]}>
-          {festival.name}
-        </Text>
-      )}
-      {marks.map((mark, index) => (
+      {lines.map(({ text, look }, place) => (
         <Text
-          key={mark}
+          key={place}
           allowFontScaling={false}
-          style={[styles.mark, index > 0 && styles.secondMark]}
+          numberOfLines={look === 'own' ? 1 : undefined}
+          style={[looks[look], room.fitted(look === 'own' ? SHORT_TITLE : text)]}
         >
-          {mark}
+          {text}
         </Text>
       ))}
+      {marks.length > 0 && (
+        <Text
+          allowFontScaling={false}
+          style={[
+            looks.marks,
+            room.hasCorner && marks.length === 1 ? styles.corner : room.fitted(marked),
+          ]}
+        >
+          {marked}
+        </Text>
+      )}
     </Tap>
   );
 }

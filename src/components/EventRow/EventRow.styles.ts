@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: tokens.space.card,
     paddingVertical: 8,
   },
-  words: { flex: 1 },
-  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
-  name: { flexShrink: 1 },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  beside: { flexShrink: 1 },
+  under: { width: '100%' },
 });

@@ -1,0 +1,62 @@
+import { StyleSheet, type TextStyle } from 'react-native';
+
+import { remembered } from '@/engine';
+import { tokens } from '@/tokens';
+
+/** The type of a cell of one width, at one text size. */
+export interface CellRoom {
+  day: TextStyle;
+  outsideDay: TextStyle;
+  fitted: (text: string) => TextStyle;
+  /** One region's mark fits beside the day's number. */
+  hasCorner: boolean;
+}
+
+const MOST_SCALE = { words: 2, day: 1.5 };
+const MARGIN = 2;
+/** A name shrinks this far to stay on one line, and wraps if that is not enough. */
+const MOST_SHRINKING = 0.85;
+const CORNER_FROM = 50;
+
+/** A little more than the system fonts take, in ems. */
+export function widthInEms(text: string): number {
+  const widthOf = (letter: string): number => {
+    if (/[ijlI.,’ ]/.test(letter)) return 0.25;
+    if (/[frt-]/.test(letter)) return 0.36;
+    if (/[mwMW]/.test(letter)) return 0.86;
+    return letter > '\u2E7F' ? 1 : 0.58;
+  };
+  return [...text].reduce((sum, letter) => sum + widthOf(letter), 0);
+}
+
+/** The widest part that no line may break: a word, or two Chinese characters. */
+export function widestWord(text: string): number {
+  const words = text.match(/[\u2E80-\uFFFF]{1,2}|[^\s\u2E80-\uFFFF-]+-?/g) ?? [];
+  return Math.max(1, ...words.map(widthInEms));
+}
+
+/** As large as was asked, less only what keeps its words whole, and never below the smallest size. */
+function fit(text: string, clear: number, wanted: number): TextStyle {
+  const onOneLine = clear / widthInEms(text);
+  const most = onOneLine >= wanted * MOST_SHRINKING ? onOneLine : clear / widestWord(text);
+  const fontSize = Math.max(tokens.font.small, Math.floor(Math.min(wanted, most)));
+  // On a narrow phone a long word leans into the next cell's margin, rather than break.
+  const maxWidth = Math.max(clear, Math.ceil(widestWord(text) * fontSize));
+  return { fontSize, lineHeight: Math.round(fontSize * 1.3), maxWidth };
+}
+
+export const cellRoom = remembered((width: number) =>
+  remembered((scale: number): CellRoom => {
+    const dayScale = Math.max(1, Math.min(scale, MOST_SCALE.day));
+    const wanted = tokens.font.small * Math.min(scale, MOST_SCALE.words);
+    const lineHeight = 24 * dayScale;
+    return {
+      ...StyleSheet.create({
+        day: { fontSize: 18 * dayScale, lineHeight, fontWeight: '700', letterSpacing: -0.5 },
+        outsideDay: { fontSize: 14 * dayScale, lineHeight },
+      }),
+      fitted: remembered((text: string) => fit(text, Math.floor(width) - MARGIN, wanted)),
+      hasCorner: width / dayScale >= CORNER_FROM,
+    };
+  }),
+);

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card/Card';
+import { Notice } from '@/components/Notice/Notice';
+import { Screen } from '@/components/Screen/Screen';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
+import { MOST_REMINDERS, REMINDER_SWITCHES } from '@/rules/reminders';
+import { reminders } from '@/services/reminders';
+import { useChange } from '@/state/database';
+import { changeSettings, useSettings } from '@/state/settings';
+
+import { errorText } from '../errorText';
+import { ExportCard } from './ExportCard';
+import { ReminderFields } from './ReminderFields';
+import { ReminderTrouble } from './ReminderTrouble';
+
+function AlmanacReminders(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { mutate: change, error } = useChange(changeSettings);
+
+  return (
+    <>
+      <ReminderTrouble />
+      <Notice kind="error">{errorText(t, error)}</Notice>
+      <Card>
+        {REMINDER_SWITCHES.map((key) => (
+          <SwitchRow
+            key={key}
+            label={t(`reminders.${key}.label`)}
+            detail={t(`reminders.${key}.detail`)}
+            value={settings[key]}
+            onChange={(isOn) => change({ [key]: isOn })}
+          />
+        ))}
+      </Card>
+      <Card>
+        <ReminderFields
+          value={settings.almanacReminder}
+          onChange={(almanacReminder) => almanacReminder && change({ almanacReminder })}
+        />
+      </Card>
+      <Notice>{t('reminders.limit', { most: MOST_REMINDERS })}</Notice>
+    </>
+  );
+}
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('reminders.title')}>
+      {reminders.isAvailable ? <AlmanacReminders /> : <ExportCard />}
+    </Screen>
+  );
+}

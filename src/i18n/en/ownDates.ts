@@ -1,0 +1,75 @@
+import type { Translation } from '../words';
+import type { ownDates as original } from '../zh-Hant/ownDates';
+
+export const ownDates: Translation<typeof original> = {
+  title: 'My dates',
+  summary: 'Lunar birthdays, memorial days and anniversaries',
+  add: 'Add a date',
+  edit: 'Edit date',
+  save: 'Save',
+  comingUp: 'Coming up',
+  invitation: 'Keep a lunar birthday or memorial day',
+  empty: {
+    title: 'No dates yet',
+    body: 'Enter a lunar birthday, memorial day or anniversary once, and its day is found every year.',
+  },
+  kindLabel: 'Kind',
+  kind: { birthday: 'Birthday', memorial: 'Memorial', other: 'Other' },
+  titleLabel: { birthday: 'Whose birthday', memorial: 'In memory of', other: 'Title' },
+  titleHint: { birthday: 'Such as Mum', memorial: 'Such as Grandpa', other: 'Such as Our wedding' },
+  titleProblem: { empty: 'Enter a name.', tooLong: 'Use at most {{most}} characters.' },
+  repeatLabel: 'Repeat',
+  repeat: { once: 'Once', yearly: 'Yearly', monthly: 'Monthly' },
+  dateLabel: 'Date',
+  incomplete: 'Choose the date.',
+  withYear: {
+    birthday: 'Add the year of birth, to show the age',
+    memorial: 'Add the year of death, to find the first anniversary',
+    other: 'Add the first year, to count the years',
+  },
+  followsLeapMonth: 'Keep it in the leap month when that returns',
+  nextDays: 'Next falls on',
+  named: {
+    lunar: '{{title}}’s lunar birthday',
+    solar: '{{title}}’s birthday',
+    memorial: '{{title}}’s memorial day',
+    firstMemorial: '{{title}} (first anniversary)',
+  },
+  lunar: {
+    once: 'Lunar {{month}}, Day {{day}}, {{year}}',
+    yearly: 'Every lunar {{month}}, Day {{day}}',
+    monthly: 'Day {{day}} of every lunar month',
+  },
+  solar: { yearly: 'Every {{day}} {{month}}', monthly: 'Day {{day}} of every month' },
+  age: 'turns {{age}}',
+  nominalAge: '{{age}} by Chinese count',
+  years_one: '{{count}} year',
+  years_other: '{{count}} years',
+  firstMemorialIs: 'The first anniversary (duìnián) is on {{date}}',
+  moved: {
+    ordinaryMonth: 'A leap month’s date, kept by custom in the ordinary month.',
+    lastDay: 'This month has no such day, so it is kept on the last.',
+    leapCounted: 'A month early, since the first anniversary counts the leap month.',
+  },
+  tomorrow: 'Tomorrow',
+  inDays: 'In {{days}} days',
+  longBreak: '{{days}} days off',
+  remove: {
+    action: 'Delete this date',
+    title: 'Delete “{{title}}”?',
+    body: 'Its reminders are cancelled too.',
+  },
+  keep: { add: 'Add to calendar', added: 'On the calendar' },
+  birthday: {
+    title: 'Put the birthday on the calendar',
+    lunar: 'Lunar birthday',
+    solar: 'Solar birthday',
+    withProfile: 'Also delete the birthday from the calendar, with its reminders',
+  },
+  file: {
+    action: 'Export to a calendar app (.ics)',
+    detail:
+      '{{yearly}} years of yearly dates and {{monthly}} of monthly ones, with their reminders.',
+    allPast: 'There is no coming date to export. Add one first.',
+  },
+};

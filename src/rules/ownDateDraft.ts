@@ -1,0 +1,84 @@
+import { limits } from '@/config';
+import { type EngineError, faultOfKeptDate, type IsoDate, type KeptDate } from '@/engine';
+import { DEFAULT_REMINDER, type OwnDateFields } from '@/types/ownDate';
+import { typedText } from '@/types/text';
+
+import { type DateDraft, draftOf, emptyDraft } from './dateDraft';
+
+/** An own date as far as it has been entered. */
+export interface OwnDateDraft extends Pick<
+  OwnDateFields,
+  'title' | 'kind' | 'repeat' | 'reminder'
+> {
+  date: DateDraft;
+  /** Whether a yearly date is entered with the year of its first time. */
+  knowsYear: boolean;
+  followsLeapMonth: boolean;
+}
+
+export interface CheckedOwnDate {
+  titleProblem?: 'empty' | 'tooLong';
+  dateError?: EngineError;
+  /** Given once the date is whole and exists. */
+  kept?: KeptDate;
+  /** Given once all is fit to save. */
+  fields?: OwnDateFields;
+}
+
+const titleSchema = typedText(limits.dateTitleCharacters);
+
+/** A plan for the day that it was opened from, or else a lunar birthday. */
+export function newOwnDateDraft(date?: IsoDate): OwnDateDraft {
+  const blank = {
+    title: '',
+    knowsYear: false,
+    followsLeapMonth: false,
+    reminder: DEFAULT_REMINDER,
+  };
+  return date
+    ? { ...blank, kind: 'other', repeat: 'once', date: draftOf(date) }
+    : { ...blank, kind: 'birthday', repeat: 'yearly', date: emptyDraft('lunar') };
+}
+
+export function ownDateDraftOf(fields: OwnDateFields): OwnDateDraft {
+  const { title, kind, repeat, reminder, calendar, year, month, day, isLeapMonth } = fields;
+  return {
+    title,
+    kind,
+    repeat,
+    reminder,
+    date: { calendar, year, month, day, isLeapMonth },
+    knowsYear: year !== undefined,
+    followsLeapMonth: fields.followsLeapMonth ?? false,
+  };
+}
+
+export function takesYear({ repeat, knowsYear }: OwnDateDraft): boolean {
+  return repeat === 'once' || (repeat === 'yearly' && knowsYear);
+}
+
+/** Only the parts that the form shows, and undefined while one of them is missing. */
+function keptDateOf(draft: OwnDateDraft): KeptDate | undefined {
+  const { repeat, kind, followsLeapMonth } = draft;
+  const { calendar, year, month, day, isLeapMonth } = draft.date;
+  if (day === undefined) return undefined;
+  const monthly = { kind, calendar, repeat, day, isLeapMonth: false };
+  if (repeat === 'monthly') return monthly;
+  if (month === undefined) return undefined;
+  const yearly = { ...monthly, month, isLeapMonth, followsLeapMonth };
+  if (!takesYear(draft)) return yearly;
+  return year === undefined ? undefined : { ...yearly, year };
+}
+
+export function checkOwnDateDraft(draft: OwnDateDraft): CheckedOwnDate {
+  const title = titleSchema.safeParse(draft.title);
+  const titleProblem = title.error?.issues[0]?.message as CheckedOwnDate['titleProblem'];
+  const kept = keptDateOf(draft);
+  const dateError = kept && faultOfKeptDate(kept);
+  if (!kept || dateError) return { titleProblem, dateError };
+  if (!title.success) return { titleProblem, kept };
+  return {
+    kept,
+    fields: { ...kept, title: title.data, kind: draft.kind, reminder: draft.reminder },
+  };
+}

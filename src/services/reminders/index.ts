@@ -1,0 +1,2 @@
+export type { LocalNotification } from './notification';
+export { reminders } from './reminders';

@@ -1,0 +1,66 @@
+import { type CalendarKind, draftOf } from '@/rules/dateDraft';
+import { birthdayId } from '@/rules/ownDates';
+import type { OwnDate, OwnDateFields } from '@/types/ownDate';
+import type { Profile } from '@/types/profile';
+
+import { type Database, type Transaction, useRecord, useRecords } from './database';
+import { ownDatesTable } from './tables';
+
+export interface OwnDateChange {
+  /** Chosen before the first try, so that trying again never makes a second date. */
+  id: string;
+  /** Null deletes the date. */
+  fields: OwnDateFields | null;
+}
+
+export function changeOwnDate(db: Database, { id, fields }: OwnDateChange): Promise<void> {
+  return db.transact(async (tx) => {
+    if (!fields) return tx.remove(ownDatesTable, id);
+    const updatedAt = new Date().toISOString();
+    const createdAt = (await tx.get(ownDatesTable, id))?.createdAt ?? updatedAt;
+    tx.put(ownDatesTable, id, { ...fields, id, createdAt, updatedAt });
+  });
+}
+
+export const BIRTHDAY_CALENDARS: readonly CalendarKind[] = ['lunar', 'solar'];
+
+function birthdayIds(profileId: string): string[] {
+  return BIRTHDAY_CALENDARS.map((calendar) => birthdayId(profileId, calendar));
+}
+
+/** A corrected birth moves its birthday, and a new name reaches one that still bears the old. */
+export async function updateBirthdays(
+  tx: Transaction,
+  before: Profile,
+  after: Profile,
+): Promise<void> {
+  const isMoved = before.birthSolar !== after.birthSolar;
+  if (!isMoved && before.name === after.name) return;
+  for (const birthday of await tx.getMany(ownDatesTable, birthdayIds(after.id))) {
+    tx.put(ownDatesTable, birthday.id, {
+      ...birthday,
+      ...(isMoved && birthday.repeat === 'yearly' && draftOf(after.birthSolar, birthday.calendar)),
+      title: birthday.title === before.name ? after.name : birthday.title,
+      updatedAt: after.updatedAt,
+    });
+  }
+}
+
+export function removeBirthdays(tx: Transaction, profileId: string): void {
+  for (const id of birthdayIds(profileId)) tx.remove(ownDatesTable, id);
+}
+
+/** Undefined while they load. */
+export function useOwnDates(): OwnDate[] | undefined {
+  return useRecords(ownDatesTable).data;
+}
+
+/** Undefined while it loads, and null where there is no such date. */
+export function useOwnDate(id: string): OwnDate | null | undefined {
+  return useRecord(ownDatesTable, id).data;
+}
+
+export function useBirthdays(profileId: string): OwnDate[] {
+  const ids = birthdayIds(profileId);
+  return useOwnDates()?.filter(({ id }) => ids.includes(id)) ?? [];
+}

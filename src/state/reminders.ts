@@ -1,0 +1,88 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { parseISO } from 'date-fns/parseISO';
+import { useCallback, useEffect } from 'react';
+
+import { reminderWords } from '@/explain/reminders';
+import type { Translate } from '@/i18n/instance';
+import { type PlannedReminder, planReminders } from '@/rules/reminders';
+import { onReturnOrReconnect } from '@/services/network';
+import { type LocalNotification, reminders } from '@/services/reminders';
+import { DEFAULT_SETTINGS } from '@/types/settings';
+
+import { type Database, ONLY, useDatabase } from './database';
+import { ownDatesTable, settingsTable } from './tables';
+import { thisMinute } from './today';
+
+/** Why wanted reminders will not come, or null. */
+export type ReminderTrouble = 'refused' | 'failed' | null;
+
+const TROUBLE_KEY = ['reminderTrouble'];
+
+function notificationOf(t: Translate, planned: PlannedReminder): LocalNotification {
+  const { of, at } = planned;
+  const id = `${'kept' in of ? of.kept.id : 'almanac'}.${of.date}`;
+  return { id, at: parseISO(at), date: of.date, ...reminderWords(t, planned) };
+}
+
+async function refill(db: Database, t: Translate, mayAsk: boolean): Promise<ReminderTrouble> {
+  const [dates, settings] = await Promise.all([
+    db.list(ownDatesTable),
+    db.get(settingsTable, ONLY),
+  ]);
+  const plan = planReminders(dates, settings ?? DEFAULT_SETTINGS, thisMinute());
+  const isRefused = plan.length > 0 && !(await reminders.isAllowed(t('reminders.title'), mayAsk));
+  await reminders.replaceAll(isRefused ? [] : plan.map((each) => notificationOf(t, each)));
+  return isRefused ? 'refused' : null;
+}
+
+let lastRefill: Promise<ReminderTrouble> = Promise.resolve(null);
+
+/** One refill at a time, so that the last to run has read the latest records. */
+function inTurn(work: () => Promise<ReminderTrouble>): Promise<ReminderTrouble> {
+  lastRefill = lastRefill.then(work).catch(() => 'failed');
+  return lastRefill;
+}
+
+function bearsOnReminders(key: string): boolean {
+  return key === '*' || [ownDatesTable, settingsTable].some(({ prefix }) => key.startsWith(prefix));
+}
+
+/** With `mayAsk`, a refill asks for permission if there is a reminder to schedule. */
+export function useRefillReminders(
+  t: Translate,
+): (how: { mayAsk: boolean }) => Promise<ReminderTrouble> {
+  const db = useDatabase();
+  const queryClient = useQueryClient();
+
+  return useCallback(
+    async ({ mayAsk }) => {
+      const trouble = await inTurn(() => refill(db, t, mayAsk));
+      queryClient.setQueryDefaults(TROUBLE_KEY, { gcTime: Infinity });
+      queryClient.setQueryData(TROUBLE_KEY, trouble);
+      return trouble;
+    },
+    [db, queryClient, t],
+  );
+}
+
+/** Refills the schedule at launch, on return, and after any commit to own dates or settings. */
+export function useReminderUpkeep(t: Translate): void {
+  const db = useDatabase();
+  const refillNow = useRefillReminders(t);
+
+  useEffect(() => {
+    if (!reminders.isAvailable) return undefined;
+    void refillNow({ mayAsk: false });
+    const stops = [
+      onReturnOrReconnect(() => void refillNow({ mayAsk: false })),
+      db.subscribe((changes) => {
+        if (changes.some(([key]) => bearsOnReminders(key))) void refillNow({ mayAsk: true });
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [db, refillNow]);
+}
+
+export function useReminderTrouble(): ReminderTrouble {
+  return useQuery<ReminderTrouble>({ queryKey: TROUBLE_KEY, queryFn: skipToken }).data ?? null;
+}
