@@ -21,6 +21,7 @@ export interface ProfileDraft {
   trueSolarTime: boolean;
   termSide?: TermSide;
   repeatedHour?: RepeatedHour;
+  lateZi?: Profile['lateZi'];
   group?: string;
   note?: string;
   isOwn?: boolean;
@@ -73,7 +74,7 @@ function askedAbout({ date, timeKind, clock, doubleHour, placeId }: ProfileDraft
 export function editDraft(draft: ProfileDraft, changed: Partial<ProfileDraft>): ProfileDraft {
   const next = { ...draft, ...changed };
   if (askedAbout(next) === askedAbout(draft)) return next;
-  return { ...next, termSide: undefined, repeatedHour: undefined };
+  return { ...next, termSide: undefined, repeatedHour: undefined, lateZi: undefined };
 }
 
 function solarTimeProblem(draft: ProfileDraft): DraftProblems['solarTime'] {
@@ -117,6 +118,7 @@ export function reviewDraft(draft: ProfileDraft): DraftReview {
     trueSolarTime: timeKind === 'clock' && draft.trueSolarTime,
     termSide,
     repeatedHour,
+    lateZi: draft.lateZi,
   };
   if (!name.success || !gender || problems.group || problems.note) return { problems, moment };
 

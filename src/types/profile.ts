@@ -22,6 +22,7 @@ export const profileSchema = z.object({
   byDoubleHour: z.boolean(),
   termSide: birthFields.termSide,
   repeatedHour: birthFields.repeatedHour,
+  lateZi: birthFields.lateZi,
   placeId: z.enum(PLACE_IDS),
   trueSolarTime: z.boolean(),
   /** One of `GROUPS`, or the user's own word. */
@@ -53,6 +54,7 @@ export function birthOf(data: BirthData): Birth {
     byDoubleHour,
     termSide,
     repeatedHour,
+    lateZi: data.lateZi,
     timeZone: place.timeZone,
     longitude: data.trueSolarTime ? place.longitude : undefined,
   };

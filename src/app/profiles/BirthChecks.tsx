@@ -21,8 +21,10 @@ interface BirthChecksProps extends Pick<FormProps, 'onChange'> {
 export function BirthChecks({ moment, onChange, onAppear }: BirthChecksProps): ReactElement | null {
   const { t } = useTranslation();
   // Gender bears on none of this, and may not be chosen yet.
-  const { notes, asksRepeatedHour, termEdge } = examineBirth(birthOf({ ...moment, gender: 'M' }));
-  if (notes.length === 0 && !termEdge) return null;
+  const { notes, asksRepeatedHour, asksLateZi, termEdge } = examineBirth(
+    birthOf({ ...moment, gender: 'M' }),
+  );
+  if (notes.length === 0 && !termEdge && !asksLateZi) return null;
 
   return (
     <Card onLayout={onAppear}>
@@ -55,6 +57,21 @@ export function BirthChecks({ moment, onChange, onAppear }: BirthChecksProps): R
             onChange={(termSide) => onChange({ termSide })}
           />
           <Notice>{!moment.termSide && t('profile.termEdge.both')}</Notice>
+        </>
+      )}
+      {asksLateZi && (
+        <>
+          <LiveText bold>{t('profile.lateZiSchool.question')}</LiveText>
+          <Segmented
+            label={t('profile.lateZiSchool.question')}
+            options={(['nextDay', 'sameDay'] as const).map((value) => ({
+              value,
+              label: t(`profile.lateZiSchool.${value}`),
+            }))}
+            value={moment.lateZi ?? 'nextDay'}
+            onChange={(lateZi) => onChange({ lateZi })}
+          />
+          <Notice>{t('profile.lateZiSchool.hint')}</Notice>
         </>
       )}
     </Card>

@@ -6,7 +6,8 @@ import { Dialog } from '@/components/Dialog/Dialog';
 
 import { useAppNavigation } from '../routes';
 
-const WAYS_BACK = ['GO_BACK', 'POP'];
+/** The browser's Back resets the stack. */
+const WAYS_BACK = ['GO_BACK', 'POP', 'RESET'];
 
 /** Asks before going back throws away what was entered. Saving and deleting pass unasked. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {

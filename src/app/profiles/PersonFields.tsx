@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/Field/Field';
-import { Segmented } from '@/components/Segmented/Segmented';
 import { TextBox } from '@/components/TextBox/TextBox';
 import { limits } from '@/config';
 import { countCharacters } from '@/types/text';
 
 import type { FormProps } from './form';
-
-const GENDERS = ['M', 'F'] as const;
+import { GenderField } from './GenderField';
 
 export function PersonFields({ draft, problems, onChange }: FormProps): ReactElement {
   const { t } = useTranslation();
@@ -32,14 +30,11 @@ export function PersonFields({ draft, problems, onChange }: FormProps): ReactEle
           onChangeText={(name) => onChange({ name })}
         />
       </Field>
-      <Field label={t('profile.gender')} error={problems.gender && t('profile.problem.gender')}>
-        <Segmented
-          label={t('profile.gender')}
-          options={GENDERS.map((value) => ({ value, label: t(`common.gender.${value}`) }))}
-          value={draft.gender}
-          onChange={(gender) => onChange({ gender })}
-        />
-      </Field>
+      <GenderField
+        value={draft.gender}
+        isRequired={problems.gender !== undefined}
+        onChange={(gender) => onChange({ gender })}
+      />
     </>
   );
 }

@@ -113,3 +113,19 @@ test('Delete is not there until a swipe, and a swipe that a scroll takes blocks 
     expect(screen.getByLabelText(/^Year Stem: 己/)).toBeVisible();
   });
 });
+
+test('the 夜子時 school is offered only from 23:00, and keeps the day', async () => {
+  await openList({ name: 'One' });
+  await press('New profile');
+  type('Name', 'Late');
+  await typeBirth('1996/5/20', '22:59');
+  expect(screen.queryByRole('radio', { name: /^Same day/ })).toBeNull();
+
+  type('Time of birth, typed', '23:40');
+  await press(/^Same day/, 'radio');
+  await press('Build chart');
+  await screen.findByLabelText(/^Day Stem: 丁/);
+  await press('Back');
+
+  expect(await screen.findByText(/^丙子 癸巳 丁巳 壬子/)).toBeVisible();
+});

@@ -66,5 +66,8 @@ export const common: Translation<typeof original> = {
   unreadable_other:
     '{{count}} records could not be read. They have been kept as they are, and the rest are unaffected.',
   ad: 'Advertisement',
+  notFound: 'Page not found',
+  wrongAddress: 'The address may be mistyped, or its date may not be a day from 1900 to 2100.',
+  home: 'Go to the Calendar',
   gone: 'This record has been deleted or cannot be read.',
 };

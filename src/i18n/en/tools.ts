@@ -17,6 +17,17 @@ export const tools: Translation<typeof original> = {
     noneAdvice: 'Try other dates, or a similar activity.',
     searchOn: 'Search the next {{most}} days',
   },
+  findBirths: {
+    title: 'Births from pillars',
+    summary: 'Find the birth times that give four pillars',
+    pillars: 'Four pillars',
+    hint: 'Type them, as 己巳 丁丑 己亥 己巳',
+    incomplete: 'Give the year, month and day pillars, in that order. The hour is optional.',
+    tooLong: 'Four pillars have eight characters. Remove the extra ones.',
+    none: 'No birth from 1900 to 2100 has these pillars.',
+    found: 'Possible births',
+    zone: 'Times are standard time, UTC+8. Tap one to see its chart, which you can then save.',
+  },
   converter: {
     title: 'Date converter',
     summary: 'Solar to lunar and back, with leap months',

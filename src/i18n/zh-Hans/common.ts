@@ -59,5 +59,8 @@ export const common: Translation<typeof original> = {
   unreadable_one: '有 {{count}} 条数据无法读取，已原样保留；其他数据不受影响。',
   unreadable_other: '有 {{count}} 条数据无法读取，已原样保留；其他数据不受影响。',
   ad: '广告',
+  notFound: '找不到这个页面',
+  wrongAddress: '网址可能有误，或日期不在 1900 至 2100 年之间。',
+  home: '回到日历',
   gone: '这条数据已被删除或无法读取。',
 };

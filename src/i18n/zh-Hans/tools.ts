@@ -17,6 +17,17 @@ export const tools: Translation<typeof original> = {
     noneAdvice: '请换一段日期，或改选相近的事项。',
     searchOn: '查接下来 {{most}} 天',
   },
+  findBirths: {
+    title: '八字反查生日',
+    summary: '由四柱找出可能的出生时间',
+    pillars: '四柱',
+    hint: '直接输入，如 己巳 丁丑 己亥 己巳',
+    incomplete: '请依次填入年、月、日三柱，时柱可以不填。',
+    tooLong: '四柱只有八个字，请删去多余的字。',
+    none: '1900 至 2100 年之间，没有这组四柱的出生时间。',
+    found: '可能的出生时间',
+    zone: '时间为 UTC+8 标准时间。点选一条即可查看命盘，也可以保存。',
+  },
   converter: {
     title: '公历农历转换',
     summary: '两种日期互转，支持闰月',

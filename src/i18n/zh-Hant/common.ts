@@ -57,5 +57,8 @@ export const common = {
   unreadable_one: '有 {{count}} 筆資料無法讀取，已原樣保留；其他資料不受影響。',
   unreadable_other: '有 {{count}} 筆資料無法讀取，已原樣保留；其他資料不受影響。',
   ad: '廣告',
+  notFound: '找不到這個頁面',
+  wrongAddress: '網址可能有誤，或日期不在 1900 至 2100 年之間。',
+  home: '回到日曆',
   gone: '這筆資料已經刪除或無法讀取。',
 } as const;

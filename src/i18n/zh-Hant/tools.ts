@@ -14,6 +14,17 @@ export const tools = {
     noneAdvice: '請換一段日期，或改選相近的事項。',
     searchOn: '查接下來 {{most}} 天',
   },
+  findBirths: {
+    title: '八字反查生日',
+    summary: '由四柱找出可能的出生時間',
+    pillars: '四柱',
+    hint: '直接輸入，如 己巳 丁丑 己亥 己巳',
+    incomplete: '請依序填入年、月、日三柱，時柱可以不填。',
+    tooLong: '四柱只有八個字，請刪去多餘的字。',
+    none: '1900 至 2100 年之間，沒有這組四柱的出生時間。',
+    found: '可能的出生時間',
+    zone: '時間為 UTC+8 標準時間。點一筆即可看命盤，也能存下來。',
+  },
   converter: {
     title: '國曆農曆換算',
     summary: '兩種日期互換，含閏月',
