@@ -1,4 +1,4 @@
-import type { Purchase, Receipt } from '@/types/contract';
+import { CANNED_PROOF, type Purchase, type Receipt } from '@/types/contract';
 
 import type { Parts } from '../parts';
 import { addPurchase, findPurchase } from '../storage/purchases';
@@ -11,6 +11,6 @@ export async function redeem(
   const purchase = await verifier.verify(receipt);
   if (!purchase) return undefined;
   const isComplete = (purchase.productId === 'pass30') === (purchase.target !== undefined);
-  if (isComplete) await addPurchase(db, purchase, now());
+  if (isComplete) await addPurchase(db, purchase, receipt.proof === CANNED_PROOF, now());
   return findPurchase(db, purchase.transactionId);
 }

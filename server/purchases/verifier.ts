@@ -9,10 +9,13 @@ export interface ReceiptVerifier {
    * Rejects when the store cannot be asked, so that the app tries again later.
    */
   verify(receipt: Receipt): Promise<Purchase | null>;
+  /** Set only while no real store is connected. */
+  isCannedOnly?: true;
 }
 
 export function chooseVerifier({ DEMO }: Settings): ReceiptVerifier {
   return {
     verify: async ({ proof, ...purchase }) => (DEMO && proof === CANNED_PROOF ? purchase : null),
+    isCannedOnly: true,
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { checkWritable } from '../storage/database';
 import { responses, type Routes } from './routes';
 
 export const healthRoutes: Routes = async (app, { parts }) => {
@@ -7,12 +8,12 @@ export const healthRoutes: Routes = async (app, { parts }) => {
     '/health',
     {
       schema: {
-        summary: 'Whether the backend and its database answer',
+        summary: 'Whether the backend answers and its database takes writes',
         response: responses(z.object({ status: z.literal('ok') })),
       },
     },
     async () => {
-      await parts.db.selectFrom('purchases').select('product_id').limit(1).execute();
+      await checkWritable(parts.db);
       return { status: 'ok' as const };
     },
   );

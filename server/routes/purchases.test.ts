@@ -41,7 +41,10 @@ describe.each(DATABASES)('on %s', (kind) => {
 
   test('a pass dated in the future runs from its arrival, and keeps its date for the device', async () => {
     const bought = pass(newTarget(), '2030-01-01T00:00:00.000Z');
-    expect((await backend.post('/receipts', bought)).body.purchasedAt).toBe(bought.purchasedAt);
+    expect((await backend.post('/receipts', bought)).body).toMatchObject({
+      purchasedAt: bought.purchasedAt,
+      startsAt: '2027-01-01T00:00:05.000Z',
+    });
     expect(await ask(bought.target)).toBe(200);
     await expectExpiry(bought.target, '2027-01-31T00:00:05Z');
   });
@@ -102,3 +105,28 @@ test('without DEMO, canned receipts are refused and give no pass', async () => {
     refusal(402, 'noPass'),
   );
 });
+
+test.each(DATABASES)(
+  'on %s, only canned sales are listed, and they end with DEMO',
+  async (kind) => {
+    const database = await emptyDatabase(kind);
+    const parts = { writer: fixedWriter, verifier: { verify: async (sent) => withoutProof(sent) } };
+    const [ads, canned, real] = [
+      receipt(),
+      receipt(newTarget()),
+      receipt(newTarget(), { proof: 'signed' }),
+    ];
+    const demo = await testBackend(database, parts);
+    await demo.post('/restore', { receipts: [ads, canned, real] });
+    expect((await demo.get('/demo-sales')).body).toEqual([ads, canned].map(withoutProof));
+
+    const backend = await testBackend({ ...database, DEMO: '' }, parts);
+
+    const ask = async (on, { target }) =>
+      (await on.post('/followups', followupRequest(target))).status;
+    expect([await ask(demo, canned), await ask(backend, canned), await ask(backend, real)]).toEqual(
+      [200, 402, 200],
+    );
+    expect(await backend.get('/demo-sales')).toEqual(refusal(404, 'notFound'));
+  },
+);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  demoSalesSchema,
   type Purchase,
   purchaseSchema,
   receiptSchema,
@@ -11,7 +12,8 @@ import {
 
 import { redeem } from '../purchases/redeem';
 import { Refusal } from '../refusal';
-import { postSchema, type Routes } from './routes';
+import { demoSales } from '../storage/purchases';
+import { postSchema, responses, type Routes } from './routes';
 
 export const purchaseRoutes: Routes = async (app, { parts, guards }) => {
   app.post(
@@ -44,6 +46,18 @@ export const purchaseRoutes: Routes = async (app, { parts, guards }) => {
         else refused.push({ transactionId: receipt.transactionId, code: 'receiptRefused' });
       }
       return { purchases: [...purchases.values()], refused };
+    },
+  );
+
+  app.get(
+    '/demo-sales',
+    {
+      onRequest: guards.get,
+      schema: { summary: 'What the demo store has sold', response: responses(demoSalesSchema) },
+    },
+    async () => {
+      if (!parts.settings.DEMO) throw new Refusal('notFound');
+      return demoSales(parts);
     },
   );
 };

@@ -46,7 +46,7 @@ export const textRoutes: Routes = async (app, { parts, guards }) => {
     }
     const writer = requireWriter();
     const now = parts.now();
-    if (!isPassActive(await passesOf(parts.db, request.target), now)) throw new Refusal('noPass');
+    if (!isPassActive(await passesOf(parts, request.target), now)) throw new Refusal('noPass');
     const giveBack = await takeFollowup(parts.db, request.target, now);
     if (!giveBack) throw new Refusal('dailyLimit');
     let isUsed = false;

@@ -39,6 +39,13 @@ test.each(DATABASES)('the data of release 1.0.0 opens whole on %s', async (kind)
   now = Date.parse('2027-02-20T00:00:00Z');
   expect([await ask(PROFILE), await ask(PAIRING)]).toEqual([200, 402]);
 
+  // With no real store connected, they can only have been canned.
+  const withoutDemo = await testBackend(
+    { ...database, DEMO: '' },
+    { writer: fixedWriter, now: () => now },
+  );
+  expect((await withoutDemo.post('/followups', followupRequest(PROFILE))).status).toBe(402);
+
   expect((await backend.get('/holidays?region=TW&year=2028')).body).toContainEqual(
     expect.objectContaining({ date: '2028-10-14', kind: 'makeupWork', revised: '2027-01-06' }),
   );

@@ -2,14 +2,14 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import { Pool } from 'pg';
+import { type Dialect, Kysely, Migrator, SqliteDialect } from 'kysely';
 
 import type { IsoDate } from '@/engine';
 import type { ProductId, Report, Target } from '@/types/contract';
 
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
+import { postgres } from './postgres';
 
 export interface PurchaseRow {
   transaction_id: string;
@@ -18,6 +18,8 @@ export interface PurchaseRow {
   recorded_at: string;
   target_kind: Target['kind'] | null;
   target_id: string | null;
+  /** Whether its receipt was canned. Release 1.0.0 did not record that. */
+  is_canned: 0 | 1 | null;
 }
 
 export type Database = Kysely<{
@@ -27,8 +29,6 @@ export type Database = Kysely<{
   report_counts: Report & { day: IsoDate; reports: number };
 }>;
 
-const PATIENCE_MS = 10_000;
-
 function sqlite(folder: string): Dialect {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const database = new Sqlite(join(folder, 'backend.sqlite'));
@@ -36,17 +36,6 @@ function sqlite(folder: string): Dialect {
   // In WAL mode the default skips the sync, and a power cut could lose an acknowledged receipt.
   database.pragma('synchronous = FULL');
   return new SqliteDialect({ database });
-}
-
-function postgres(connectionString: string): Dialect {
-  const pool = new Pool({
-    connectionString,
-    connectionTimeoutMillis: PATIENCE_MS,
-    query_timeout: PATIENCE_MS,
-  });
-  // The pool replaces a connection that breaks while idle, but an unheard error ends the process.
-  pool.on('error', ({ message }) => console.error(`PostgreSQL: ${message}`));
-  return new PostgresDialect({ pool });
 }
 
 /** Opens PostgreSQL when `DATABASE_URL` is set, or else SQLite, and brings it up to date. */
@@ -67,4 +56,13 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promis
     const place = DATABASE_URL ? 'at DATABASE_URL' : `in ${DATA_DIR}`;
     throw new Error(`Cannot open the database ${place}: ${message || code}`);
   }
+}
+
+/** Rejects unless the database would take a receipt. It changes nothing. */
+export async function checkWritable(db: Database): Promise<void> {
+  await db
+    .updateTable('purchases')
+    .set({ is_canned: null })
+    .where('transaction_id', '=', '')
+    .execute();
 }

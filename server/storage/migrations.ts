@@ -56,4 +56,11 @@ export const migrations: Record<string, Migration> = {
         .execute();
     },
   },
+  '003-canned-purchases': {
+    async up({ schema, introspection }) {
+      const purchases = (await introspection.getTables()).find(({ name }) => name === 'purchases');
+      if (purchases?.columns.some(({ name }) => name === 'is_canned')) return;
+      await schema.alterTable('purchases').addColumn('is_canned', 'integer').execute();
+    },
+  },
 };

@@ -5,9 +5,8 @@ import { z } from 'zod';
 import { openDatabase, SaveError } from './database';
 import { openJournal } from './journal';
 import { migrate, NewerFormatError } from './migrations';
-import { table } from './table';
 
-const notes = table('note', z.object({ text: z.string() }));
+const notes = { prefix: 'note.', schema: z.object({ text: z.string() }) };
 const put = (db, ...ids) =>
   db.transact((tx) => ids.forEach((id) => tx.put(notes, id, { text: id.repeat(40) })));
 const restart = (store) => openDatabase(memoryStore(store.data));
