@@ -13,6 +13,7 @@ import { privacyRoutes } from './routes/privacy';
 import { purchaseRoutes } from './routes/purchases';
 import { reportRoutes } from './routes/reports';
 import { textRoutes } from './routes/texts';
+import { closePromptly } from './shutdown';
 import { opensPage, serveWeb } from './web';
 
 const ROUTES = [
@@ -70,10 +71,7 @@ export async function buildApp(
     if (settings.WEB_DIR && opensPage(request)) return reply.sendFile('index.html');
     throw new Refusal('notFound');
   });
-  // A connection kept alive after its last reply would hold up a shutdown for over a minute.
-  app.addHook('onResponse', async () => {
-    if (!app.server.listening) app.server.closeIdleConnections();
-  });
+  closePromptly(app, settings.MODEL_SECONDS * 1000);
 
   await prepare?.(app);
   await app.register(helmet, SECURITY_HEADERS);
