@@ -60,6 +60,7 @@ for (const language of Object.keys(wordLists)) {
       const words = squeezed(execFileSync('pdftotext', ['-raw', path, '-'], { encoding: 'utf8' }));
       expect(words).toContain(NAME);
       expect(words).toContain(squeezed(t('common.disclaimer')));
+      expect(words).toContain(squeezed(t('chart.favour.title')));
       for (const row of ['stem', 'branch']) {
         const cells = pillars.map((pillar) => pillar[row]).join('');
         expect(words).toContain(t(`terms.kind.${row}`) + cells);

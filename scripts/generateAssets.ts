@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import subsetFont from 'subset-font';
 
-import { BRANCHES, STEMS } from '@/engine';
+import { BRANCHES, ELEMENTS, STEMS } from '@/engine';
 import { tokens } from '@/tokens';
 
 import { chromiumOptions } from './chromium';
@@ -55,7 +55,7 @@ async function main(): Promise<void> {
     subsetFont(source, text, { targetFormat: 'truetype', preserveNameIds: LICENCE_NAMES });
   await writeFile(
     `assets/fonts/${tokens.font.serifFamily}.ttf`,
-    await cut([...STEMS, ...BRANCHES, '—'].join('')),
+    await cut([...STEMS, ...BRANCHES, ...ELEMENTS, '—'].join('')),
   );
 
   const iconFont = (await cut(ICON_CHARACTER)).toString('base64');

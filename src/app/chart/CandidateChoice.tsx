@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
+import { Notice } from '@/components/Notice/Notice';
 import { Segmented } from '@/components/Segmented/Segmented';
-import type { Chart, ChartCandidate } from '@/engine';
-import { ganzhiName } from '@/i18n/dates';
+import type { Chart, ChartCandidate, TermSide } from '@/engine';
 import { languageOf } from '@/i18n/instance';
+
+import { candidatesOf } from './candidates';
 
 interface CandidateChoiceProps {
   chart: Chart;
   shown: ChartCandidate;
   onShow: (candidate: ChartCandidate) => void;
+  onSettle: (side: TermSide) => void;
 }
 
 /** Both charts of a birth that may lie on either side of a 節, the earlier first. */
@@ -17,32 +22,33 @@ export function CandidateChoice({
   chart,
   shown,
   onShow,
+  onSettle,
 }: CandidateChoiceProps): ReactElement | null {
   const { t } = useTranslation();
-  const { alternative } = chart;
-  const doubt = chart.notes.find((note) => note.kind === 'termUncertain');
-  if (!alternative || !doubt || !('side' in doubt)) return null;
+  const candidates = candidatesOf(t, chart);
+  if (!candidates) return null;
 
-  const candidates =
-    doubt.side === 'before'
-      ? { before: chart, after: alternative }
-      : { before: alternative, after: chart };
+  const { likelier, other } = candidates;
+  const inView = shown === other.chart ? other : likelier;
   const between = languageOf(t) === 'en' ? '\n' : ' ';
-  const options = (['before', 'after'] as const).map((side) => {
-    const [year, month] = candidates[side].pillars;
-    const pillars = [year, month].map((pillar) => ganzhiName(t, pillar)).join(between);
-    return {
-      value: side,
-      label: `${t(`chart.candidate.${side}`, { time: doubt.time })}\n${pillars}`,
-    };
-  });
+  const options = (other.side === 'before' ? [other, likelier] : [likelier, other]).map(
+    ({ side, when, pillars }) => ({ value: side, label: `${when}\n${pillars.join(between)}` }),
+  );
 
   return (
-    <Segmented
-      label={t('chart.candidate.label')}
-      options={options}
-      value={shown === candidates.before ? 'before' : 'after'}
-      onChange={(side) => onShow(candidates[side])}
-    />
+    <Card>
+      <Segmented
+        label={t('chart.candidate.label')}
+        options={options}
+        value={inView.side}
+        onChange={(side) => onShow(side === other.side ? other.chart : likelier.chart)}
+      />
+      <Notice>{t('chart.candidate.used', { likelier: likelier.name })}</Notice>
+      <Button
+        kind="outline"
+        label={t('chart.candidate.settle')}
+        onPress={() => onSettle(inView.side)}
+      />
+    </Card>
   );
 }

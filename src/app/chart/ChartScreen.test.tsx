@@ -1,20 +1,11 @@
 import { openApp, press, storedData } from '@test/app';
+import { NO_HOUR, openChart } from '@test/chart';
 import { exampleProfile } from '@test/profiles';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildChart } from '@/engine';
-import { chartsTable, profilesTable } from '@/state/tables';
+import { chartsTable } from '@/state/tables';
 import { birthOf } from '@/types/profile';
-
-async function openChart(profile = exampleProfile(), seed = () => {}) {
-  await (
-    await storedData()
-  ).transact((tx) => {
-    tx.put(profilesTable, profile.id, profile);
-    seed(tx);
-  });
-  await openApp('Chart', { profileId: profile.id });
-}
 
 test('the worked example shows every row of a pillar, and the disclaimer', async () => {
   await openChart();
@@ -49,11 +40,12 @@ test('a tap opens the meaning and the reason, and Close returns to the chart', a
 });
 
 test('an unknown hour makes the verdict provisional and the luck start rough', async () => {
-  await openChart(exampleProfile({ birthSolar: '1990-06-15', birthHour: null, birthMinute: null }));
+  await openChart({ birthSolar: '1990-06-15', ...NO_HOUR });
   expect(screen.queryAllByLabelText(/^Hour .+:/)).toEqual([]);
+  await press('Elements', 'radio');
   expect(screen.getByText(/\(provisional\)/)).toBeVisible();
 
-  await press(/^Luck periods/);
+  await press('Luck', 'radio');
   expect(screen.getByText(/may be two months out/)).toBeVisible();
 });
 
@@ -82,4 +74,33 @@ test('a chart cached under older rules is rebuilt and stored', async () => {
 test('a profile that is gone says so', async () => {
   await openApp('Chart', { profileId: 'gone' });
   expect(screen.getByText('This record has been deleted or cannot be read.')).toBeVisible();
+});
+
+test('the natal view gives the void, the ruling stem, both animals and both ages', async () => {
+  await openChart();
+
+  // 小寒 came on 1990-01-05 at 22:33, and New Year on 01-27.
+  for (const name of [
+    /辰巳.*Day’s void/,
+    /己.*Ruling stem/,
+    /^28 days After Minor Cold/,
+    /^Snake Horse by the lunar year/,
+    /^37 /,
+    /^38 /,
+    /Life Palace/,
+  ]) {
+    expect(screen.getByRole('button', { name })).toBeVisible();
+  }
+});
+
+test('an unknown hour lists the twelve, and one of them can be saved', async () => {
+  await openChart({ birthSolar: '1988-09-06', ...NO_HOUR });
+  const hours = within(screen.getByLabelText('What each hour would give'));
+  expect(hours.getAllByRole('button')).toHaveLength(12);
+
+  await press(/^03:00–04:59 丙寅.*Strong 55.3 Leans to: Earth, Fire/);
+  await press('Save as the hour of birth');
+
+  expect(await screen.findByLabelText(/^Hour Branch: 寅/)).toBeVisible();
+  expect(screen.queryByText('What each hour would give')).toBeNull();
 });

@@ -7,7 +7,11 @@ import { Text } from '../Text/Text';
 
 import { styles } from './NaturePill.styles';
 
-const TONES = { auspicious: 'good', neutral: 'text', inauspicious: 'caution' } as const;
+export const NATURE_TONES = {
+  auspicious: 'good',
+  neutral: 'text',
+  inauspicious: 'caution',
+} as const;
 
 export interface NaturePillProps {
   nature: Nature;
@@ -22,7 +26,7 @@ export function NaturePill({ nature, label, tight, stacked }: NaturePillProps): 
   return (
     <View style={[styles.pill, tight && styles.tight, stacked && styles.stacked]}>
       <View style={styles[nature]} />
-      <Text size="small" tone={TONES[nature]} center style={styles.label}>
+      <Text size="small" tone={NATURE_TONES[nature]} center style={styles.label}>
         {label}
       </Text>
     </View>

@@ -8,12 +8,12 @@ import { tokens } from '@/tokens';
 
 import { Glyph } from '../Glyph/Glyph';
 import { NaturePill } from '../NaturePill/NaturePill';
-import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { inked } from '../Text/Text.styles';
 import type { Cell, PillarColumn } from './columns';
 import { fitPill, isList, type PillarRow, type TableLayout } from './layout';
 import { styles } from './PillarTable.styles';
+import { Spot } from './Spot';
 import type { Frame } from './useRowFrames';
 
 interface PillarCellProps {
@@ -35,7 +35,7 @@ const twoLines = (name: string): string => `${name} \u00A0`.split(' ').slice(0, 
 
 export function PillarCell(props: PillarCellProps): ReactElement {
   const { t, row, column, layout, frame } = props;
-  const { pillar } = column;
+  const { pillar, onExplain } = column;
   const { room, isLatin } = layout;
   const size = room < ROOM_FOR_DETAIL[isLatin ? 'latin' : 'han'] ? 'small' : 'detail';
   if (!pillar) return <UnknownCell {...props} />;
@@ -43,10 +43,10 @@ export function PillarCell(props: PillarCellProps): ReactElement {
   function tappable(cell: Cell, value: string, content?: ReactNode): ReactElement {
     const label = `${column.title} ${t(`terms.kind.${row}`)}`;
     return (
-      <Tap
+      <Spot
         key={isList(row) ? value : row}
         aria-label={t('common.labelled', { label, value })}
-        onPress={() => column.onExplain(cell)}
+        onPress={onExplain && (() => onExplain(cell))}
         {...(isList(row) ? { style: styles.item } : frame)}
       >
         {content ?? (
@@ -54,7 +54,7 @@ export function PillarCell(props: PillarCellProps): ReactElement {
             {value}
           </Text>
         )}
-      </Tap>
+      </Spot>
     );
   }
 
@@ -159,18 +159,26 @@ function LargeGlyph({
   );
 }
 
-function UnknownCell({ t, row, column, layout, frame }: PillarCellProps): ReactElement {
+function UnknownCell({
+  t,
+  row,
+  column: { onExplain },
+  layout,
+  frame,
+}: PillarCellProps): ReactElement {
   if (row !== 'stem' && row !== 'branch') return <View {...frame} />;
 
   return (
-    <Tap
+    <Spot
       {...frame}
       aria-label={t('profile.hourUnknown')}
-      onPress={() => column.onExplain({ kind: row })}
+      aria-hidden={row === 'branch'}
+      tabIndex={row === 'branch' ? -1 : undefined}
+      onPress={onExplain && (() => onExplain({ kind: row }))}
     >
       <Text serif center size={glyphSize(layout)} maxScale={1} tone="secondary">
         —
       </Text>
-    </Tap>
+    </Spot>
   );
 }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../Card/Card';
-import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import type { PillarColumn } from './columns';
 import { BRIEF_ROWS, isList, type PillarRow, type Row, ROWS, type TableLayout } from './layout';
 import { PillarCell } from './PillarCell';
 import { styles, tints } from './PillarTable.styles';
+import { Spot } from './Spot';
 import { type Frame, useRowFrames } from './useRowFrames';
 
 interface PillarGridProps {
@@ -36,15 +36,15 @@ export function PillarGrid({ columns, layout, onExplainRow }: PillarGridProps): 
         <View style={{ width: layout.labelWidth }}>
           <View {...frameOf('head')} />
           {ROWS.map((row) => (
-            <Tap
+            <Spot
               key={row}
-              onPress={() => onExplainRow?.(row)}
+              onPress={onExplainRow && (() => onExplainRow(row))}
               {...framed(row, isList(row) ? styles.listLabel : styles.label)}
             >
               <Text size="small" tone="secondary">
                 {t(`terms.kind.${row}`)}
               </Text>
-            </Tap>
+            </Spot>
           ))}
         </View>
       )}
@@ -56,11 +56,14 @@ export function PillarGrid({ columns, layout, onExplainRow }: PillarGridProps): 
           collapsable={false}
           style={[styles.column, column.tint && tints[column.tint]]}
         >
-          <Tap onPress={() => column.onExplain({ kind: 'pillar' })} {...framed('head', single)}>
+          <Spot
+            onPress={column.onExplain && (() => column.onExplain?.({ kind: 'pillar' }))}
+            {...framed('head', single)}
+          >
             <Text size="detail" tone="secondary" center>
               {column.title}
             </Text>
-          </Tap>
+          </Spot>
           {(layout.isBrief ? BRIEF_ROWS : ROWS).map((row) => (
             <PillarCell
               key={row}

@@ -14,17 +14,20 @@ export interface PillarTableProps {
   columns: readonly PillarColumn[];
   /** For many columns: no row labels, and no row under the hidden stems. */
   brief?: boolean;
+  /** How far it stands in from each of the page's gutters. */
+  inset?: number;
   onExplainRow?: (row: PillarRow) => void;
 }
 
 export function PillarTable({
   columns,
   brief = false,
+  inset = 0,
   onExplainRow,
 }: PillarTableProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const layout = tableLayout(usePageWidth(), useTextScale(), {
+  const layout = tableLayout(usePageWidth() - 2 * inset, useTextScale(), {
     count: columns.length,
     isLatin: languageOf(t) === 'en',
     isBrief: brief,

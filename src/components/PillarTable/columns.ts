@@ -24,18 +24,18 @@ export interface PillarColumn {
   pillar: Pillar | null;
   /** Sets the day pillar, or one that time brings, apart from the others. */
   tint?: 'day' | 'flow';
-  onExplain: (cell: Cell) => void;
+  onExplain?: (cell: Cell) => void;
 }
 
 export function natalColumns(
   t: Translate,
   pillars: Four<Pillar>,
-  onExplain: (topic: Cell & { pillar: PillarName }) => void,
+  onExplain?: (pillar: PillarName, cell: Cell) => void,
 ): PillarColumn[] {
   return PILLAR_NAMES.map((name, index) => ({
     title: t(`terms.pillar.${name}`),
     pillar: pillars[index] ?? null,
     tint: name === 'day' ? name : undefined,
-    onExplain: (cell) => onExplain({ ...cell, pillar: name }),
+    onExplain: onExplain && ((cell) => onExplain(name, cell)),
   }));
 }

@@ -1,9 +1,26 @@
-import { type ChartCandidate, ELEMENT_KEYS, ELEMENTS, ganzhiText, type LuckPeriod } from '@/engine';
-import { luckKey, luckSummary, noteText, strengthReason, strengthSummary } from '@/explain/chart';
-import { lunarDateText, pinyinOf } from '@/i18n/dates';
+import {
+  type ChartCandidate,
+  ELEMENT_KEYS,
+  ELEMENTS,
+  ganzhiText,
+  judgementOf,
+  type LuckPeriod,
+} from '@/engine';
+import {
+  climateText,
+  doubtText,
+  favourReason,
+  luckKey,
+  luckSummary,
+  noteText,
+  strengthReason,
+  strengthSummary,
+} from '@/explain/chart';
+import { chartCaption } from '@/explain/chart/caption';
+import { certaintyText, favourLines } from '@/explain/chart/favourViews';
+import { pinyinOf } from '@/i18n/dates';
 import { languageOf, type Translate } from '@/i18n/instance';
-import { birthSummary } from '@/i18n/profile';
-import type { Profile } from '@/types/profile';
+import { birthOf, type Profile } from '@/types/profile';
 
 import type { PdfDocument } from './document';
 import { type Content, html, type Markup } from './html';
@@ -41,10 +58,22 @@ function strength(t: Translate, chart: ChartCandidate): Markup {
   );
 }
 
-function luck(t: Translate, chart: ChartCandidate): Markup {
+function favour(t: Translate, chart: ChartCandidate): Markup {
+  const judgement = judgementOf(chart);
+  return section(
+    t('chart.favour.title'),
+    certaintyText(t, judgement),
+    html`${favourLines(t, judgement).map((line) => html`<p><b>${line}</b></p>`)}
+      <div class="quiet">
+        ${doubtText(t, chart) ?? favourReason(t, chart)} ${climateText(t, chart)}
+      </div>`,
+  );
+}
+
+function luck(t: Translate, chart: ChartCandidate, person?: Profile): Markup {
   const lines: ((period: LuckPeriod) => Content)[] = [
     ({ startAge }) => t('chart.luck.age', { age: startAge }),
-    ({ startYear }) => html`<small>${startYear}</small>`,
+    ({ startYear }) => person && html`<small>${startYear}</small>`,
     (period) =>
       html`<div class="glyph">${ganzhiText(period)}</div>
         ${pinyinOf(t, period.stem, period.branch)}`,
@@ -64,7 +93,9 @@ function luck(t: Translate, chart: ChartCandidate): Markup {
     html`<table class="luck">
         ${rows}
       </table>
-      <div class="quiet">${luckKey(t, chart)}</div>`,
+      <div class="quiet">
+        ${person && luckKey(t, chart, birthOf(person))} ${t('chart.luck.gods')}
+      </div>`,
   );
 }
 
@@ -82,10 +113,10 @@ function notes(t: Translate, chart: ChartCandidate): Content {
   );
 }
 
-/** A profile's chart as one A4 page. */
-export function chartPdf(t: Translate, profile: Profile, chart: ChartCandidate): PdfDocument {
-  const title = t('pdf.title', { name: profile.name });
-  const lunar = t('common.date.lunarIs', { date: lunarDateText(t, profile) });
+/** A chart as one A4 page. With no person, it holds no name, date, time or place. */
+export function chartPdf(t: Translate, chart: ChartCandidate, person?: Profile): PdfDocument {
+  const caption = chartCaption(t, chart, person);
+  const title = person ? t('pdf.title', { name: person.name }) : caption.title;
   const page = html`<!doctype html>
     <html lang="${languageOf(t)}">
       <head>
@@ -95,12 +126,13 @@ export function chartPdf(t: Translate, profile: Profile, chart: ChartCandidate):
       </head>
       <body>
         <header>
-          <div class="quiet">${t('pdf.heading')}</div>
-          <h1>${profile.name}</h1>
-          <p>${birthSummary(t, profile)} · ${lunar}</p>
+          ${person && html`<div class="quiet kind">${t('pdf.heading')}</div>`}
+          <h1>${caption.title}</h1>
+          ${caption.lines.map((line) => html`<p>${line}</p>`)}
         </header>
         <main>
-          ${pillarTable(t, chart)}${strength(t, chart)}${luck(t, chart)}${notes(t, chart)}
+          ${pillarTable(t, chart)}${strength(t, chart)}${favour(t, chart)}
+          ${luck(t, chart, person)}${person && notes(t, chart)}
         </main>
         <footer>${t('common.disclaimer')}</footer>
       </body>

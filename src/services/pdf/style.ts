@@ -17,6 +17,7 @@ body {
 h1, .glyph { font-family: 'Noto Serif CJK TC', 'Songti TC', serif; font-weight: 600; }
 :lang(zh-Hans) h1, :lang(zh-Hans) .glyph { font-family: 'Noto Serif CJK SC', 'Songti SC', serif; }
 header { padding-bottom: 8px; border-bottom: 2px solid; }
+header .kind { float: right; }
 h1 { font-size: 24px; line-height: 1.35; overflow: hidden; overflow-wrap: anywhere; }
 h2 { display: flex; justify-content: space-between; font-size: 14px; border-bottom: 1px solid; }
 h2 { margin-bottom: 4px; padding-bottom: 2px; }

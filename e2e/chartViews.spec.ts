@@ -1,0 +1,66 @@
+import { translator, wordLists } from '@/i18n/instance';
+
+import { dialog, expect, expectAccessible, openApp, radio, test, text } from './app';
+import { exampleProfile, openChart, profileRecords } from './profiles';
+
+async function openExample(page, settings, changed = {}) {
+  const profile = exampleProfile(changed);
+  await openApp(page, { today: '2027-03-01', settings, records: profileRecords(profile) });
+  await openChart(page, profile.name);
+}
+
+for (const language of Object.keys(wordLists)) {
+  const t = translator(language);
+
+  test(`seven columns and the three strips are in view together in ${language}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await openExample(page, { language });
+    await radio(page, t('chart.views.flows')).click();
+    const present = radio(page, new RegExp(`${t('chart.luck.now')}$`));
+    await present.last().dispatchEvent('click');
+
+    const stems = page.getByRole('button', { name: new RegExp(` ${t('terms.kind.stem')}[：:]`) });
+    await expect(stems).toHaveCount(7);
+    await expect(present).toHaveCount(3);
+    for (const part of [...(await stems.all()), ...(await present.all())]) {
+      await expect(part).toBeInViewport({ ratio: 0.99 });
+    }
+    expect((await stems.last().boundingBox()).y).toBe((await stems.first().boundingBox()).y);
+  });
+}
+
+test('every view carries the disclaimer, and explains itself', async ({ page }) => {
+  await openExample(page);
+
+  for (const [view, name] of [
+    ['本命', /^納音$/],
+    ['大運流年', /^2027 天干/],
+    ['五行喜用', /^調候/],
+  ]) {
+    await radio(page, view).click();
+    await expect(text(page, '僅供娛樂與參考')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('button', { name }).click();
+    await expect(dialog(page).getByRole('heading')).toBeVisible();
+    await page.keyboard.press('Escape');
+  }
+});
+
+for (const [width, largeText] of [
+  [320, true],
+  [390, false],
+]) {
+  test(`a name of 20 characters can be read whole at ${width}`, async ({ page }) => {
+    const name = '國'.repeat(20);
+    await page.setViewportSize({ width, height: 844 });
+    await openExample(page, { largeText }, { name });
+
+    const whole = text(page, name).last();
+    await expect(whole).toBeInViewport({ ratio: 1 });
+    await expect
+      .poll(() => whole.evaluate((box) => box.scrollHeight - box.clientHeight))
+      .toBeLessThan(3);
+  });
+}

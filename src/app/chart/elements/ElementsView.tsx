@@ -1,0 +1,39 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card/Card';
+import { ListRow } from '@/components/ListRow/ListRow';
+import { judgementOf } from '@/engine';
+import { climateText } from '@/explain/chart';
+
+import type { ExplainedProps } from '../explained';
+import { CustomsCard } from './CustomsCard';
+import { FavourCard } from './FavourCard/FavourCard';
+import { SharesCard } from './SharesCard/SharesCard';
+import { StrengthCard } from './StrengthCard';
+
+/** 五行喜用: the answer first, then what it rests on. */
+export const ElementsView = memo(function ElementsView({
+  chart,
+  onExplain,
+}: ExplainedProps): ReactElement {
+  const { t } = useTranslation();
+  const judgement = judgementOf(chart);
+  const parts = { chart, judgement, onExplain };
+
+  return (
+    <>
+      <FavourCard {...parts} />
+      <SharesCard {...parts} />
+      <StrengthCard {...parts} />
+      <Card flush>
+        <ListRow
+          title={t('chart.climate')}
+          detail={climateText(t, chart)}
+          onPress={() => onExplain({ kind: 'climate' })}
+        />
+      </Card>
+      <CustomsCard {...parts} />
+    </>
+  );
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card/Card';
+import { Chip } from '@/components/Chip/Chip';
+import { ListRow } from '@/components/ListRow/ListRow';
+import { Stack } from '@/components/Stack/Stack';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import { useTextScale } from '@/components/Text/textScale';
+import { roleOf } from '@/engine';
+import { doubtText, favourReason } from '@/explain/chart';
+import { certaintyText, favourViews } from '@/explain/chart/favourViews';
+
+import { CardHeading } from '../../CardHeading/CardHeading';
+import { ElementGlyph } from '../ElementGlyph';
+import type { JudgedProps } from '../judged';
+import { styles } from './FavourCard.styles';
+
+const LEAST_WIDTH = 130;
+
+/** Which elements help, why, and how sure that is. Where schools differ, both views stand alike. */
+export function FavourCard({ chart, judgement, onExplain }: JudgedProps): ReactElement {
+  const { t } = useTranslation();
+  const flexBasis = LEAST_WIDTH * useTextScale();
+  const doubt = doubtText(t, chart);
+
+  return (
+    <Card flush>
+      <CardHeading
+        title={t('chart.favour.title')}
+        onPress={() => onExplain({ kind: 'favourable' })}
+      >
+        <Chip label={certaintyText(t, judgement)} />
+      </CardHeading>
+      {favourViews(t, judgement).map(({ name, lists }, view) => (
+        <Stack key={view} gap="tight" style={styles.view}>
+          {name !== undefined && <Text size="detail">{name}</Text>}
+          <Stack wrap gap="tight">
+            {lists.map(({ kind, label, elements, line }) => (
+              <Tap
+                key={kind}
+                aria-label={line}
+                onPress={() => onExplain({ kind: view === 0 ? kind : 'doubt' })}
+                style={[styles.list, { flexBasis }]}
+              >
+                <Text size="detail" bold center tone={kind === 'favourable' ? 'good' : 'caution'}>
+                  {label}
+                </Text>
+                <View style={styles.elements}>
+                  {elements.map((element, order) => (
+                    <View key={element}>
+                      <ElementGlyph element={element} size={40} />
+                      <Text size="small" tone="secondary" center>
+                        {t('chart.favour.element', {
+                          element: t(`cycle.element.${element}`),
+                          role: t(`terms.role.${roleOf(chart, element)}`),
+                        })}
+                      </Text>
+                      {kind === 'favourable' && order === 0 && (
+                        <Text size="small" tone="good" center>
+                          {t('chart.favour.first')}
+                        </Text>
+                      )}
+                    </View>
+                  ))}
+                  {elements.length === 0 && (
+                    <Text tone="secondary" style={styles.none}>
+                      {t('chart.favour.none')}
+                    </Text>
+                  )}
+                </View>
+              </Tap>
+            ))}
+          </Stack>
+        </Stack>
+      ))}
+      <ListRow
+        title={t('chart.favour.why')}
+        detail={favourReason(t, chart)}
+        onPress={() => onExplain({ kind: 'favourable' })}
+      />
+      <ListRow
+        title={t('chart.favour.howSure')}
+        detail={
+          doubt ??
+          t(
+            judgement.isProvisional
+              ? 'chart.favour.provisionalNote'
+              : 'explain.judgement.doubt.none',
+          )
+        }
+        onPress={() => onExplain({ kind: 'doubt' })}
+      />
+    </Card>
+  );
+}

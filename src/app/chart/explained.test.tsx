@@ -1,0 +1,63 @@
+import { exampleProfile } from '@test/profiles';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useTranslation } from 'react-i18next';
+
+import { buildChart } from '@/engine';
+import { explain } from '@/explain/chart';
+import { translator, wordLists } from '@/i18n/instance';
+import { birthOf } from '@/types/profile';
+
+import { ElementsView } from './elements/ElementsView';
+import { FlowsView } from './flows/FlowsView';
+import { NatalView } from './natal/NatalView';
+
+jest.mock('react-i18next', () => ({
+  ...jest.requireActual('react-i18next'),
+  useTranslation: jest.fn(),
+}));
+jest.mock('@/components/Icon/Icon', () => ({ Icon: () => null }));
+
+const UNWORDED = /{{|undefined|NaN|\b(chart|terms|explain|almanac|cycle)\.\w/;
+
+const BIRTHS = {
+  'a firm chart': {},
+  'a doubtful one': { birthSolar: '1992-12-14', birthHour: 22 },
+  'an unknown hour on 立春': { birthSolar: '1990-02-04', birthHour: null, birthMinute: null },
+};
+
+describe.each(Object.keys(wordLists))(
+  'in %s, everything that can be tapped is explained',
+  (language) => {
+    test.each(Object.entries(BIRTHS))('%s', (_, birth) => {
+      const t = translator(language);
+      useTranslation.mockReturnValue({ t });
+      const profile = exampleProfile(birth);
+      const chart = buildChart(birthOf(profile));
+      const props = { profile, chart, onExplain: jest.fn() };
+      const onPick = jest.fn();
+      render(
+        <>
+          <NatalView {...props} />
+          <ElementsView {...props} />
+          <FlowsView {...props} pick={{ chart, span: 0, year: 1993, month: 3 }} onPick={onPick} />
+        </>,
+      );
+      const today = screen.getByRole('button', { name: t('chart.luck.today') });
+      const buttons = screen.getAllByRole('button').filter((button) => button !== today);
+
+      buttons.forEach((button) => fireEvent.press(button));
+
+      expect(screen.queryAllByText(UNWORDED)).toHaveLength(0);
+      expect(props.onExplain).toHaveBeenCalledTimes(buttons.length);
+      for (const [subject] of props.onExplain.mock.calls) {
+        const {
+          title,
+          meaning,
+          reason = '',
+        } = 'kind' in subject ? explain(t, chart, subject) : subject;
+        expect(meaning.length).toBeGreaterThan(5);
+        expect(`${title} ${meaning} ${reason}`).not.toMatch(UNWORDED);
+      }
+    });
+  },
+);

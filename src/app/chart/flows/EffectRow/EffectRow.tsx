@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GlyphRun } from '@/components/GlyphRun/GlyphRun';
+import { Icon } from '@/components/Icon/Icon';
+import { NATURE_TONES } from '@/components/NaturePill/NaturePill';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import type { Branch, Nature, Stem } from '@/engine';
+
+import { styles } from './EffectRow.styles';
+
+export interface EffectRowProps {
+  characters: readonly (Stem | Branch)[];
+  name: string;
+  nature: Nature;
+  /** The pillars that it joins. */
+  detail: string;
+  onPress: () => void;
+}
+
+export function EffectRow({
+  characters,
+  name,
+  nature,
+  detail,
+  onPress,
+}: EffectRowProps): ReactElement {
+  return (
+    <Tap onPress={onPress} style={styles.row}>
+      <View style={styles.glyphs}>
+        <GlyphRun characters={characters} size="title" maxScale={1.2} />
+      </View>
+      <Text tone={NATURE_TONES[nature]} style={styles.words}>
+        {name}
+        <Text size="detail" tone="secondary">{`  ${detail}`}</Text>
+      </Text>
+      <Icon name="chevron-forward" size={18} />
+    </Tap>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+
+import { Glyph } from '@/components/Glyph/Glyph';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import type { Branch, Stem, TenGod } from '@/engine';
+import { ganzhiName, pinyinOf } from '@/i18n/dates';
+import type { Translate } from '@/i18n/instance';
+
+import type { StripItem } from '../stripItems';
+import { styles } from './FlowStrip.styles';
+
+interface FlowCellProps extends StripItem {
+  /** Handed down, since the hook costs more than the rest of a cell. */
+  t: Translate;
+  width: number;
+  isPresent: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+const GLYPH_SIZE = 17;
+
+/** English writes a ten god by its initials here. The table above spells it out. */
+function beside(t: Translate, character: Stem | Branch, tenGod: TenGod): string {
+  const name = t(`terms.tenGod.${tenGod}`);
+  const pinyin = pinyinOf(t, character);
+  return pinyin ? ` ${pinyin} · ${name.replace(/[^A-Z]/g, '')}` : ` ${name}`;
+}
+
+export function FlowCell({
+  t,
+  caption,
+  detail,
+  flow,
+  note,
+  width,
+  isPresent,
+  isSelected,
+  onPress,
+}: FlowCellProps): ReactElement {
+  const pillar = flow
+    ? [
+        ganzhiName(t, flow),
+        t(`terms.tenGod.${flow.tenGod}`),
+        t(`terms.tenGod.${flow.branchTenGod}`),
+      ]
+    : [];
+  const spoken = [caption, detail, ...pillar, note, isPresent && t('chart.luck.now')];
+
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={spoken.filter(Boolean).join(' ')}
+      onPress={onPress}
+      style={[styles.item, { width }, isSelected && styles.selected]}
+    >
+      <Text
+        size="detail"
+        bold
+        center
+        tone={isPresent ? 'onAccent' : 'text'}
+        style={isPresent && styles.present}
+      >
+        {caption}
+      </Text>
+      <Text size="small" tone="secondary" center>
+        {detail}
+      </Text>
+      {flow && (
+        <>
+          <Text size="small" tone="secondary" center>
+            <Glyph serif size={GLYPH_SIZE} character={flow.stem} />
+            {beside(t, flow.stem, flow.tenGod)}
+          </Text>
+          <Text size="small" tone="secondary" center>
+            <Glyph serif size={GLYPH_SIZE} character={flow.branch} />
+            {beside(t, flow.branch, flow.branchTenGod)}
+          </Text>
+        </>
+      )}
+      {note !== undefined && (
+        <Text size="small" center style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </Tap>
+  );
+}

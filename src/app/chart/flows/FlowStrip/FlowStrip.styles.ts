@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const GAP = 3;
+
+export const styles = StyleSheet.create({
+  card: { paddingBottom: tokens.space.gutter },
+  head: { flexDirection: 'row', gap: tokens.space.tight, paddingHorizontal: tokens.space.gutter },
+  title: { flex: 1, minHeight: 28, justifyContent: 'center' },
+  strip: { flexGrow: 1, gap: GAP, paddingHorizontal: tokens.space.gutter },
+  item: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    paddingBottom: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: tokens.radius.field,
+    backgroundColor: tokens.color.page,
+  },
+  selected: { borderColor: tokens.color.accent, backgroundColor: tokens.color.highlight },
+  present: { backgroundColor: tokens.color.accent },
+  note: { marginVertical: 'auto' },
+});

@@ -1,0 +1,86 @@
+import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { usePageWidth } from '@/components/Screen/pageWidth';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import { useTextScale } from '@/components/Text/textScale';
+import { languageOf } from '@/i18n/instance';
+import { tokens } from '@/tokens';
+
+import type { StripItem } from '../stripItems';
+import { FlowCell } from './FlowCell';
+import { GAP, styles } from './FlowStrip.styles';
+
+export interface FlowStripProps {
+  title: string;
+  summary?: string;
+  /** Stands at the right of the title. */
+  action?: ReactNode;
+  items: readonly StripItem[];
+  /** The index of the item that holds today. */
+  present?: number;
+  selected?: number;
+  /** When it changes, the selected item comes to the middle. A tap leaves the strip where it is. */
+  scrollKey: string;
+  onSelect: (index: number) => void;
+  onExplain: () => void;
+}
+
+const ITEM_WIDTH = { han: 52, latin: 98 };
+
+/** Luck periods, years or months in a row that scrolls, each with its pillar and ten gods. */
+export function FlowStrip({
+  title,
+  summary,
+  action,
+  items,
+  present,
+  selected,
+  scrollKey,
+  onSelect,
+  onExplain,
+}: FlowStripProps): ReactElement {
+  const { t } = useTranslation();
+  const strip = useRef<ScrollView>(null);
+  const width = ITEM_WIDTH[languageOf(t) === 'en' ? 'latin' : 'han'] * useTextScale();
+  const toMiddle = (usePageWidth() - width) / 2 - tokens.space.gutter;
+  const x = Math.max(0, (selected ?? present ?? 0) * (width + GAP) - toMiddle);
+  const centre = (): void => strip.current?.scrollTo({ x, animated: false });
+  const onNewKey = useEffectEvent(centre);
+  useLayoutEffect(() => onNewKey(), [scrollKey]);
+
+  return (
+    <>
+      <View style={styles.head}>
+        <Tap onPress={onExplain} style={styles.title}>
+          <Text size="detail" tone="secondary">
+            {summary ? `${title} · ${summary}` : title}
+          </Text>
+        </Tap>
+        {action}
+      </View>
+      <ScrollView
+        ref={strip}
+        horizontal
+        role="radiogroup"
+        aria-label={title}
+        contentContainerStyle={styles.strip}
+        onContentSizeChange={centre}
+      >
+        {items.map((item, index) => (
+          <FlowCell
+            key={index}
+            t={t}
+            {...item}
+            width={width}
+            isPresent={index === present}
+            isSelected={index === selected}
+            onPress={() => onSelect(index)}
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+}

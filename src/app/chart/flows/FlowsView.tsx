@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice/Notice';
+import { natalColumns, type PillarColumn } from '@/components/PillarTable/columns';
+import { PillarTable } from '@/components/PillarTable/PillarTable';
+import { luckKey } from '@/explain/chart';
+import { birthOf } from '@/types/profile';
+
+import { cellTopic } from '../cellTopic';
+import type { ChartViewProps } from '../explained';
+import { FlowCard } from './FlowCard';
+import { FlowStrips } from './FlowStrips';
+import { TaiSuiRows } from './TaiSuiRows';
+import { type FlowPick, useTimeline } from './useTimeline';
+
+interface FlowsViewProps extends ChartViewProps {
+  pick: FlowPick | undefined;
+  onPick: (pick: FlowPick | undefined) => void;
+}
+
+/** 大運流年: a period, a year and a month beside the four pillars, and what they stir. */
+export const FlowsView = memo(function FlowsView({
+  profile,
+  chart,
+  pick,
+  onPick,
+  onExplain,
+}: FlowsViewProps): ReactElement {
+  const { t } = useTranslation();
+  const birth = birthOf(profile);
+  const timeline = useTimeline(chart, pick);
+  const { flows, chosen } = timeline;
+  const columns = [
+    ...natalColumns(t, chart.pillars, (pillar, cell) => onExplain(cellTopic(pillar, cell))),
+    ...flows.map((flow): PillarColumn => ({
+      title: flow.label === 'annual' ? String(chosen.year) : t(`chart.flows.column.${flow.label}`),
+      pillar: flow,
+      tint: 'flow',
+      onExplain: (cell) => onExplain(cellTopic(flow, cell)),
+    })),
+  ];
+
+  return (
+    <>
+      <PillarTable brief columns={columns} />
+      <FlowStrips
+        chart={chart}
+        timeline={timeline}
+        onPick={(place) => onPick(place && { ...place, chart })}
+        onExplain={onExplain}
+      />
+      {[...flows].reverse().map((flow) => (
+        <FlowCard key={flow.label} flow={flow} year={chosen.year} onExplain={onExplain}>
+          {flow.label === 'annual' && (
+            <TaiSuiRows birth={birth} branch={flow.branch} onExplain={onExplain} />
+          )}
+        </FlowCard>
+      ))}
+      <Notice>{`${luckKey(t, chart, birth)}\n${t('chart.luck.gods')}`}</Notice>
+    </>
+  );
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card/Card';
+import { GlyphRun } from '@/components/GlyphRun/GlyphRun';
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+import { agesOn, type Branch, EXTRA_PILLARS, natalFacts, type Stem } from '@/engine';
+import type { Topic } from '@/explain/chart';
+import { useToday } from '@/state/today';
+import { birthOf } from '@/types/profile';
+
+import type { ChartViewProps } from '../explained';
+import { Tile } from './Tile/Tile';
+
+/** The palaces, and what else a reader of charts looks up beside the table. */
+export function FactsCard({ profile, chart, onExplain }: ChartViewProps): ReactElement {
+  const { t } = useTranslation();
+  const facts = natalFacts(birthOf(profile), chart);
+  const ages = agesOn(profile.birthSolar, useToday());
+
+  const tile = (
+    topic: Topic,
+    label: string,
+    value: string | readonly (Stem | Branch)[],
+  ): ReactElement => (
+    <Tile key={label} onPress={() => onExplain(topic)}>
+      {typeof value === 'string' ? (
+        <Text size="title" center>
+          {value}
+        </Text>
+      ) : (
+        <GlyphRun characters={value} />
+      )}
+      <Text size="detail" tone="secondary" center>
+        {label}
+      </Text>
+    </Tile>
+  );
+
+  return (
+    <Card>
+      <Stack wrap gap="tight">
+        {EXTRA_PILLARS.map((name) => {
+          const pillar = chart.extraPillars[name];
+          const characters = pillar ? [pillar.stem, pillar.branch] : [];
+          return tile({ kind: 'extraPillar', name }, t(`terms.extraPillar.${name}`), characters);
+        })}
+        {tile(
+          { kind: 'voidPair', pillar: 'day' },
+          t('chart.facts.void'),
+          chart.pillars[2].voidPair,
+        )}
+        {tile(
+          { kind: 'ruler', facts },
+          t(facts.otherRuler ? 'chart.facts.likelyRuler' : 'chart.facts.ruler'),
+          [facts.ruler],
+        )}
+        {tile(
+          { kind: 'sinceTerm', facts },
+          t('chart.facts.sinceTerm', { term: t(`cycle.solarTerm.${facts.term}`) }),
+          t(facts.isApproximate ? 'chart.facts.roughDays' : 'chart.facts.days', {
+            count: facts.daysSinceTerm,
+          }),
+        )}
+        {tile(
+          { kind: 'animal', facts },
+          facts.lunarAnimal === facts.animal
+            ? t('chart.facts.animal')
+            : t('chart.facts.twoAnimals', { animal: t(`cycle.animal.${facts.lunarAnimal}`) }),
+          t(`cycle.animal.${facts.animal}`),
+        )}
+        {ages &&
+          (['actual', 'nominal'] as const).map((age) =>
+            tile({ kind: 'ages', ages }, t(`terms.age.${age}`), String(ages[age])),
+          )}
+      </Stack>
+    </Card>
+  );
+}

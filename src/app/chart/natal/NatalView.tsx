@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { natalColumns } from '@/components/PillarTable/columns';
+import { PillarTable } from '@/components/PillarTable/PillarTable';
+
+import { cellTopic } from '../cellTopic';
+import type { ChartViewProps } from '../explained';
+import { ChartNotes } from './ChartNotes';
+import { FactsCard } from './FactsCard';
+import { HoursCard } from './HoursCard';
+import { RelationsCard } from './RelationsCard';
+import { TableKey } from './TableKey';
+
+/** 本命: what the birth alone gives. */
+export const NatalView = memo(function NatalView(props: ChartViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { chart, onExplain } = props;
+
+  return (
+    <>
+      <ChartNotes {...props} />
+      <PillarTable
+        columns={natalColumns(t, chart.pillars, (pillar, cell) =>
+          onExplain(cellTopic(pillar, cell)),
+        )}
+        onExplainRow={(heading) => onExplain({ kind: 'heading', heading })}
+      />
+      <TableKey onExplain={onExplain} />
+      <RelationsCard {...props} />
+      <FactsCard {...props} />
+      {!chart.pillars[3] && <HoursCard {...props} />}
+    </>
+  );
+});

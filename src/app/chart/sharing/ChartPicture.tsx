@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Card } from '@/components/Card/Card';
+import { natalColumns } from '@/components/PillarTable/columns';
+import { PillarTable } from '@/components/PillarTable/PillarTable';
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+import { AppScale } from '@/components/Text/textScale';
+import type { ChartCandidate } from '@/engine';
+import { chartCaption } from '@/explain/chart/caption';
+import { tokens } from '@/tokens';
+import type { Profile } from '@/types/profile';
+
+import { verdictLines } from './chartText';
+
+interface ChartPictureProps {
+  chart: ChartCandidate;
+  /** Absent when the name and birth are left out. */
+  person?: Profile;
+}
+
+/** It is for someone else's screen, so it keeps the designed text size. */
+export function ChartPicture({ chart, person }: ChartPictureProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { title, lines } = chartCaption(t, chart, person);
+
+  return (
+    <AppScale value={1 / fontScale}>
+      <Stack gap="none">
+        <Text size="title" bold>
+          {title}
+        </Text>
+        {lines.map((line) => (
+          <Text key={line} size="small" tone="secondary">
+            {line}
+          </Text>
+        ))}
+      </Stack>
+      <PillarTable columns={natalColumns(t, chart.pillars)} inset={tokens.space.wide} />
+      <Card>
+        <Text>{verdictLines(t, chart).join('\n')}</Text>
+      </Card>
+    </AppScale>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { type Explaining, useExplanation } from '@/components/ExplanationSheet/useExplanation';
+import type { ChartCandidate } from '@/engine';
+import { explain } from '@/explain/chart';
+
+import type { Subject } from './explained';
+
+/** The chart's sheet. One about a possible hour also offers to take that hour. */
+export function useChartExplanation(
+  chart: ChartCandidate,
+  onHour: (birthHour: number) => void,
+): Explaining<Subject> {
+  const { t } = useTranslation();
+
+  return useExplanation(
+    (subject: Subject) => ('kind' in subject ? explain(t, chart, subject) : subject),
+    (subject, close) => {
+      const birthHour = 'choice' in subject ? subject.choice.birthHour : null;
+      return (
+        birthHour !== null && (
+          <Button
+            kind="outline"
+            label={t('chart.hours.take')}
+            onPress={() => {
+              close();
+              onHour(birthHour);
+            }}
+          />
+        )
+      );
+    },
+  );
+}
