@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { IsoDate } from '@/engine';
+import type { Activity, IsoDate } from '@/engine';
 import type { PairChoice } from '@/types/reading';
 
 /** The two profiles and the type are given only for a pairing that is not stored yet. */
@@ -24,7 +24,9 @@ export type Routes = {
   EditProfile: { profileId: string };
   Divination: undefined;
   SolarTerms: undefined;
-  GoodDays: undefined;
+  GoodDays: { activity?: Activity; from?: IsoDate } | undefined;
+  Party: undefined;
+  TaiSui: undefined;
   Converter: undefined;
   OwnDates: undefined;
   NewOwnDate: { date?: IsoDate } | undefined;

@@ -1,4 +1,11 @@
-import type { Activity, DayAlmanac } from '@/engine';
+import {
+  type Activity,
+  type BirthYear,
+  type BirthYears,
+  type DayAlmanac,
+  type DayFactor,
+  printedDay,
+} from '@/engine';
 
 import { ganzhiName } from './dates';
 import type { Translate } from './instance';
@@ -39,4 +46,38 @@ export function clashName(t: Translate, day: DayAlmanac): string {
 export function clashText(t: Translate, day: DayAlmanac): string {
   const direction = t(`almanac.evilDirection.${day.evilDirection}`);
   return t('almanac.clashAndEvil', { ...clashWords(t, day), direction });
+}
+
+/** What follows the clashed animal: `10、70 歲 · 煞南`. */
+export function clashDetail(t: Translate, day: DayAlmanac): string {
+  const [young, old] = printedDay(day.date).clashedAges;
+  const direction = t(`almanac.evilDirection.${day.evilDirection}`);
+  return `${t('almanac.day.ages', { young, old })} · ${t('almanac.day.evil', { direction })}`;
+}
+
+/** A merit or caution, after whom it concerns: `媽媽 · 三合`. `party` holds the people's names. */
+export function factorText(
+  t: Translate,
+  { names, people }: DayFactor,
+  party: readonly string[],
+): string {
+  const what = wordList(
+    t,
+    names.map((name) => t(`almanac.factor.${name}`)),
+  );
+  const who = party.filter((_, index) => people.includes(index));
+  return who.length > 0 ? `${wordList(t, who)} · ${what}` : what;
+}
+
+/** One of a person's animals. Where there are two, it says by which count. */
+export function animalText(t: Translate, { animal, by }: BirthYear, all: BirthYears): string {
+  const slots = { animal: t(`cycle.animal.${animal}`) };
+  return all.length > 1 ? t(`almanac.taiSui.by.${by}`, slots) : t('almanac.taiSui.animal', slots);
+}
+
+export function animalsText(t: Translate, years: BirthYears): string {
+  return wordList(
+    t,
+    years.map((year) => animalText(t, year, years)),
+  );
 }

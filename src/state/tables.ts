@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { SECURE_PREFIX } from '@/services/storage';
 import { chartSchema } from '@/types/chart';
+import { partySchema, shortListedSchema } from '@/types/goodDays';
 import { holidaySchema } from '@/types/holiday';
 import { ownDateSchema } from '@/types/ownDate';
 import { profileSchema } from '@/types/profile';
@@ -52,6 +53,10 @@ export const pairingsTable = table('pairing', pairingSchema);
 export const threadsTable = table('thread', threadSchema);
 export const messagesTable = table('message', messageSchema);
 export const requestsTable = table('request', requestSchema);
+
+export const partyTable = table('party', partySchema);
+/** Ids are `<activity>.<date>`. */
+export const shortListTable = table('shortList', shortListedSchema);
 
 export const entitlementsTable = table('entitlements', entitlementsSchema);
 

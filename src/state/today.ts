@@ -1,10 +1,11 @@
-import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { IsoDate } from '@/engine';
+
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
 
 /** The device's civil date, always Gregorian. */
 export function today(): IsoDate {
@@ -16,12 +17,13 @@ export function thisMinute(): string {
   return lightFormat(Date.now(), "yyyy-MM-dd'T'HH:mm");
 }
 
-function onNewDay(notify: () => void): () => void {
+function onNewHour(notify: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function checkAndWait(): void {
     notify();
     clearTimeout(timer);
-    timer = setTimeout(checkAndWait, startOfDay(addDays(Date.now(), 1)).getTime() - Date.now());
+    const onTheClock = Date.now() - new Date().getTimezoneOffset() * MINUTE;
+    timer = setTimeout(checkAndWait, HOUR - (onTheClock % HOUR));
   }
   checkAndWait();
   const onReturn = AppState.addEventListener('change', checkAndWait);
@@ -33,5 +35,10 @@ function onNewDay(notify: () => void): () => void {
 
 /** Today's date, refreshed at midnight and on return to the app. */
 export function useToday(): IsoDate {
-  return useSyncExternalStore(onNewDay, today);
+  return useSyncExternalStore(onNewHour, today);
+}
+
+/** The hour on the device's clock, from 0 to 23. */
+export function useHour(): number {
+  return useSyncExternalStore(onNewHour, () => new Date().getHours());
 }

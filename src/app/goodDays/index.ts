@@ -1,4 +1,5 @@
 import type { StackScreens } from '../routes';
 import { GoodDaysScreen } from './GoodDaysScreen';
+import { PartyScreen } from './PartyScreen';
 
-export const goodDayScreens: StackScreens = { GoodDays: GoodDaysScreen };
+export const goodDayScreens: StackScreens = { GoodDays: GoodDaysScreen, Party: PartyScreen };

@@ -2,18 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
-import { IconButton } from '@/components/IconButton/IconButton';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
-import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
-import { YearSelect } from '@/components/YearSelect/YearSelect';
-import { dateParts, FIRST_YEAR, LAST_YEAR, solarTerms } from '@/engine';
+import { dateParts, solarTerms } from '@/engine';
 import { shortDateText, solarDateWithWeekday } from '@/i18n/dates';
 import { useToday } from '@/state/today';
 
 import type { RouteProps } from '../routes';
+import { YearStepper } from './YearStepper';
 
 /** Past this year, forecasts of the Earth's rotation differ by enough to move a minute. */
 const LAST_SETTLED_YEAR = 2050;
@@ -24,23 +22,7 @@ export function SolarTermsScreen({ navigation }: RouteProps<'SolarTerms'>): Reac
 
   return (
     <Screen title={t('tools.solarTerms.title')} subtitle={t('tools.solarTerms.zone')}>
-      <Stack row gap="tight">
-        <IconButton
-          icon="chevron-back"
-          label={t('calendar.previousYear')}
-          disabled={year <= FIRST_YEAR}
-          onPress={() => setYear(year - 1)}
-        />
-        <Stack fill>
-          <YearSelect value={year} onChange={setYear} />
-        </Stack>
-        <IconButton
-          icon="chevron-forward"
-          label={t('calendar.nextYear')}
-          disabled={year >= LAST_YEAR}
-          onPress={() => setYear(year + 1)}
-        />
-      </Stack>
+      <YearStepper year={year} onChange={setYear} />
       <Notice>{year > LAST_SETTLED_YEAR && t('tools.solarTerms.forecast')}</Notice>
       <Card flush>
         {solarTerms(year).map(({ name, date, time }) => (

@@ -10,6 +10,7 @@ import { useAdBanner } from '../useAdBanner';
 
 const TOOLS = [
   { route: 'GoodDays', name: 'goodDays', icon: 'today-outline' },
+  { route: 'TaiSui', name: 'taiSui', icon: 'paw-outline' },
   { route: 'Converter', name: 'converter', icon: 'swap-horizontal-outline' },
   { route: 'SolarTerms', name: 'solarTerms', icon: 'sunny-outline' },
   { route: 'Divination', name: 'divination', icon: 'dice-outline' },

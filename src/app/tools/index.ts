@@ -2,11 +2,13 @@ import type { StackScreens } from '../routes';
 import { ConverterScreen } from './ConverterScreen';
 import { DivinationScreen } from './DivinationScreen';
 import { SolarTermsScreen } from './SolarTermsScreen';
+import { TaiSuiScreen } from './TaiSuiScreen';
 
 export { ToolsScreen } from './ToolsScreen';
 
 export const toolScreens: StackScreens = {
   Divination: DivinationScreen,
   SolarTerms: SolarTermsScreen,
+  TaiSui: TaiSuiScreen,
   Converter: ConverterScreen,
 };

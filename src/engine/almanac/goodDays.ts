@@ -27,14 +27,24 @@ export const offersOf = remembered((activity: Activity) => {
   );
 });
 
+/** Counting both ends. */
+export function daysInRange(from: IsoDate, to: IsoDate): number {
+  return toDayNumber(to) - toDayNumber(from) + 1;
+}
+
+/** Why a search of so many days would be refused. */
+export function rangeError(days: number): EngineError | undefined {
+  if (days < 1) return new EngineError('reversedRange');
+  if (days <= MOST_SEARCH_DAYS) return undefined;
+  return new EngineError('rangeTooLong', { most: MOST_SEARCH_DAYS, days });
+}
+
 /** `findGoodDays` as day numbers. */
 export function offeredDays(activity: Activity, from: IsoDate, to: IsoDate): number[] {
   const first = toDayNumber(from);
   const last = toDayNumber(to);
-  const days = last - first + 1;
-  if (days < 1) throw new EngineError('reversedRange');
-  if (days > MOST_SEARCH_DAYS)
-    throw new EngineError('rangeTooLong', { most: MOST_SEARCH_DAYS, days });
+  const error = rangeError(last - first + 1);
+  if (error) throw error;
 
   const isOffered = offersOf(activity);
   const { year, month } = dateParts(from);

@@ -3,7 +3,7 @@ export * from './birthYears';
 export * from './chooseDays';
 export { type DayAlmanac, dayAlmanac } from './dayAlmanac';
 export { DAY_TIES, type DayFactor, type DayFactorName, type DayTie, isMerit } from './factors';
-export { findGoodDays, MOST_SEARCH_DAYS } from './goodDays';
+export { daysInRange, findGoodDays, MOST_SEARCH_DAYS, rangeError } from './goodDays';
 export type { GoodHour } from './goodHours';
 export { type DoubleHourLuck, isYellowPath } from './hours';
 export { DAY_MARKS, type DayMark, dayMarks } from './marks';

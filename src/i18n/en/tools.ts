@@ -5,17 +5,10 @@ export const tools: Translation<typeof original> = {
   goodDays: {
     title: 'Good days',
     summary: 'Find a day to marry, move or open a business',
-    limit: 'Up to {{most}} days at a time',
-    activity: 'Activity',
-    search: 'Search activities',
-    from: 'Start date',
-    to: 'End date',
-    listedAs: 'The almanac lists this as: {{words}}',
-    found_one: '{{count}} good day',
-    found_other: '{{count}} good days',
-    none: 'No good day in this range',
-    noneAdvice: 'Try other dates, or a similar activity.',
-    searchOn: 'Search the next {{most}} days',
+  },
+  taiSui: {
+    title: 'Tai Sui',
+    summary: 'Which animals and people meet the year’s ruler',
   },
   findBirths: {
     title: 'Births from pillars',

@@ -5,17 +5,10 @@ export const tools: Translation<typeof original> = {
   goodDays: {
     title: '择吉日',
     summary: '查找适合结婚、搬家、开业的日子',
-    limit: '一次最多查 {{most}} 天',
-    activity: '要做的事',
-    search: '搜索，例如：订婚',
-    from: '开始日期',
-    to: '结束日期',
-    listedAs: '依据黄历“宜”所列：{{words}}',
-    found_one: '找到 {{count}} 个吉日',
-    found_other: '找到 {{count}} 个吉日',
-    none: '这段时间没有合适的日子',
-    noneAdvice: '请换一段日期，或改选相近的事项。',
-    searchOn: '查接下来 {{most}} 天',
+  },
+  taiSui: {
+    title: '犯太岁',
+    summary: '查哪些生肖、哪些家人犯太岁',
   },
   findBirths: {
     title: '八字反查生日',

@@ -2,17 +2,10 @@ export const tools = {
   goodDays: {
     title: '擇吉日',
     summary: '找出適合結婚、搬家、開業的日子',
-    limit: '一次最多查 {{most}} 天',
-    activity: '要做的事',
-    search: '搜尋，例如：訂婚',
-    from: '開始日期',
-    to: '結束日期',
-    listedAs: '依農民曆「宜」所列：{{words}}',
-    found_one: '找到 {{count}} 個吉日',
-    found_other: '找到 {{count}} 個吉日',
-    none: '這段期間沒有適合的日子',
-    noneAdvice: '請換一段日期，或改選相近的事項。',
-    searchOn: '查接下來 {{most}} 天',
+  },
+  taiSui: {
+    title: '犯太歲',
+    summary: '查哪些生肖、哪些家人犯太歲',
   },
   findBirths: {
     title: '八字反查生日',

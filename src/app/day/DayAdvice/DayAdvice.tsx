@@ -2,54 +2,66 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { DayAlmanac } from '@/engine';
-import { activitiesText, avoidText } from '@/i18n/almanac';
-import { languageOf } from '@/i18n/instance';
-
-import { Notice } from '@/components/Notice/Notice';
+import { Card } from '@/components/Card/Card';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Text } from '@/components/Text/Text';
-import { useTextScale } from '@/components/Text/textScale';
+import { activityName, avoidText } from '@/i18n/almanac';
+import { languageOf } from '@/i18n/instance';
+
+import type { DayCardProps } from '../explained';
+import { Word } from '../Word/Word';
+import { styles as word } from '../Word/Word.styles';
 import { styles } from './DayAdvice.styles';
 
-export interface DayAdviceProps {
-  almanac: DayAlmanac;
-  /** Cuts each list to two lines. */
-  brief?: boolean;
-}
-
-const SEAL_WIDTH = { character: 24, word: 48 };
+const LISTS = ['suitable', 'avoid'] as const;
 
 /** A day's 宜 and 忌, and its caution. */
-export function DayAdvice({ almanac, brief }: DayAdviceProps): ReactElement {
+export function DayAdvice({ almanac, onExplain }: DayCardProps): ReactElement {
   const { t } = useTranslation();
-  const scale = Math.min(useTextScale(), BAR_MAX_SCALE);
-  const minWidth = SEAL_WIDTH[languageOf(t) === 'en' ? 'word' : 'character'] * scale;
-  const lists = [
-    ['suitable', activitiesText(t, almanac.suitable)],
-    ['avoid', avoidText(t, almanac)],
-  ] as const;
-  const caution = brief && almanac.caution === '餘事勿取' ? null : almanac.caution;
+  // English names are long, so they also take the room under the seal.
+  const isLong = languageOf(t) === 'en';
 
   return (
-    <>
-      {lists.map(([list, words]) => (
-        <View key={list} style={styles.row}>
-          <View style={[styles.seal, styles[list], { minWidth }]}>
-            <Text bold size="detail" tone="onAccent" maxScale={BAR_MAX_SCALE}>
-              {t(`calendar.${list}`)}
-            </Text>
-          </View>
-          <Text
-            size={brief ? 'detail' : 'body'}
-            numberOfLines={brief ? 2 : undefined}
-            style={styles.words}
+    <Card style={word.card}>
+      {LISTS.map((list) => {
+        const seal = (
+          <Word
+            bold
+            tone="onAccent"
+            maxScale={BAR_MAX_SCALE}
+            style={[styles.seal, styles[list]]}
+            onPress={() => onExplain({ heading: list })}
           >
-            {words}
-          </Text>
-        </View>
-      ))}
-      <Notice>{caution && t(`almanac.caution.${caution}`)}</Notice>
-    </>
+            {t(`almanac.day.heading.${list}`)}
+          </Word>
+        );
+        return (
+          <View key={list} style={[styles.row, list === 'avoid' && word.ruled]}>
+            {!isLong && seal}
+            <View style={[word.words, styles.beside]}>
+              {isLong && seal}
+              {almanac[list].map((activity) => (
+                <Word
+                  key={activity}
+                  pill
+                  size={isLong ? 'detail' : 'body'}
+                  onPress={() => onExplain({ activity, list })}
+                >
+                  {activityName(t, activity)}
+                </Word>
+              ))}
+              {almanac[list].length === 0 && (
+                <Text>{list === 'avoid' ? avoidText(t, almanac) : t('almanac.none')}</Text>
+              )}
+            </View>
+          </View>
+        );
+      })}
+      {almanac.caution && (
+        <Text size="detail" tone="secondary" style={word.note}>
+          {t(`almanac.caution.${almanac.caution}`)}
+        </Text>
+      )}
+    </Card>
   );
 }

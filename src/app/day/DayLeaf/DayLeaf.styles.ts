@@ -3,14 +3,23 @@ import { StyleSheet } from 'react-native';
 import { tokens } from '@/tokens';
 
 export const styles = StyleSheet.create({
-  leaf: { paddingHorizontal: tokens.space.card, paddingBottom: tokens.space.gutter, gap: 2 },
-  day: { lineHeight: 70 },
-  pillars: {
-    flexDirection: 'row',
-    marginTop: tokens.space.gutter,
-    paddingTop: tokens.space.gutter,
-    borderTopWidth: 1,
-    borderTopColor: tokens.paper.line,
+  leaf: {
+    paddingHorizontal: tokens.space.card,
+    paddingBottom: tokens.space.card,
+    gap: tokens.space.gutter,
   },
-  pillar: { flex: 1, alignItems: 'center' },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: tokens.space.card },
+  day: { lineHeight: 70, minWidth: 80 },
+  words: { flexShrink: 1 },
+  centred: { alignItems: 'center' },
+  inLine: { flexDirection: 'row', alignItems: 'baseline', gap: 1 },
+  pillars: {
+    minHeight: tokens.size.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: tokens.space.gutter,
+  },
+  paper: { paddingTop: tokens.space.card, gap: tokens.space.tight },
 });

@@ -2,77 +2,94 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type CalendarDay, ganzhiText, keysOf } from '@/engine';
+import { inks } from '@/components/PagedPaper/PagedPaper.styles';
+import { useIsCramped } from '@/components/Screen/pageWidth';
+import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import { calendarDay, dateParts, ganzhiText, type IsoDate, keysOf } from '@/engine';
+import { twoYearsNote } from '@/explain/almanac';
 import { lunarDateText, pinyinOf } from '@/i18n/dates';
 
-import { inks } from '@/components/PagedPaper/PagedPaper.styles';
-import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
-import { Text } from '@/components/Text/Text';
+import { useDaysOff } from '../../calendar/useObservances';
 import { styles } from './DayLeaf.styles';
 
-export interface DayLeafProps extends CalendarDay {
-  day: number;
-  isRed: boolean;
+export interface DayLeafProps {
+  date: IsoDate;
+  /** Absent in a picture, where the number stands above the rest. */
+  onPillarsPress?: () => void;
 }
 
-const SIZES = { day: 64, pillar: 24 };
+const SIZES = { day: 64, pillar: 21 };
 
-/** A day as the leaf of a tear-off calendar: its number, lunar date, term and ganzhi. */
-export function DayLeaf({
-  day,
-  isRed,
-  lunar,
-  ganzhi,
-  term,
-  dayOfTerm,
-}: DayLeafProps): ReactElement {
+/** A day as the leaf of a tear-off calendar: its number, lunar date, ganzhi and term. */
+export function DayLeaf({ date, onPillarsPress }: DayLeafProps): ReactElement {
   const { t } = useTranslation();
+  const isRed = useDaysOff(date, date)(date);
+  const isStacked = useIsCramped() || !onPillarsPress;
+  const calendar = calendarDay(date);
+  const { lunar, ganzhi, term, dayOfTerm } = calendar;
   const termName = t(`cycle.solarTerm.${term.name}`);
+  const note = twoYearsNote(t, calendar);
+  const Pillars = onPillarsPress ? Tap : View;
 
   return (
     <View style={styles.leaf}>
-      <Text
-        bold
-        center
-        size={SIZES.day}
-        maxScale={1}
-        style={[styles.day, isRed ? inks.red : inks.black]}
-      >
-        {day}
-      </Text>
-      <Text bold center size="heading" style={inks.black}>
-        {t('calendar.lunar', { date: lunarDateText(t, lunar) })}
-      </Text>
-      <Text
-        center
-        size="detail"
-        bold={dayOfTerm === 1}
-        style={dayOfTerm === 1 ? inks.green : inks.faint}
-      >
-        {dayOfTerm === 1
-          ? t('calendar.termBegins', { term: termName, time: term.time })
-          : t('calendar.dayOfTerm', { term: termName, day: dayOfTerm })}
-      </Text>
-      <View style={styles.pillars}>
-        {keysOf(ganzhi).map((unit) => {
-          const pinyin = pinyinOf(t, ganzhi[unit].stem, ganzhi[unit].branch);
-          return (
-            <View key={unit} accessible style={styles.pillar}>
-              <Text serif size={SIZES.pillar} maxScale={BAR_MAX_SCALE} style={inks.black}>
-                {ganzhiText(ganzhi[unit])}
-              </Text>
-              {pinyin !== undefined && (
-                <Text center size="small" maxScale={BAR_MAX_SCALE} style={inks.black}>
-                  {pinyin}
-                </Text>
-              )}
-              <Text size="small" style={inks.faint}>
-                {t(`calendar.pillar.${unit}`)}
-              </Text>
-            </View>
-          );
-        })}
+      <View style={!isStacked && styles.beside}>
+        <Text
+          bold
+          center
+          size={SIZES.day}
+          maxScale={1}
+          style={[styles.day, isRed ? inks.red : inks.black]}
+        >
+          {dateParts(date).day}
+        </Text>
+        <View style={isStacked ? styles.centred : styles.words}>
+          <Text bold center={isStacked} size="heading" style={inks.black}>
+            {t('calendar.lunar', { date: lunarDateText(t, lunar) })}
+          </Text>
+          <Pillars onPress={onPillarsPress} style={styles.pillars}>
+            {keysOf(ganzhi).map((unit) => {
+              const pinyin = pinyinOf(t, ganzhi[unit].stem, ganzhi[unit].branch);
+              return (
+                <View key={unit} style={pinyin ? styles.centred : styles.inLine}>
+                  <Text serif size={SIZES.pillar} maxScale={BAR_MAX_SCALE} style={inks.black}>
+                    {ganzhiText(ganzhi[unit])}
+                  </Text>
+                  {pinyin !== undefined && (
+                    <Text size="small" maxScale={BAR_MAX_SCALE} style={inks.black}>
+                      {pinyin}
+                    </Text>
+                  )}
+                  <Text
+                    size={pinyin ? 'small' : 'body'}
+                    maxScale={BAR_MAX_SCALE}
+                    style={inks.faint}
+                  >
+                    {t(`almanac.day.pillar.${unit}`)}
+                  </Text>
+                </View>
+              );
+            })}
+          </Pillars>
+          <Text
+            center={isStacked}
+            size="detail"
+            bold={dayOfTerm === 1}
+            style={dayOfTerm === 1 ? inks.green : inks.faint}
+          >
+            {dayOfTerm === 1
+              ? t('almanac.day.termBegins', { term: termName, time: term.time })
+              : t('almanac.day.dayOfTerm', { term: termName, day: dayOfTerm })}
+          </Text>
+        </View>
       </View>
+      {note !== undefined && (
+        <Text size="small" style={inks.faint}>
+          {note}
+        </Text>
+      )}
     </View>
   );
 }

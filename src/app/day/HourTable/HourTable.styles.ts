@@ -2,18 +2,18 @@ import { StyleSheet } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+const SEAM = 2;
+
 export const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: tokens.space.tight,
-    paddingVertical: 7,
-    borderTopWidth: 1,
-    borderTopColor: tokens.color.line,
+  card: { paddingTop: tokens.space.tight, gap: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SEAM, marginBottom: tokens.space.tight },
+  hour: {
+    paddingVertical: tokens.space.tight,
+    paddingHorizontal: SEAM,
+    borderWidth: SEAM,
+    borderColor: tokens.color.surface,
+    borderRadius: tokens.radius.field + SEAM,
+    backgroundColor: tokens.color.page,
   },
-  inLine: { flexDirection: 'row', alignItems: 'baseline', gap: tokens.space.gutter },
-  luck: { flex: 1, justifyContent: 'flex-end' },
-  stackedLuck: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
-  clock: { fontVariant: ['tabular-nums'] },
-  spirit: { flexShrink: 1, textAlign: 'right' },
+  present: { borderColor: tokens.color.accent, backgroundColor: tokens.color.highlight },
 });

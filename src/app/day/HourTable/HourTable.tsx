@@ -2,41 +2,67 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { DoubleHourLuck } from '@/engine';
-import { doubleHourName } from '@/i18n/dates';
-import { languageOf } from '@/i18n/instance';
-
+import { Card } from '@/components/Card/Card';
+import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
-import { useTextScale } from '@/components/Text/textScale';
+import { ganzhiText, toDayNumber } from '@/engine';
+import { hourDetails } from '@/explain/almanac';
+import { ganzhiName, pinyinOf } from '@/i18n/dates';
+import { useHour, useToday } from '@/state/today';
+
+import type { DayCardProps } from '../explained';
+import { useCellWidth } from '../useCellWidth';
+import { Word } from '../Word/Word';
+import { styles as word } from '../Word/Word.styles';
 import { styles } from './HourTable.styles';
 
-export interface HourTableProps {
-  hours: readonly DoubleHourLuck[];
-}
+const CELL = { chinese: 82, english: 135 };
 
-export function HourTable({ hours }: HourTableProps): ReactElement {
+export function HourTable({ almanac, onExplain }: DayCardProps): ReactElement {
   const { t } = useTranslation();
-  // Four things fit on a line only in Chinese, at the normal size.
-  const isStacked = useTextScale() > 1 || languageOf(t) === 'en';
+  const width = useCellWidth(CELL);
+  // A day's hours run from 23:00 of the night before.
+  const hoursIn = (toDayNumber(useToday()) - toDayNumber(almanac.date)) * 24 + useHour() + 1;
+  const present = almanac.hours[Math.floor(hoursIn / 2)];
 
   return (
-    <View role="list">
-      {hours.map(({ branch, from, to, spirit, lucky }) => (
-        <View key={branch} role="listitem" accessible style={styles.row}>
-          <View style={isStacked ? undefined : styles.inLine}>
-            <Text>{doubleHourName(t, branch)}</Text>
-            <Text size="detail" tone="secondary" style={styles.clock}>{`${from}–${to}`}</Text>
-          </View>
-          <View style={[styles.luck, isStacked ? styles.stackedLuck : styles.inLine]}>
-            <Text size="detail" tone="secondary" style={styles.spirit}>
-              {t(`almanac.hourSpirit.${spirit}`)}
-            </Text>
-            <Text bold tone={lucky ? 'good' : 'caution'}>
-              {t(lucky ? 'calendar.lucky' : 'calendar.unlucky')}
-            </Text>
-          </View>
-        </View>
-      ))}
-    </View>
+    <Card style={styles.card}>
+      <View style={word.words}>
+        <Word bold onPress={() => onExplain({ heading: 'hours' })}>
+          {t('almanac.day.heading.hours')}
+        </Word>
+        {present && (
+          <Text size="detail" tone="accentText">
+            {t('almanac.day.now', { pillar: ganzhiName(t, present.pillar) })}
+          </Text>
+        )}
+      </View>
+      <View style={styles.grid}>
+        {almanac.hours.map((hour) => {
+          const { pillar, lucky, breaksDay, from, to } = hour;
+          const pinyin = pinyinOf(t, pillar.stem, pillar.branch);
+          const luck = breaksDay ? 'broken' : lucky ? 'lucky' : 'unlucky';
+          return (
+            <Tap
+              key={hour.branch}
+              onPress={() => onExplain({ hour })}
+              style={[styles.hour, hour === present && styles.present, { width }]}
+            >
+              <Text center bold tone={lucky ? 'good' : 'caution'}>
+                {`${ganzhiText(pillar)} ${t(`almanac.day.luck.${luck}`)}`}
+              </Text>
+              <Text center size="small" tone="secondary">
+                {pinyin
+                  ? [`${pinyin} ${from}–${to}`, ...hourDetails(t, hour)].join('\n')
+                  : `${from}–${to}\n${hourDetails(t, hour).join(' ')}`}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+      <Text size="small" tone="secondary">
+        {t('almanac.day.hoursNote')}
+      </Text>
+    </Card>
   );
 }

@@ -313,6 +313,7 @@ export const names: Translation<typeof original> = {
   },
   avoidAll: { 諸事不宜: 'Important matters', 餘事勿取: 'Everything else' },
   none: 'None',
-  clash: '{{animal}} ({{pillar}})',
+  more: 'Show {{number}} more',
+  clash: 'Clashes with the {{animal}} ({{pillar}}).',
   clashAndEvil: 'Clashes with the {{animal}} ({{pillar}})\nEvil direction: {{direction}}',
 };

@@ -3,7 +3,6 @@ import type { taiSui as original } from '../../zh-Hant/almanac/taiSui';
 
 export const taiSui: Translation<typeof original> = {
   title: 'Tai Sui',
-  summary: 'Which animals and people meet the year’s ruler',
   about:
     'Tai Sui 太歲 is the deity who rules a year, and that year’s branch. An animal meets Tai Sui when it is the year’s own, or clashes with, punishes, harms or breaks it. The custom is a reminder to go steadily, and foretells nothing bad. Many people make an offering at a temple early in the year.',
   name: {
@@ -27,7 +26,7 @@ export const taiSui: Translation<typeof original> = {
   },
   animal: '{{animal}}',
   clear: 'Does not meet Tai Sui',
-  starts: '{{year}}, from Start of Spring on {{date}} at {{time}} (UTC+8)',
+  starts: '{{year}} year, from Start of Spring on {{date}} at {{time}} (UTC+8)',
   animals: 'Animals that meet Tai Sui',
   sideClash: 'Some temples also count the {{animal}}, as a side clash 偏沖.',
   people: 'Saved people who meet Tai Sui',
@@ -35,5 +34,4 @@ export const taiSui: Translation<typeof original> = {
   noProfiles: 'Add your family’s profiles to see who meets Tai Sui.',
   addProfile: 'Add a profile',
   undecided: 'Born on the day of Start of Spring. Add the time of birth to settle the animal.',
-  more: 'Show {{number}} more',
 };

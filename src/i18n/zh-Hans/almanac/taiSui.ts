@@ -3,7 +3,6 @@ import type { taiSui as original } from '../../zh-Hant/almanac/taiSui';
 
 export const taiSui: Translation<typeof original> = {
   title: '犯太岁',
-  summary: '查哪些生肖、哪些家人犯太岁',
   about:
     '太岁是轮值一年的神明，也指那一年的地支。生肖与它相同，或有冲、刑、害、破，俗称犯太岁。这是提醒凡事稳一点的民俗，不代表会有坏事；想求心安，可在年初到庙里拜太岁。',
   name: { 值: '值太岁', 沖: '冲太岁', 刑: '刑太岁', 害: '害太岁', 破: '破太岁' },
@@ -21,7 +20,7 @@ export const taiSui: Translation<typeof original> = {
   },
   animal: '属{{animal}}',
   clear: '不犯太岁',
-  starts: '{{year}}，从 {{date}} {{time}} 立春算起（UTC+8）',
+  starts: '{{year}}年，从 {{date}} {{time}} 立春算起（UTC+8）',
   animals: '犯太岁的生肖',
   sideClash: '有些庙宇也把属{{animal}}列为“偏冲”。',
   people: '命盘里犯太岁的人',
@@ -29,5 +28,4 @@ export const taiSui: Translation<typeof original> = {
   noProfiles: '新建家人的命盘后，这里会列出谁犯太岁。',
   addProfile: '新建命盘',
   undecided: '立春当天出生，补上出生时间才能确定生肖。',
-  more: '再显示 {{number}} 位',
 };

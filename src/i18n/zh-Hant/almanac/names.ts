@@ -28,6 +28,7 @@ export const names = {
   /** What to avoid on a day that has a caution and no list. */
   avoidAll: { 諸事不宜: '諸事', 餘事勿取: '其餘諸事' },
   none: '無',
+  more: '再顯示 {{number}} 筆',
   clash: '沖{{animal}}（{{pillar}}）',
   clashAndEvil: '沖{{animal}}（{{pillar}}）煞{{direction}}',
 } as const;

@@ -1,6 +1,5 @@
 export const taiSui = {
   title: '犯太歲',
-  summary: '查哪些生肖、哪些家人犯太歲',
   about:
     '太歲是輪值一年的神明，也指那一年的地支。生肖與它相同，或有沖、刑、害、破，俗稱犯太歲。這是提醒凡事穩一點的民俗，不代表會有壞事；想求心安，可在年初到廟裡安太歲。',
   name: { 值: '值太歲', 沖: '沖太歲', 刑: '刑太歲', 害: '害太歲', 破: '破太歲' },
@@ -19,7 +18,7 @@ export const taiSui = {
   },
   animal: '屬{{animal}}',
   clear: '不犯太歲',
-  starts: '{{year}}，從 {{date}} {{time}} 立春起算（UTC+8）',
+  starts: '{{year}}年，從 {{date}} {{time}} 立春起算（UTC+8）',
   animals: '犯太歲的生肖',
   sideClash: '有些廟宇也把屬{{animal}}列為「偏沖」。',
   people: '命盤裡犯太歲的人',
@@ -27,5 +26,4 @@ export const taiSui = {
   noProfiles: '建立家人的命盤後，這裡會列出誰犯太歲。',
   addProfile: '建立命盤',
   undecided: '立春當天出生，補上出生時間才能確定生肖。',
-  more: '再顯示 {{number}} 位',
 } as const;

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card/Card';
+import { Tap } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import { keysOf } from '@/engine';
+import { type DayFact, dayFacts } from '@/explain/almanac';
+import { useSettings } from '@/state/settings';
+
+import type { DayCardProps } from '../explained';
+import { useCellWidth } from '../useCellWidth';
+import { styles } from './DayFacts.styles';
+
+const CELL = { chinese: 60, english: 105 };
+const WIDE: readonly DayFact[] = ['fetus', 'sayings'];
+
+export function DayFacts({ almanac, onExplain }: DayCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { showJP } = useSettings();
+  const width = useCellWidth(CELL);
+  const facts = dayFacts(t, almanac.date);
+
+  return (
+    <Card style={styles.card}>
+      {keysOf(facts)
+        .filter((heading) => heading !== 'rokuyo' || showJP)
+        .map((heading) => (
+          <Tap
+            key={heading}
+            onPress={() => onExplain({ heading })}
+            style={[styles.fact, { width: WIDE.includes(heading) ? '100%' : width }]}
+          >
+            <Text size="small" tone="secondary">
+              {t(`almanac.day.heading.${heading}`)}
+            </Text>
+            <Text>{facts[heading]}</Text>
+            {heading === 'sayings' && (
+              <Text size="small" tone="secondary">
+                {t('almanac.day.sayingsNote')}
+              </Text>
+            )}
+          </Tap>
+        ))}
+    </Card>
+  );
+}

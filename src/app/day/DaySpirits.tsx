@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card/Card';
+import { Text } from '@/components/Text/Text';
+import { spiritName } from '@/explain/almanac';
+
+import type { DayCardProps } from './explained';
+import { Word } from './Word/Word';
+import { styles } from './Word/Word.styles';
+
+const LISTS = [
+  { heading: 'luckySpirits', tone: 'good' },
+  { heading: 'balefulSpirits', tone: 'caution' },
+] as const;
+
+export function DaySpirits({ almanac, onExplain }: DayCardProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card style={styles.card}>
+      {LISTS.map(({ heading, tone }, index) => (
+        <View key={heading} style={[styles.words, index > 0 && styles.ruled]}>
+          <Word bold onPress={() => onExplain({ heading })}>
+            {t(`almanac.day.heading.${heading}`)}
+          </Word>
+          {almanac[heading].map((spirit) => (
+            <Word key={spirit} pill size="detail" tone={tone} onPress={() => onExplain({ spirit })}>
+              {spiritName(t, spirit)}
+            </Word>
+          ))}
+          {almanac[heading].length === 0 && <Text>{t('almanac.none')}</Text>}
+        </View>
+      ))}
+    </Card>
+  );
+}

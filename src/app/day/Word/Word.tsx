@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Tap } from '@/components/Tap/Tap';
+import { Text, type TextProps } from '@/components/Text/Text';
+
+import { styles } from './Word.styles';
+
+export interface WordProps extends Omit<TextProps, 'onPress'> {
+  pill?: boolean;
+  onPress: () => void;
+}
+
+/** A word that opens its meaning. A day has dozens, so it is one view lighter than a Chip. */
+export function Word({ pill, onPress, style, ...text }: WordProps): ReactElement {
+  return (
+    <Tap onPress={onPress} style={styles.target}>
+      <Text style={[pill && styles.pill, style]} {...text} />
+    </Tap>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import { tokens } from '@/tokens';
+
+export const styles = StyleSheet.create({
+  body: { padding: tokens.space.card, gap: 6 },
+  head: { paddingRight: tokens.size.touch - tokens.space.gutter },
+  corner: { position: 'absolute', top: 4, right: 2 },
+  bookmark: {
+    width: tokens.size.touch,
+    height: tokens.size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: tokens.radius.round,
+  },
+  seal: {
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: tokens.radius.field,
+    overflow: 'hidden',
+  },
+  best: { backgroundColor: tokens.color.good },
+  lesser: { backgroundColor: tokens.color.field },
+});

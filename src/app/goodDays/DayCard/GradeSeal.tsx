@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/Text/Text';
+import type { ChosenDay } from '@/engine';
+
+import { styles } from './DayCard.styles';
+
+const TONES = { 上吉: 'onAccent', 吉: 'good', 可用: 'text', out: 'caution' } as const;
+
+export function GradeSeal({ grade }: Pick<ChosenDay, 'grade'>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Text
+      bold
+      size="detail"
+      tone={TONES[grade ?? 'out']}
+      style={[styles.seal, grade === '上吉' ? styles.best : styles.lesser]}
+    >
+      {t(`almanac.goodDays.grade.${grade ?? 'out'}`)}
+    </Text>
+  );
+}

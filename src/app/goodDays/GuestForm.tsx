@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
+import { Field } from '@/components/Field/Field';
+import { Notice } from '@/components/Notice/Notice';
+import { TextBox } from '@/components/TextBox/TextBox';
+import { YearSelect } from '@/components/YearSelect/YearSelect';
+import { limits } from '@/config';
+import { birthYears } from '@/engine';
+import { newId } from '@/services/ids';
+import type { PartyMember } from '@/types/goodDays';
+import { countCharacters, nameSchema } from '@/types/text';
+
+import { DiscardGuard } from '../profiles/DiscardGuard';
+
+const LIKELY_YEAR = 1985;
+
+interface Draft {
+  /** Chosen beforehand, so that a double tap adds one person. */
+  id: string;
+  name: string;
+  birthYear?: number;
+  wasTried?: boolean;
+}
+
+interface GuestFormProps {
+  onAdd: (member: Omit<PartyMember, 'isMain'>, onAdded: () => void) => void;
+}
+
+const newDraft = (): Draft => ({ id: newId(), name: '' });
+
+/** Adds someone who is known only by a name and a year of birth. */
+export function GuestForm({ onAdd }: GuestFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(newDraft);
+  const { id, birthYear, wasTried } = draft;
+  const { data: name, error } = nameSchema.safeParse(draft.name);
+  const nameError = t(
+    `profile.problem.name.${error?.issues[0]?.message === 'tooLong' ? 'tooLong' : 'empty'}`,
+    {
+      most: limits.nameCharacters,
+      length: countCharacters(draft.name.trim()),
+    },
+  );
+
+  function add(): void {
+    if (name && birthYear) onAdd({ id, guest: { name, birthYear } }, () => setDraft(newDraft()));
+    else setDraft({ ...draft, wasTried: true });
+  }
+
+  return (
+    <Card title={t('almanac.goodDays.party.byYear')}>
+      <Field
+        label={t('almanac.goodDays.party.name')}
+        error={wasTried && error ? nameError : undefined}
+      >
+        <TextBox
+          label={t('almanac.goodDays.party.name')}
+          value={draft.name}
+          autoComplete="off"
+          onChangeText={(typed) => setDraft({ ...draft, name: typed })}
+        />
+      </Field>
+      <Field
+        label={t('almanac.goodDays.party.year')}
+        error={wasTried && !birthYear ? t('almanac.goodDays.party.noYear') : undefined}
+      >
+        <YearSelect
+          value={birthYear}
+          startAt={LIKELY_YEAR}
+          onChange={(year) => setDraft({ ...draft, birthYear: year })}
+        />
+      </Field>
+      <Notice>
+        {birthYear !== undefined &&
+          t('almanac.goodDays.party.animalNote', {
+            animal: t(`cycle.animal.${birthYears({ birthYear })[0].animal}`),
+          })}
+      </Notice>
+      <Button kind="outline" label={t('almanac.goodDays.party.addOne')} onPress={add} />
+      <DiscardGuard hasChanges={draft.name.trim() !== ''} />
+    </Card>
+  );
+}

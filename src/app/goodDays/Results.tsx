@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button/Button';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { Stack } from '@/components/Stack/Stack';
+import { Text } from '@/components/Text/Text';
+import { type ChosenDay, DAY_GRADES } from '@/engine';
+import { leftOutSummary } from '@/explain/almanac';
+
+import { DayList, FoldedDays } from './DayList';
+import { namesOf, type Search } from './search';
+import { FilterChip } from './SearchCard/FilterChip';
+
+const byDate = (one: ChosenDay, other: ChosenDay): number => (one.date < other.date ? -1 : 1);
+
+function ShortList({ search: { shortList, occasion, change } }: { search: Search }): ReactElement {
+  const { t } = useTranslation();
+  if (shortList.length > 0) return <DayList withYear days={shortList} occasion={occasion} />;
+
+  return (
+    <EmptyState
+      icon="bookmark-outline"
+      title={t('almanac.goodDays.noneKept')}
+      body={t('almanac.goodDays.noneKeptAdvice')}
+    >
+      <Button
+        kind="outline"
+        label={t('almanac.goodDays.showAll')}
+        onPress={() => change({ isShortListOnly: false })}
+      />
+    </EmptyState>
+  );
+}
+
+/** The best grade that has days, or every good day by date. The rest are folded below. */
+export function Results({ search }: { search: Search }): ReactElement {
+  const { t } = useTranslation();
+  const { occasion, days, order, isShortListOnly, change } = search;
+  if (isShortListOnly) return <ShortList search={search} />;
+
+  const groupOf = (
+    grade: ChosenDay['grade'],
+  ): { title: string; detail?: string; days: ChosenDay[] } => {
+    const graded = days.filter((day) => day.grade === grade);
+    const name = t(`almanac.goodDays.grade.${grade ?? 'out'}`);
+    return {
+      title: t('almanac.goodDays.group', { grade: name, count: graded.length }),
+      detail: grade === '可用' ? t('almanac.goodDays.eachHasCaution') : undefined,
+      days: graded,
+    };
+  };
+  const good = days.filter(({ grade }) => grade).sort(byDate);
+  const groups =
+    order === 'best'
+      ? DAY_GRADES.map(groupOf)
+      : [{ title: t('almanac.goodDays.found', { count: good.length }), days: good }];
+  const [first, ...rest] = groups.filter((group) => group.days.length > 0);
+  const leftOut = groupOf(null);
+
+  return (
+    <>
+      {first ? (
+        <>
+          <Stack row>
+            <Stack fill>
+              <Text bold size="heading" role="heading">
+                {first.title}
+              </Text>
+            </Stack>
+            <FilterChip
+              label={t(`almanac.goodDays.order.${order}`)}
+              icon="swap-vertical"
+              onPress={() => change({ order: order === 'best' ? 'date' : 'best' })}
+            />
+          </Stack>
+          <DayList days={first.days} occasion={occasion} />
+        </>
+      ) : (
+        <EmptyState
+          icon="search-outline"
+          title={t('almanac.goodDays.none')}
+          body={t('almanac.goodDays.noneAdvice')}
+        />
+      )}
+      {rest.map((group) => (
+        <FoldedDays key={group.title} {...group} occasion={occasion} />
+      ))}
+      {leftOut.days.length > 0 && (
+        <FoldedDays
+          {...leftOut}
+          detail={leftOutSummary(t, leftOut.days, namesOf(occasion))}
+          occasion={occasion}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { styles as chip } from '@/components/Chip/Chip.styles';
+import { Icon, type IconName } from '@/components/Icon/Icon';
+import { Tap, type TapProps } from '@/components/Tap/Tap';
+import { Text } from '@/components/Text/Text';
+import { tokens } from '@/tokens';
+
+import { styles } from './SearchCard.styles';
+
+interface FilterChipProps extends Pick<TapProps, 'onPress' | 'aria-label'> {
+  label: string;
+  icon?: IconName;
+  /** Given, the chip switches something on and off. */
+  isOn?: boolean;
+  isStrong?: boolean;
+}
+
+export function FilterChip({
+  label,
+  icon,
+  isOn,
+  isStrong = isOn,
+  ...tap
+}: FilterChipProps): ReactElement {
+  return (
+    <Tap
+      role={isOn === undefined ? 'button' : 'checkbox'}
+      aria-checked={isOn}
+      style={chip.target}
+      {...tap}
+    >
+      <View style={[chip.pill, chip.roomy, styles.pill, isStrong && chip.selected]}>
+        <Text size="detail" bold={isStrong} style={styles.label}>
+          {label}
+        </Text>
+        {icon && <Icon name={icon} size={14} color={tokens.color.text} />}
+      </View>
+    </Tap>
+  );
+}

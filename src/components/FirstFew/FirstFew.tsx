@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../Button/Button';
+
+export interface FirstFewProps<Item> {
+  items: readonly Item[];
+  /** How many are shown at first, and how many each press adds. */
+  step: number;
+  children: (item: Item) => ReactElement;
+}
+
+/** The start of a list that may be long, for a page that holds more than the list. */
+export function FirstFew<Item>({ items, step, children }: FirstFewProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [count, setCount] = useState(step);
+  const number = Math.min(step, items.length - count);
+
+  return (
+    <>
+      {items.slice(0, count).map((item) => children(item))}
+      {number > 0 && (
+        <Button
+          kind="plain"
+          label={t('almanac.more', { number })}
+          onPress={() => setCount(count + step)}
+        />
+      )}
+    </>
+  );
+}

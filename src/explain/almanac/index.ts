@@ -1,0 +1,4 @@
+export * from './chatTexts';
+export * from './day';
+export { type DayFact, dayFacts } from './facts';
+export * from './leftOut';

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+
+import { type Activity, type Attendee, type BirthYears, birthYears, type IsoDate } from '@/engine';
+import type { PartyMember, ShortListed, StoredParty } from '@/types/goodDays';
+import { birthOf, type Profile } from '@/types/profile';
+
+import { type Database, ONLY, useRecord, useRecords } from './database';
+import { partyTable, profilesTable, shortListTable } from './tables';
+
+type Party = Omit<StoredParty, 'updatedAt'>;
+
+export type PartyPerson = Attendee & { id: string; name: string; years: BirthYears };
+
+const FIRST_PARTY: Party = { activity: '結婚', members: [] };
+
+/** `change` is given the party as it is stored, less anyone whose profile has been deleted. */
+export function changeParty(db: Database, change: (party: Party) => Partial<Party>): Promise<void> {
+  return db.transact(async (tx) => {
+    const { activity, members } = (await tx.get(partyTable, ONLY)) ?? FIRST_PARTY;
+    const profiles = await tx.getMany(
+      profilesTable,
+      members.map(({ id }) => id),
+    );
+    const party = { activity, members: members.filter((member) => personOf(member, profiles)) };
+    tx.put(partyTable, ONLY, { ...party, ...change(party), updatedAt: new Date().toISOString() });
+  });
+}
+
+function personOf(
+  { id, isMain, guest }: PartyMember,
+  profiles: readonly Profile[],
+): PartyPerson | undefined {
+  const profile = profiles.find((each) => each.id === id);
+  const person = guest ?? (profile && { name: profile.name, birth: birthOf(profile) });
+  return person && { ...person, id, isMain, years: birthYears(person) };
+}
+
+/** The last search's activity and people. Undefined while they load. */
+export function useParty(): { activity: Activity; people: PartyPerson[] } | undefined {
+  const stored = useRecord(partyTable, ONLY).data;
+  const profiles = useRecords(profilesTable).data;
+  return useMemo(() => {
+    if (stored === undefined || !profiles) return undefined;
+    const { activity, members } = stored ?? FIRST_PARTY;
+    return { activity, people: members.flatMap((member) => personOf(member, profiles) ?? []) };
+  }, [stored, profiles]);
+}
+
+export function toggleShortListed(
+  db: Database,
+  { activity, date }: Pick<ShortListed, 'activity' | 'date'>,
+): Promise<void> {
+  const id = `${activity}.${date}`;
+  return db.transact(async (tx) => {
+    if (await tx.get(shortListTable, id)) tx.remove(shortListTable, id);
+    else tx.put(shortListTable, id, { id, activity, date, createdAt: new Date().toISOString() });
+  });
+}
+
+/** An activity's short list, by date. */
+export function useShortList(activity: Activity): IsoDate[] {
+  const { data } = useRecords(shortListTable, `${activity}.`);
+  return useMemo(() => data?.map(({ date }) => date) ?? [], [data]);
+}
