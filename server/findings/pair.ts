@@ -7,9 +7,10 @@ import {
   SIDES,
 } from '@/engine';
 import type { PairingRequest, Passage } from '@/types/contract';
+import { PLACEHOLDERS } from '@/types/placeholders';
 
 import { isMinor, type Subject, subjectOf } from './subject';
-import { PLACEHOLDERS, say, type Voice } from './voice';
+import { capitalised, say, type Voice } from './voice';
 
 export interface Pair extends Record<Side, Subject> {
   readonly voice: Voice;
@@ -32,11 +33,17 @@ export function wordedType({ type, a, b }: Pair): PairType {
 }
 
 /** What is true of each person alone, under that person's placeholder. */
-export function aboutEach(pair: Pair, find: (subject: Subject) => Passage[]): Passage[] {
+export function aboutEach(
+  pair: Pair,
+  find: (subject: Subject, side: Side) => Passage[],
+): Passage[] {
   const { voice } = pair;
   return SIDES.flatMap((side) => {
-    const found = find(pair[side]);
+    const found = find(pair[side], side);
     if (found.length === 0) return [];
-    return say(voice.words.pair.about, { who: PLACEHOLDERS[side], text: voice.sentences(found) });
+    return say(voice.words.pair.about, {
+      who: PLACEHOLDERS[side],
+      text: capitalised(voice.sentences(found)),
+    });
   });
 }

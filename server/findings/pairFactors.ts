@@ -1,10 +1,11 @@
 import { type Complement, dayMasterOf, elementOf, type Gift, shareOf, tenGodOf } from '@/engine';
 import { placeName } from '@/explain/chart/phrases';
 import type { Passage } from '@/types/contract';
+import { PLACEHOLDERS } from '@/types/placeholders';
 
 import { type Pair, wordedType } from './pair';
 import { citeRelation, isOfBranches, type Mood, MOODS } from './relations';
-import { PLACEHOLDERS, say } from './voice';
+import { say } from './voice';
 
 const MOST_MOODS = 3;
 const MOST_CITED = 2;
@@ -61,9 +62,10 @@ function ties({ voice, comparison }: Pair, mood: Mood): Passage {
       say(words.seat, { who: PLACEHOLDERS[side], place: placeName(voice.t, pillar, character) }),
     ),
   );
-  const isClose = found.some(
+  const closest = comparison.ties.find(
     (tie) => isOfBranches(tie) && tie.members.every(({ label }) => label.pillar === 'day'),
   );
+  const isClose = found.some((tie) => tie === closest);
   const meaning = say(words.mood[mood], { cited: voice.list(cited) });
   return voice.sentences(isClose ? [meaning, say(words.close)] : [meaning]);
 }

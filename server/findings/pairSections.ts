@@ -1,29 +1,44 @@
-import { annualFlow, SIDES } from '@/engine';
-import type { Passage } from '@/types/contract';
+import { type Comparison, scoreBand, type Side, SIDES } from '@/engine';
+import type { PairingPart, Passage } from '@/types/contract';
+import { PLACEHOLDERS } from '@/types/placeholders';
 
+import { turnNote } from './aspects/trend';
+import { citeFlow, themeOf, toneOf } from './flows';
 import { aboutEach, type Pair, wordedType } from './pair';
 import { factorFindings, moodsOf } from './pairFactors';
-import { birthYear, caveats, citePillars } from './subject';
-import { PLACEHOLDERS, say } from './voice';
-import { comingYears, describeFlow, toneOf, turnNote } from './years';
+import { comingYears, type Period, periodNames, yearPeriod, YEARS_TOLD } from './periods';
+import { caveats, citePillars } from './subject';
+import { say } from './voice';
 
-const HIGH_SCORE = 75;
-const LOW_SCORE = 55;
+/** One year or month, as each of the two charts sees it. */
+export type SharedPeriod = Record<Side, Period>;
 
-/** The score with both charts, and what is in doubt about either. */
+export function pointsOf(comparison: Comparison): Record<'gained' | 'lost', number> {
+  const { dayMasters, nayin, ties, complements, gifts } = comparison;
+  const sum = (sign: number): number =>
+    [dayMasters, nayin, ...ties, ...complements, ...gifts].reduce(
+      (total, { points }) => total + Math.max(0, sign * points),
+      0,
+    );
+  return { gained: sum(1), lost: sum(-1) };
+}
+
 export function summary(pair: Pair): Passage[] {
   const words = pair.voice.words.pair;
   const { score } = pair.comparison;
-  const band = score >= HIGH_SCORE ? 'high' : score < LOW_SCORE ? 'low' : 'middle';
   const lead = say(words.summary, {
     score,
     type: words.type[pair.type].name,
-    verdict: say(words.band[band]),
+    verdict: say(words.band[scoreBand(score)]),
     aPillars: citePillars(pair.a),
     bPillars: citePillars(pair.b),
   });
-  const youth = wordedType(pair) === pair.type ? [] : [say(words.minor)];
-  return [lead, ...youth, ...aboutEach(pair, caveats)];
+  return wordedType(pair) === pair.type ? [lead] : [lead, say(words.minor)];
+}
+
+export function scoreWorking({ voice, comparison }: Pair): Passage {
+  const { score, base } = comparison;
+  return say(voice.words.answers.pair.score, { score, base, ...pointsOf(comparison) });
 }
 
 export function strengths(pair: Pair): Passage[] {
@@ -36,39 +51,77 @@ export function challenges(pair: Pair): Passage[] {
   return found.length > 0 ? found : [say(pair.voice.words.pair.noChallenge)];
 }
 
-/** Advice for the type, and for the weightiest friction. */
+/** What to do about each kind of friction, the weightiest first, and then for this type of pair. */
 export function counsel(pair: Pair): Passage[] {
   const words = pair.voice.words.pair;
   const remedies: Record<string, readonly [string, string] | undefined> = words.remedy;
-  const remedy = remedies[moodsOf(pair, -1)[0] ?? ''];
-  return [say(words.type[wordedType(pair)].advice), ...(remedy ? [say(remedy)] : [])];
+  const found = moodsOf(pair, -1).map((mood) => say(remedies[mood] ?? ''));
+  return [...found, say(words.type[wordedType(pair)].advice)];
 }
 
-export function pairYear(pair: Pair, year: number): Passage {
-  const { voice, a, b } = pair;
-  if (year < Math.max(birthYear(a), birthYear(b))) {
-    return say(voice.words.year.beforeBirth, { year });
-  }
-  return say(voice.words.pair.year, {
-    year,
-    ganzhi: voice.ganzhi(annualFlow(a.chart, year)),
-    aFlow: describeFlow(a, annualFlow(a.chart, year), year),
-    bFlow: describeFlow(b, annualFlow(b.chart, year), year),
+/** The tone that a period has for both, or else who has the easier time. */
+export function sharedTone(pair: Pair, period: SharedPeriod): 'good' | 'even' | 'demanding' | Side {
+  const [a = 'even', b] = SIDES.map((side) => {
+    const tone = toneOf(pair[side], period[side]);
+    return tone === 'unsure' ? 'even' : tone;
+  });
+  if (a === b) return a;
+  return a === 'good' || b === 'demanding' ? 'a' : 'b';
+}
+
+/** What some periods ask of the two together. Those that ask the same share a sentence. */
+export function together(pair: Pair, periods: SharedPeriod[]): Passage[] {
+  const words = pair.voice.words.pair.together;
+  return [...new Set(periods.map((period) => sharedTone(pair, period)))].map((tone) => {
+    const alike = periods.filter((period) => sharedTone(pair, period) === tone);
+    const when = periodNames(
+      pair.voice,
+      alike.map(({ a }) => a),
+    );
+    if (tone !== 'a' && tone !== 'b') return say(words[tone], { when });
+    return say(words.uneven, {
+      when,
+      from: PLACEHOLDERS[tone],
+      to: PLACEHOLDERS[tone === 'a' ? 'b' : 'a'],
+    });
   });
 }
 
-/** What a year asks of the two together. */
-export function yearVerdict(pair: Pair, year: number): Passage[] {
-  if (SIDES.some((side) => year < birthYear(pair[side]))) return [];
-  const words = pair.voice.words.pair.together;
-  const [a, b] = SIDES.map((side) => toneOf(pair[side], annualFlow(pair[side].chart, year)));
-  if (a === b) return [say(words[a ?? 'even'])];
-  const isAStronger = a === 'good' || b === 'demanding';
-  const [from, to] = isAStronger ? SIDES : (['b', 'a'] as const);
-  return [say(words.uneven, { from: PLACEHOLDERS[from], to: PLACEHOLDERS[to] })];
+/** What a period brings to each. */
+export function toEach(pair: Pair, { a, b }: SharedPeriod): Passage {
+  const words = pair.voice.words.pair;
+  const [aTheme, bTheme] = [themeOf(pair.a, a), themeOf(pair.b, b)];
+  return say(aTheme === bTheme ? words.sameYear : words.year, {
+    when: periodNames(pair.voice, [a]),
+    aFlow: citeFlow(pair.a, a),
+    bFlow: citeFlow(pair.b, b),
+    aTheme,
+    bTheme,
+  });
 }
 
-export function pairYears(pair: Pair): Passage[] {
-  const years = comingYears(pair.a, pair.b);
-  return [...years.map((year) => pairYear(pair, year)), turnNote(pair.a, years)];
+export function pairingParts(pair: Pair): Record<PairingPart, Passage[]> {
+  const words = pair.voice.words.pair;
+  const { gained, lost } = pointsOf(pair.comparison);
+  const years = comingYears([pair.a, pair.b], YEARS_TOLD);
+  const periods = years.map((year) => ({
+    a: yearPeriod(pair.a, year),
+    b: yearPeriod(pair.b, year),
+  }));
+  const advice = counsel(pair);
+  return {
+    strengths: [
+      ...aboutEach(pair, caveats),
+      ...summary(pair),
+      ...strengths(pair),
+      say(words.cherish),
+    ],
+    challenges: [
+      ...(lost > 0 ? [say(words.friction[lost < gained ? 'light' : 'heavy'])] : []),
+      ...challenges(pair),
+      ...(lost > 0 && gained > 0 ? [say(words.reconciled)] : []),
+      ...advice.slice(0, -1).slice(0, 1),
+    ],
+    advice: [...advice.slice(-1), ...together(pair, periods), turnNote(pair.a, years)],
+  };
 }

@@ -10,7 +10,7 @@ import { placeName } from '@/explain/chart/phrases';
 import type { Passage } from '@/types/contract';
 
 import type { Subject } from './subject';
-import { type Phrase, say, type Voice } from './voice';
+import { type Phrase, say, type Sentence, type Voice } from './voice';
 
 /** Relations that are felt alike. */
 // prettier-ignore
@@ -38,23 +38,33 @@ export function citeRelation<Label>(
   });
 }
 
+const LEANS = { harmony: 1, friction: -1, both: undefined, quiet: undefined } as const;
+
+type PalaceState = keyof typeof LEANS;
+
 /** The relations of the branches that take in all these pillars, and what they mean together. */
 export function palaceFinding(
   { voice, chart }: Subject,
   palaces: PillarName[],
-  meanings: Record<'harmony' | 'friction' | 'both' | 'quiet', Phrase>,
-): Passage {
+  meanings: Record<PalaceState, Phrase>,
+): Sentence & { state: PalaceState } {
   const relations = chartRelations(chart)
     .filter(isOfBranches)
     .filter(({ members }) => palaces.every((name) => members.some(({ label }) => label === name)));
   const harmony = relations.find(({ kind }) => isHarmony(kind));
   const friction = relations.find(({ kind }) => !isHarmony(kind));
   const seatOf = (name: PillarName, branch: string): string => placeName(voice.t, name, branch);
-  const cited = voice.list(
-    [harmony, friction].flatMap((relation) =>
-      relation ? citeRelation(voice, relation, seatOf) : [],
-    ),
-  );
-  if (harmony) return say(friction ? meanings.both : meanings.harmony, { cited });
-  return say(friction ? meanings.friction : meanings.quiet, { cited });
+  const told = [harmony, friction].flatMap((relation) => relation ?? []);
+  const cited = voice.list(told.map((relation) => citeRelation(voice, relation, seatOf)));
+  const state = harmony ? (friction ? 'both' : 'harmony') : friction ? 'friction' : 'quiet';
+  return {
+    ...say(meanings[state], { cited }),
+    state,
+    lean: LEANS[state],
+    grounds: told.map(({ kind, members }) => ({
+      kind: 'relation',
+      relation: kind,
+      pillars: members.map(({ label }) => label),
+    })),
+  };
 }

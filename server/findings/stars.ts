@@ -1,8 +1,8 @@
-import { labelledPillars, type Spirit } from '@/engine';
-import type { Passage } from '@/types/contract';
+import type { Spirit } from '@/engine';
+import { pillarsWith } from '@/explain/readings';
 
 import type { Subject } from './subject';
-import { say } from './voice';
+import { say, type Sentence } from './voice';
 
 /** Stars that mean much the same. Those that most charts have, and the frightening, are left out. */
 const STAR_THEMES = {
@@ -21,22 +21,28 @@ const STAR_THEMES = {
   kindness: ['天德貴人', '月德貴人'],
 } as const satisfies Record<string, readonly Spirit[]>;
 
-/** One finding for all these themes, or none if the chart has none of their stars. */
+/** A sentence for each of these themes that the chart has a star of. */
 export function starFindings(
   { voice, chart }: Subject,
-  ...themes: (keyof typeof STAR_THEMES)[]
-): Passage[] {
-  const pillars = labelledPillars(chart);
-  const found = themes.flatMap((theme) => {
-    const stars = STAR_THEMES[theme].flatMap((spirit: Spirit) => {
-      const holders = pillars.filter(({ spirits }) => spirits.includes(spirit));
-      if (holders.length === 0) return [];
-      return say(voice.words.cite.star, {
-        star: voice.t(`terms.spirit.${spirit}`),
-        pillars: voice.pillars(holders.map(({ label }) => label)),
-      });
+  themes: (keyof typeof STAR_THEMES)[],
+  lean?: Sentence['lean'],
+): Sentence[] {
+  return themes.flatMap((theme) => {
+    const held = STAR_THEMES[theme].flatMap((spirit: Spirit) => {
+      const pillars = pillarsWith(chart, { kind: 'spirit', name: spirit });
+      return pillars[0] ? { spirit, pillars, pillar: pillars[0] } : [];
     });
-    return stars.length > 0 ? say(voice.words.stars[theme], { stars: voice.list(stars) }) : [];
+    if (held.length === 0) return [];
+    const stars = held.map(({ spirit, pillars }) =>
+      say(voice.words.cite.star, {
+        star: voice.t(`terms.spirit.${spirit}`),
+        pillars: voice.pillars(pillars),
+      }),
+    );
+    return {
+      ...say(voice.words.stars[theme], { stars: voice.list(stars) }),
+      lean,
+      grounds: held.map(({ spirit, pillar }) => ({ kind: 'spirit', spirit, pillar })),
+    };
   });
-  return found.length > 0 ? [voice.sentences(found)] : [];
 }

@@ -1,55 +1,62 @@
 import {
+  type AgeGroup,
+  ageGroupOn,
+  type Birth,
   type Chart,
   dateParts,
-  type Gender,
+  type Element,
   type IsoDate,
   type Judgement,
   judgementOf,
   labelledPillars,
-  type Role,
+  shareOf,
 } from '@/engine';
 import type { Passage, Person } from '@/types/contract';
 
 import { say, type Voice } from './voice';
 
-export const ADULT_AGE = 18;
-const ELDER_AGE = 70;
-
-type Stage = 'unborn' | 'child' | 'adult' | 'elder';
-
 /** The person whom findings are about. The name is left behind on purpose. */
 export interface Subject {
   readonly voice: Voice;
+  readonly birth: Birth;
   readonly chart: Chart;
-  readonly balance: Judgement;
-  readonly gender: Gender;
-  readonly born: IsoDate;
+  readonly judgement: Judgement;
   readonly today: IsoDate;
 }
 
 export function subjectOf({ birth, chart }: Person, today: IsoDate, voice: Voice): Subject {
-  const balance = judgementOf(chart);
-  return { voice, chart, balance, gender: birth.gender, born: birth.birthSolar, today };
+  return { voice, birth, chart, judgement: judgementOf(chart), today };
 }
 
-export function birthYear({ born }: Subject): number {
-  return dateParts(born).year;
+export function birthYear({ birth }: Subject): number {
+  return dateParts(birth.birthSolar).year;
 }
 
-export function stageOf(subject: Subject, date = subject.today): Stage {
-  const birthday = subject.born.slice(4);
-  const isUnder = (age: number): boolean => date < `${birthYear(subject) + age}${birthday}`;
-  if (isUnder(0)) return 'unborn';
-  if (isUnder(ADULT_AGE)) return 'child';
-  return isUnder(ELDER_AGE) ? 'adult' : 'elder';
+/** Someone not yet born is spoken to as a child. */
+export function stageOf({ birth, today }: Subject, date = today): Exclude<AgeGroup, 'unborn'> {
+  const group = ageGroupOn(birth.birthSolar, date);
+  return group === 'unborn' ? 'child' : group;
 }
 
 export function isMinor(subject: Subject, date?: IsoDate): boolean {
-  return ['unborn', 'child'].includes(stageOf(subject, date));
+  return stageOf(subject, date) === 'child';
 }
 
-export function spouseRole({ gender }: Subject): Role {
-  return gender === 'M' ? 'wealth' : 'officer';
+/** The 用神. */
+export function helperOf({ judgement }: Subject): Element {
+  return judgement.favourable[0]!;
+}
+
+/** All that can be said of an element. */
+export function elementSlots({ voice, chart }: Subject, element: Element): Record<string, string> {
+  return {
+    ...voice.words.element[element],
+    element: voice.element(element),
+    share: `${shareOf(chart, element)}`,
+    colours: voice.t(`terms.custom.${element}.colours`).toLowerCase(),
+    direction: voice.t(`terms.custom.${element}.direction`).toLowerCase(),
+    trades: voice.t(`terms.custom.${element}.trades`).toLowerCase(),
+  };
 }
 
 export function citePillars({ voice, chart }: Subject): string {
@@ -58,18 +65,18 @@ export function citePillars({ voice, chart }: Subject): string {
     .join(voice.t('explain.reasons.phrase.comma'));
 }
 
-/** What the birth data leaves in doubt. */
-export function caveats(subject: Subject): Passage[] {
-  const { voice, chart } = subject;
+/** What the birth data leaves in doubt, the gravest first. */
+export function caveats({ voice, birth, chart, today }: Subject): Passage[] {
   const words = voice.words.caveat;
-  const edges = chart.notes.flatMap((note) => {
+  const notes = chart.notes.flatMap((note) => {
+    if (note.kind === 'twoHours') return say(words.twoHours);
     if (note.kind !== 'termUncertain') return [];
     const term = voice.t(`cycle.solarTerm.${note.term}`);
     return say(words.termEdge, { term, time: note.time, side: say(words[note.side]) });
   });
   return [
+    ...notes,
     ...(chart.pillars[3] ? [] : [say(words.unknownHour)]),
-    ...edges,
-    ...(stageOf(subject) === 'unborn' ? [say(words.unborn)] : []),
+    ...(today < birth.birthSolar ? [say(words.unborn)] : []),
   ];
 }

@@ -1,8 +1,9 @@
-import type { Branch, Element, Ganzhi, PillarName, Side, Stem } from '@/engine';
+import type { Branch, Element, Ganzhi, PillarName, Stem } from '@/engine';
 import { listed } from '@/explain/chart/phrases';
 import { ganzhiName, spelled } from '@/i18n/dates';
 import { type Translate, translator } from '@/i18n/instance';
 import type { Passage } from '@/types/contract';
+import type { Ground } from '@/types/ground';
 import type { Language } from '@/types/language';
 
 import { wordLists, type Words } from './words';
@@ -12,8 +13,11 @@ export interface Finding extends Passage {
   id: string;
 }
 
-/** How findings name the two people of a pair. */
-export const PLACEHOLDERS: Record<Side, string> = { a: '[A]', b: '[B]' };
+/** A passage with what it rests on. `lean` is 1 where it encourages, and -1 where it cautions. */
+export interface Sentence extends Passage {
+  lean?: 1 | -1;
+  grounds?: Ground[];
+}
 
 /** One template for both versions, or the professional one and then the plain one. */
 export type Phrase = string | readonly [pro: string, plain: string];
@@ -43,13 +47,17 @@ export function say(phrase: Phrase, slots: Record<string, Slot> = {}): Passage {
   );
 }
 
-/** Gives each passage its id, and a capital to each English sentence that opens with a slot. */
+/** Gives a capital to each English sentence that opens with a slot. */
+export function capitalised(passage: Passage): Passage {
+  return inBoth((version) =>
+    passage[version].replace(/(?<=^|\. )[a-z]/g, (letter) => letter.toUpperCase()),
+  );
+}
+
 export function numbered(prefix: string, passages: readonly Passage[]): Finding[] {
   return passages.map((passage, index) => ({
     id: `${prefix}${index + 1}`,
-    ...inBoth((version) =>
-      passage[version].replace(/(?<=^|\. )[a-z]/g, (letter) => letter.toUpperCase()),
-    ),
+    ...capitalised(passage),
   }));
 }
 
@@ -71,6 +79,10 @@ export class Voice {
     return inBoth((version) => distinct(passages, version).join(this.words.grammar.space));
   }
 
+  clauses(items: readonly Slot[]): Passage {
+    return inBoth((version) => distinct(items, version).join(this.words.grammar.clause));
+  }
+
   character(text: Stem | Branch): string {
     return spelled(this.t, text);
   }
@@ -81,6 +93,10 @@ export class Voice {
 
   element(element: Element): string {
     return this.t(`cycle.element.${element}`);
+  }
+
+  elements(elements: readonly Element[]): Passage {
+    return this.list(elements.map((element) => this.element(element)));
   }
 
   /** 年柱、時柱, or "the Year and Hour pillars". */

@@ -1,14 +1,14 @@
-import type { Aspect, Passage } from '@/types/contract';
+import type { Aspect } from '@/types/contract';
 
-import { isMinor, stageOf, type Subject } from '../subject';
-import { say } from '../voice';
-import { trend } from '../years';
+import { caveats, type Subject } from '../subject';
+import type { Sentence } from '../voice';
+import type { Card } from './card';
 import { family, marriage, relationships, romance } from './people';
 import { health, overview, personality } from './self';
+import { trend } from './trend';
 import { career, study, wealth } from './work';
 
-/** Each aspect's findings, the main one first. */
-export const FINDERS: Record<Aspect, (subject: Subject) => Passage[]> = {
+export const CARDS: Record<Aspect, (subject: Subject) => Card> = {
   overview,
   personality,
   career,
@@ -22,18 +22,8 @@ export const FINDERS: Record<Aspect, (subject: Subject) => Passage[]> = {
   trend,
 };
 
-const GROWN_UP: readonly Aspect[] = ['career', 'wealth', 'romance', 'marriage'];
-const LOOKED_BACK_ON: readonly Aspect[] = ['career', 'romance'];
-
-/** Says how to take an aspect that lies ahead of a child or behind an old person. */
-export function ageNote(subject: Subject, aspect: Aspect): Passage[] {
-  const { caveat, topic } = subject.voice.words;
-  const slots = { topic: topic[aspect] };
-  if (isMinor(subject) && GROWN_UP.includes(aspect)) return [say(caveat.child, slots)];
-  const isPast = stageOf(subject) === 'elder' && LOOKED_BACK_ON.includes(aspect);
-  return isPast ? [say(caveat.elder, slots)] : [];
-}
-
-export function aspectFindings(subject: Subject, aspect: Aspect): Passage[] {
-  return [...ageNote(subject, aspect), ...FINDERS[aspect](subject)];
+/** What is in doubt about the birth is said before anything else. */
+export function aspectSentences(subject: Subject, aspect: Aspect): Sentence[] {
+  const { verdict, grounds, step } = CARDS[aspect](subject);
+  return [...(aspect === 'overview' ? caveats(subject) : []), verdict, ...grounds, step];
 }

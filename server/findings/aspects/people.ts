@@ -7,92 +7,150 @@ import {
   findRelations,
   HIDDEN_STEMS,
   roleOf,
+  spouseRole,
   tenGodOf,
 } from '@/engine';
-import type { Passage } from '@/types/contract';
 
+import { comingTiming } from '../flows';
 import { palaceFinding } from '../relations';
-import { citeRole, levelOf, roleFinding } from '../roles';
+import { roleFinding } from '../roles';
 import { starFindings } from '../stars';
-import { isMinor, spouseRole, type Subject } from '../subject';
-import { comingTiming } from '../timing';
-import { say } from '../voice';
+import { stageOf, type Subject } from '../subject';
+import { say, type Sentence } from '../voice';
+import { type Card, stepFor, weighed } from './card';
 
-export function romance(subject: Subject): Passage[] {
-  const { voice, chart, gender } = subject;
+const LEANS = { favourable: 1, neutral: undefined, unfavourable: -1 } as const;
+
+export function romance(subject: Subject): Card {
+  const { voice, chart, birth } = subject;
   const words = voice.words.romance;
-  const element = elementOf(dayMasterOf(chart));
-  const role = spouseRole(subject);
-  return [
-    say(words.spouse[levelOf(subject, role)], {
-      rule: words.rule[gender],
-      cited: citeRole(subject, role),
-    }),
-    say(words.style[element]),
-    ...(isMinor(subject) ? [] : starFindings(subject, 'charm', 'joy')),
-    ...comingTiming(subject, 'romance'),
-  ];
+  const stage = stageOf(subject);
+  const style: Sentence = {
+    ...say(words.style[elementOf(dayMasterOf(chart))]),
+    grounds: [{ kind: 'stem', pillar: 'day' }],
+  };
+  if (stage !== 'adult')
+    return { verdict: say(words[stage]), grounds: [style], step: say(words.step[stage]) };
+  const spouse = roleFinding(subject, spouseRole(birth.gender), words.spouse);
+  const verdict = { ...spouse, ...say(words.rule[birth.gender], { text: spouse }) };
+  const appeal = starFindings(subject, ['charm', 'joy'], 1);
+  return {
+    verdict,
+    grounds: [
+      ...weighed(voice, verdict, appeal, say(words.reconciled)),
+      style,
+      ...comingTiming(subject, 'romance'),
+    ],
+    step: say(words.step[spouse.level]),
+  };
 }
 
-export function marriage(subject: Subject): Passage[] {
-  const { voice, chart, balance } = subject;
+export function marriage(subject: Subject): Card {
+  const { voice, chart, birth, judgement } = subject;
   const words = voice.words.marriage;
+  const stage = stageOf(subject);
   const { stem, branch } = chart.pillars[2];
-  const god = tenGodOf(stem, HIDDEN_STEMS[branch][0]);
+  const [hidden] = HIDDEN_STEMS[branch];
+  const god = tenGodOf(stem, hidden);
+  const verdict: Sentence = {
+    ...say(words.palace[stage], {
+      branch: voice.character(branch),
+      god: voice.t(`terms.tenGod.${god}`),
+      trait: say(voice.words.god[god].trait),
+    }),
+    grounds: [
+      { kind: 'branch', pillar: 'day' },
+      { kind: 'hiddenStem', pillar: 'day', stem: hidden },
+    ],
+  };
   const element = elementOf(branch);
-  const isAtHome = roleOf(chart, element) === spouseRole(subject);
-  const palace = say(words.palace, {
-    branch: voice.character(branch),
-    god: voice.t(`terms.tenGod.${god}`),
-    trait: say(voice.words.god[god].trait),
-  });
-  return [
-    voice.sentences([palace, ...(isAtHome ? [say(words.atHome)] : [])]),
-    say(words[favourOf(balance, element)], { element: voice.element(element) }),
-    palaceFinding(subject, ['day'], words.relations),
-    ...(isMinor(subject) ? [] : starFindings(subject, 'solitude', 'crossedWires')),
-  ];
+  const isAtHome = stage !== 'child' && roleOf(chart, element) === spouseRole(birth.gender);
+  const atHome = isAtHome ? [say(words.atHome)] : [];
+  if (stage !== 'adult') return { verdict, grounds: atHome, step: say(words.step[stage]) };
+
+  const favour = judgement.doubt ? 'neutral' : favourOf(judgement, element);
+  const support = {
+    ...say(words[favour], { element: voice.element(element) }),
+    lean: LEANS[favour],
+  };
+  const palace = palaceFinding(subject, ['day'], words.relations);
+  return {
+    verdict,
+    grounds: [
+      ...atHome,
+      ...weighed(voice, verdict, [support, palace], say(words.reconciled)),
+      ...starFindings(
+        subject,
+        palace.state === 'quiet' ? ['solitude'] : ['solitude', 'crossedWires'],
+      ),
+      ...comingTiming(subject, 'marriage'),
+    ],
+    step: say(words.step[palace.state]),
+  };
 }
 
-function children({ voice, chart }: Subject): Passage {
+export function childrenFinding({ voice, chart }: Subject): Sentence {
   const words = voice.words.family;
   const hour = chart.pillars[3];
   if (!hour) return say(words.unknownHour);
   const god = tenGodOf(dayMasterOf(chart), hour.stem);
-  return say(words.children, {
-    ganzhi: voice.ganzhi(hour),
-    god: voice.t(`terms.tenGod.${god}`),
-    manner: say(words.manner[roleOf(chart, elementOf(hour.stem))]),
-  });
-}
-
-export function family(subject: Subject): Passage[] {
-  const words = subject.voice.words.family;
-  return [
-    roleFinding(subject, 'resource', words.resource),
-    palaceFinding(subject, ['year', 'month'], words.relations),
-    ...(isMinor(subject) ? [] : [children(subject)]),
-  ];
-}
-
-function zodiacAlly({ voice, chart }: Subject): Passage[] {
-  const year = { ...chart.pillars[0], label: 'own' };
-  return BRANCHES.filter((branch) =>
-    findRelations([year, { ...year, branch, label: 'other' }]).some(({ kind }) => kind === '六合'),
-  ).map((branch) =>
-    say(voice.words.relationships.ally, {
-      own: voice.character(year.branch),
-      other: voice.character(branch),
-      animal: voice.t(`cycle.animal.${animalOf(branch)}`),
+  return {
+    ...say(words.children, {
+      ganzhi: voice.ganzhi(hour),
+      god: voice.t(`terms.tenGod.${god}`),
+      manner: say(words.manner[roleOf(chart, elementOf(hour.stem))]),
     }),
-  );
+    grounds: [{ kind: 'tenGod', pillar: 'hour' }],
+  };
 }
 
-export function relationships(subject: Subject): Passage[] {
-  return [
-    roleFinding(subject, 'peer', subject.voice.words.relationships.peer),
-    ...starFindings(subject, 'patron', 'kindness'),
-    ...zodiacAlly(subject),
-    ...comingTiming(subject, 'relationships'),
-  ];
+export function family(subject: Subject): Card {
+  const { voice } = subject;
+  const words = voice.words.family;
+  const stage = stageOf(subject);
+  const verdict = roleFinding(
+    subject,
+    'resource',
+    stage === 'elder' ? words.elder : words.resource,
+  );
+  const home = palaceFinding(subject, ['year', 'month'], words.relations);
+  return {
+    verdict,
+    grounds: [
+      ...weighed(voice, verdict, [home], say(words.reconciled)),
+      ...(stage === 'child' ? [] : [childrenFinding(subject)]),
+    ],
+    step: stepFor(subject, words.step, verdict.level),
+  };
+}
+
+export function allyFinding({ voice, chart }: Subject): Sentence {
+  const year = { ...chart.pillars[0], label: 'own' };
+  const ally = BRANCHES.find((branch) =>
+    findRelations([year, { ...year, branch, label: 'other' }]).some(({ kind }) => kind === '六合'),
+  )!;
+  return {
+    ...say(voice.words.relationships.ally, {
+      own: voice.character(year.branch),
+      other: voice.character(ally),
+      animal: voice.t(`cycle.animal.${animalOf(ally)}`),
+    }),
+    grounds: [{ kind: 'branch', pillar: 'year' }],
+  };
+}
+
+export function relationships(subject: Subject): Card {
+  const { voice } = subject;
+  const words = voice.words.relationships;
+  const verdict = roleFinding(subject, 'peer', words.peer);
+  const goodwill = starFindings(subject, ['patron', 'kindness'], 1);
+  return {
+    verdict,
+    grounds: [
+      ...weighed(voice, verdict, goodwill, say(words.reconciled)),
+      allyFinding(subject),
+      ...comingTiming(subject, 'relationships'),
+    ],
+    step: stepFor(subject, words.step, verdict.level),
+  };
 }

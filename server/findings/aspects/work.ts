@@ -1,60 +1,90 @@
-import { type Structure, TEN_GODS, type TenGod } from '@/engine';
-import type { Passage } from '@/types/contract';
+import { structureGod, wealthOf } from '@/engine';
 
-import { citeRole, levelOf, placementsOf, roleFinding } from '../roles';
+import { comingTiming } from '../flows';
+import { roleFinding } from '../roles';
 import { starFindings } from '../stars';
-import type { Subject } from '../subject';
-import { comingTiming } from '../timing';
-import { say } from '../voice';
+import { elementSlots, helperOf, stageOf, type Subject } from '../subject';
+import { say, type Sentence } from '../voice';
+import { type Card, stepFor, weighed } from './card';
 
-const PEER_STRUCTURES: Partial<Record<Structure, TenGod>> = {
-  建祿格: '比肩',
-  月刃格: '劫財',
-  月劫格: '劫財',
-};
+export function tradesFinding(subject: Subject): Sentence {
+  const slots = elementSlots(subject, helperOf(subject));
+  return { ...say(subject.voice.words.career.fields, slots), grounds: [{ kind: 'favour' }] };
+}
 
-export function career(subject: Subject): Passage[] {
-  const { voice, chart, balance } = subject;
-  const { words } = voice;
-  const god =
-    PEER_STRUCTURES[chart.structure] ?? TEN_GODS.find((name) => chart.structure.startsWith(name));
-  const [element] = balance.favourable;
-  return [
-    say(words.career.structure, {
+export function career(subject: Subject): Card {
+  const { voice, chart } = subject;
+  const words = voice.words.career;
+  const stage = stageOf(subject);
+  const god = structureGod(chart.structure);
+  const verdict: Sentence = {
+    ...say(words.verdict[stage], {
       structure: voice.t(`terms.structure.${chart.structure}`),
-      work: say(god ? words.god[god].work : words.career.special),
+      work: say(god ? voice.words.god[god].work : words.special),
     }),
-    roleFinding(subject, 'officer', words.career.officer),
-    say(words.career.fields, { ...words.element[element], element: voice.element(element) }),
-    ...starFindings(subject, 'command', 'travel'),
-    ...comingTiming(subject, 'career'),
-  ];
+    grounds: [{ kind: 'structure' }],
+  };
+  if (stage !== 'adult')
+    return { verdict, grounds: [tradesFinding(subject)], step: say(words.step[stage]) };
+  const officer = roleFinding(subject, 'officer', words.officer);
+  const standing = [...starFindings(subject, ['command'], 1), officer];
+  return {
+    verdict,
+    grounds: [
+      tradesFinding(subject),
+      ...weighed(voice, verdict, standing, say(words.reconciled)),
+      ...starFindings(subject, ['travel']),
+      ...comingTiming(subject, 'career'),
+    ],
+    step: say(words.step[officer.level]),
+  };
 }
 
-export function wealth(subject: Subject): Passage[] {
-  const words = subject.voice.words.wealth;
-  const level = levelOf(subject, 'wealth');
-  const isBurden = level === 'ample' && subject.chart.dayMasterStrength === 'weak';
-  const gods = new Set(placementsOf(subject, 'wealth').map(({ tenGod }) => tenGod));
-  const style = gods.size > 1 ? words.both : gods.has('正財') ? words.direct : words.indirect;
-  const isContested =
-    subject.chart.dayMasterStrength === 'strong' && levelOf(subject, 'peer') === 'ample';
-  const source = levelOf(subject, 'output') === 'faint' ? words.unfed : words.fed;
-  return [
-    say(isBurden ? words.burden : words.level[level], { cited: citeRole(subject, 'wealth') }),
-    ...(level === 'faint' ? [] : [say(style)]),
-    say(isContested ? words.contested : source),
-    ...starFindings(subject, 'provision'),
-    ...comingTiming(subject, 'wealth'),
+export function wealth(subject: Subject): Card {
+  const { voice, chart } = subject;
+  const words = voice.words.wealth;
+  const stage = stageOf(subject);
+  const provision = starFindings(subject, ['provision'], 1);
+  if (stage !== 'adult') {
+    const verdict = roleFinding(subject, 'wealth', words[stage]);
+    return { verdict, grounds: provision, step: say(words.step[stage]) };
+  }
+  const { isBurden, style, source } = wealthOf(chart);
+  const verdict: Sentence = isBurden
+    ? { ...roleFinding(subject, 'wealth', { ...words.level, ample: words.burden }), lean: -1 }
+    : roleFinding(subject, 'wealth', words.level);
+  const others: Sentence[] = [
+    ...(style ? [say(words[style])] : []),
+    { ...say(words[source]), lean: source === 'fed' ? 1 : -1, grounds: [{ kind: 'strength' }] },
+    ...provision,
   ];
+  return {
+    verdict,
+    grounds: [
+      ...weighed(voice, verdict, others, say(words.reconciled)),
+      ...comingTiming(subject, 'wealth'),
+    ],
+    step: say(words.step[source]),
+  };
 }
 
-export function study(subject: Subject): Passage[] {
-  const words = subject.voice.words.study;
-  return [
-    roleFinding(subject, 'resource', words.resource),
-    roleFinding(subject, 'output', words.output),
-    ...starFindings(subject, 'letters', 'inquiry'),
-    ...comingTiming(subject, 'study'),
-  ];
+export function study(subject: Subject): Card {
+  const { voice } = subject;
+  const words = voice.words.study;
+  // Learning by doing is a way to learn, and no drawback.
+  const verdict = { ...roleFinding(subject, 'resource', words.resource), lean: undefined };
+  const output = roleFinding(subject, 'output', words.output);
+  const gifts = starFindings(
+    subject,
+    verdict.level === 'faint' ? ['inquiry'] : ['letters', 'inquiry'],
+    1,
+  );
+  return {
+    verdict,
+    grounds: [
+      ...weighed(voice, verdict, [...gifts, output], say(words.reconciled)),
+      ...comingTiming(subject, 'study'),
+    ],
+    step: stepFor(subject, words.step, output.level),
+  };
 }

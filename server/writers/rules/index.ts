@@ -1,42 +1,45 @@
-import type { Side } from '@/engine';
-import { ASPECTS, LONGEST_TEXT, type Passage, type Person } from '@/types/contract';
+import { ASPECTS, type PairingPart, type Passage } from '@/types/contract';
 
-import { answerFindings, type Finding, pairingFindings, readingFindings } from '../../findings';
+import { pairingFindings, readingFindings, readingGrounds } from '../../findings';
+import { Voice } from '../../findings/voice';
 import { withNames } from '../names';
 import type { Writer } from '../writer';
+import { answer } from './answers';
 
-/** A line for each finding. A line that would pass the contract's limit is left out. */
-function passageOf(findings: Finding[], people?: Record<Side, Person>): Passage {
-  const join = (version: keyof Passage): string =>
-    findings
-      .map((finding) => (people ? withNames(finding, people) : finding)[version])
-      .reduce((text, line) =>
-        text.length + line.length < LONGEST_TEXT ? `${text}\n${line}` : text,
-      );
-  return { pro: join('pro'), plain: join('plain') };
-}
-
-/** Writes with no model, by setting the findings down as they are. */
+/** Writes with no model, by setting the findings down as paragraphs. */
 export const rulesWriter: Writer = {
   async reading(request) {
+    const voice = new Voice(request.language);
     const findings = readingFindings(request);
-    const aspects = ASPECTS.map((key) => ({ key, ...passageOf(findings[key]), grounds: [] }));
+    const grounds = readingGrounds(request);
+    const aspects = ASPECTS.map((key) => ({
+      key,
+      ...voice.sentences(findings[key]),
+      grounds: grounds[key],
+    }));
     return { aspects, writer: 'rules' };
   },
 
   async pairing(request) {
-    const { score, strengths, challenges, advice } = pairingFindings(request);
+    const voice = new Voice(request.language);
+    const findings = pairingFindings(request);
+    const part = (key: PairingPart): Passage => withNames(voice.sentences(findings[key]), request);
     return {
-      score,
-      strengths: passageOf(strengths, request),
-      challenges: passageOf(challenges, request),
-      advice: passageOf(advice, request),
+      score: findings.score,
+      strengths: part('strengths'),
+      challenges: part('challenges'),
+      advice: part('advice'),
       writer: 'rules',
     };
   },
 
   async followup(request) {
-    const people = request.target.kind === 'pairing' ? request.target : undefined;
-    return { ...passageOf(answerFindings(request), people), writer: 'rules', outcome: 'answered' };
+    const { target } = request;
+    const reply = answer(request);
+    return {
+      ...reply,
+      ...(target.kind === 'pairing' && withNames(reply, target)),
+      writer: 'rules',
+    };
   },
 };

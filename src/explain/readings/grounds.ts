@@ -1,20 +1,58 @@
-import { type ChartCandidate, chartRelations } from '@/engine';
+import {
+  annualFlow,
+  type ChartCandidate,
+  chartRelations,
+  type ChosenFlows,
+  judgeFlows,
+  labelledPillars,
+} from '@/engine';
 import type { Translate } from '@/i18n/instance';
 import type { Ground } from '@/types/ground';
 
 import { explain, type Explanation, type Topic } from '../chart';
 
-function topicOf(chart: ChartCandidate, ground: Ground): Topic | undefined {
-  if ('pillar' in ground) return ground;
-  if (ground.kind === 'structure') return { kind: 'structure' };
-  if (ground.kind !== 'relation') return undefined;
-  const relation = chartRelations(chart).find(
-    ({ kind, members }) =>
-      kind === ground.relation && members.every(({ label }) => ground.pillars.includes(label)),
-  );
-  return relation && { kind: 'relation', relation };
+function flowTopic(chart: ChartCandidate, flows: ChosenFlows): Topic | undefined {
+  const [flow] = judgeFlows(chart, flows);
+  return flow && { kind: 'flow', flow };
 }
 
+function isOnChart(chart: ChartCandidate, ground: Extract<Ground, { pillar: string }>): boolean {
+  const pillar = labelledPillars(chart).find(({ label }) => label === ground.pillar);
+  if (!pillar) return false;
+  if (ground.kind === 'spirit') return pillar.spirits.includes(ground.spirit);
+  return (
+    ground.kind !== 'hiddenStem' || pillar.hiddenStems.some(({ stem }) => stem === ground.stem)
+  );
+}
+
+function topicOf(chart: ChartCandidate, ground: Ground): Topic | undefined {
+  switch (ground.kind) {
+    case 'strength':
+    case 'structure':
+      return { kind: ground.kind };
+    case 'favour':
+      return { kind: 'favourable' };
+    case 'element':
+      return ground;
+    case 'luck':
+      return flowTopic(chart, {
+        luck: chart.luckPeriods.find(({ startYear }) => startYear === ground.year),
+      });
+    case 'year':
+      return flowTopic(chart, { annual: annualFlow(chart, ground.year) });
+    case 'relation': {
+      const relation = chartRelations(chart).find(
+        ({ kind, members }) =>
+          kind === ground.relation && members.every(({ label }) => ground.pillars.includes(label)),
+      );
+      return relation && { kind: 'relation', relation };
+    }
+    default:
+      return isOnChart(chart, ground) ? ground : undefined;
+  }
+}
+
+/** Undefined where the ground is not true of this chart, as after the rules have changed. */
 export function explainGround(
   t: Translate,
   chart: ChartCandidate,
@@ -29,5 +67,6 @@ export function groundName(
   chart: ChartCandidate,
   ground: Ground,
 ): string | undefined {
-  return explainGround(t, chart, ground)?.title;
+  const title = explainGround(t, chart, ground)?.title;
+  return ground.kind === 'year' ? `${ground.year} ${title}` : title;
 }

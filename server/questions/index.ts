@@ -1,0 +1,181 @@
+import {
+  type Activity,
+  dateParts,
+  type Element,
+  ELEMENTS,
+  fromDayNumber,
+  isMedical,
+  type IsoDate,
+  toDayNumber,
+} from '@/engine';
+import type { Term } from '@/explain/readings';
+import { concernOf } from '@/explain/referral';
+import { activitiesNamedIn } from '@/i18n/activitySearch';
+import { wordLists } from '@/i18n/instance';
+import type { FollowupRequest } from '@/types/contract';
+
+import {
+  type Angle,
+  ANGLE_WORDS,
+  CARRIES_ON,
+  type Kind,
+  KIND_WORDS,
+  type Limit,
+  LIMIT_WORDS,
+  STEP_WORDS,
+} from './kinds';
+import { termIn } from './terms';
+import { anyOf, folded, Scanner, withDigits } from './text';
+import { monthAt, namesTime, NO_TIMES, possible, takeTimes, type Times } from './times';
+import {
+  BOND_WORDS,
+  IDIOMS,
+  PAIR_WORDS,
+  type Relative,
+  RELATIVE_WORDS,
+  type Topic,
+  TOPIC_WORDS,
+  VAGUE_WORDS,
+} from './topics';
+
+export type { Limit } from './kinds';
+export { type Month, monthAt, namesTime, type Times } from './times';
+export { type Area, isArea, type PairTopic, type Relative, type Topic } from './topics';
+export { countFrom } from './years';
+
+const MOST_TOPICS = 2;
+
+/** What a question asks, as far as its words show. It holds none of those words. */
+export interface Question {
+  readonly kind: Kind;
+  readonly topics: readonly Topic[];
+  readonly angles: readonly Angle[];
+  readonly times: Times;
+  readonly relative?: Relative;
+  readonly term?: Term;
+  readonly element?: Element;
+  readonly activity?: Activity;
+  readonly limit?: Limit;
+  /** It is the question before over again, asking for its reasons or for simpler words. */
+  readonly wantsReasons?: boolean;
+  readonly wantsSimpler?: boolean;
+}
+
+const ELEMENT_WORDS = ELEMENTS.map(
+  (element) =>
+    [
+      element,
+      new RegExp(`${element}(?![晶钱])|\\b${folded(wordLists.en.cycle.element[element])}\\b`),
+    ] as const,
+);
+
+/** A question of no more than these words is about whatever came before it. */
+const FILLER = anyOf(
+  /[那這我你的是呢嗎啊呀吧了要該才會能好最較比有說講樣麼些點一再請還們做看對下]|可以|具體|大概|到底|適合|如果|換成|然後|時候|什麼|如何|[怎咋]|為[何啥]?|解釋|告訴|過得|份/,
+  /\b(and|so|then|ok|okay|but|please|sorry|what|how|about|if|is|it|that|this|be|will|would|can|could|should|do|does|you|i|me|my|we|us|for|in|the|a|of|on|say|more|exactly|best|better|good|look|looks|looking|like|go|going|life|things|next|s|m)\b/,
+);
+
+function matching<Value>(rows: readonly (readonly [Value, RegExp])[], text: string): Value[] {
+  return rows.filter(([, pattern]) => pattern.test(text)).map(([value]) => value);
+}
+
+function stepped({ years, months, days }: Times, step: number, today: IsoDate): Times {
+  const [day, month] = [days.at(-1), months.at(-1)];
+  if (day) return { ...NO_TIMES, days: [fromDayNumber(toDayNumber(day) + step)] };
+  if (month) return { ...NO_TIMES, months: [monthAt(month.year, month.month + step)] };
+  return { ...NO_TIMES, years: [(years.at(-1) ?? dateParts(today).year) + step] };
+}
+
+interface Setting {
+  readonly today: IsoDate;
+  readonly isPair: boolean;
+  readonly before?: Question;
+}
+
+function read(typed: string, { today, isPair, before }: Setting): Question {
+  const text = new Scanner(folded(typed));
+  text.take(IDIOMS);
+  const whole = text.rest;
+  const carriesOn = CARRIES_ON.test(whole);
+  const [kind = 'how'] = matching(KIND_WORDS, whole);
+  const named = termIn(whole);
+  if (named) text.rest = text.rest.replace(named.name, ' ');
+  const [limit] = matching(LIMIT_WORDS, text.rest);
+  const [step] = text.pick(STEP_WORDS);
+  const topics = text.pick(isPair ? [...PAIR_WORDS, ...TOPIC_WORDS] : TOPIC_WORDS);
+  const [relative] = text.pick(RELATIVE_WORDS);
+
+  text.rest = withDigits(text.rest);
+  const times = step
+    ? possible(() => stepped(before?.times ?? NO_TIMES, step, today))
+    : takeTimes(text, today, carriesOn ? before?.times.years[0] : undefined);
+  const own: Question = {
+    kind,
+    topics: topics.slice(0, MOST_TOPICS),
+    angles: matching(ANGLE_WORDS, whole),
+    times: times ?? NO_TIMES,
+    relative: isPair ? undefined : relative,
+    element: matching(ELEMENT_WORDS, whole)[0],
+    activity: activitiesNamedIn(typed).find((activity) => !isMedical(activity)),
+    limit: times ? limit : 'noSuchDate',
+    wantsSimpler: kind === 'simpler',
+  };
+  const isTimed = namesTime(own.times);
+  if (named && (named.isAsked || topics.length === 0))
+    return { ...own, topics: [], term: named.term };
+  if (topics.length > 0 || own.relative) {
+    return before && carriesOn && !isTimed && kind !== 'when'
+      ? { ...own, times: before.times }
+      : own;
+  }
+
+  const vague = text.pick(VAGUE_WORDS).slice(0, 1);
+  text.pick(KIND_WORDS);
+  text.take(FILLER);
+  const isBare = !/\p{L}{2}/u.test(text.rest);
+  if (before && (kind === 'simpler' || (isBare && vague.length === 0))) {
+    const carried = carryOn(before, own, carriesOn || step !== undefined);
+    if (carried) return carried;
+  }
+  const asksTime = ['when', 'month', 'day'].includes(kind);
+  if (isPair && (BOND_WORDS.test(whole) || vague.length > 0 || relative || isBare)) {
+    const isWary = own.angles.includes('worst') && !isTimed && !asksTime;
+    return { ...own, topics: [isWary ? 'challenges' : 'bond'] };
+  }
+  if (isTimed || (asksTime && (isBare || own.activity || vague.length > 0)))
+    return { ...own, topics: ['fortune'] };
+  // With nothing before it, "Why?" asks about the reading itself.
+  const isOfReading = kind === 'simpler' || (isBare && (kind === 'why' || kind === 'help'));
+  return { ...own, topics: isOfReading && vague.length === 0 ? ['overview'] : vague };
+}
+
+/** A question with no subject of its own takes the one before, unless it stands on a time alone. */
+function carryOn(before: Question, own: Question, saysSo: boolean): Question | undefined {
+  const limit = own.limit ?? (before.limit === 'noSuchDate' ? undefined : before.limit);
+  const same = { ...before, limit, wantsReasons: false, wantsSimpler: false };
+  if (namesTime(own.times)) {
+    const kind = before.kind === 'when' || own.kind !== 'how' ? own.kind : before.kind;
+    return saysSo && !before.term ? { ...same, kind, times: own.times } : undefined;
+  }
+  if (own.kind === 'why') return { ...same, wantsReasons: true };
+  if (own.kind === 'simpler') return { ...same, wantsSimpler: true };
+  const times = own.kind === 'help' || own.kind === 'when' ? NO_TIMES : before.times;
+  return own.kind === 'how' ? undefined : { ...same, kind: own.kind, times };
+}
+
+function hasSubject({ topics, relative, term, limit }: Question): boolean {
+  // Whatever carried on from a question about dying would be read as its answer.
+  return topics.length > 0 || Boolean(relative ?? term) || limit === 'lifespan';
+}
+
+/** Reads the thread from its start, since each question may lean on the one before. */
+export function understand({ today, target, messages, question }: FollowupRequest): Question {
+  const setting = { today, isPair: target.kind === 'pairing' };
+  let before: Question | undefined;
+  for (const message of messages) {
+    if (message.role !== 'user') continue;
+    const asked = read(message.text, { ...setting, before });
+    before = hasSubject(asked) && !concernOf(message.text) ? asked : undefined;
+  }
+  return read(question, { ...setting, before });
+}

@@ -1,0 +1,73 @@
+import { Converter } from 'opencc-js/t2cn';
+
+const toSimplified = Converter({ from: 'tw', to: 'cn' });
+
+/** Character by character, so that a word folds alike in a pattern and in a sentence. */
+const inOneScript = (text: string): string =>
+  text.replace(/\p{Script=Han}/gu, (one) => toSimplified(one));
+
+/** Drops the differences of width, case, spacing and Chinese script. */
+export function folded(text: string): string {
+  return inOneScript(text.normalize('NFKC').toLowerCase())
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=\p{Script=Han})|(?<=\p{Script=Han}) /gu, '')
+    .trim();
+}
+
+/** One pattern for folded text, from patterns in Traditional Chinese and lower-case English. */
+export function anyOf(...patterns: RegExp[]): RegExp {
+  return new RegExp(inOneScript(patterns.map(({ source }) => source).join('|')));
+}
+
+const DIGITS = '〇一二三四五六七八九';
+const ENGLISH_COUNTS = 'one two three four five six seven eight nine ten'.split(' ');
+
+function valueOf(numeral: string): number {
+  const digits = numeral.replace(/两/g, '二').replace(/[零○]/g, '〇').replace('廿', '二十');
+  const spelt = digits.replace(/[^十百]/g, (digit) => `${DIGITS.indexOf(digit)}`);
+  if (!/[十百]/.test(spelt)) return Number(spelt);
+  const [, hundreds, tens, units] = /^(?:(\d)百)?0?(?:(\d?)十)?(\d)?/.exec(spelt) ?? [];
+  return 100 * Number(hundreds ?? 0) + 10 * Number(tens === '' ? 1 : (tens ?? 0)) + +(units ?? 0);
+}
+
+/** Writes the 二〇二九, 一百一十八, 十二 and "three" of a folded text's dates and ages in digits. */
+export function withDigits(text: string): string {
+  return text
+    .replace(/(?<=[哪这那每同上下前后隔])一(?=个?[年月天])|(?<=[哪这个])十(?=年)/g, (one) =>
+      one === '十' ? '拾' : '',
+    )
+    .replace(
+      /[〇○零一二三四五六七八九十廿百]+(?=个?月|[年日号岁]|多岁|几岁)|(?<![今明后这])两(?=个月|年)|(?<=月初?)[一二三四五六七八九十廿]+(?![起定直切般下样])/g,
+      (numeral) => String(valueOf(numeral)),
+    )
+    .replace(
+      /\b[a-z]+(?= (year|month)s?\b)/g,
+      (word) => `${ENGLISH_COUNTS.indexOf(word) + 1 || word}`,
+    );
+}
+
+/** A text that is used up as it is read, so that no word counts twice. */
+export class Scanner {
+  constructor(public rest: string) {}
+
+  /** Every match, as its groups that took part. Its place in the text is blanked. */
+  take(pattern: RegExp): { groups: string[]; at: number }[] {
+    const everywhere = new RegExp(pattern, 'g');
+    const found = [...this.rest.matchAll(everywhere)];
+    this.rest = this.rest.replace(everywhere, (match) => ' '.repeat(match.length));
+    return found.map((match) => ({ groups: match.slice(1).filter(Boolean), at: match.index }));
+  }
+
+  numbers(pattern: RegExp): number[][] {
+    return this.take(pattern).map(({ groups }) => groups.map(Number));
+  }
+
+  /** The values of the rows that match, in the text's order. An earlier row takes its words first. */
+  pick<Value>(rows: readonly (readonly [Value, RegExp])[]): Value[] {
+    const found = rows.flatMap(([value, pattern]) =>
+      this.take(pattern).map(({ at }) => ({ value, at })),
+    );
+    return [...new Set(found.sort((x, y) => x.at - y.at).map(({ value }) => value))];
+  }
+}

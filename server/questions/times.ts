@@ -1,0 +1,184 @@
+import {
+  checkYear,
+  dateParts,
+  EngineError,
+  fromDayNumber,
+  isoDate,
+  type IsoDate,
+  toDayNumber,
+  toSolar,
+  weekdayOf,
+} from '@/engine';
+
+import { anyOf, type Scanner } from './text';
+import { type Ages, countFrom, takeAges, takeYears } from './years';
+
+/** A month of the solar calendar. It is read as the month whose 節 falls in it. */
+export interface Month {
+  readonly year: number;
+  readonly month: number;
+}
+
+/** The times that a question names. A year that only places a month or a day is not listed. */
+export interface Times {
+  readonly years: readonly number[];
+  readonly months: readonly Month[];
+  readonly days: readonly IsoDate[];
+  readonly ages?: Ages;
+}
+
+export const NO_TIMES: Times = { years: [], months: [], days: [] };
+
+const MOST_DAYS = 3;
+const MOST_MONTHS = 12;
+
+const AMOUNT = anyOf(/[$¥£€] ?\d+|\d+ ?(元|塊|萬|分|k\b|dollars?|points?)/);
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const NAME =
+  /\b(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|(?<!\b(?:i|we|it|he|she|that|what) )may(?! (?:i|we|be|have)\b)|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b/
+    .source;
+const ORDINAL = /\b(\d{1,2})(?:st|nd|rd|th)?\b/.source;
+
+const FULL_DATE = /(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})/;
+const LUNAR = anyOf(/農曆|陰曆|舊曆|[正臘]月|月初\d/, /\blunar/);
+const MONTH_DAY = anyOf(
+  /(\d{1,2})月初?(\d{1,2})(?![\d月])[日號]?|(?<![\d/])(\d{1,2})\/(\d{1,2})(?!\d)/,
+);
+const MONTH_OR_RANGE = /(?<!\d)(?:(\d{1,2})月?[-~到至])?(\d{1,2})月/;
+const MONTHS_ON = anyOf(/(\d{1,2})個月[以之]?後/, /\bin (\d{1,2}) months?\b/);
+const NEXT_MONTHS = anyOf(
+  /(?:未來|接下來|這)的?(\d{1,2})個月|(\d{1,2})個月之?內/,
+  /\b(?:next|within) (\d{1,2}) months/,
+);
+
+const NEAR_DAYS: readonly [offset: number, RegExp][] = [
+  [3, anyOf(/大後天/)],
+  [2, anyOf(/後天(?!努力|的努力)/, /\bday after tomorrow/)],
+  [1, anyOf(/明[天日早晚]/, /\btomorrow/)],
+  [0, anyOf(/今[天日晚]/, /\bto(day|night)/)],
+  [-1, anyOf(/昨[天日]/, /\byesterday/)],
+];
+
+const NEXT_WEEK = anyOf(/下個?(週|星期|禮拜)/, /\bnext week/);
+const WEEKDAYS = ['mon', 'tues', 'wednes', 'thurs', 'fri', 'satur', 'sun'].map(
+  (name, n) =>
+    [n, anyOf(new RegExp(`(週|星期|禮拜)[${'一二三四五六'[n] ?? '日天'}]|\\b${name}day`))] as const,
+);
+
+const NEAR_MONTHS: readonly [offsets: number[], RegExp][] = [
+  [[2], anyOf(/下下個?月/, /\bmonth after next/)],
+  [[1], anyOf(/下個?月/, /\bnext month/)],
+  [[0], anyOf(/這個?月|本月|[這本下]個?(週|星期|禮拜)/, /\bthis month|\b(this|next) week/)],
+  [[-1], anyOf(/上個?月/, /\blast month/)],
+  [[0, 1, 2], anyOf(/(這|未來|接下來|最近)幾個月/, /\b(next few|coming) months/)],
+];
+
+const PARTS_OF_YEAR: readonly [months: number[], RegExp][] = [
+  [countFrom(1, 6), anyOf(/上半年/, /\bfirst half of/)],
+  [countFrom(7, 6), anyOf(/下半年/, /\bsecond half of/)],
+  [[1, 2], anyOf(/年初/)],
+  [[11, 12], anyOf(/年[底末尾]/, /\bend of the year|\byear[- ]end/)],
+  [[3, 4, 5], anyOf(/春[天季]/, /\bspring\b/)],
+  [[6, 7, 8], anyOf(/夏[天季]|暑假/, /\bsummer/)],
+  [[9, 10, 11], anyOf(/秋[天季]/, /\bautumn|\b(this|next|the) fall\b/)],
+  [[12, 13, 14], anyOf(/冬[天季]/, /\bwinter/)],
+];
+
+/** A month past 12, or before 1, runs into the neighbouring year. */
+export function monthAt(year: number, month: number): Month {
+  const years = Math.floor((month - 1) / 12);
+  return { year: year + years, month: month - 12 * years };
+}
+
+/** Writes 15 March and March 15 as 3月15, and 明年底 as 明年年底, so that one rule reads each. */
+function inOneForm(text: string): string {
+  const month = (name: string): string => ` ${MONTH_NAMES.indexOf(name.slice(0, 3)) + 1}月`;
+  return text
+    .replace(new RegExp(`${ORDINAL} (?:of )?${NAME}`, 'g'), (_, day, name) => month(name) + day)
+    .replace(new RegExp(`${NAME}(?: ${ORDINAL})?`, 'g'), (_, name, day = '') => month(name) + day)
+    .replace('正月', '1月')
+    .replace('腊月', '12月')
+    .replace(/(?<=[今明后去\d])年(?=[底初末尾])/g, '年年');
+}
+
+function nearDays(text: Scanner, today: IsoDate): IsoDate[] {
+  const now = toDayNumber(today);
+  const sinceMonday = (weekdayOf(now) + 6) % 7;
+  const isNextWeek = NEXT_WEEK.test(text.rest);
+  const weekdays = text
+    .pick(WEEKDAYS)
+    .map((day) => day - sinceMonday + (isNextWeek || day < sinceMonday ? 7 : 0));
+  return [...text.pick(NEAR_DAYS), ...weekdays].map((offset) => fromDayNumber(now + offset));
+}
+
+function scan(text: Scanner, today: IsoDate, impliedYear?: number): Times {
+  const now = dateParts(today);
+  const isLunar = LUNAR.test(text.rest);
+  text.rest = inOneForm(text.rest);
+  text.take(AMOUNT);
+  const ages = takeAges(text);
+  const dated = text
+    .numbers(FULL_DATE)
+    .map(([year = 0, month = 0, day = 0]) => isoDate({ year, month, day }));
+  const years = takeYears(text, now.year);
+  /** A month with no year is the next one of that name. */
+  const yearOf = (month: number): number =>
+    years[0] ?? impliedYear ?? now.year + (month < now.month ? 1 : 0);
+  const dayOf = (month: number, day: number): IsoDate =>
+    isLunar
+      ? toSolar({
+          lunarYear: yearOf(month + 1),
+          lunarMonth: month,
+          lunarDay: day,
+          isLeapMonth: false,
+        })
+      : isoDate({ year: yearOf(month), month, day });
+  // The tenth of a lunar month lies in the solar month whose 節 opens most of it.
+  const monthOf = (month: number): Month => dateParts(dayOf(month, 10));
+
+  const days = [
+    ...dated,
+    ...text.numbers(MONTH_DAY).map(([month = 0, day = 0]) => dayOf(month, day)),
+    ...nearDays(text, today),
+  ];
+  const fromNow = [
+    ...text.numbers(NEXT_MONTHS).flatMap(([count = 0]) => countFrom(0, count)),
+    ...text.numbers(MONTHS_ON).flat(),
+    ...text.pick(NEAR_MONTHS).flat(),
+  ];
+  const months = [
+    ...fromNow.map((offset) => monthAt(now.year, now.month + offset)),
+    ...text
+      .numbers(MONTH_OR_RANGE)
+      .flatMap(([first = 0, last = first]) => countFrom(first, Math.max(1, last - first + 1)))
+      .map(monthOf),
+    ...text
+      .pick(PARTS_OF_YEAR)
+      .flatMap((part) => part.map((month) => monthAt(yearOf(Math.max(...part)), month))),
+  ];
+  if (days.length > 0) return { ...NO_TIMES, days: [...new Set(days)].slice(0, MOST_DAYS) };
+  if (months.length > 0) return { ...NO_TIMES, months: months.slice(0, MOST_MONTHS) };
+  return { ...NO_TIMES, years, ages };
+}
+
+/** What `find` gives, or nothing where a date does not exist or is outside the calendar's range. */
+export function possible(find: () => Times): Times | undefined {
+  try {
+    const times = find();
+    times.days.forEach(dateParts);
+    [...times.years, ...times.months.map(({ year }) => year)].forEach(checkYear);
+    return times;
+  } catch (error) {
+    if (error instanceof EngineError) return undefined;
+    throw error;
+  }
+}
+
+/** `impliedYear` places a bare month, as when the question before named a year. */
+export function takeTimes(text: Scanner, today: IsoDate, impliedYear?: number): Times | undefined {
+  return possible(() => scan(text, today, impliedYear));
+}
+
+export function namesTime({ years, months, days, ages }: Times): boolean {
+  return years.length + months.length + days.length > 0 || ages !== undefined;
+}

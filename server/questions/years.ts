@@ -1,0 +1,96 @@
+import { anyOf, type Scanner } from './text';
+
+const ROC_OFFSET = 1911;
+const LONGEST_RANGE = 10;
+
+/** Longer phrases come first, since they hold the shorter. */
+const RELATIVE: readonly [offsets: number[], RegExp][] = [
+  [[0, 1], anyOf(/今明兩?年|這兩年/)],
+  [[1, 2], anyOf(/明後兩?年/)],
+  [
+    [0, 1, 2],
+    anyOf(/(未來|接下來|往後|今後|這|近)的?幾年/, /\b(next few|coming) years|\byears ahead/),
+  ],
+  [[3], anyOf(/大後年/)],
+  [[2], anyOf(/(?<![以之然今往最])後年/, /\byear after next\b/)],
+  [[1], anyOf(/明年|(?<![未將下])來年/, /\bnext year\b/)],
+  [[0], anyOf(/今年/, /\b(this|the coming|the new|the rest of the) year\b|\byear ahead/)],
+  [[-1], anyOf(/(?<!過)去年/, /\blast year\b/)],
+  [[-2], anyOf(/(?<![以之目])前年/)],
+];
+
+const YEAR_OR_RANGE = /(?<!\d)((?:19|2[01])\d\d)(?:年? ?(?:[-–~到至]|to) ?(\d{4}))?(?!\d)/;
+const ROC_YEAR = anyOf(/(?:民國|\broc ?)(\d{1,3})(?!\d)|(?<!\d)(1\d\d)年(?![後前])/);
+const NEXT_FEW = anyOf(
+  /(?:未來|接下來|今後|往後)的?(\d{1,2})年|(\d{1,2})年之?內/,
+  /\b(?:next|within) (\d{1,2}) years/,
+);
+const YEARS_ON = anyOf(
+  /(?<!\d)(\d{1,2})年[之以]?後|再過(\d{1,2})年/,
+  /\bin (\d{1,2}) years?\b|(\d{1,2}) years? from now/,
+);
+
+export function countFrom(first: number, length: number): number[] {
+  return Array.from({ length }, (_, n) => first + n);
+}
+
+/** The years that a text names, earliest first. "Next year" goes by the calendar. */
+export function takeYears(text: Scanner, thisYear: number): number[] {
+  const years = [
+    ...text
+      .numbers(YEAR_OR_RANGE)
+      .flatMap(([first = 0, last = first]) => countFrom(first, Math.max(1, last - first + 1))),
+    ...text.numbers(ROC_YEAR).map(([year = 0]) => year + ROC_OFFSET),
+    ...text.numbers(NEXT_FEW).flatMap(([count = 0]) => countFrom(thisYear, count)),
+    ...text.numbers(YEARS_ON).map(([count = 0]) => thisYear + count),
+    ...text.pick(RELATIVE).flatMap((offsets) => offsets.map((offset) => thisYear + offset)),
+  ];
+  return [...new Set(years)].sort((x, y) => x - y).slice(0, LONGEST_RANGE);
+}
+
+export type Ages = readonly [from: number, to: number];
+
+const DECADES = ['twenties', 'thirties', 'forties', 'fifties', 'sixties', 'seventies', 'eighties'];
+const STAGES: readonly (readonly [Ages, RegExp])[] = [
+  [
+    [60, 79],
+    anyOf(
+      /晚[年運景]|老年|老了|老來|退休以?後/,
+      /\bold age|\blater (in )?life|\bwhen i('m| am| get| grow) old|\b(in|after) retirement/,
+    ),
+  ],
+  [[40, 59], anyOf(/中年/, /\bmid(dle[- ]age|-?life)/)],
+  [[5, 17], anyOf(/小時候|童年|早年/, /\bchildhood/)],
+  ...DECADES.map(
+    (name, n) =>
+      [[20 + 10 * n, 29 + 10 * n], new RegExp(`\\b(${name}|${20 + 10 * n}'?s)\\b`)] as const,
+  ),
+];
+
+/** "I am 35" gives an age without asking about it. */
+const STATED_AGE = anyOf(/(今年|已經|都|現在|快)\d+歲|\d+歲了/);
+const FROM_AGE = anyOf(
+  /(\d{1,2})歲[以之]?後/,
+  /\bafter (?:age |i turn |turning )?([2-9]\d)\b(?! ?(?:year|month|day))/,
+);
+const UP_TO_AGE = anyOf(
+  /(\d{1,2})歲[以之]?前/,
+  /\b(?:before|by) (?:age |i turn |i'm |turning )?([2-9]\d)\b/,
+);
+const AGE_DECADE = anyOf(/(\d0)[多幾]歲/);
+const AT_AGE = anyOf(
+  /(?<!\d)(\d{1,3})歲/,
+  /\b(?:at|age|aged|age of|when i'm|when i am|turn|turning) (\d{1,2})\b(?![:%]| ?[ap]m)/,
+);
+
+export function takeAges(text: Scanner): Ages | undefined {
+  text.take(STATED_AGE);
+  const spans: Ages[] = [
+    ...text.numbers(FROM_AGE).map(([age = 0]): Ages => [age, age + 19]),
+    ...text.numbers(UP_TO_AGE).map(([age = 0]): Ages => [Math.max(0, age - 4), age]),
+    ...text.numbers(AGE_DECADE).map(([age = 0]): Ages => [age, age + 9]),
+    ...text.numbers(AT_AGE).map(([age = 0]): Ages => [age, age]),
+    ...text.pick(STAGES),
+  ];
+  return spans[0];
+}

@@ -1,0 +1,128 @@
+import { matterRole, roleStanding, structureGod, type TenGod } from '@/engine';
+import { ASPECTS, type Passage } from '@/types/contract';
+
+import { CARDS } from '../../../findings/aspects';
+import { allyFinding, childrenFinding } from '../../../findings/aspects/people';
+import { favourFinding } from '../../../findings/aspects/self';
+import { luckFinding } from '../../../findings/aspects/trend';
+import { tradesFinding } from '../../../findings/aspects/work';
+import { citeRole } from '../../../findings/roles';
+import { starFindings } from '../../../findings/stars';
+import { elementSlots, helperOf, type Subject } from '../../../findings/subject';
+import { say } from '../../../findings/voice';
+import { type Area, namesTime, type Question } from '../../../questions';
+import { type Answer, asksWhen, matterOf, MOST_TOLD, periodsAsked } from './answer';
+import { outlookAnswer, outlooks } from './outlook';
+import { betterYears, isOfAge, whenAnswer } from './when';
+
+/** The structures whose kind of work is one's own. */
+const SELF_DIRECTED: readonly (TenGod | null)[] = ['比肩', '劫財', '食神', '傷官', '偏財', '七殺'];
+
+/** What the reading's card says first about an area. */
+function verdictOn(subject: Subject, area: Area): Passage[] {
+  if (area === 'children') return [childrenFinding(subject)];
+  return ASPECTS.filter((aspect) => aspect === area).map(
+    (aspect) => CARDS[aspect](subject).verdict,
+  );
+}
+
+/** How an area stands in the birth chart, and then what that is read from. */
+function natureOf(subject: Subject, area: Area): Passage[] {
+  const { voice, chart, birth, today } = subject;
+  const words = voice.words.answers.nature;
+  const matter = matterOf(area);
+  if (area === 'fortune') return [luckFinding(subject, today), favourFinding(subject)];
+  if (matter === 'move') return [starFindings(subject, ['travel'])[0] ?? say(words.settled)];
+  const role = matter && matterRole(matter, birth.gender);
+  if (!role) {
+    const { verdict, grounds } = CARDS[area === 'health' ? area : 'family'](subject);
+    return [verdict, ...grounds.slice(0, 1)];
+  }
+  const { level, element } = roleStanding(chart, role);
+  return [
+    say(words[level], { topic: voice.words.areas[area].name }),
+    say(words.basis, { ...elementSlots(subject, element), cited: citeRole(subject, role) }),
+  ];
+}
+
+/** The answer to a narrower question, which the birth chart settles without any date. */
+function angleOn(subject: Subject, area: Area, { angles }: Question): Passage[] {
+  const { voice, chart } = subject;
+  if (angles.includes('trade') && (area === 'career' || area === 'study')) {
+    return [tradesFinding(subject), ...verdictOn(subject, 'career')];
+  }
+  if (angles.includes('venture') && area === 'career') {
+    const { own, inside } = voice.words.answers.nature;
+    const structure = voice.t(`terms.structure.${chart.structure}`);
+    return [
+      say(SELF_DIRECTED.includes(structureGod(chart.structure)) ? own : inside, { structure }),
+      ...verdictOn(subject, area),
+    ];
+  }
+  if (angles.includes('partner') && (area === 'marriage' || area === 'romance')) {
+    const { verdict, grounds } = CARDS.marriage(subject);
+    return [verdict, ...grounds.slice(0, 1)];
+  }
+  const asksAlly = angles.includes('ally') && area === 'relationships';
+  return asksAlly ? [allyFinding(subject), ...starFindings(subject, ['patron'])] : [];
+}
+
+function helpOn(subject: Subject, area: Area): Answer {
+  const { words } = subject.voice;
+  return {
+    lead: [say(words.areas[area].help)],
+    grounds: [
+      ...verdictOn(subject, area),
+      say(words.answers.help, elementSlots(subject, helperOf(subject))),
+      ...betterYears(subject, area),
+    ],
+    step: area === 'health' ? CARDS.health(subject).step : undefined,
+  };
+}
+
+export function areaAnswer(subject: Subject, area: Area, question: Question): Answer {
+  const { words } = subject.voice;
+  const { kind, angles, times, wantsReasons } = question;
+  const periods = periodsAsked(subject, [subject], question);
+  const [angle, ...behindAngle] =
+    asksWhen(question) || namesTime(times) ? [] : angleOn(subject, area, question);
+  if (!isOfAge(subject, area, periods)) {
+    const tooYoung = say(words.answers.when.tooYoung, { topic: words.areas[area].name });
+    return angle
+      ? { lead: [angle], grounds: behindAngle }
+      : { lead: [tooYoung], grounds: area === 'children' ? [] : verdictOn(subject, area) };
+  }
+  if (kind === 'help' && !namesTime(times)) return helpOn(subject, area);
+
+  const timed =
+    asksWhen(question) || periods.length > MOST_TOLD
+      ? whenAnswer(subject, area, periods, angles.includes('worst'))
+      : outlookAnswer(subject, area, periods, question);
+  const nature = natureOf(subject, area);
+  const isOfNow =
+    area === 'fortune' || (kind === 'whether' && area !== 'children' && area !== 'health');
+  const isTimed =
+    asksWhen(question) || namesTime(times) || (isOfNow && !angle && !angles.includes('lifelong'));
+  if (isTimed) {
+    const behind =
+      wantsReasons || kind === 'why'
+        ? nature
+        : namesTime(times) || asksWhen(question)
+          ? []
+          : nature.slice(0, 1);
+    return { ...timed, grounds: [...timed.grounds, ...behind] };
+  }
+  const [lead, ...grounds] = angle
+    ? [angle, ...behindAngle]
+    : [...nature, ...verdictOn(subject, area)];
+  return {
+    lead: [...(area === 'children' ? [say(words.answers.nature.count)] : []), lead!],
+    grounds: [
+      ...grounds,
+      ...(wantsReasons ? nature : []),
+      ...outlooks(subject, area, periods),
+      ...betterYears(subject, area, periods),
+    ],
+    step: area === 'health' ? CARDS.health(subject).step : say(words.areas[area].help),
+  };
+}

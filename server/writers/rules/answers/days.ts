@@ -1,0 +1,82 @@
+import {
+  calendarDay,
+  dayMasterOf,
+  daysInMonth,
+  fromDayNumber,
+  type IsoDate,
+  isoDate,
+  LAST_DATE,
+  tenGodOf,
+  toDayNumber,
+} from '@/engine';
+import type { Passage } from '@/types/contract';
+
+import { partyOf } from '../../../findings';
+import { bestDays, dayFinding, gradedDay } from '../../../findings/days';
+import { aboutEach, type Pair } from '../../../findings/pair';
+import { stageOf, type Subject } from '../../../findings/subject';
+import { say } from '../../../findings/voice';
+import type { Question, Times } from '../../../questions';
+import type { Answer } from './answer';
+
+const DAYS_SEARCHED = 90;
+
+function dayTheme(subject: Subject, date: IsoDate): Passage {
+  const { voice, chart } = subject;
+  const { day } = calendarDay(date).ganzhi;
+  const god = tenGodOf(dayMasterOf(chart), day.stem);
+  return say(voice.words.answers.day.pillar, {
+    ganzhi: voice.ganzhi(day),
+    god: voice.t(`terms.tenGod.${god}`),
+    theme: voice.words.god[god].theme[stageOf(subject)],
+  });
+}
+
+/** The first days still to come of the months or year named, as many as one search takes. */
+function searchSpan({ years: [year], months }: Times, today: IsoDate): [IsoDate, IsoDate] {
+  const [first, last] = year
+    ? [
+        { year, month: 1 },
+        { year, month: 12 },
+      ]
+    : [months[0], months.at(-1)];
+  const start = first ? isoDate({ ...first, day: 1 }) : today;
+  const end = last ? isoDate({ ...last, day: daysInMonth(last.year, last.month) }) : LAST_DATE;
+  const from = start < today && today <= end ? today : start;
+  return [from, fromDayNumber(Math.min(toDayNumber(end), toDayNumber(from) + DAYS_SEARCHED - 1))];
+}
+
+/** For a question that names a day, or asks for one to do something on. */
+export function dayAnswer(
+  whom: Subject | Pair,
+  { kind, times, activity }: Question,
+  today: IsoDate,
+): Answer | undefined {
+  const { voice } = whom;
+  const party = partyOf(whom);
+  const step = say(voice.words.answers.day.step);
+  if (times.days.length === 0) {
+    if (kind !== 'day' || !activity) return undefined;
+    return {
+      lead: [bestDays(voice, party, activity, ...searchSpan(times, today))],
+      grounds: [],
+      step,
+    };
+  }
+  if (activity) {
+    const graded = times.days.map((date) => gradedDay(voice, party, activity, date));
+    return {
+      lead: graded.flatMap((one) => one.slice(0, 1)),
+      grounds: graded.flatMap((one) => one.slice(1)),
+      step,
+    };
+  }
+  const findings = (subject: Subject): Passage[] =>
+    times.days.map((date) => dayFinding(subject, date));
+  if (!('chart' in whom)) return { lead: aboutEach(whom, findings), grounds: [], step };
+  return {
+    lead: findings(whom),
+    grounds: times.days.length > 1 ? [] : times.days.map((date) => dayTheme(whom, date)),
+    step,
+  };
+}

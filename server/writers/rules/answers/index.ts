@@ -1,0 +1,112 @@
+import { isoDate } from '@/engine';
+import { suggestPairQuestions, suggestQuestions, type Term } from '@/explain/readings';
+import type { FollowupReply, FollowupRequest, Passage } from '@/types/contract';
+
+import { aboutWhom, doubtsOf, partyOf } from '../../../findings';
+import { aboutEach, type Pair } from '../../../findings/pair';
+import type { Subject } from '../../../findings/subject';
+import { meaningOf, termOnChart } from '../../../findings/terms';
+import { capitalised, say, type Voice } from '../../../findings/voice';
+import { isArea, type Limit, type Question, type Topic, understand } from '../../../questions';
+import type { Answer } from './answer';
+import { relativeAnswer } from './chart';
+import { dayAnswer } from './days';
+import { pairAnswer } from './pair';
+import { personAnswer } from './person';
+
+type Reply = Omit<FollowupReply, 'writer'>;
+type Refused = Limit | 'beforeBirth';
+
+const UNANSWERED: readonly Limit[] = ['lifespan', 'unknowable', 'noSuchDate'];
+const MOST_SUGGESTED = 3;
+
+function reasonToDecline(whom: Subject | Pair, question: Question): Refused | undefined {
+  const { limit, topics, relative, term, times } = question;
+  if (limit && UNANSWERED.includes(limit)) return limit;
+  if (topics.length === 0 && !relative && !term) return limit ?? 'unknowable';
+  const ends = [
+    ...times.days,
+    ...times.months.map((month) => isoDate({ ...month, day: 31 })),
+    ...times.years.map((year) => `${year}-12-31`),
+  ];
+  const isEarly = partyOf(whom).some(({ birth }) => ends.some((end) => end < birth.birthSolar));
+  return isEarly ? 'beforeBirth' : undefined;
+}
+
+function declined(voice: Voice, { target, today }: FollowupRequest, reason: Refused): Reply {
+  const words = voice.words.answers;
+  const all =
+    target.kind === 'profile'
+      ? suggestQuestions(voice.t, today, target.person)
+      : suggestPairQuestions(voice.t, today, target);
+  const suggestions = all.slice(0, MOST_SUGGESTED);
+  const questions = voice.sentences(suggestions.map((text) => say(words.quoted, { text })));
+  const passage = voice.sentences([say(words.limit[reason]), say(words.instead, { questions })]);
+  return { ...passage, outcome: 'declined', suggestions };
+}
+
+function termAnswer(whom: Subject | Pair, term: Term): Answer {
+  const words = whom.voice.words.answers.term;
+  const answer = { lead: [meaningOf(whom.voice, term)], step: say(words.step) };
+  if ('chart' in whom) return { ...answer, grounds: termOnChart(whom, term) };
+  if (term.kind !== 'relation') {
+    return {
+      ...answer,
+      grounds: aboutEach(whom, (subject) =>
+        termOnChart(subject, term).filter(({ plain }) => plain),
+      ),
+    };
+  }
+  const isBetween = whom.comparison.ties.some(({ kind }) => kind === term.name);
+  return { ...answer, grounds: isBetween ? [say(words.between)] : [] };
+}
+
+function answersTo(whom: Subject | Pair, question: Question, today: string): Answer[] {
+  const { term, relative, topics } = question;
+  if (term) return [termAnswer(whom, term)];
+  const ofDay = relative ? undefined : dayAnswer(whom, question, today);
+  if (ofDay) return [ofDay];
+  if (!('chart' in whom))
+    return topics.slice(0, 1).map((topic) => pairAnswer(whom, topic, question));
+  // What is asked of a spouse and nothing else is asked of the marriage.
+  const ofCouple: Topic[] = ['marriage', 'romance', 'family', 'personality'];
+  if (relative === 'spouse' && topics.every((topic) => ofCouple.includes(topic)))
+    return [personAnswer(whom, 'marriage', question)];
+  return relative
+    ? [relativeAnswer(whom, relative, question)]
+    : topics.map((topic) => personAnswer(whom, topic, question));
+}
+
+/** What must be said before the answer, lest it be read as more than it is. */
+function warnings(voice: Voice, { limit, kind, angles, term, topics }: Question): Passage[] {
+  const words = voice.words.answers;
+  if (limit) return [say(words.limit[limit])];
+  const isFeared = kind === 'whether' && angles.includes('feared') && !term && topics.some(isArea);
+  return isFeared ? [say(words.stance.untold)] : [];
+}
+
+/** The built-in writer's reply to a follow-up. A pair is still named by its placeholders. */
+export function answer(request: FollowupRequest): Reply {
+  const whom = aboutWhom(request);
+  const { voice } = whom;
+  const words = voice.words.answers;
+  const question = understand(request);
+  const refused = reasonToDecline(whom, question);
+  if (refused) return declined(voice, request, refused);
+
+  const answers = answersTo(whom, question, request.today);
+  const lead = [...warnings(voice, question), ...answers.flatMap((one) => one.lead)];
+  const grounds = answers.flatMap((one, index) => (index === 0 ? one.grounds : []));
+  const step = answers.flatMap((one) => one.step ?? []).slice(0, 1);
+  const written = (passages: Passage[]): Reply => ({
+    ...voice.sentences(passages.map(capitalised)),
+    outcome: 'answered',
+  });
+  if (question.wantsSimpler)
+    return written([say(words.simpler, { text: written([...lead, ...step]).plain })]);
+  const body =
+    question.wantsReasons && grounds.length > 0
+      ? [...warnings(voice, question), say(words.why), ...grounds]
+      : [...lead, ...grounds, ...step];
+  return written([...body, ...(question.term ? [] : doubtsOf(request))]);
+}

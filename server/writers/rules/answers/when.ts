@@ -1,0 +1,120 @@
+import { effectNature, matterTiming, palaceEffect, signsOf } from '@/engine';
+import type { Passage } from '@/types/contract';
+
+import { citeSigns, toneOf } from '../../../findings/flows';
+import {
+  comingYears,
+  type Period,
+  periodNames,
+  rangeName,
+  yearPeriod,
+  YEARS_SEARCHED,
+} from '../../../findings/periods';
+import { stageOf, type Subject } from '../../../findings/subject';
+import { say, type Voice } from '../../../findings/voice';
+import type { Area } from '../../../questions';
+import { type Answer, matterOf } from './answer';
+
+const MOST_NAMED = 4;
+
+/** The periods of one tone. On a doubtful chart, those that combine or clash with it instead. */
+export function withTone(
+  subject: Subject,
+  periods: Period[],
+  tone: 'good' | 'demanding',
+): Period[] {
+  return periods.filter((period) => {
+    if (!subject.judgement.doubt) return toneOf(subject, period) === tone;
+    const effect = palaceEffect(subject.chart, period);
+    return effect && effectNature(effect) === (tone === 'good' ? 'auspicious' : 'inauspicious');
+  });
+}
+
+/** Whether the person is old enough for an area in any of these periods. */
+export function isOfAge({ chart, birth }: Subject, area: Area, periods: Period[]): boolean {
+  const matter = matterOf(area);
+  return !matter || matterTiming(chart, birth, matter, periods).examined.length > 0;
+}
+
+/** The periods that stir an area most, and not all of them. A demanding one is a last resort. */
+function openings(subject: Subject, area: Area, periods: Period[]): Period[] {
+  const matter = matterOf(area);
+  if (!matter) return [];
+  const easy = periods.filter((period) => toneOf(subject, period) !== 'demanding');
+  const found = [easy, periods]
+    .map((among) => matterTiming(subject.chart, subject.birth, matter, among))
+    .find(({ stirred }) => stirred.length > 0);
+  return found && found.stirred.length < periods.length
+    ? found.stirred.slice(0, MOST_NAMED - 1)
+    : [];
+}
+
+export function stirredIn(subject: Subject, area: Area, periods: Period[]): Passage[] {
+  const { voice, chart, birth } = subject;
+  const matter = matterOf(area);
+  const stirred = periods.filter(
+    (period) => matter && signsOf(chart, birth.gender, matter, period).count > 0,
+  );
+  if (!matter || stirred.length === 0) return [];
+  const { name, stir } = voice.words.areas[area];
+  const slots = { cited: citeSigns(subject, matter, stirred), when: periodNames(voice, stirred) };
+  return [say(voice.words.answers.stirred, { ...slots, topic: name, stir })];
+}
+
+/** The best of the coming years, unless it is one of those just spoken of. */
+export function betterYears(subject: Subject, area: Area, told: Period[] = []): Passage[] {
+  const { voice } = subject;
+  const years = comingYears([subject], YEARS_SEARCHED).map((year) => yearPeriod(subject, year));
+  const best = openings(subject, area, years);
+  const isTold = best.some(({ year }) => told.some((period) => period.year === year));
+  if (best.length === 0 || isTold || stageOf(subject) !== 'adult') return [];
+  const topic = voice.words.areas[area].name;
+  return [say(voice.words.answers.when.better, { topic, when: periodNames(voice, best) })];
+}
+
+export function whenTheyTurn(voice: Voice, [first]: Period[]): Passage {
+  return say(voice.words.trend[first?.month ? 'monthTurns' : 'turns']);
+}
+
+/** Which of some years or months stand out for an area: the best, or with `isWary` the hardest. */
+export function whenAnswer(
+  subject: Subject,
+  area: Area,
+  periods: Period[],
+  isWary: boolean,
+): Answer {
+  const { voice, judgement } = subject;
+  const words = voice.words.answers.when;
+  const { name: topic, go, wait } = voice.words.areas[area];
+  const range = rangeName(voice, periods);
+  const named = (some: Period[]): Passage => periodNames(voice, some.slice(0, MOST_NAMED));
+  const turn = whenTheyTurn(voice, periods);
+
+  const best = isWary ? [] : openings(subject, area, periods);
+  if (best.length > 0) {
+    const isUphill = best.every((period) => toneOf(subject, period) === 'demanding');
+    return {
+      lead: [say(words.stirred, { topic, range, when: named(best) })],
+      grounds: [...stirredIn(subject, area, best), ...(isUphill ? [say(words.uphill)] : []), turn],
+      step: say(isUphill ? wait : go),
+    };
+  }
+
+  const [good, demanding] = [
+    withTone(subject, periods, 'good'),
+    withTone(subject, periods, 'demanding'),
+  ];
+  const [first, second] = isWary ? [demanding, good] : [good, demanding];
+  const lead = first.length === 0 ? words.none : isWary ? words.demanding : words.good;
+  const also = say(isWary ? words.alsoGood : words.alsoDemanding, { when: named(second) });
+  const favourable = voice.elements(judgement.favourable);
+  return {
+    lead: [say(lead, { topic, range, when: named(first) })],
+    grounds: [
+      ...(second.length > 0 ? [also] : []),
+      say(judgement.doubt ? words.byRelations : words.byElements, { favourable }),
+      turn,
+    ],
+    step: say(isWary || first.length === 0 ? wait : go),
+  };
+}
