@@ -2,6 +2,7 @@ import { born, chartOf, pillarsText } from '@test/births';
 
 import { ganzhiText } from '../cycle';
 import { buildChart } from './build';
+import { examineBirth } from './edge';
 
 const kinds = (chart) => chart.notes.map(({ kind }) => kind);
 
@@ -23,9 +24,12 @@ test('the worked example, a man born on 1990-02-03 at 10:00', () => {
     '羊刃 驛馬 金神 空亡',
   ]);
   expect(chart).toMatchObject({
-    // 4.05, 22, 52.8, 8.8 and 13.2 points of 100.85.
-    elementStrength: { wood: 4, fire: 21.8, earth: 52.4, metal: 8.7, water: 13.1 },
-    score: 77.9,
+    // 亥 halves the hour's 巳, which leaves 4.05, 19, 52.2, 7.15 and 13.2 points of 95.6.
+    elementStrength: { wood: 4.2, fire: 19.9, earth: 54.6, metal: 7.5, water: 13.8 },
+    // The wet 丑 withholds 7.2: (64 + 9) / (95.6 + 9).
+    score: 69.8,
+    favourable: ['水', '木'],
+    unfavourable: ['土'],
     dayMasterStrength: 'strong',
     isProvisional: false,
     structure: '偏財格',
@@ -104,4 +108,38 @@ test.each([
   [born('1990-02-03 10', { longitude: 121.5 }), 'solarTimeNeedsMinute'],
 ])('refuses %j as %s', (birth, code) => {
   expect(() => buildChart(birth)).toThrow(expect.objectContaining({ code }));
+});
+
+describe('the 夜子時 school', () => {
+  const lateZi = 'sameDay';
+
+  test.each([
+    ['1990-02-03 23:30', {}, '己巳 丁丑 己亥 丙子', '己巳 丁丑 庚子 丙子'],
+    ['1996-05-20 23:40', {}, '丙子 癸巳 丁巳 壬子', '丙子 癸巳 戊午 壬子'],
+    ['1996-05-20 23', { byDoubleHour: true }, '丙子 癸巳 丁巳 壬子', '丙子 癸巳 戊午 壬子'],
+    // In summer time, this is 23:30 on the 15th, a 辛未 day.
+    [
+      '1988-07-16 00:30',
+      { timeZone: 'Asia/Shanghai' },
+      '戊辰 己未 辛未 庚子',
+      '戊辰 己未 壬申 庚子',
+    ],
+  ])('%s %j is %s, and by default %s', (when, more, bySchool, byDefault) => {
+    const chart = chartOf(when, { ...more, lateZi });
+    expect(pillarsText(chart)).toBe(bySchool);
+    expect(kinds(chart)).toContain('lateZi');
+    expect(pillarsText(chartOf(when, more))).toBe(byDefault);
+    expect(kinds(chartOf(when, more))).not.toContain('lateZi');
+    expect(examineBirth(born(when, more)).asksLateZi).toBe(true);
+  });
+
+  test.each([
+    ['1996-05-20 22:59', {}],
+    ['1996-05-21 00:00', {}],
+    ['1996-05-20', {}],
+    ['1988-07-15 23:30', { timeZone: 'Asia/Shanghai' }],
+  ])('changes nothing for %s %j', (when, more) => {
+    expect(chartOf(when, { ...more, lateZi })).toEqual(chartOf(when, more));
+    expect(examineBirth(born(when, more)).asksLateZi).toBe(false);
+  });
 });

@@ -13,7 +13,7 @@ import { ganzhiAt } from '../cycle';
 import { inCycle } from '../util';
 import { spanAt } from './clock';
 import { hourBranchAt, type Moment } from './moment';
-import { LATE_ZI_MINUTES, localMinutesAt, type Placing } from './placing';
+import { LATE_ZI_MINUTES, localMinutesAt, MINUTES_A_DAY, type Placing } from './placing';
 import type { ChartCandidate, ChartNote, PillarName } from './types';
 
 export type EdgeNote = Extract<ChartNote, { isLikelier: boolean }>;
@@ -51,12 +51,13 @@ function yearNote(moment: Moment, { jie, places }: Placing): ChartNote | undefin
 function dayNote(moment: Moment, placing: Placing): ChartNote | undefined {
   const { localMinutes, isLate, dayShift, places } = placing;
   const pillar = ganzhiAt(places[2]);
-  if (isLate && dayShift === Math.floor(localMinutes / (24 * 60)))
+  if (isLate && dayShift === Math.floor(localMinutes / MINUTES_A_DAY))
     return { kind: 'lateZi', pillar };
-  if (dayShift !== 0) return { kind: dayShift < 0 ? 'previousDay' : 'lateNight', pillar };
-  const mayBeLate =
-    moment.precision !== 'minute' && localMinutesAt(moment, placing.last) >= LATE_ZI_MINUTES;
-  return mayBeLate ? { kind: 'dayAssumed', pillar: ganzhiAt(places[2] + 1) } : undefined;
+  const turn = dayShift * MINUTES_A_DAY + LATE_ZI_MINUTES;
+  if (moment.precision !== 'minute' && localMinutesAt(moment, placing.last) >= turn) {
+    return { kind: 'dayAssumed', pillar: ganzhiAt(places[2] + 1) };
+  }
+  return dayShift === 0 ? undefined : { kind: dayShift < 0 ? 'previousDay' : 'lateNight', pillar };
 }
 
 /** Why the pillars may not be those that their owner expects, and what they assume. */

@@ -8,7 +8,8 @@ import { solarTerms } from '../calendar';
 import { ganzhiText } from '../cycle';
 import { remembered } from '../util';
 import { buildChart } from './build';
-import { annualFlows, monthlyFlows } from './flows';
+import { findBirths } from './findBirths';
+import { annualFlows, minorLuck, monthlyFlows, natalYearOf } from './flows/flows';
 
 const simplified = remembered(Converter({ from: 't', to: 'cn' }));
 const PARTS = ['Year', 'Month', 'Day', 'Time'];
@@ -97,5 +98,43 @@ test("luck periods and their flows equal lunar-javascript's", () => {
     expect(monthlyFlows(chart, years[3].year).map(ganzhiText)).toEqual(
       peerYears[3].getLiuYue().map((flow) => flow.getGanZhi()),
     );
+  }
+});
+
+test("夜子時 equals lunar-javascript's second school", () => {
+  for (const any of fc.sample(anyBirth, 60)) {
+    const birth = { ...any, birthHour: 23, lateZi: 'sameDay' };
+    const peer = peerChart(birth);
+    peer.setSect(2);
+    expect(buildChart(birth).pillars.map(ganzhiText)).toEqual(
+      PARTS.map((part) => peer[`get${part}`]()),
+    );
+  }
+});
+
+test("小運 equals lunar-javascript's at each nominal age", () => {
+  for (const birth of fc.sample(anyBirth, 40)) {
+    const chart = buildChart(birth);
+    const theirs = peerYun(peerChart(birth), birth).getDaYun(1)[0].getXiaoYun();
+    const ours = theirs.map((_, n) => minorLuck(chart, natalYearOf(chart) + n));
+    expect(ours.map((flow) => [flow.nominalAge, ganzhiText(flow)])).toEqual(
+      theirs.map((flow) => [flow.getAge(), flow.getGanZhi()]),
+    );
+  }
+});
+
+test("the reverse lookup finds lunar-javascript's dates, as far as that searches", () => {
+  const isPast = (date) => date >= '1901' && date < '2025';
+  for (const birth of fc.sample(anyBirth, 40)) {
+    // It lists the two halves of 子 apart, and we list them once.
+    const texts = buildChart({ ...birth, birthHour: 1 + (birth.birthHour % 22) }).pillars.map(
+      ganzhiText,
+    );
+    const theirs = Solar.fromBaZi(...texts, 1, 1900).map((solar) => solar.toYmd());
+    expect(
+      findBirths(texts)
+        .map(({ date }) => date)
+        .filter(isPast),
+    ).toEqual(theirs.filter(isPast));
   }
 });

@@ -4,7 +4,7 @@ import { mod } from '../util';
 import type { Moment } from './moment';
 import type { Four, LateZi, TermSide } from './types';
 
-const MINUTES_A_DAY = 24 * 60;
+export const MINUTES_A_DAY = 24 * 60;
 export const LATE_ZI_MINUTES = 23 * 60;
 
 /** A birth, taken to lie on one side of its nearest 節. */

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { anyBirth, chartOf } from '@test/births';
 
-import { buildChart } from '../chart';
+import { buildChart, findBirths } from '../chart';
+import { scoreBand, USUAL_SCORES } from './bands';
 import { comparePair } from './compare';
 import { PAIR_TYPES } from './weights';
 
@@ -35,8 +36,8 @@ describe('己巳 丁丑 己亥 己巳 with 壬申 戊申 甲子 甲子, for love
 
   test('each brings the element that the other wants', () => {
     expect(pair.complements).toEqual([
-      { from: 'a', to: 'b', element: '土', points: 5 },
-      { from: 'b', to: 'a', element: '水', points: 5 },
+      { from: 'a', to: 'b', element: '土', favour: 'favourable', points: 5 },
+      { from: 'b', to: 'a', element: '水', favour: 'favourable', points: 5 },
     ]);
   });
 
@@ -87,8 +88,25 @@ test.each(PAIR_TYPES)('%s scores spread well, and an unknown hour costs nothing'
   const scores = scoresOf((birth) => birth).sort((x, y) => x - y);
 
   expect(Math.abs(mean(scores) - 68)).toBeLessThan(3);
+  const usual = scores.filter((score) => score >= USUAL_SCORES.from && score <= USUAL_SCORES.to);
+  expect(Math.abs(usual.length - 920)).toBeLessThan(50);
   expect(scores[50]).toBeLessThan(52);
   expect(scores[950]).toBeGreaterThan(84);
   expect(scores[950]).toBeLessThan(95);
   expect(Math.abs(mean(scoresOf(withoutHour)) - mean(scores))).toBeLessThan(1.5);
+});
+
+test('an element on which two schools disagree moves no score', () => {
+  // Water is unfavourable if this chart is drained, and favourable if it is followed.
+  const disputed = buildChart({
+    gender: 'F',
+    ...findBirths(['壬申', '壬子', '甲子', '乙亥'])[0].birth,
+  });
+  expect(comparePair(disputed, disputed, 'love').complements).toEqual([]);
+});
+
+test('a band begins at its own limit', () => {
+  expect([0, 54, 55, 69, 70, 84, 85, 100].map(scoreBand).join(' ')).toBe(
+    'demanding demanding fair fair good good excellent excellent',
+  );
 });

@@ -161,7 +161,7 @@ test('a relation names its pillars in order', () => {
 
 test('the strength is explained by the month, the roots and the score', () => {
   expect(strengthReason(zh, example)).toMatch(
-    /己土生於丑月，正當令，在年支、月支、時支有根.*77\.9.*身強/,
+    /己土生於丑月，正當令，在月支有根，在年支有微根，時支的根被沖.*69\.8.*身強/,
   );
   expect(strengthReason(zh, chartOf('2001-03-10 12:00'))).toMatch(
     /壬水生於卯月，洩氣於月令，在日支有根/,

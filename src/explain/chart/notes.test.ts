@@ -13,6 +13,9 @@ const notes = [
   summer,
   chartOf('2024-03-05', { termSide: 'before' }),
   chartOf('1985-02-10 23:30'),
+  chartOf('1990-02-03 23:30', { lateZi: 'sameDay' }),
+  chartOf('1990-02-03 20:00', { timeZone }),
+  chartOf('1943-05-20 10', { timeZone: 'Asia/Singapore' }),
   chartOf('1940-06-15 09:30', { timeZone: 'Asia/Taipei' }),
   chartOf('2000-06-15 00:30', { longitude: 87.6 }),
   chartOf('2021-03-14 02:30', { timeZone }),
@@ -21,8 +24,8 @@ const notes = [
   ),
 ].flatMap((chart) => chart.notes);
 
-test.each(LANGUAGES)('all eleven kinds of note are worded in %s', (language) => {
-  expect(new Set(notes.map(({ kind }) => kind)).size).toBe(11);
+test.each(LANGUAGES)('all fifteen kinds of note are worded in %s', (language) => {
+  expect(new Set(notes.map(({ kind }) => kind)).size).toBe(15);
   for (const note of notes) {
     const { short, full } = noteText(translator(language), note);
     expect(`${short} ${full}`).not.toMatch(/[{}]|undefined|explain\.|[a-z][A-Z]/);

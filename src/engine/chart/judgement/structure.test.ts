@@ -1,14 +1,10 @@
 import { pillarsFrom, sampleCharts } from '@test/births';
 
-import { placesOf } from './pillars';
-import { strengthOf, weigh } from './strength';
-import { findFollowing, findStructure } from './structure';
+import { judgementOn } from './judge';
+import { shownScore, strengthOf } from './strength';
+import { FOLLOWINGS } from './terms';
 
-function judge(text) {
-  const pillars = pillarsFrom(text);
-  const weighing = weigh(placesOf(pillars));
-  return { ...findStructure(pillars, weighing), following: findFollowing(pillars, weighing) };
-}
+const judge = (text) => judgementOn(pillarsFrom(text));
 
 test.each([
   ['甲寅 丁卯 甲辰 丙寅', '曲直格', 'the season of wood is whole'],
@@ -29,13 +25,17 @@ test.each([
   expect(judge(pillars).structure).toBe(structure);
 });
 
-test('following is a note beside the structure, and needs the hour', () => {
-  expect(judge('己丑 丙子 丁亥 庚子')).toMatchObject({
-    structure: '七殺格',
-    following: '從官殺格',
-  });
-  expect(judge('己丑 丙子 丁亥 —').following).toBeNull();
-  expect(judge('己丑 丙子 丁卯 庚子').following).toBeNull();
+test.each([
+  ['癸丑 甲子 丁亥 庚子', '從官殺格', null, 'no root, and one stem supports'],
+  ['癸丑 甲子 丁亥 —', '七殺格', '從官殺格', 'only possibly, without the hour'],
+  ['己丑 丙子 丁亥 庚子', '七殺格', '從官殺格', 'output shows against the officer'],
+  ['己丑 丙子 丁卯 庚子', '七殺格', null, 'a branch supports'],
+  ['甲申 丙子 丁亥 庚子', '七殺格', null, 'two stems support'],
+  ['丁卯 壬寅 癸卯 丙辰', '從兒格', null, 'the one root is taken'],
+  ['戊戌 己未 乙丑 丙戌', '從財格', null, 'a yin day master yields despite a slight root'],
+  ['己丑 辛未 甲戌 戊辰', '正財格', '從財格', 'a yang one does not'],
+])('%s is %s, and possibly %s: %s', (pillars, structure, following) => {
+  expect(judge(pillars)).toMatchObject({ structure, following });
 });
 
 test('the bands are compared before rounding', () => {
@@ -47,12 +47,20 @@ test('the bands are compared before rounding', () => {
   ]);
 });
 
-test('random charts are 42% strong, 19% balanced and 39% weak, and 7% may be following', () => {
+test('random charts are 38% strong, 18% balanced and 44% weak; 2.2% follow, and 7.8% may', () => {
   const charts = sampleCharts(5000);
   const missedBy = (percent, holds) =>
     Math.abs((100 * charts.filter(holds).length) / charts.length - percent);
-  for (const [verdict, percent] of Object.entries({ strong: 42, balanced: 19, weak: 39 })) {
+  for (const [verdict, percent] of Object.entries({ strong: 38, balanced: 18, weak: 44 })) {
     expect(missedBy(percent, (chart) => chart.dayMasterStrength === verdict)).toBeLessThan(2.5);
   }
-  expect(missedBy(7, (chart) => chart.following)).toBeLessThan(1.5);
+  expect(missedBy(7.8, (chart) => chart.following)).toBeLessThan(1.5);
+  expect(missedBy(2.2, (chart) => FOLLOWINGS.includes(chart.structure))).toBeLessThan(0.8);
+  expect(missedBy(36, (chart) => chart.doubt)).toBeLessThan(3);
+});
+
+test('a score is never rounded up into the next band', () => {
+  expect([44.96, 45.04, 54.99, 55, 59.95, 69.96].map(shownScore)).toEqual([
+    44.9, 45, 54.9, 55, 59.9, 70,
+  ]);
 });

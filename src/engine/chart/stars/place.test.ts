@@ -1,7 +1,7 @@
 import { chartOf, pillarsFrom, sampleCharts } from '@test/births';
 
-import { placeOf } from '../../cycle';
-import { spiritsCarried, starsOn } from './place';
+import { ganzhiText, placeOf, SIXTY } from '../../cycle';
+import { spiritReason, spiritsCarried, starsOn } from './place';
 import { SPIRITS } from './register';
 
 function starsIn(text, direction = 'forward') {
@@ -120,4 +120,14 @@ test("a pillar from outside carries a chart's stars, less those of the day and h
     expect.arrayContaining(['天乙貴人', '桃花', '天醫']),
   );
   expect(spiritsCarried(chart, commander)).not.toContain('魁罡');
+});
+
+test('flows carry 41 of the stars, each with the target that the flow has', () => {
+  const carried = sampleCharts(40).flatMap((chart) =>
+    SIXTY.flatMap((flow) =>
+      spiritsCarried(chart, flow).map((spirit) => ({ flow, ...spiritReason(chart, flow, spirit) })),
+    ),
+  );
+  expect(carried.filter(({ flow, matched }) => !ganzhiText(flow).includes(matched))).toEqual([]);
+  expect(new Set(carried.map(({ spirit }) => spirit)).size).toBe(41);
 });
