@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -28,11 +28,16 @@ export function App({ initialState }: NavigatorProps): ReactElement {
   const [hasFonts, fontError] = useFonts(FONTS);
   const isReady = launched !== undefined && (hasFonts || fontError !== null);
 
-  useEffect(() => {
-    if (launched === undefined) {
-      launch().then(setLaunched, (cause) => setLaunched(new Error('Launch failed', { cause })));
-    }
-  }, [launched]);
+  const start = useCallback((takeOver: boolean) => {
+    const fail = (cause: unknown): void => setLaunched(new Error('Launch failed', { cause }));
+    launch({ takeOver, onLost: fail }).then(setLaunched, fail);
+  }, []);
+  function retry(takeOver: boolean): void {
+    setLaunched(undefined);
+    start(takeOver);
+  }
+
+  useEffect(() => start(false), [start]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -43,7 +48,7 @@ export function App({ initialState }: NavigatorProps): ReactElement {
         <StatusBar style="light" />
         {isReady &&
           (launched instanceof Error ? (
-            <LaunchFailure cause={launched.cause} onRetry={() => setLaunched(undefined)} />
+            <LaunchFailure cause={launched.cause} onRetry={retry} />
           ) : (
             <DatabaseContext value={launched.db}>
               <QueryClientProvider client={launched.queryClient}>

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { NewerFormatError } from '@/state/database';
+import { OtherTabError } from '@/state/launch';
 import { DEFAULT_SETTINGS } from '@/types/settings';
 
 import { Preferences } from './Preferences';
 
 interface LaunchFailureProps {
   cause: unknown;
-  onRetry: () => void;
+  onRetry: (takeOver: boolean) => void;
 }
 
 /** The stored settings are out of reach here, so it speaks the device's language. */
@@ -24,11 +25,18 @@ export function LaunchFailure(props: LaunchFailureProps): ReactElement {
 
 function Message({ cause, onRetry }: LaunchFailureProps): ReactElement {
   const { t } = useTranslation();
+  if (cause instanceof OtherTabError) {
+    return (
+      <EmptyState icon="information-circle-outline" title={t('common.launch.otherTab')}>
+        <Button label={t('common.launch.useHere')} onPress={() => onRetry(true)} />
+      </EmptyState>
+    );
+  }
   const reason = cause instanceof NewerFormatError ? 'newerFormat' : 'failed';
 
   return (
     <EmptyState icon="alert-circle-outline" title={t(`common.launch.${reason}`)}>
-      <Button label={t('common.retry')} onPress={onRetry} />
+      <Button label={t('common.retry')} onPress={() => onRetry(false)} />
     </EmptyState>
   );
 }

@@ -1,10 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { holdData } from '@/services/dataLock';
 import { deviceStorage } from '@/services/storage';
 
 import { createQueryClient, type Database, ONLY, openDatabase, recordQuery } from './database';
-import { deviceSession } from './session';
 import { watchOrders } from './purchases/purchases';
+import { deviceSession } from './session';
 import { entitlementsTable, settingsTable } from './tables';
 
 export interface AppState {
@@ -12,14 +13,36 @@ export interface AppState {
   queryClient: QueryClient;
 }
 
+export class OtherTabError extends Error {
+  override name = 'OtherTabError';
+}
+
+interface LaunchOptions {
+  /** Takes the data from another tab that holds it. */
+  takeOver?: boolean;
+  /** Another tab has taken the data, and this run can write no more. */
+  onLost?: (error: OtherTabError) => void;
+}
+
 /** Opens the stored data, and reads what the first frame needs. */
-export async function launch(): Promise<AppState> {
-  const db = await openDatabase(deviceStorage);
+export async function launch({ takeOver = false, onLost }: LaunchOptions = {}): Promise<AppState> {
+  const lost = await holdData(takeOver);
+  if (!lost) throw new OtherTabError();
+  const db = await openDatabase({
+    ...deviceStorage,
+    write: (entries) =>
+      lost.aborted ? Promise.reject(new OtherTabError()) : deviceStorage.write(entries),
+  });
   const queryClient = createQueryClient(db);
   await Promise.all([
     queryClient.fetchQuery(recordQuery(db, settingsTable, ONLY)),
     queryClient.fetchQuery(recordQuery(db, entitlementsTable, ONLY)),
   ]);
-  watchOrders(deviceSession(db, queryClient));
+  if (lost.aborted) throw new OtherTabError();
+  const stopWatching = watchOrders(deviceSession(db, queryClient));
+  lost.addEventListener('abort', () => {
+    stopWatching();
+    onLost?.(new OtherTabError());
+  });
   return { db, queryClient };
 }

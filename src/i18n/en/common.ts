@@ -58,6 +58,9 @@ export const common: Translation<typeof original> = {
   },
   launch: {
     failed: 'Your saved data could not be opened. It has not been changed.',
+    otherTab:
+      'The app is open in another tab. To keep your data whole, it runs in one tab at a time.',
+    useHere: 'Use it here',
     newerFormat:
       'A newer version saved this data, so please update the app. The data has not been changed.',
   },

@@ -54,6 +54,8 @@ export const common: Translation<typeof original> = {
   crash: { title: '这个页面出了问题', body: '你的数据都还在。请返回后重试。' },
   launch: {
     failed: '无法打开已保存的数据，数据没有改动。',
+    otherTab: 'App 已在另一个标签页打开。为避免数据互相覆盖，一次只能使用一个标签页。',
+    useHere: '改在这里使用',
     newerFormat: '这些数据由更新的版本保存，请先升级 App。数据没有改动。',
   },
   unreadable_one: '有 {{count}} 条数据无法读取，已原样保留；其他数据不受影响。',

@@ -52,6 +52,8 @@ export const common = {
   crash: { title: '這個畫面出了問題', body: '你的資料都還在。請返回後再試一次。' },
   launch: {
     failed: '無法開啟已儲存的資料，資料並未更動。',
+    otherTab: 'App 已在另一個分頁開啟。為免資料互相覆蓋，一次只能用一個分頁。',
+    useHere: '改在這裡使用',
     newerFormat: '這些資料是較新版本儲存的，請先更新 App。資料並未更動。',
   },
   unreadable_one: '有 {{count}} 筆資料無法讀取，已原樣保留；其他資料不受影響。',
