@@ -75,6 +75,52 @@ test('a full store refuses a save, keeps what it has, and still deletes', async 
   expect(await (await restart(store)).ids(notes)).toEqual(['x', 'y']);
 });
 
+describe('a change too large for one key', () => {
+  const ids = [...'abcdefghijkl'];
+  const putLarge = (db) =>
+    db
+      .transact((tx) => ids.forEach((id) => tx.put(notes, id, { text: id.repeat(40_000) })))
+      .then(
+        () => ids,
+        () => [],
+      );
+  const keysOf = (stored) => ['format', 'journal', ...stored.map((id) => `note.${id}`)];
+
+  test('is whole or nothing wherever the app stops, at the next launch too, and leaves no page', async () => {
+    const outcomes = new Set();
+    for (let writes = 0; writes < 25; writes++) {
+      const store = memoryStore();
+      const db = await openDatabase(store);
+      store.writesLeft = writes;
+      const stored = await putLarge(db);
+      outcomes.add(stored.length);
+      expect(Math.max(...[...store.data.values()].map(({ length }) => length))).toBeLessThan(
+        400_000,
+      );
+
+      for (const writesAtLaunch of [0, 1, 2, Infinity]) {
+        store.writesLeft = writesAtLaunch;
+        expect(Object.keys(await contents(await openDatabase(store)))).toEqual(stored);
+      }
+      expect([...store.data.keys()].sort()).toEqual(keysOf(stored));
+    }
+    expect([...outcomes]).toEqual([0, 12]);
+  });
+
+  test('is finished or leaves no trace, however little room there is', async () => {
+    const outcomes = new Set();
+    for (let room = 0; room <= 900_000; room += 30_000) {
+      const store = memoryStore();
+      const db = await openDatabase(store);
+      store.capacity = store.size() + room;
+      const stored = await putLarge(db);
+      outcomes.add(stored.length);
+      expect([...store.data.keys()].sort()).toEqual(keysOf(stored));
+    }
+    expect([...outcomes]).toEqual([0, 12]);
+  });
+});
+
 test('transactions run one after another, and read their own changes', async () => {
   const db = await openDatabase(memoryStore());
   const append = (tx) =>
@@ -114,7 +160,7 @@ test('removing everything leaves only the format', async () => {
   await put(db, 'a', 'b');
   await db.transact((tx) => tx.removeEverything());
   expect([...store.data].map(([key, value]) => [key, value.trim()]).sort()).toEqual([
-    ['format', '1'],
+    ['format', '2'],
     ['journal', '[]'],
   ]);
 });

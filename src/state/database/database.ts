@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/services/keyValue';
 
-import { type Change, touches, withChanges } from './changes';
+import { type Change, outcomeOf, withChanges } from './changes';
 import { openJournal } from './journal';
 import { formatStamp, migrate } from './migrations';
 import { createReader, decode, type Reader } from './reader';
@@ -61,9 +61,10 @@ export async function openDatabase(storage: KeyValueStore): Promise<Database> {
     await store.commit([...setAside(changes), ...changes]).catch((cause: unknown) => {
       throw new SaveError('The device refused a write', { cause });
     });
-    for (const removal of changes.filter(([, value]) => value === null)) {
+    if (changes.some(([, value]) => value === null)) {
+      const valueAfter = outcomeOf(changes);
       for (const key of decoded.keys()) {
-        if (!touches(removal, key)) continue;
+        if (valueAfter(key) !== null) continue;
         decoded.delete(key);
         unreadable.delete(key);
       }

@@ -3,67 +3,155 @@
  *
  * The change is first written to one key, the journal, and from that moment it has happened:
  * reads see it, and it is copied to its own keys then, or with the next write, or at the next launch.
+ *
+ * A large change, such as an import, is first written to pages, which count once the journal names
+ * them. Each page is removed as it is copied, so a change whose pages fit can always be finished.
  */
 import { z } from 'zod';
 
 import type { Entry, KeyValueStore } from '@/services/keyValue';
 import { parseJson } from '@/types/json';
 
-import { type Change, isSweep, type ReadableStore, valueAfter, withChanges } from './changes';
+import { type Change, isSweep, outcomeOf, type ReadableStore, withChanges } from './changes';
 
 const JOURNAL_KEY = 'journal';
 /** The journal holds this much padding, so that a full store still has room to record a delete. */
 const SPARE_LENGTH = 2048;
+/** Far below the 2 MB that Android can read from one key. */
+const PAGE_LENGTH = 100_000;
+/** Holds the room to copy one page. Written first and removed last, it also marks stray pages. */
+const ROOM_KEY = `${JOURNAL_KEY}.room`;
 
-const journalSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
+const changesSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
+/** Changes, after the keys of any pages. */
+const journalSchema = z.array(z.union([z.string(), changesSchema.element]));
+
+type Page = readonly [key: string, changes: Change[]];
 
 export interface JournaledStore extends ReadableStore {
   /** Rejects only if nothing was changed. Calls must not overlap. */
   commit(changes: readonly Change[]): Promise<void>;
 }
 
+const isJournals = (key: string): boolean => key.startsWith(JOURNAL_KEY);
+
+function paginate(changes: readonly Change[]): Page[] {
+  const pages: Page[] = [];
+  let page: Change[] = [];
+  let length = Infinity;
+  for (const change of changes) {
+    if (length > PAGE_LENGTH) {
+      [page, length] = [[], 0];
+      pages.push([`${JOURNAL_KEY}.${pages.length}`, page]);
+    }
+    page.push(change);
+    length += change[0].length + (change[1]?.length ?? 0);
+  }
+  return pages;
+}
+
+/** A space takes one byte, and a Chinese character up to three. */
+function roomFor(texts: string[]): string {
+  return ' '.repeat(3 * Math.max(...texts.map(({ length }) => length)));
+}
+
+/** What cannot be read is set aside, like any record. */
+function decode<T>(
+  schema: z.ZodType<T[]>,
+  key: string,
+  text: string | null = null,
+): T[] | Change[] {
+  return schema.safeParse(parseJson(text ?? '[]')).data ?? [[`unreadable.${key}`, text]];
+}
+
 export async function openJournal(store: KeyValueStore): Promise<JournaledStore> {
   const records: ReadableStore = {
-    keys: async () => (await store.keys()).filter((key) => key !== JOURNAL_KEY),
+    keys: async () => (await store.keys()).filter((key) => !isJournals(key)),
     read: (keys) => store.read(keys),
   };
-  const [stored] = await store.read([JOURNAL_KEY]);
-  let pending: readonly Change[] = journalSchema.safeParse(parseJson(stored ?? '[]')).data ?? [
-    [`unreadable.${JOURNAL_KEY}`, stored ?? null],
-  ];
+  const [stored, room] = await store.read([JOURNAL_KEY, ROOM_KEY]);
+  let pages: Page[] = [];
+  let pending: Change[] = [];
+  for (const entry of decode(journalSchema, JOURNAL_KEY, stored)) {
+    if (typeof entry !== 'string') pending.push(entry);
+    else pages.push([entry, decode(changesSchema, entry, (await store.read([entry]))[0])]);
+  }
 
-  function record(changes: readonly Change[], spare: number): Promise<void> {
-    return store.write([[JOURNAL_KEY, JSON.stringify(changes) + ' '.repeat(spare)]]);
+  const isSettled = (): boolean => pages.length + pending.length === 0;
+  const current = (): ReadableStore =>
+    withChanges(records, [...pages.flatMap(([, changes]) => changes), ...pending]);
+
+  async function record(paged: Page[], changes: Change[], spare = SPARE_LENGTH): Promise<void> {
+    const entries = [...paged.map(([key]) => key), ...changes];
+    await store.write([[JOURNAL_KEY, JSON.stringify(entries) + ' '.repeat(spare)]]);
+    [pages, pending] = [paged, changes];
+  }
+
+  async function copy(changes: readonly Change[]): Promise<void> {
+    const valueAfter = outcomeOf(changes);
+    const named = changes.filter((change) => !isSweep(change)).map(([key]) => key);
+    const swept = changes.some(isSweep) ? await records.keys() : [];
+    const entries = [...new Set([...swept, ...named])].flatMap((key): Entry[] => {
+      const value = valueAfter(key);
+      return value === undefined ? [] : [[key, value]];
+    });
+    await store.write(entries);
   }
 
   async function settle(): Promise<void> {
     try {
-      const named = pending.filter((change) => !isSweep(change)).map(([key]) => key);
-      const swept = pending.some(isSweep) ? await records.keys() : [];
-      const entries = [...new Set([...swept, ...named])].flatMap((key): Entry[] => {
-        const value = valueAfter(pending, key);
-        return value === undefined ? [] : [[key, value]];
-      });
-      await store.write(entries);
-      await record([], SPARE_LENGTH);
-      pending = [];
+      if (pages.length > 0) await store.write([[ROOM_KEY, null]]);
+      for (const [key, changes] of pages) {
+        await copy(changes);
+        await store.write([[key, null]]);
+      }
+      await copy(pending);
+      await record([], []);
     } catch {
       // The journal still holds the change, so nothing is lost.
     }
   }
 
-  if (!stored || pending.length > 0) await settle();
+  async function dropStrayPages(): Promise<void> {
+    try {
+      const strays = (await store.keys()).filter(
+        (key) => isJournals(key) && ![JOURNAL_KEY, ROOM_KEY].includes(key),
+      );
+      await store.write(strays.map((key) => [key, null]));
+      await store.write([[ROOM_KEY, null]]);
+    } catch {
+      // Nothing reads them, and the next launch tries again.
+    }
+  }
+
+  async function recordInPages(paged: Page[]): Promise<void> {
+    if (!isSettled()) await settle();
+    if (!isSettled()) throw new Error('An earlier change is still in the journal');
+    const texts = paged.map(([key, changes]) => [key, JSON.stringify(changes)] as const);
+    try {
+      await store.write([[ROOM_KEY, roomFor(texts.map(([, text]) => text))]]);
+      await store.write(texts);
+      await record(paged, []);
+    } catch (error) {
+      await dropStrayPages();
+      throw error;
+    }
+  }
+
+  if (room && pages.length === 0) await dropStrayPages();
+  if (!stored || !isSettled()) await settle();
 
   return {
-    keys: () => withChanges(records, pending).keys(),
-    read: (keys) => withChanges(records, pending).read(keys),
+    keys: () => current().keys(),
+    read: (keys) => current().read(keys),
     async commit(changes) {
-      if (pending.length === 0 && changes.length === 1 && !changes.some(isSweep)) {
+      if (isSettled() && changes.length === 1 && !changes.some(isSweep))
         return store.write(changes);
-      }
-      const all = [...pending, ...changes];
-      await record(all, changes.some(([, value]) => value === null) ? 0 : SPARE_LENGTH);
-      pending = all;
+      const paged = paginate(changes);
+      const spare = changes.some(([, value]) => value === null) ? 0 : SPARE_LENGTH;
+      await (paged.length > 1
+        ? recordInPages(paged)
+        : record(pages, [...pending, ...changes], spare));
       await settle();
     },
   };
