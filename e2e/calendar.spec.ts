@@ -210,6 +210,18 @@ test('a first launch with the backend down has the revised holidays', async ({ p
   await expect(text(page, '時辰吉凶')).toBeVisible();
 });
 
+test('a year that failed is asked for again on reconnecting', async ({ page, context }) => {
+  await openApp(page, { today: '2026-09-16' });
+  await context.setOffline(true);
+  const failed = page.waitForEvent('requestfailed', (request) => request.url().endsWith('2029'));
+  await jumpTo(page, 2029, 3);
+  await failed;
+
+  const served = page.waitForResponse('**/holidays?region=TW&year=2029');
+  await context.setOffline(false);
+  expect((await served).ok()).toBe(true);
+});
+
 test('today moves on at midnight', async ({ page }) => {
   await openApp(page, { today: '2026-09-30' });
   await page.clock.fastForward('12:01:00');
@@ -275,6 +287,16 @@ for (const [language, next] of [
             .map((each) => each.textContent),
         );
       expect(cut).toEqual([]);
+      const strayMarks = await cells.getByText(/^[TJ臺日 ]+$/).evaluateAll(
+        (marks) =>
+          marks.filter((mark) => {
+            const [inner, outer] = [mark, mark.parentElement].map((each) =>
+              each.getBoundingClientRect(),
+            );
+            return inner.left < outer.left || inner.right > outer.right;
+          }).length,
+      );
+      expect(strayMarks).toBe(0);
       await button(page, next).click();
     }
   });

@@ -1,6 +1,7 @@
 import { holidays, SOLAR_TERMS } from '@/engine';
 
-import { cellMonthText, cellTermText } from './calendar';
+import { cellTermText } from './calendar';
+import { lunarMonthName } from './dates';
 import { holidayNames, originalName, worshipNames } from './holidays';
 import { translator, wordLists } from './instance';
 
@@ -41,10 +42,10 @@ test('every Japanese holiday is translated, with its own name beside it', () => 
 });
 
 test('a leap month is named in its cell', () => {
-  expect([hant, hans, en].map((t) => cellMonthText(t, 6, true))).toEqual([
+  expect([hant, hans, en].map((t) => lunarMonthName(t, 6, true))).toEqual([
     '閏六月',
     '闰六月',
-    'Leap Mo. 6',
+    'Leap Month 6',
   ]);
 });
 

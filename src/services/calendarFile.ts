@@ -1,4 +1,9 @@
-import ical, { ICalAlarmType, ICalEventTransparency } from 'ical-generator';
+import ical, {
+  type ICalAlarmData,
+  ICalAlarmRelatesTo,
+  ICalAlarmType,
+  ICalEventTransparency,
+} from 'ical-generator';
 
 import {
   daysLater,
@@ -19,9 +24,13 @@ export const EXPORTED_YEARS = { once: 200, yearly: 10, monthly: 2 } as const;
 
 const DAYS_A_YEAR = 365.25;
 
-/** Counted back from the midnight that opens the day, so negative for a time on the day itself. */
-function secondsBefore({ daysBefore, time }: Reminder): number {
-  return daysBefore * SECONDS_A_DAY - Date.parse(`1970-01-01T${time}:00Z`) / 1000;
+function alarmOf({ daysBefore, time }: Reminder): ICalAlarmData {
+  return {
+    type: ICalAlarmType.display,
+    triggerBefore: daysBefore * SECONDS_A_DAY - Date.parse(`1970-01-01T${time}:00Z`) / 1000,
+    // Otherwise the library counts a time on the day itself from the day's end.
+    relatesTo: ICalAlarmRelatesTo.start,
+  };
 }
 
 function midnightOf(dayNumber: number): Date {
@@ -62,7 +71,7 @@ export function calendarFile(
       summary: occurrenceTitle(t, occurrence).replace(/(?![\t\r\n])\p{Cc}/gu, ' '),
       description: occurrenceLines(t, occurrence).join('\n'),
       transparency: ICalEventTransparency.TRANSPARENT,
-      alarms: reminder ? [{ type: ICalAlarmType.display, trigger: secondsBefore(reminder) }] : [],
+      alarms: reminder ? [alarmOf(reminder)] : [],
     });
   }
   return file.toString();

@@ -1,3 +1,4 @@
+import { reminders } from '@/services/reminders';
 import { deleteSharedFiles } from '@/services/sharing';
 
 import type { Session } from './session';
@@ -8,4 +9,5 @@ export async function deleteAllData({ db, queryClient }: Session): Promise<void>
   await db.transact((tx) => tx.removeEverything(receiptsTable));
   queryClient.removeQueries({ type: 'inactive' });
   deleteSharedFiles();
+  await reminders.clear();
 }

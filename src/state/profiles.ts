@@ -6,6 +6,7 @@ import { birthOf, type Profile, type ProfileFields } from '@/types/profile';
 
 import { type Database, storedQuery, useDatabase, useNewestFirst } from './database';
 import { clearReading, removeReadingsOf } from './readings/removal';
+import { removeBirthdays, updateBirthdays } from './ownDates';
 import { putSettings } from './settings';
 import { chartsTable, profilesTable } from './tables';
 
@@ -36,6 +37,7 @@ export function saveProfile(db: Database, { id, fields, now }: ProfileChange): P
     tx.put(profilesTable, id, profile);
     tx.put(chartsTable, id, chartRecord(profile));
     if (before && changesChart(birthOf(before), birthOf(profile))) clearReading(tx, id);
+    if (before) await updateBirthdays(tx, before, profile);
     if (profile.isOwn && !before?.isOwn) {
       for (const other of await tx.list(profilesTable)) {
         if (other.isOwn && other.id !== id)
@@ -47,9 +49,15 @@ export function saveProfile(db: Database, { id, fields, now }: ProfileChange): P
   });
 }
 
-export function deleteProfile(db: Database, id: string, withPairings = false): Promise<void> {
+export function deleteProfile(
+  db: Database,
+  id: string,
+  withPairings = false,
+  withBirthday = false,
+): Promise<void> {
   return db.transact(async (tx) => {
     await removeReadingsOf(tx, id, withPairings);
+    if (withBirthday) removeBirthdays(tx, id);
     tx.remove(profilesTable, id);
     tx.remove(chartsTable, id);
   });

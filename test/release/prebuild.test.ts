@@ -34,7 +34,7 @@ describe('Android', () => {
     expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
   });
 
-  test('asks only for the network, counting what its libraries ask for', () => {
+  test('asks only for the network and reminders, counting what its libraries ask for', () => {
     const { dependencies } = JSON.parse(read('package.json'));
     const manifests = Object.keys(dependencies).flatMap((name) => {
       try {
@@ -48,7 +48,22 @@ describe('Android', () => {
     const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
     const asked = new Set(tags.map(nameOf).filter((name) => !removed.includes(name)));
 
-    expect([...asked].sort()).toEqual(['ACCESS_NETWORK_STATE', 'INTERNET']);
+    expect([...asked].sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+    ]);
+  });
+
+  test('gives reminders an icon, and takes no push', () => {
+    expect(manifest()).toContain('@drawable/notification_icon');
+    const library = read('node_modules/expo-notifications/android/src/main/AndroidManifest.xml');
+    const [, service] = library.match(/<service\s+android:name="([\w.]+)"/);
+    expect(manifest()).toContain(`"expo.modules.notifications${service}" tools:node="remove"`);
+    expect(manifest()).toContain('c2dm.permission.RECEIVE" tools:node="remove"');
+    expect(manifest()).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
+    expect(read('android/app/build.gradle')).not.toContain('google-services');
   });
 });
 
@@ -56,6 +71,12 @@ describe('iOS', () => {
   const xcodeProject = () =>
     readdirSync(join(project, 'ios')).find((name) => name.endsWith('.xcodeproj'));
   const plist = () => read(`ios/${xcodeProject().replace('.xcodeproj', '')}/Info.plist`);
+
+  test('has no push entitlement or background mode', () => {
+    const name = xcodeProject().replace('.xcodeproj', '');
+    expect(read(`ios/${name}/${name}.entitlements`)).not.toContain('aps-environment');
+    expect(plist()).not.toContain('remote-notification');
+  });
 
   test('leaves AsyncStorage out of backups', () => {
     expect(plist()).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { choose, openApp, press, storedData } from '@test/app';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { holidays } from '@/engine';
@@ -25,6 +26,7 @@ async function openOn(today, settings = {}) {
 const serve = (rows) =>
   backend.mockImplementation(async () => ({ ok: true, text: async () => JSON.stringify(rows) }));
 const cell = (date) => within(screen.getByLabelText(new RegExp(`^${date}`)));
+const monthList = () => within(screen.getByLabelText('Holidays and festivals this month'));
 const inkOf = (date) => cell(date).getAllByText(date.split(' ')[0])[0];
 const swipe = (translationX) =>
   act(async () => {
@@ -51,7 +53,7 @@ test("opens on today's month with its 宜 and 忌, with no backend", async () =>
   ).toBeVisible();
   expect(cell('7 September').getByText('White Dew')).toBeVisible();
   expect(inkOf('25 September')).toHaveStyle(RED);
-  expect(screen.getAllByText('Mid-Autumn Festival')).toHaveLength(1);
+  expect(monthList().getAllByText('Mid-Autumn Festival')).toHaveLength(1);
   expect(screen.getByText(/^Open for business/)).toBeVisible();
   expect(screen.getByText(/^Wedding/)).toBeVisible();
   expect(inkOf('21 September')).toHaveStyle(BLACK);
@@ -144,4 +146,43 @@ test.each([
   expect(backend.mock.lastCall[0]).toBe('/holidays?region=TW&year=2026');
   expect(inkOf('28 September')).toHaveStyle(RED);
   expect(await (await storedData()).ids(holidaysTable)).toEqual([]);
+});
+
+test.each([
+  ['2026-02-16', {}, '乙巳蛇年 · 民國 115 年'],
+  ['2026-02-20', {}, '丙午馬年 · 民國 115 年'],
+  ['2027-02-03', { showTW: false }, '丙午馬年'],
+])('on %s with %j the bar says %s', async (today, settings, subtitle) => {
+  await openOn(today, { language: 'zh-Hant', ...settings });
+  expect(screen.getByText(subtitle)).toBeVisible();
+});
+
+test('a cell shows every name, and large text enlarges its lunar day', async () => {
+  await openOn('2024-04-01', { language: 'zh-Hant', largeText: true });
+  const day = cell('2024 年 4 月 4 日');
+  expect(day.getAllByText(/^(兒童節|清明節?)$/)).toHaveLength(2);
+  expect(day.getByText('廿六')).toHaveStyle({ fontSize: 24 });
+});
+
+test.each([
+  [{}, 'Sunday', 1],
+  [{ showWorship: false, firstWeekday: 1 }, 'Monday', 0],
+])('with %j weeks begin on %s, and show %i worship day', async (settings, weekday, count) => {
+  await openOn('2027-03-01', settings);
+  expect(screen.getAllByLabelText(/2027, /)[0].props.accessibilityLabel).toContain(weekday);
+  expect(cell('26 March').queryAllByText('Guanyin')).toHaveLength(count);
+});
+
+test('a Hong Kong device is offered its own days off, and a no is remembered', async () => {
+  await useLocales.withImplementation(
+    () => [{ languageTag: 'en-HK', regionCode: 'HK' }],
+    async () => {
+      await openOn('2027-03-01');
+      expect(screen.getByText(/^Show Hong Kong’s days off/)).toBeVisible();
+      await press('Keep as is');
+      screen.unmount();
+      await openApp();
+      expect(screen.queryByText(/^Show Hong Kong’s days off/)).toBeNull();
+    },
+  );
 });

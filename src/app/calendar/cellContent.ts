@@ -12,7 +12,7 @@ import {
   remembered,
   weekdayOf,
 } from '@/engine';
-import { cellMonthText, cellTermText, weekdayInFull } from '@/i18n/calendar';
+import { cellTermText, weekdayInFull } from '@/i18n/calendar';
 import { lunarDayName, lunarMonthName, monthName } from '@/i18n/dates';
 import { holidayNames, worshipNames } from '@/i18n/holidays';
 import type { Translate } from '@/i18n/instance';
@@ -56,7 +56,7 @@ function lunarLine(t: Translate, { lunar, isInMonth }: GridDay): CellLine {
   return {
     text:
       lunarDay === 1
-        ? cellMonthText(t, lunarMonth, isLeapMonth)
+        ? lunarMonthName(t, lunarMonth, isLeapMonth)
         : commonWords(t).lunarDay(lunarDay),
     look: isInMonth && isMoonDay(lunar) ? 'moonDay' : 'lunarDay',
   };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '@/components/CheckRow/CheckRow';
 import { Notice } from '@/components/Notice/Notice';
+import { useBirthdays } from '@/state/ownDates';
 import { deleteProfile } from '@/state/profiles';
 import { usePairings } from '@/state/readings/hooks';
 import { pairingsWith } from '@/state/readings/removal';
@@ -25,12 +26,14 @@ export function DeleteProfileDialog({
   const { t } = useTranslation();
   const pairingIds = pairingsWith(usePairings() ?? [], profile.id).map(({ id }) => id);
   const [withPairings, setWithPairings] = useState(false);
+  const hasBirthday = useBirthdays(profile.id).length > 0;
+  const [withBirthday, setWithBirthday] = useState(false);
 
   return (
     <DeleteDialog
       title={t('profile.remove.title', { name: profile.name })}
       body={t('profile.remove.body')}
-      remove={(db) => deleteProfile(db, profile.id, withPairings)}
+      remove={(db) => deleteProfile(db, profile.id, withPairings, withBirthday)}
       onDeleted={onDeleted}
       onCancel={onCancel}
     >
@@ -43,6 +46,13 @@ export function DeleteProfileDialog({
           />
           <Notice>{!withPairings && t('pairing.remove.kept')}</Notice>
         </>
+      )}
+      {hasBirthday && (
+        <CheckRow
+          label={t('ownDates.birthday.withProfile')}
+          value={withBirthday}
+          onChange={setWithBirthday}
+        />
       )}
       <PassWarning targetIds={[profile.id, ...(withPairings ? pairingIds : [])]} />
     </DeleteDialog>

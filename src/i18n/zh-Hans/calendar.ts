@@ -1,13 +1,11 @@
 import type { Translation } from '../words';
 import type { calendar as original } from '../zh-Hant/calendar';
-import { cycle } from './cycle';
 
 export const calendar: Translation<typeof original> = {
   month: '{{year}} 年 {{month}}',
   year: '{{ganzhi}}{{animal}}年',
   era: '{{era}} 年',
   lunar: '农历 {{date}}',
-  cellMonths: cycle.lunarMonths,
   cellTerm: { 驚蟄: '惊蛰', 清明: '清明', 立春: '立春', 立夏: '立夏', 立秋: '立秋', 立冬: '立冬' },
   lunarDay: '{{day}}',
   today: '今天',
@@ -16,8 +14,6 @@ export const calendar: Translation<typeof original> = {
   nextMonth: '下个月',
   previousYear: '上一年',
   nextYear: '下一年',
-  previousDay: '前一天',
-  nextDay: '后一天',
   searchYear: '输入年份',
   jump: '跳转到月份',
   holidaysOfMonth: '本月节日与假日',
@@ -29,19 +25,7 @@ export const calendar: Translation<typeof original> = {
     decline: '保持不变',
   },
   weekdays: '星期日|星期一|星期二|星期三|星期四|星期五|星期六',
-  pillar: { year: '年', month: '月', day: '日' },
-  termBegins: '{{term}} {{time}}（UTC+8）',
-  dayOfTerm: '{{term}}第 {{day}} 天',
   suitable: '宜',
   avoid: '忌',
-  clash: '日冲',
-  evilDirection: '煞方',
-  luckySpirits: '吉神',
-  balefulSpirits: '凶煞',
-  directions: { joy: '喜神', wealth: '财神', fortune: '福神' },
-  directionsTitle: '吉神方位',
-  hours: '时辰吉凶',
-  hoursNote: '子时从前一晚 23:00 算起。',
-  lucky: '吉',
-  unlucky: '凶',
+  clash: '冲',
 };

@@ -1,12 +1,8 @@
-import { cycle } from './cycle';
-
 export const calendar = {
   month: '{{year}} 年 {{month}}',
   year: '{{ganzhi}}{{animal}}年',
   era: '{{era}} 年',
   lunar: '農曆 {{date}}',
-  /** The first day of a lunar month, in its cell. */
-  cellMonths: cycle.lunarMonths,
   /** A term's name in a cell, where that differs from its full name. */
   cellTerm: { 驚蟄: '驚蟄', 清明: '清明', 立春: '立春', 立夏: '立夏', 立秋: '立秋', 立冬: '立冬' },
   lunarDay: '{{day}}',
@@ -16,8 +12,6 @@ export const calendar = {
   nextMonth: '下個月',
   previousYear: '前一年',
   nextYear: '後一年',
-  previousDay: '前一天',
-  nextDay: '後一天',
   searchYear: '輸入西元年份',
   jump: '前往月份',
   holidaysOfMonth: '本月節日與假日',
@@ -29,19 +23,7 @@ export const calendar = {
     decline: '維持原樣',
   },
   weekdays: '星期日|星期一|星期二|星期三|星期四|星期五|星期六',
-  pillar: { year: '年', month: '月', day: '日' },
-  termBegins: '{{term}} {{time}}（UTC+8）',
-  dayOfTerm: '{{term}}第 {{day}} 天',
   suitable: '宜',
   avoid: '忌',
-  clash: '日沖',
-  evilDirection: '煞方',
-  luckySpirits: '吉神',
-  balefulSpirits: '凶煞',
-  directions: { joy: '喜神', wealth: '財神', fortune: '福神' },
-  directionsTitle: '吉神方位',
-  hours: '時辰吉凶',
-  hoursNote: '子時從前一晚 23:00 起算。',
-  lucky: '吉',
-  unlucky: '凶',
+  clash: '沖',
 } as const;

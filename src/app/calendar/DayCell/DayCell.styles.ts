@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import { tokens } from '@/tokens';
 
 const { ground, ink, faint, red, green } = tokens.paper;
-const line = { textAlign: 'center', letterSpacing: -0.3 } as const;
+const line = { textAlign: 'center', letterSpacing: -0.3, marginTop: 3 } as const;
 const tag = {
   ...line,
   color: ground,
+  padding: 1,
   paddingHorizontal: 2,
   borderRadius: 4,
   overflow: 'hidden',
@@ -19,15 +20,14 @@ export const looks = StyleSheet.create({
   term: { ...line, color: green },
   dayOff: { ...line, color: red },
   festival: { ...line, color: ink },
-  work: { ...tag, backgroundColor: ink, marginTop: 1 },
-  marks: { ...tag, backgroundColor: red, marginTop: 1, minWidth: 14 },
+  work: { ...tag, backgroundColor: ink },
+  marks: { ...tag, backgroundColor: red, minWidth: 14 },
   own: {
     ...tag,
     backgroundColor: ink,
     width: '96%',
     paddingHorizontal: 0,
     borderRadius: 8,
-    marginTop: 1,
   },
 });
 
@@ -55,6 +55,8 @@ export const styles = StyleSheet.create({
     right: 1,
     fontSize: tokens.font.small,
     lineHeight: 14,
+    marginTop: 0,
+    padding: 0,
     paddingHorizontal: 0,
   },
 });

@@ -13,13 +13,15 @@ export interface CellRoom {
 }
 
 const MOST_SCALE = { words: 2, day: 1.5 };
-const MARGIN = 2;
+const MARGIN = 4;
 /** A name shrinks this far to stay on one line, and wraps if that is not enough. */
 const MOST_SHRINKING = 0.85;
 const CORNER_FROM = 50;
+/** A name of short words grows no more than one of ordinary words, so that names look alike. */
+const ORDINARY_WORD_EMS = 2.7;
 
 /** A little more than the system fonts take, in ems. */
-export function widthInEms(text: string): number {
+function widthInEms(text: string): number {
   const widthOf = (letter: string): number => {
     if (/[ijlI.,’ ]/.test(letter)) return 0.25;
     if (/[frt-]/.test(letter)) return 0.36;
@@ -30,9 +32,9 @@ export function widthInEms(text: string): number {
 }
 
 /** The widest part that no line may break: a word, or two Chinese characters. */
-export function widestWord(text: string): number {
+function widestWord(text: string): number {
   const words = text.match(/[\u2E80-\uFFFF]{1,2}|[^\s\u2E80-\uFFFF-]+-?/g) ?? [];
-  return Math.max(1, ...words.map(widthInEms));
+  return Math.max(/[a-z]/.test(text) ? ORDINARY_WORD_EMS : 1, ...words.map(widthInEms));
 }
 
 /** As large as was asked, less only what keeps its words whole, and never below the smallest size. */
@@ -42,14 +44,14 @@ function fit(text: string, clear: number, wanted: number): TextStyle {
   const fontSize = Math.max(tokens.font.small, Math.floor(Math.min(wanted, most)));
   // On a narrow phone a long word leans into the next cell's margin, rather than break.
   const maxWidth = Math.max(clear, Math.ceil(widestWord(text) * fontSize));
-  return { fontSize, lineHeight: Math.round(fontSize * 1.3), maxWidth };
+  return { fontSize, lineHeight: Math.round(fontSize * 1.15), maxWidth };
 }
 
 export const cellRoom = remembered((width: number) =>
   remembered((scale: number): CellRoom => {
     const dayScale = Math.max(1, Math.min(scale, MOST_SCALE.day));
     const wanted = tokens.font.small * Math.min(scale, MOST_SCALE.words);
-    const lineHeight = 24 * dayScale;
+    const lineHeight = 22 * dayScale;
     return {
       ...StyleSheet.create({
         day: { fontSize: 18 * dayScale, lineHeight, fontWeight: '700', letterSpacing: -0.5 },

@@ -11,12 +11,13 @@ import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { useTextScale } from '@/components/Text/textScale';
 import { dateParts, dayAlmanac, type IsoDate, toLunar } from '@/engine';
-import { activitiesText, avoidText, clashName } from '@/i18n/almanac';
+import { activitiesText, avoidText } from '@/i18n/almanac';
 import { lunarMonthDayText, shortDateText } from '@/i18n/dates';
 import { holidayNames, worshipNames } from '@/i18n/holidays';
 import { languageOf } from '@/i18n/instance';
 import { detailsText } from '@/i18n/ownDates';
 
+import { ClashLine } from '../../day/ClashLine';
 import { useAppNavigation } from '../../routes';
 import { useEvents } from '../useEvents';
 import { styles } from './TodayCard.styles';
@@ -80,7 +81,7 @@ export const TodayCard = memo(function TodayCard({ date }: { date: IsoDate }): R
           <Text size="detail">{avoidText(t, almanac)}</Text>
         </Sealed>
         <Sealed seal="clash">
-          <Text size="detail">{clashName(t, almanac)}</Text>
+          <ClashLine date={date} />
         </Sealed>
         <Notice>{almanac.caution === '諸事不宜' && t('almanac.caution.諸事不宜')}</Notice>
       </Card>
