@@ -72,6 +72,8 @@ export const ordersTable = table('orders', z.array(orderSchema));
 /** Kept because a store may not list a pass once it is finished. Ids come from `receiptId`. */
 export const receiptsTable = table('receipt', keptReceiptSchema);
 
+export const lastBackupTable = table('lastBackup', z.object({ madeAt: z.iso.datetime() }));
+
 export async function findTarget(reader: Reader, id: string): Promise<Target | null> {
   if (await reader.get(profilesTable, id)) return { kind: 'profile', id };
   return (await reader.get(pairingsTable, id)) && { kind: 'pairing', id };

@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { deleteAllData } from '@/state/deleteAllData';
 import { useSession } from '@/state/session';
 
+import { ExportButton } from '../backup/ExportButton';
 import { DeleteDialog } from '../DeleteDialog';
 import { PassWarning } from '../purchases/PassWarning';
 
@@ -33,6 +34,7 @@ export function DeleteAllData({ onDeleted }: { onDeleted: () => void }): ReactEl
           }}
           onCancel={() => setStage(undefined)}
         >
+          <ExportButton label={t('backup.exportFirst')} />
           <PassWarning />
         </DeleteDialog>
       )}

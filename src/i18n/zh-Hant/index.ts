@@ -1,4 +1,5 @@
 import { almanac } from './almanac';
+import { backup } from './backup';
 import { calendar } from './calendar';
 import { chart } from './chart';
 import { common } from './common';
@@ -26,6 +27,7 @@ import { tools } from './tools';
 
 export const zhHant = {
   almanac,
+  backup,
   calendar,
   chart,
   common,

@@ -7,6 +7,8 @@ import type { Table } from './table';
 export interface Reader {
   get<T>(table: Table<T>, id: string): Promise<T | null>;
   getMany<T>(table: Table<T>, ids: readonly string[]): Promise<T[]>;
+  /** The same, each with its id. */
+  entries<T>(table: Table<T>, ids: readonly string[]): Promise<(readonly [string, T])[]>;
   /** The ids that start with `idPrefix`, sorted. No record is read. */
   ids(table: Table<unknown>, idPrefix?: string): Promise<string[]>;
   list<T>(table: Table<T>, idPrefix?: string): Promise<T[]>;
@@ -21,15 +23,15 @@ type Decoder = <T>(table: Table<T>, key: string, text: string) => T | null;
 export function createReader(store: () => ReadableStore, decodeRecord: Decoder): Reader {
   const reader: Reader = {
     get: async (table, id) => (await reader.getMany(table, [id]))[0] ?? null,
-    async getMany(table, ids) {
-      const keys = ids.map((id) => table.prefix + id);
-      const texts = await store().read(keys);
-      return keys
-        .map((key, index) => {
-          const text = texts[index];
-          return typeof text === 'string' ? decodeRecord(table, key, text) : null;
-        })
-        .filter((record) => record !== null);
+    getMany: async (table, ids) => (await reader.entries(table, ids)).map(([, record]) => record),
+    async entries(table, ids) {
+      const texts = await store().read(ids.map((id) => table.prefix + id));
+      return ids.flatMap((id, index) => {
+        const text = texts[index];
+        const record =
+          typeof text === 'string' ? decodeRecord(table, table.prefix + id, text) : null;
+        return record === null ? [] : [[id, record] as const];
+      });
     },
     async ids({ prefix }, idPrefix = '') {
       const start = prefix + idPrefix;

@@ -1,0 +1,42 @@
+export const backup = {
+  title: '備份',
+  holds:
+    '資料只存在這部裝置上。備份檔包含命盤與備註、解讀、合盤、對話、我的日子、候選日、設定、已用的免費次數與購買收據，可以帶到新手機。',
+  private: '備份檔沒有加密，拿到的人都能閱讀，請妥善保管。',
+  never: '這部裝置還沒有備份過',
+  last: '上次備份：{{time}}',
+  export: '匯出備份',
+  exportFirst: '先匯出備份',
+  exported: '已產生備份檔，請確認它已存到安全的地方。',
+  import: '匯入備份',
+  imported: '已匯入備份。',
+  nothingNew: '備份裡沒有更新的內容，資料並未更動。',
+  thenRestore: '買過通行證或「移除廣告」的話，請再恢復購買。',
+  found: {
+    title: '要匯入這份備份嗎？',
+    madeAt: '備份時間：{{time}}',
+    onlySettings: '裡面只有設定，沒有命盤或其他紀錄。',
+    merges: '會與這部裝置上的資料合併；兩邊都有的項目，保留較新的一份。',
+    confirm: '匯入',
+  },
+  kinds: {
+    profiles: '命盤',
+    readings: '解讀',
+    pairings: '合盤',
+    messages: '對話訊息',
+    ownDates: '我的日子',
+    shortList: '候選日',
+    receipts: '購買收據',
+  },
+  failure: {
+    empty: '這個檔案是空的。請重新下載或傳送備份檔。',
+    cutShort: '這份備份不完整或已損毀。請重新下載或傳送原本的檔案。',
+    notOurs:
+      '這不是本 App 匯出的備份檔，或是已被其他程式改存。請選擇名稱以 almanac-backup 開頭的原始檔案。',
+    newer: '這份備份來自較新的版本，請先更新 App。',
+    tooLarge: '備份檔最大只能 {{most}} MB，這個檔案超過了。',
+    damaged: '備份裡有一筆資料已損毀（{{part}}），所以沒有匯入。請重新匯出一份。',
+    unreadable: '無法讀取這個檔案。請先把它下載到這部裝置，再試一次。',
+    noRoom: '裝置的儲存空間不足，沒有匯入任何資料。請清出空間後再試一次。',
+  },
+} as const;
