@@ -19,10 +19,10 @@ export const pairing: Translation<typeof original> = {
   bands: {
     excellent: 'A rare fit',
     good: 'Mostly in tune',
-    fair: 'Some harmony, some friction',
-    demanding: 'Quite different, so it takes care',
+    fair: 'Some give and take',
+    demanding: 'Different; needs care',
   },
-  usual: 'Most pairs score between {{from}} and {{to}}',
+  usual: 'Most pairs score {{from}} to {{to}}',
   sum: {
     title: 'How it adds up',
     base: 'Starting from {{base}}',

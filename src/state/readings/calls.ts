@@ -30,9 +30,10 @@ type Asked = Pick<ReadingRequest, 'language' | 'today'> & Pick<Asking, 'question
 
 const personOf = (partner: Partner): Person => ({ ...partner, chart: buildChart(partner.birth) });
 
+/** A cry for help is stored at any length, and the backend takes no more than a question's. */
 function asSent(message: Message): FollowupRequest['messages'][number] {
   return message.role === 'user'
-    ? { role: 'user', text: message.text }
+    ? { role: 'user', text: [...message.text].slice(0, limits.questionCharacters).join('') }
     : { role: 'assistant', pro: message.pro, plain: message.plain, outcome: message.outcome };
 }
 

@@ -4,8 +4,9 @@ import { WRITTEN } from '@test/standIn';
 import { createWorld, settle } from '@test/world';
 
 import { isOutdated } from '@/rules/texts';
+import { followupRequestSchema } from '@/types/contract';
 
-import { deleteProfile, saveProfile } from '../profiles';
+import { deleteProfile, holdQuickChart, saveProfile } from '../profiles';
 import { readEntitlements } from '../purchases/holdings';
 import { buy } from '../purchases/purchases';
 import { changeSettings } from '../settings';
@@ -118,6 +119,27 @@ describe.each(BOTH)('a %s', (_, asking) => {
     expect(answer.outcome).toBe('referred');
     expect(answer.helpLines.map(({ phone }) => phone)).toContain('1925');
   });
+});
+
+test('a long cry for help does not spoil the next request', async () => {
+  await writeWithPass(READING);
+  await ask(world.session, READING, '我活不下去了。'.repeat(60));
+
+  expect(followupRequestSchema.parse(await question(READING)).messages).toMatchObject([
+    {},
+    { outcome: 'referred' },
+  ]);
+});
+
+test('a quick chart has no reading until it is saved', async () => {
+  const fields = exampleProfile();
+  const change = { id: fields.id, fields, now: new Date() };
+  const asking = { target: { kind: 'profile', id: fields.id }, language };
+  holdQuickChart(world.session.queryClient, change);
+  expect(await generate(world.session, asking)).toBe('dropped');
+
+  await saveProfile(world.session.db, change);
+  expect((await write(asking)).person.name).toBe(fields.name);
 });
 
 test('a pairing stays outdated when the edited profile is deleted, and is renewed from the edit', async () => {

@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
   scoreAbove: { alignItems: 'center' },
   heading: { justifyContent: 'space-between' },
   sign: { minWidth: 48, alignItems: 'flex-start' },
+  spelledSign: { minWidth: 68, alignItems: 'center' },
   words: { flex: 1 },
   bar: { height: 8, minWidth: 8, borderRadius: tokens.radius.round },
   points: { minWidth: 28, textAlign: 'right' },

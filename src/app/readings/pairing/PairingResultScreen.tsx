@@ -11,6 +11,7 @@ import { type LivePairing, useGeneration, useIsOutdated, usePairing } from '@/st
 import { useToday } from '@/state/today';
 import { PAIRING_PARTS } from '@/types/contract';
 
+import { LikelierNotice } from '../../chart/LikelierNotice';
 import { Missing } from '../../Missing';
 import type { RouteProps } from '../../routes';
 import type { CardContent } from '../PassageCard/PassageCard';
@@ -65,7 +66,9 @@ function PairingResult({ pairing }: { pairing: LivePairing }): ReactElement {
       target={{ kind: 'pairing', id }}
       written={result && { ...result, createdAt }}
       staleness={result ? stalenessOf(result, { language: languageOf(t), isOutdated }) : undefined}
-      caveats={null}
+      caveats={[pairing.profileAId, pairing.profileBId].map((profileId) => (
+        <LikelierNotice key={profileId} profileId={profileId} />
+      ))}
       cards={cards}
       suggestions={suggestions}
       named={named}

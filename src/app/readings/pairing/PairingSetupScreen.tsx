@@ -15,6 +15,7 @@ import { pairingTarget } from '@/state/readings/pairings';
 import { PAIRING_TYPES, type PairingType } from '@/types/contract';
 import type { Profile } from '@/types/profile';
 
+import { LikelierNotice } from '../../chart/LikelierNotice';
 import { errorText } from '../../errorText';
 import { type RouteProps, useAppNavigation } from '../../routes';
 import { QuotaText } from '../../purchases/QuotaText';
@@ -108,6 +109,7 @@ function PairForm({ profiles, firstId }: { profiles: Profile[]; firstId?: string
       </Card>
       <Card>
         <QuotaText kind="pairing" />
+        {[a, b].map((one) => one && <LikelierNotice key={one.id} profileId={one.id} />)}
         <Notice kind="error">{errorText(t, error)}</Notice>
         <Button
           label={t('pairing.generate')}

@@ -11,6 +11,7 @@ import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { type ComparedPair, type ScorePoint, scorePoints } from '@/explain/pairing/points';
+import { languageOf } from '@/i18n/instance';
 import { tokens } from '@/tokens';
 
 import { ElementName } from '../ElementName';
@@ -60,6 +61,7 @@ function PointRow({
   points,
   greatest,
 }: ScorePoint & { greatest: number }): ReactElement {
+  const { t } = useTranslation();
   const isCramped = useIsCramped();
   const tone = points > 0 ? 'good' : 'caution';
   const size = Math.abs(points);
@@ -67,7 +69,7 @@ function PointRow({
 
   return (
     <Stack row accessible>
-      <View style={styles.sign}>
+      <View style={languageOf(t) === 'en' ? styles.spelledSign : styles.sign}>
         {typeof sign === 'string' ? (
           <ElementName element={sign} />
         ) : (

@@ -14,6 +14,7 @@ import { useToday } from '@/state/today';
 import { birthOf } from '@/types/profile';
 import { ASPECTS, type Reading } from '@/types/reading';
 
+import { LikelierNotice } from '../../chart/LikelierNotice';
 import { Missing } from '../../Missing';
 import { QuickChartNotice } from '../../profiles/QuickChartNotice';
 import type { RouteProps } from '../../routes';
@@ -86,7 +87,7 @@ function ReadingPage({
       target={{ kind: 'profile', id: profile.id }}
       written={reading}
       staleness={staleness ?? undefined}
-      caveats={null}
+      caveats={<LikelierNotice profileId={profile.id} />}
       cards={cards}
       jumps={ASPECTS.map((key) => ({ key, label: t(`reading.jumps.${key}`) }))}
       suggestions={suggestions}

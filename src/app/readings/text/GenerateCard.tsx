@@ -12,7 +12,6 @@ import type { Target } from '@/types/target';
 import { errorText } from '../../errorText';
 import { UnconfirmedOrders } from '../../purchases/UnconfirmedOrders';
 import { CostNote } from './CostNote';
-import { useRequest } from './useRequest';
 
 const WORDS = { profile: 'reading', pairing: 'pairing' } as const;
 
@@ -20,6 +19,7 @@ interface GenerateCardProps {
   target: Target;
   isWritten: boolean;
   staleness: Staleness | undefined;
+  onPress: () => void;
   /** What the user must know before pressing. */
   children: ReactNode;
 }
@@ -29,11 +29,11 @@ export function GenerateCard({
   target,
   isWritten,
   staleness,
+  onPress,
   children,
 }: GenerateCardProps): ReactElement {
   const { t } = useTranslation();
   const { isPending, hasFailed, error } = useGeneration(target.id);
-  const { start, dialog } = useRequest();
   const words = WORDS[target.kind];
   const intro = isWritten ? 'reading.againIntro' : (`${words}.intro` as const);
 
@@ -49,10 +49,9 @@ export function GenerateCard({
         kind={isWritten ? 'outline' : 'primary'}
         label={t(hasFailed ? 'common.retry' : `${words}.${isWritten ? 'again' : 'generate'}`)}
         busy={isPending}
-        onPress={() => start({ target })}
+        onPress={onPress}
       />
       <CostNote {...target} />
-      {dialog}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ import { Thread } from '../thread/Thread';
 import { GenerateCard } from './GenerateCard';
 import { Labels } from './Labels';
 import { styles } from './TextPage.styles';
+import { useRequest } from './useRequest';
 import { STICKY, useSections } from './useSections';
 import { useWordings } from './useWordings';
 
@@ -47,7 +48,8 @@ interface TextPageProps extends Pick<ScreenProps, 'title' | 'subtitle'> {
 export function TextPage(props: TextPageProps): ReactElement {
   const { title, subtitle, target, written, staleness, cards, jumps, share } = props;
   const { t } = useTranslation();
-  const { arrivals, hasFailed, startedAt } = useGeneration(target.id);
+  const { arrivals, error, startedAt } = useGeneration(target.id);
+  const { start, dialog } = useRequest();
   const wordings = useWordings();
   const page = useRef<ScrollView>(null);
   const sections = useSections(page, [
@@ -60,6 +62,7 @@ export function TextPage(props: TextPageProps): ReactElement {
   const followsThread = useRef(false);
 
   const isWriting = arrivals !== null;
+  const hasFailed = error !== null;
   const shown = isWriting ? null : written;
   const needsWriting = !written || staleness !== undefined || hasFailed;
   const mayAsk = shown !== null && staleness !== 'birth';
@@ -67,7 +70,12 @@ export function TextPage(props: TextPageProps): ReactElement {
     cards.length > 0 && [...jumps, { key: 'thread', label: t('reading.thread.jump') }];
   const progress = t('reading.arrived', { done: arrivals?.length ?? 0, all: cards.length });
   const generateCard = !isWriting && (
-    <GenerateCard target={target} isWritten={written !== null} staleness={staleness}>
+    <GenerateCard
+      target={target}
+      isWritten={written !== null}
+      staleness={staleness}
+      onPress={() => start({ target })}
+    >
       {props.caveats}
     </GenerateCard>
   );
@@ -169,6 +177,7 @@ export function TextPage(props: TextPageProps): ReactElement {
           />
         </View>
       </ScrollView>
+      {dialog}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import type { Answer } from '@/types/reading';
 import { Paragraphs } from '../Paragraphs/Paragraphs';
 import { styles } from '../PassageCard/PassageCard.styles';
 import { TextMenu } from '../text/TextMenu';
-import { byline, titled } from '../wording';
+import { byline, dayText, titled } from '../wording';
 import { Referral } from './Referral';
 
 /** Plain words come first, as they do on a reading's cards. */
@@ -65,7 +65,7 @@ export const AnswerCard = memo(function AnswerCard({
       {outcome === 'referred' && <Referral text={plain} helpLines={helpLines} />}
       <Stack row>
         <Text size="small" tone="secondary" style={styles.title}>
-          {outcome !== 'referred' && byline(t, writer, createdAt)}
+          {outcome === 'referred' ? dayText(t, createdAt) : byline(t, writer, createdAt)}
         </Text>
         <Stack style={styles.actions}>
           <TextMenu

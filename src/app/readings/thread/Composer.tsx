@@ -64,7 +64,9 @@ function QuestionBox({
   const navigation = useAppNavigation();
   const [text, setText] = useState(draft);
   const saving = useChange((db, typed: string) => saveDraft(db, target.id, typed));
-  const { isPending, isSent, error } = useAnswering(target.id);
+  const [isEdited, setIsEdited] = useState(false);
+  const { isPending, isSent, error: failure } = useAnswering(target.id);
+  const error = isEdited ? null : failure;
   const { start, dialog } = useRequest();
   const offered = useSuggestions(target.id, suggestions);
   const checked = questionSchema.safeParse(text);
@@ -82,10 +84,12 @@ function QuestionBox({
 
   function type(typed: string): void {
     setText(typed);
+    setIsEdited(true);
     saving.mutate(typed);
   }
 
   function send(words: string): void {
+    setIsEdited(false);
     Keyboard.dismiss();
     onAsk();
     start({ target, question: words });
@@ -117,6 +121,7 @@ function QuestionBox({
         <Stack row gap="tight">
           <TextBox
             multiline
+            numberOfLines={text && !isSent ? 3 : 1}
             label={t('reading.thread.question')}
             placeholder={t('reading.thread.question')}
             maxLength={LONGEST_DRAFT}
