@@ -27,7 +27,7 @@ test('acceptance 8: B and A reopen the pairing of A and B, for nothing', async (
   await analyse(page, '甲', '乙', '愛情');
   const score = await gauge(page).getAttribute('aria-label');
   await expectText(page, '僅供娛樂與參考');
-  await expect(page.getByRole('radiogroup')).toHaveCount(3);
+  await expect(button(page, /：看專業版$/)).toHaveCount(3);
   await expectAccessible(page);
 
   await page.reload();
@@ -107,6 +107,8 @@ test('an edit outdates a pairing, and neither that nor a delete costs a second s
   await radio(page, '女').click();
   await choose(page, '日', '20 日');
   await button(page, '排盤').click();
+  await expectText(page, '有 1 筆合盤會標示為');
+  await button(dialog(page), '確定修改').click();
   await expect(button(page, '命盤解讀')).toBeVisible();
 
   await openHistory(page);

@@ -5,6 +5,7 @@ import { translator, wordLists } from '@/i18n/instance';
 import { birthOf } from '@/types/profile';
 
 import { button, expect, openApp, test } from './app';
+import { htmlSentToPrint } from './print';
 import { exampleProfile, openChart, profileRecords } from './profiles';
 import { goOffline } from './readings';
 
@@ -22,20 +23,6 @@ const FULLEST = {
     trueSolarTime: true,
   },
 };
-
-/** The HTML of the frame whose print dialog the app opens. */
-async function htmlSentToPrint(page, label) {
-  await page.evaluate(() => {
-    window.printed = new Promise((resolve) => {
-      const catchPrint = ({ target }) => {
-        if (target.contentWindow) target.contentWindow.print = () => resolve(target.srcdoc);
-      };
-      document.addEventListener('load', catchPrint, true);
-    });
-  });
-  await button(page, label).click();
-  return page.evaluate(() => window.printed);
-}
 
 const squeezed = (words) => words.normalize('NFKC').replace(/\s/g, '');
 

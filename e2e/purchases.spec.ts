@@ -147,7 +147,7 @@ test('Delete all data warns of a pass, drops a reply on its way, and leaves the 
   page,
   standIn,
 }) => {
-  await openWithTwo(page, readingRecord);
+  await openWithTwo(page, (a) => readingRecord(a));
   await buyAdRemoval(page);
   await expectText(page, '已永久移除廣告');
   await openReading(page, '甲');

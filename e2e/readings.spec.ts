@@ -1,4 +1,4 @@
-import { button, choose, dialog, expect, expectAccessible, goBack, radio, text } from './app';
+import { button, choose, dialog, expect, expectAccessible, goBack, text } from './app';
 import {
   ask,
   buyPass,
@@ -19,7 +19,7 @@ import {
   threadRecords,
 } from './readings';
 
-const aspects = (page) => page.getByRole('radiogroup');
+const aspects = (page) => button(page, /：看(專業|白話)版$/);
 
 test('acceptance 6: the fifth reading is free, and the sixth opens the Paywall', async ({
   page,
@@ -35,8 +35,8 @@ test('acceptance 6: the fifth reading is free, and the sixth opens the Paywall',
   await expect(aspects(page)).toHaveCount(11);
   await expectText(page, '免費解讀已用 5/5，剩 0 次');
   await expectText(page, '依規則產生');
-  await radio(aspects(page).first(), '專業').click();
-  await expectText(page, /己巳/);
+  await aspects(page).first().click();
+  await expectText(page, /己巳.+丁丑/);
   await expectAccessible(page);
 
   await openReading(page, '乙');
@@ -71,7 +71,7 @@ test('acceptance 7: offline, Generate needs a connection and keeps the quota', a
 });
 
 test('acceptance 9: a pass unlocks follow-ups, answered in both wordings', async ({ page }) => {
-  await openWithTwo(page, readingRecord);
+  await openWithTwo(page, (a) => readingRecord(a));
   await openReading(page, '甲');
   await buyPass(page);
   const replied = page.waitForResponse('**/followups');

@@ -33,11 +33,14 @@ export const test = base.extend({
   },
 });
 
-/** Opens the app with two profiles. Their ids are new, since the backend remembers passes. */
+/** Opens the app with two profiles and consent. Their ids are new, since the backend remembers passes. */
 export async function openWithTwo(page, recordsOf = () => ({})) {
   const a = exampleProfile({ name: '甲' });
   const b = exampleProfile({ name: '乙', gender: 'F', birthSolar: '1992-08-15' });
-  await openApp(page, { records: { ...profileRecords(a, b), ...recordsOf(a, b) } });
+  await openApp(page, {
+    settings: { maySend: true },
+    records: { ...profileRecords(a, b), ...recordsOf(a, b) },
+  });
   return [a, b];
 }
 
