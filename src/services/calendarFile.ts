@@ -1,7 +1,7 @@
 import ical, {
-  type ICalAlarmData,
   ICalAlarmRelatesTo,
   ICalAlarmType,
+  type ICalEvent,
   ICalEventTransparency,
 } from 'ical-generator';
 
@@ -24,13 +24,12 @@ export const EXPORTED_YEARS = { once: 200, yearly: 10, monthly: 2 } as const;
 
 const DAYS_A_YEAR = 365.25;
 
-function alarmOf({ daysBefore, time }: Reminder): ICalAlarmData {
-  return {
-    type: ICalAlarmType.display,
-    triggerBefore: daysBefore * SECONDS_A_DAY - Date.parse(`1970-01-01T${time}:00Z`) / 1000,
-    // Otherwise the library counts a time on the day itself from the day's end.
-    relatesTo: ICalAlarmRelatesTo.start,
-  };
+function addAlarm(event: ICalEvent, { daysBefore, time }: Reminder): void {
+  const triggerBefore = daysBefore * SECONDS_A_DAY - Date.parse(`1970-01-01T${time}:00Z`) / 1000;
+  // Unless this method is called, the library counts a time on the day itself from the day's end.
+  event
+    .createAlarm({ type: ICalAlarmType.display, triggerBefore })
+    .relatesTo(ICalAlarmRelatesTo.start);
 }
 
 function midnightOf(dayNumber: number): Date {
@@ -59,7 +58,7 @@ export function calendarFile(
   for (const occurrence of coming) {
     const { id, reminder, createdAt, updatedAt } = occurrence.kept;
     const day = toDayNumber(occurrence.date);
-    file.createEvent({
+    const event = file.createEvent({
       id: `${id}-${occurrence.turn}@almanac-bazi`,
       // An event that is imported again replaces the old one only if this has grown.
       sequence: Math.max(0, Math.floor((Date.parse(updatedAt) - Date.parse(createdAt)) / 1000)),
@@ -71,8 +70,8 @@ export function calendarFile(
       summary: occurrenceTitle(t, occurrence).replace(/(?![\t\r\n])\p{Cc}/gu, ' '),
       description: occurrenceLines(t, occurrence).join('\n'),
       transparency: ICalEventTransparency.TRANSPARENT,
-      alarms: reminder ? [alarmOf(reminder)] : [],
     });
+    if (reminder) addAlarm(event, reminder);
   }
   return file.toString();
 }

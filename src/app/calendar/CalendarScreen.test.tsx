@@ -10,7 +10,7 @@ import { holidaysTable } from '@/state/tables';
 import { useToday } from '@/state/today';
 import { tokens } from '@/tokens';
 
-jest.mock('@/state/today', () => ({ useToday: jest.fn() }));
+jest.mock('@/state/today', () => ({ ...jest.requireActual('@/state/today'), useToday: jest.fn() }));
 
 let backend;
 beforeEach(() => {
