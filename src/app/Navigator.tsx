@@ -11,6 +11,8 @@ import { dateScreens } from './dates';
 import { dayScreens } from './day';
 import { goodDayScreens } from './goodDays';
 import { Guarded } from './Guarded';
+import { linking } from './linking';
+import { NotFoundScreen } from './Missing';
 import { profileScreens } from './profiles';
 import { readingScreens } from './readings';
 import type { Routes, StackScreens } from './routes';
@@ -22,6 +24,7 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const SCREENS: StackScreens = {
   Tabs,
+  NotFound: NotFoundScreen,
   ...dayScreens,
   ...dateScreens,
   ...goodDayScreens,
@@ -48,6 +51,7 @@ export function Navigator({ initialState }: NavigatorProps): ReactElement {
   return (
     <NavigationContainer
       theme={THEME}
+      linking={linking}
       initialState={initialState}
       documentTitle={{ formatter: () => t('common.appName') }}
     >

@@ -4,43 +4,62 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { z } from 'zod';
 
-import type { Activity, IsoDate } from '@/engine';
-import type { PairChoice } from '@/types/reading';
+import { dateSchema as date } from '@/types/date';
+import { activitySchema } from '@/types/goodDays';
+import { pairingSchema } from '@/types/reading';
 
-/** The two profiles and the type are given only for a pairing that is not stored yet. */
-export interface PassOffer extends Partial<PairChoice> {
-  targetId: string;
+const id = z.string().regex(/^[\w-]+$/);
+const ofProfile = z.object({ profileId: id });
+
+const passOffer = z.object({
+  targetId: id,
   /** What the user was refused, which goes ahead once the pass is bought. */
-  wanted?: 'text' | 'answer';
-}
+  wanted: z.enum(['text', 'answer']).optional(),
+  // These three are given only for a pairing that is not stored yet.
+  profileAId: id.optional(),
+  profileBId: id.optional(),
+  type: pairingSchema.shape.type.optional(),
+});
 
-/** The screens of the stack, and what each is opened with. */
-export type Routes = {
-  Tabs: undefined;
-  DayDetail: { date: IsoDate };
-  Chart: { profileId: string };
-  NewProfile: undefined;
-  EditProfile: { profileId: string };
-  Divination: undefined;
-  SolarTerms: undefined;
-  GoodDays: { activity?: Activity; from?: IsoDate } | undefined;
-  Party: undefined;
-  TaiSui: undefined;
-  Converter: undefined;
-  OwnDates: undefined;
-  NewOwnDate: { date?: IsoDate } | undefined;
-  EditOwnDate: { dateId: string };
-  Reminders: undefined;
-  Settings: undefined;
-  Privacy: undefined;
-  Credits: undefined;
-  Reading: { profileId: string };
-  PairingSetup: { profileId: string } | undefined;
-  PairingResult: { pairingId: string };
-  PairingHistory: undefined;
-  Paywall: PassOffer | undefined;
+export type PassOffer = z.infer<typeof passOffer>;
+
+/** Each screen of the stack: its address, and what it is opened with. Never a name or a birth. */
+export const ROUTES = {
+  Tabs: { screens: { calendar: '', profiles: 'profiles', tools: 'tools' } },
+  DayDetail: { path: 'day/:date', params: z.object({ date }) },
+  OwnDates: { path: 'dates' },
+  NewOwnDate: { path: 'dates/new', params: z.object({ date }).partial().optional() },
+  EditOwnDate: { path: 'dates/:dateId', params: z.object({ dateId: id }) },
+  Reminders: { path: 'reminders' },
+  NewProfile: { path: 'profiles/new' },
+  Chart: { path: 'chart/:profileId', params: ofProfile },
+  EditProfile: { path: 'chart/:profileId/edit', params: ofProfile },
+  Reading: { path: 'chart/:profileId/reading', params: ofProfile },
+  PairingHistory: { path: 'pairing' },
+  PairingSetup: { path: 'pairing/new', params: ofProfile.optional() },
+  PairingResult: { path: 'pairing/:pairingId', params: z.object({ pairingId: id }) },
+  Paywall: { path: 'store', params: passOffer.optional() },
+  GoodDays: {
+    path: 'good-days',
+    params: z.object({ activity: activitySchema, from: date }).partial().optional(),
+  },
+  Party: { path: 'good-days/people' },
+  TaiSui: { path: 'tools/tai-sui' },
+  Converter: { path: 'tools/converter' },
+  SolarTerms: { path: 'tools/solar-terms' },
+  FindBirths: { path: 'tools/find-births' },
+  Divination: { path: 'tools/divination' },
+  Settings: { path: 'settings' },
+  Privacy: { path: 'settings/privacy' },
+  Credits: { path: 'settings/credits' },
+  NotFound: { path: 'not-found' },
 };
+
+type ParamsOf<Route> = Route extends { params: z.ZodType<infer Params> } ? Params : undefined;
+
+export type Routes = { [Name in keyof typeof ROUTES]: ParamsOf<(typeof ROUTES)[Name]> };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { ACTIVITIES, FIRST_DATE, FIRST_YEAR, LAST_DATE, LAST_YEAR } from '@/engine';
+import { ACTIVITIES, FIRST_YEAR, LAST_YEAR } from '@/engine';
+
+import { dateSchema } from './date';
 
 export const MOST_IN_PARTY = 12;
 
@@ -25,7 +27,7 @@ export const partySchema = z.object({
 export const shortListedSchema = z.object({
   id: z.string(),
   activity: activitySchema,
-  date: z.iso.date().refine((date) => date >= FIRST_DATE && date <= LAST_DATE),
+  date: dateSchema,
   createdAt: z.iso.datetime(),
 });
 

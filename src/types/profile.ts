@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { type Birth, FIRST_DATE, LAST_DATE, PLACE_IDS, PLACES } from '@/engine';
+import { type Birth, PLACE_IDS, PLACES } from '@/engine';
 
 import { birthFields } from './chart';
+import { dateSchema } from './date';
 
 /** The groups that the app names in each language. */
 export const GROUPS = ['家人', '朋友', '客戶'] as const;
@@ -12,7 +13,7 @@ export const profileSchema = z.object({
   name: z.string().min(1),
   gender: birthFields.gender,
   inputCalendar: z.enum(['solar', 'lunar']),
-  birthSolar: z.iso.date().refine((date) => date >= FIRST_DATE && date <= LAST_DATE),
+  birthSolar: dateSchema,
   lunarYear: z.int(),
   lunarMonth: z.int().min(1).max(12),
   lunarDay: z.int().min(1).max(30),

@@ -13,6 +13,7 @@ const TOOLS = [
   { route: 'TaiSui', name: 'taiSui', icon: 'paw-outline' },
   { route: 'Converter', name: 'converter', icon: 'swap-horizontal-outline' },
   { route: 'SolarTerms', name: 'solarTerms', icon: 'sunny-outline' },
+  { route: 'FindBirths', name: 'findBirths', icon: 'search-outline' },
   { route: 'Divination', name: 'divination', icon: 'dice-outline' },
 ] as const;
 

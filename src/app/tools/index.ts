@@ -1,6 +1,7 @@
 import type { StackScreens } from '../routes';
 import { ConverterScreen } from './ConverterScreen';
 import { DivinationScreen } from './DivinationScreen';
+import { FindBirthsScreen } from './FindBirthsScreen';
 import { SolarTermsScreen } from './SolarTermsScreen';
 import { TaiSuiScreen } from './TaiSuiScreen';
 
@@ -10,5 +11,6 @@ export const toolScreens: StackScreens = {
   Divination: DivinationScreen,
   SolarTerms: SolarTermsScreen,
   TaiSui: TaiSuiScreen,
+  FindBirths: FindBirthsScreen,
   Converter: ConverterScreen,
 };

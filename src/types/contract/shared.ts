@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FIRST_DATE, LAST_DATE } from '@/engine';
+import { dateSchema } from '../date';
 
 import { birthSchema, chartSchema } from '../chart';
 import { languageSchema } from '../language';
@@ -28,5 +28,5 @@ export type Person = z.infer<typeof personSchema>;
 /** What every request for text begins with. `today` is the device's date. */
 export const askingSchema = z.object({
   language: languageSchema,
-  today: z.iso.date().refine((date) => date >= FIRST_DATE && date <= LAST_DATE),
+  today: dateSchema,
 });
