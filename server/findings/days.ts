@@ -40,7 +40,7 @@ export function gradedDay(
   const words = voice.words.answers.day;
   const { grade, bars, cautions, merits } = judgeDay(activity, date, attending(party));
   const slots = { date: solarDateText(t, date), activity: activityName(t, activity) };
-  const factors = (grade ? [...merits, ...cautions] : bars).flatMap(({ names }) => names);
+  const factors = (grade ? [...cautions, ...merits] : bars).flatMap(({ names }) => names);
   const names = voice.list(factors.map((name) => t(`almanac.factor.${name}`)));
   return [
     grade
@@ -50,7 +50,9 @@ export function gradedDay(
           verdict: words.grade[grade],
         })
       : say(words.barred, slots),
-    ...(factors.length > 0 ? [say(words.factors, { names })] : []),
+    ...factors
+      .slice(0, 1)
+      .map((name) => say(words.factors, { names, meaning: t(`almanac.meaning.factor.${name}`) })),
   ];
 }
 

@@ -30,13 +30,17 @@ export function themeOf(subject: Subject, { label, year, tenGod }: Period): stri
   return subject.voice.words.god[tenGod].theme[stageOf(subject, `${middle}-07-01`)];
 }
 
+export function citeGods({ t, words }: Voice, period: Period): Passage {
+  return say(words.flow.gods, {
+    god: t(`terms.tenGod.${period.tenGod}`),
+    branchGod: t(`terms.tenGod.${period.branchTenGod}`),
+  });
+}
+
 /** A period's ten gods, and whether its elements are wanted. */
 export function citeFlow({ voice, chart }: Subject, period: Period): Passage {
   const words = voice.words.flow;
-  const gods = say(words.gods, {
-    god: voice.t(`terms.tenGod.${period.tenGod}`),
-    branchGod: voice.t(`terms.tenGod.${period.branchTenGod}`),
-  });
+  const gods = citeGods(voice, period);
   const favour = flowFavour(chart, period);
   if (!favour) return gods;
   const parts = ['stem', 'branch'] as const;

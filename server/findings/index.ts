@@ -14,13 +14,13 @@ import { PLACEHOLDERS } from '@/types/placeholders';
 import { understand } from '../questions';
 import { aspectSentences } from './aspects';
 import { dayFinding, gradedDay } from './days';
-import { aboutEach, type Pair, pairOf } from './pair';
+import { type Pair, pairCaveats, pairOf } from './pair';
 import { challenges, pairingParts, scoreWorking, strengths, summary } from './pairSections';
 import { monthPeriod, yearPeriod } from './periods';
 import { dayLine, periodLines, personSheet } from './sheet';
 import { birthYear, caveats, type Subject, subjectOf } from './subject';
 import { meaningOf, termOnChart } from './terms';
-import { capitalised, type Finding, numbered, say, type Sentence, Voice } from './voice';
+import { tidied, type Finding, numbered, say, type Sentence, Voice } from './voice';
 
 export type { Finding } from './voice';
 
@@ -80,11 +80,11 @@ export function pairingFindings(
 /** What the birth data leaves in doubt, such as an unknown hour. */
 export function doubtsOf(request: AnyRequest): Passage[] {
   const whom = aboutWhom(request);
-  return 'chart' in whom ? caveats(whom) : aboutEach(whom, caveats);
+  return 'chart' in whom ? caveats(whom) : pairCaveats(whom);
 }
 
 const asLines = (passages: Passage[]): string[] =>
-  passages.map((one) => capitalised(one).pro).filter(Boolean);
+  passages.map((one) => tidied(one).pro).filter(Boolean);
 
 /** Each person's lines. In a pair, every line begins with whose it is. */
 function linesOfEach(whom: Subject | Pair, find: (subject: Subject) => Passage[]): string[] {

@@ -9,8 +9,8 @@ import {
 import type { PairingRequest, Passage } from '@/types/contract';
 import { PLACEHOLDERS } from '@/types/placeholders';
 
-import { isMinor, type Subject, subjectOf } from './subject';
-import { capitalised, say, type Voice } from './voice';
+import { caveats, isMinor, type Subject, subjectOf } from './subject';
+import { tidied, say, type Voice } from './voice';
 
 export interface Pair extends Record<Side, Subject> {
   readonly voice: Voice;
@@ -38,12 +38,24 @@ export function aboutEach(
   find: (subject: Subject, side: Side) => Passage[],
 ): Passage[] {
   const { voice } = pair;
-  return SIDES.flatMap((side) => {
-    const found = find(pair[side], side);
-    if (found.length === 0) return [];
-    return say(voice.words.pair.about, {
-      who: PLACEHOLDERS[side],
-      text: capitalised(voice.sentences(found)),
-    });
-  });
+  const [a, b] = SIDES.map((side) => tidied(voice.sentences(find(pair[side], side)))) as [
+    Passage,
+    Passage,
+  ];
+  const about = (who: string | Passage, text: Passage): Passage[] =>
+    text.pro ? [say(voice.words.pair.about, { who, text })] : [];
+  const each = [...about(PLACEHOLDERS.a, a), ...about(PLACEHOLDERS.b, b)];
+  if (a.plain !== b.plain) return each;
+  // What reads alike for both is said once.
+  return about(voice.list([PLACEHOLDERS.a, PLACEHOLDERS.b]), a).map((both) =>
+    a.pro === b.pro ? both : { ...both, pro: voice.sentences(each).pro },
+  );
+}
+
+/** What is in doubt about either birth. Each doubt says whose it is. */
+export function pairCaveats(pair: Pair): Passage[] {
+  const all = new Set(SIDES.flatMap((side) => caveats(pair[side]).map(({ plain }) => plain)));
+  return [...all].flatMap((doubt) =>
+    aboutEach(pair, (subject) => caveats(subject).filter(({ plain }) => plain === doubt)),
+  );
 }

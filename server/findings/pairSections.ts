@@ -4,10 +4,10 @@ import { PLACEHOLDERS } from '@/types/placeholders';
 
 import { turnNote } from './aspects/trend';
 import { citeFlow, themeOf, toneOf } from './flows';
-import { aboutEach, type Pair, wordedType } from './pair';
+import { type Pair, pairCaveats, wordedType } from './pair';
 import { factorFindings, moodsOf } from './pairFactors';
 import { comingYears, type Period, periodNames, yearPeriod, YEARS_TOLD } from './periods';
-import { caveats, citePillars } from './subject';
+import { citePillars } from './subject';
 import { say } from './voice';
 
 /** One year or month, as each of the two charts sees it. */
@@ -111,7 +111,7 @@ export function pairingParts(pair: Pair): Record<PairingPart, Passage[]> {
   const advice = counsel(pair);
   return {
     strengths: [
-      ...aboutEach(pair, caveats),
+      ...pairCaveats(pair),
       ...summary(pair),
       ...strengths(pair),
       say(words.cherish),
@@ -122,6 +122,11 @@ export function pairingParts(pair: Pair): Record<PairingPart, Passage[]> {
       ...(lost > 0 && gained > 0 ? [say(words.reconciled)] : []),
       ...advice.slice(0, -1).slice(0, 1),
     ],
-    advice: [...advice.slice(-1), ...together(pair, periods), turnNote(pair.a, years)],
+    advice: [
+      ...together(pair, periods),
+      ...periods.map((period) => toEach(pair, period)),
+      turnNote(pair.a, years),
+      ...advice.slice(-1),
+    ],
   };
 }

@@ -59,7 +59,7 @@ export function periodNames(voice: Voice, periods: readonly Period[]): Passage {
     const { label, year, month } = period;
     const ganzhi = voice.ganzhi(period);
     if (label === 'luck') return say(words.luck, { ganzhi, from: year, to: year + YEARS_A_PERIOD });
-    if (!month) return say(words.year, { ganzhi, year });
+    if (!month) return say(periods[index + 1] ? words.earlierYear : words.year, { ganzhi, year });
     const phrase = periods[index - 1]?.year === year ? words.laterMonth : words.month;
     return say(phrase, { ganzhi, year, month: monthName(voice.t, month) });
   });

@@ -21,7 +21,7 @@ import type { Passage } from '@/types/contract';
 
 import { overview } from './aspects/self';
 import { turnNote } from './aspects/trend';
-import { citeFlow } from './flows';
+import { citeFlow, citeGods, toneOf } from './flows';
 import {
   comingMonths,
   comingYears,
@@ -64,6 +64,7 @@ function natalLines(subject: Subject): Passage[] {
     ...caveats(subject),
     verdict,
     ...grounds,
+    ...(judgement.doubt ? [say(voice.words.answers.unsure)] : []),
     ...labelledPillars(chart).map((pillar) =>
       say(words.pillar, {
         name: t(`terms.pillar.${pillar.label}`),
@@ -88,9 +89,14 @@ function natalLines(subject: Subject): Passage[] {
 
 function periodLine(subject: Subject, period: Period, more: (string | Passage)[]): Passage {
   const { voice } = subject;
+  const tone = toneOf(subject, period);
   return say(voice.words.sheet.flow, {
     when: periodNames(voice, [period]),
-    facts: voice.clauses([citeFlow(subject, period), ...more]),
+    facts: voice.clauses([
+      period.label === 'annual' ? citeFlow(subject, period) : citeGods(voice, period),
+      tone === 'unsure' ? '' : say(voice.words.flow.tone[tone]),
+      ...more,
+    ]),
   });
 }
 

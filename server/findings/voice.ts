@@ -47,17 +47,19 @@ export function say(phrase: Phrase, slots: Record<string, Slot> = {}): Passage {
   );
 }
 
-/** Gives a capital to each English sentence that opens with a slot. */
-export function capitalised(passage: Passage): Passage {
+/** Mends the joins of slots: an English sentence gets its capital, and a number in Chinese its space. */
+export function tidied(passage: Passage): Passage {
   return inBoth((version) =>
-    passage[version].replace(/(?<=^|\. )[a-z]/g, (letter) => letter.toUpperCase()),
+    passage[version]
+      .replace(/(?<=^|\. )[a-z]/g, (letter) => letter.toUpperCase())
+      .replace(/(?<=\p{Script=Han})(?=\d)/gu, ' '),
   );
 }
 
 export function numbered(prefix: string, passages: readonly Passage[]): Finding[] {
   return passages.map((passage, index) => ({
     id: `${prefix}${index + 1}`,
-    ...capitalised(passage),
+    ...tidied(passage),
   }));
 }
 

@@ -1,5 +1,7 @@
 import {
   type Activity,
+  type AgeGroup,
+  ageGroupOn,
   dateParts,
   type Element,
   ELEMENTS,
@@ -45,6 +47,13 @@ export { countFrom } from './years';
 
 const MOST_TOPICS = 2;
 
+const CALLED_BY_FAMILY: Record<AgeGroup, Relative[]> = {
+  unborn: ['child'],
+  child: ['child'],
+  adult: [],
+  elder: ['mother', 'father'],
+};
+
 /** What a question asks, as far as its words show. It holds none of those words. */
 export interface Question {
   readonly kind: Kind;
@@ -79,20 +88,46 @@ function matching<Value>(rows: readonly (readonly [Value, RegExp])[], text: stri
   return rows.filter(([, pattern]) => pattern.test(text)).map(([value]) => value);
 }
 
-function stepped({ years, months, days }: Times, step: number, today: IsoDate): Times {
+function stepped({ years, months, days }: Times, step: number, from: number): Times {
   const [day, month] = [days.at(-1), months.at(-1)];
   if (day) return { ...NO_TIMES, days: [fromDayNumber(toDayNumber(day) + step)] };
   if (month) return { ...NO_TIMES, months: [monthAt(month.year, month.month + step)] };
-  return { ...NO_TIMES, years: [(years.at(-1) ?? dateParts(today).year) + step] };
+  return { ...NO_TIMES, years: [(years.at(-1) ?? from) + step] };
+}
+
+/** People set the scene and then ask, so the last clause that names a topic counts first. */
+function takeSubjects(
+  text: Scanner,
+  kind: Kind,
+  { isPair, owner }: Setting,
+): { topics: Topic[]; relative?: Relative } {
+  const rows = isPair ? [...PAIR_WORDS, ...TOPIC_WORDS] : TOPIC_WORDS;
+  const clauses = text.rest.split(/[,.;!?。]/).map((clause) => new Scanner(clause));
+  const asking = clauses
+    .map((clause) => ({ topics: clause.pick(rows), clause }))
+    .findLast(({ topics }) => topics.length > 0);
+  const topics = [...new Set([...(asking?.topics ?? []), ...text.pick(rows)])];
+  const [relative] = text.pick(RELATIVE_WORDS);
+  const isOwn =
+    asking?.clause.pick(RELATIVE_WORDS).length === 0 && /我|\bi\b/.test(asking.clause.rest);
+  if (kind === 'help' && topics[0] === 'challenges') return { topics: ['advice'] };
+  if (relative && owner.includes(relative))
+    return { topics: topics.length > 0 ? topics : ['fortune'] };
+  return { topics, relative: isOwn ? undefined : relative };
 }
 
 interface Setting {
   readonly today: IsoDate;
   readonly isPair: boolean;
+  /** What the family calls the chart's owner: a child's chart is asked about as "my son". */
+  readonly owner: readonly Relative[];
   readonly before?: Question;
+  /** The first year that the last answer named. */
+  readonly yearTold?: number;
 }
 
-function read(typed: string, { today, isPair, before }: Setting): Question {
+function read(typed: string, setting: Setting): Question {
+  const { today, isPair, before, yearTold } = setting;
   const text = new Scanner(folded(typed));
   text.take(IDIOMS);
   const whole = text.rest;
@@ -102,12 +137,11 @@ function read(typed: string, { today, isPair, before }: Setting): Question {
   if (named) text.rest = text.rest.replace(named.name, ' ');
   const [limit] = matching(LIMIT_WORDS, text.rest);
   const [step] = text.pick(STEP_WORDS);
-  const topics = text.pick(isPair ? [...PAIR_WORDS, ...TOPIC_WORDS] : TOPIC_WORDS);
-  const [relative] = text.pick(RELATIVE_WORDS);
+  const { topics, relative } = takeSubjects(text, kind, setting);
 
   text.rest = withDigits(text.rest);
   const times = step
-    ? possible(() => stepped(before?.times ?? NO_TIMES, step, today))
+    ? possible(() => stepped(before?.times ?? NO_TIMES, step, yearTold ?? dateParts(today).year))
     : takeTimes(text, today, carriesOn ? before?.times.years[0] : undefined);
   const own: Question = {
     kind,
@@ -143,7 +177,7 @@ function read(typed: string, { today, isPair, before }: Setting): Question {
     return { ...own, topics: [isWary ? 'challenges' : 'bond'] };
   }
   if (isTimed || (asksTime && (isBare || own.activity || vague.length > 0)))
-    return { ...own, topics: ['fortune'] };
+    return { ...own, topics: [own.times.ages ? 'luck' : 'fortune'] };
   // With nothing before it, "Why?" asks about the reading itself.
   const isOfReading = kind === 'simpler' || (isBare && (kind === 'why' || kind === 'help'));
   return { ...own, topics: isOfReading && vague.length === 0 ? ['overview'] : vague };
@@ -170,12 +204,18 @@ function hasSubject({ topics, relative, term, limit }: Question): boolean {
 
 /** Reads the thread from its start, since each question may lean on the one before. */
 export function understand({ today, target, messages, question }: FollowupRequest): Question {
-  const setting = { today, isPair: target.kind === 'pairing' };
+  const age =
+    target.kind === 'profile' ? ageGroupOn(target.person.birth.birthSolar, today) : 'adult';
+  const setting = { today, isPair: target.kind === 'pairing', owner: CALLED_BY_FAMILY[age] };
+  let yearTold: number | undefined;
   let before: Question | undefined;
   for (const message of messages) {
-    if (message.role !== 'user') continue;
-    const asked = read(message.text, { ...setting, before });
+    if (message.role === 'assistant') {
+      yearTold = Number(/(?<!\d)(19|20)\d\d(?!\d)/.exec(message.plain)?.[0]) || undefined;
+      continue;
+    }
+    const asked = read(message.text, { ...setting, before, yearTold });
     before = hasSubject(asked) && !concernOf(message.text) ? asked : undefined;
   }
-  return read(question, { ...setting, before });
+  return read(question, { ...setting, before, yearTold });
 }

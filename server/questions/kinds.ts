@@ -11,10 +11,10 @@ export const KIND_WORDS: readonly (readonly [Kind, RegExp])[] = [
   ['why', anyOf(
     /為(什麼|何|啥)|原因|[依根]據|理由|怎麼(會|說|看出|算|知道|[這那]麼|老|總|一直)|憑什麼|詳細|多說|展開/,
     /\bwhy\b|\bhow come|\bhow so|\breason|\bbased on|\bhow do you know|\bmakes you (say|think)|\btell me more|\bmore detail|\belaborate|\bexplain\b/)],
-  ['day', anyOf(/哪[1一幾些]?[天日]|幾號|[吉擇]日|[好挑選個]日子/, /\b(which|what|best|lucky) (days|dates?)\b|\b(which|what|best) day\b/)],
-  ['month', anyOf(/哪[1一幾些]?個?月|幾月|[每各逐]個?月|(?<!\d)月份/, /\b(which|what|best|worst|good|bad|lucky|luckiest|each|by) months?|\bmonthly/)],
+  ['day', anyOf(/哪[一幾些]?[天日]|幾號|[吉擇]日|[好挑選個]日子/, /\b(which|what|best|lucky) (days|dates?)\b|\b(which|what|best) day\b/)],
+  ['month', anyOf(/哪[一幾些]?個?月|幾月|[每各逐]個?月|(?<!\d)月份/, /\b(which|what|best|worst|good|bad|lucky|luckiest|each|by) months?|\bmonthly/)],
   ['when', anyOf(
-    /(什麼|啥)時[候間]|何時|幾時|哪[1一幾些]?年|幾歲|多大|多久|時機|年份/,
+    /(什麼|啥)時[候間]|何時|幾時|哪[一幾些]?年|幾歲|多大|多久|時機|年份/,
     /(^|[,.?!] ?|\b(and|so|but|know|me) )when\b(?! i\b)|\bwhen (will|is|should|do|can|am|would)|\b(which|what|best|worst) years?|\bwhat age|\bhow (long|soon|old)|\b(best|right) (time|timing)\b(?<!is (it|this|now) the \w+ time)/)],
   ['help', anyOf(
     /[怎咋]麼?辦|(怎麼樣?|怎樣|如何)(做|才|能|可以|[改提增化補招旺避保處面加讓跟和])|該(怎麼|如何)|辦法|方法|建議|改善|化解|提升|[開改]運|有幫助|做些?什麼(?=[才能可來])/,
@@ -64,7 +64,7 @@ export const ANGLE_WORDS: readonly (readonly [Angle, RegExp])[] = [
     /\bdivorc|\bbreak(ing)? ?up|\bsplit|\bcheat|\baffair|\bfired|\blaid off|\blayoff|\bredundan|\blos[ei]|\bfail|\bbankrupt|\bpoor\b|\balone\b|\bsingle\b|\bnever\b|\baccident|\bleave me|\bbetray|\bex\b|\b(loves?|likes?) me|\bbad\b|\btrouble/)],
   ['worst', anyOf(/注意|留意|小心|避開|(?<!好)不好|(?<!順)不順|[最較][差糟壞]/, /\bcareful|\bwatch|\bavoid|\bworst|\bbad\b|\bhard(est)?\b|\bdifficult|\btough|\bcautio/)],
   ['lifelong', anyOf(/輩子|[一此今]生|命[中裡]|[註注]定|天生|的命|這命|容易|有.{1,3}運嗎/, /\bever\b|\bforever|\bdestined|\bin my life|\bmeant to|\b(one|some) ?day\b|\bbe (rich|wealthy|successful)/)],
-  ['trade', anyOf(/行業|哪1?一?行|領域|(什麼|哪種|哪類|啥).{0,3}(工作|職業|科系|專業)|適合做(什麼|啥)|方向/, /\b(what|which) (\w+ of )?(job|career|work|field|industr|profession|occupation|major|subject)/)],
+  ['trade', anyOf(/行業|哪一?行|領域|(什麼|哪種|哪類|啥).{0,3}(工作|職業|科系|專業)|適合做(什麼|啥)|方向/, /\b(what|which) (\w+ of )?(job|career|work|field|industr|profession|occupation|major|subject)/)],
   ['venture', anyOf(/創業|當老闆|開[間家個]?(店|公司)|做生意|副業|接案|自由職業|公務員|體制|考公|公職/, /\b(own|a) (business|company|boss|shop)|\bfreelanc|\bentrepreneur|\bself-employ|\bstart-?up|\bside hustle/)],
   ['partner', anyOf(/(什麼|怎麼?|啥)樣的|哪種|類型|長相|未來的?(老[公婆]|另一半|對象)/, /\b(kind|sort|type) of|\bbe like|\bfuture (husband|wife|spouse|partner)|\bideal/)],
   ['ally', anyOf(/貴人|生肖|屬相|屬什麼/, /\bzodiac|\banimal|\bbenefactor|\bmentor|\bwho (can|will)/)],
@@ -72,8 +72,8 @@ export const ANGLE_WORDS: readonly (readonly [Angle, RegExp])[] = [
   ['custom', anyOf(/色|數字|號碼|方[位向]|[東南西北][方邊]|[穿戴]|飾品|水晶/, /\bcolou?r|\bnumber|\bdirection|\bwear|\bcrystal|stone|\bcharm/)],
   ['missing', anyOf(/缺/, /\bmissing|\black/)],
   ['flaw', anyOf(/[缺弱]點|短處|改/, /\bweakness|\bflaw|\bwork on/)],
-  ['talent', anyOf(/天[賦分]|才[能華]|擅長|潛[力能]/, /\btalent|\bgift|\bgood at/)],
-  ['next', anyOf(/下1?一?[個步輪段]|[換交]大?運|換/, /\bnext\b|\bchange/)],
+  ['talent', anyOf(/天[賦分]|才華|擅長|潛[力能]/, /\btalent|\bgift|\bgood at/)],
+  ['next', anyOf(/下一?[個步輪段]|[換交]大?運|換/, /\bnext\b|\bchange/)],
 ];
 
 /** "What is…", which asks for a term's meaning. */

@@ -51,7 +51,8 @@ const byLength = remembered((terms: readonly Term[]) =>
 /** The term of the chart that a folded text asks about, in any of the languages. */
 export function termIn(text: string): { term: Term; name: string; isAsked: boolean } | undefined {
   const found = byLength(GLOSSARY).find(({ name }) => {
-    if (!text.includes(name)) return false;
+    // 偏財運 is luck with money, and not the ten god.
+    if (!text.includes(name) || text.includes(`${name}运`)) return false;
     return name.length > 1 && !EVERYDAY.test(name) ? true : asksPlainly(name).test(text);
   });
   return found && { ...found, isAsked: ASKS_MEANING.test(text) };

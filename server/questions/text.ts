@@ -1,6 +1,6 @@
 import { Converter } from 'opencc-js/t2cn';
 
-const toSimplified = Converter({ from: 'tw', to: 'cn' });
+const toSimplified = Converter({ from: 't', to: 'cn' });
 
 /** Character by character, so that a word folds alike in a pattern and in a sentence. */
 const inOneScript = (text: string): string =>
@@ -34,9 +34,7 @@ function valueOf(numeral: string): number {
 /** Writes the 二〇二九, 一百一十八, 十二 and "three" of a folded text's dates and ages in digits. */
 export function withDigits(text: string): string {
   return text
-    .replace(/(?<=[哪这那每同上下前后隔])一(?=个?[年月天])|(?<=[哪这个])十(?=年)/g, (one) =>
-      one === '十' ? '拾' : '',
-    )
+    .replace(/(?<=[哪这那每同上下前后隔])一(?=个?[年月天])/g, '')
     .replace(
       /[〇○零一二三四五六七八九十廿百]+(?=个?月|[年日号岁]|多岁|几岁)|(?<![今明后这])两(?=个月|年)|(?<=月初?)[一二三四五六七八九十廿]+(?![起定直切般下样])/g,
       (numeral) => String(valueOf(numeral)),

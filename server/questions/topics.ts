@@ -18,7 +18,7 @@ export function isArea(topic: Topic): topic is Area {
 
 /** Words that hold a topic's word and mean something else. */
 export const IDIOMS = anyOf(
-  /老實說|學會|毛病|大家|人家|專家|媽呀|我的媽|(?<=[笑累氣煩忙嚇急窮餓愁])死/,
+  /老實說|家[裡人](?=[催逼])|學會|毛病|大家|人家|專家|媽呀|我的媽|(?<=[笑累氣煩忙嚇急窮餓愁])死/,
   /\b(i'?d|would|we'?d|i) love to|\bdying (to|for)|\bsick (of|and tired)|\bkilling me|\bto death|\bkill for|\bkidding|\bmove (on|forward)\b|\b(first|right|good|next|smart|wise|bad) move|\bhow (does|do) (it|this|that) work/,
 );
 
@@ -26,7 +26,7 @@ export const IDIOMS = anyOf(
 // prettier-ignore
 export const TOPIC_WORDS: readonly (readonly [Topic, RegExp])[] = [
   ['taiSui', anyOf(/太歲|本命年|光明燈/, /\btai[- ]?sui|\bgrand duke|\bben ?ming|\b(my|own) (zodiac|animal) year|\byear of the \w+ (good|bad)/)],
-  ['luck', anyOf(/大運|[起交換]運|拾年|這步運/, /\bluck (period|pillar|cycle|phase)s?|\b(ten|10)[- ]year (cycle|period|phase|luck)|\bdecades?\b|\b(phase|stage|period) of (my )?life/)],
+  ['luck', anyOf(/大運|[起交換]運|[哪這個]十年|這步運/, /\bluck (period|pillar|cycle|phase)s?|\b(ten|10)[- ]year (cycle|period|phase|luck)|\bdecades?\b|\b(phase|stage|period) of (my )?life/)],
   ['elements', anyOf(
     /五行|喜用|[用喜忌]神|喜忌|[喜忌缺補屬][金木水火土](?![錢星])|缺(什麼|啥)|顏色|(幸運|開運|[紅綠藍黑白黃紫])色|(幸運|吉利)(數字|物|號碼)|方[位向]|[東南西北][方邊]|穿(什麼|啥)|佩?戴|飾品|水晶|開運物/,
     /\belements?\b|\bcolou?rs?\b|\blucky (number|charm|stone|item)|\bdirections?\b|\bwear\b|\bcrystal|\bgemstone|\b(wood|earth|metal|water|fire(?! me))\b/)],
@@ -65,7 +65,7 @@ export const TOPIC_WORDS: readonly (readonly [Topic, RegExp])[] = [
     /家[庭人裡運]|父母|爸媽|雙親|長輩|親[戚子]|婆[婆媳家]|公[公婆]|岳[父母]|丈母娘|媳婦|女婿|爺爺|奶奶|外[公婆]|阿[公嬤]|孫[子女]/,
     /\bfamily|\bparents|\brelatives|\b(\w+-)?in-laws?|\bgrand(ma|pa|mother|father|parent|child|son|daughter|kid)|\bat home|\bhome life/)],
   ['personality', anyOf(
-    /個性|性[格情]|脾氣|特質|天[賦分]|才[能華]|[優缺弱]點|[長短]處|擅長|潛[力能]|[內外]向|我是.{0,4}(什麼|怎麼?)樣的人/,
+    /個性|性[格情]|脾氣|特質|天[賦分]|才華|[優缺弱]點|[長短]處|擅長|潛[力能]|[內外]向|我是.{0,4}(什麼|怎麼?)樣的人/,
     /\bpersonalit|\bcharacter\b|\btemper|\btalent|\bgifts?\b|\bgood at|\bmy (\w+ )?(strength|weakness|flaw)|\b(intro|extro)vert|\b(kind|sort|type) of person am|\bwho am i|\bam i like|\btraits?/)],
 ];
 

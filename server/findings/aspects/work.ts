@@ -24,8 +24,11 @@ export function career(subject: Subject): Card {
     }),
     grounds: [{ kind: 'structure' }],
   };
-  if (stage !== 'adult')
-    return { verdict, grounds: [tradesFinding(subject)], step: say(words.step[stage]) };
+  if (stage !== 'adult') {
+    const grounds =
+      stage === 'child' ? [tradesFinding(subject)] : starFindings(subject, ['command']);
+    return { verdict, grounds, step: say(words.step[stage]) };
+  }
   const officer = roleFinding(subject, 'officer', words.officer);
   const standing = [...starFindings(subject, ['command'], 1), officer];
   return {

@@ -6,6 +6,15 @@ import { withNames } from '../names';
 import type { Writer } from '../writer';
 import { answer } from './answers';
 
+/** The verdict runs on into its grounds. The last finding is the thing to do, and stands apart. */
+function paragraphs(voice: Voice, findings: Passage[]): Passage {
+  const [body, step] = [
+    voice.sentences(findings.slice(0, -1)),
+    voice.sentences(findings.slice(-1)),
+  ];
+  return { pro: `${body.pro}\n${step.pro}`, plain: `${body.plain}\n${step.plain}` };
+}
+
 /** Writes with no model, by setting the findings down as paragraphs. */
 export const rulesWriter: Writer = {
   async reading(request) {
@@ -14,7 +23,7 @@ export const rulesWriter: Writer = {
     const grounds = readingGrounds(request);
     const aspects = ASPECTS.map((key) => ({
       key,
-      ...voice.sentences(findings[key]),
+      ...paragraphs(voice, findings[key]),
       grounds: grounds[key],
     }));
     return { aspects, writer: 'rules' };
@@ -23,7 +32,8 @@ export const rulesWriter: Writer = {
   async pairing(request) {
     const voice = new Voice(request.language);
     const findings = pairingFindings(request);
-    const part = (key: PairingPart): Passage => withNames(voice.sentences(findings[key]), request);
+    const part = (key: PairingPart): Passage =>
+      withNames(paragraphs(voice, findings[key]), request);
     return {
       score: findings.score,
       strengths: part('strengths'),

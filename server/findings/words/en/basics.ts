@@ -16,8 +16,8 @@ export const basics: Translation<typeof original> = {
   },
   role: { peer: 'the Day Master’s own element', output: 'Output', wealth: 'Wealth', officer: 'Authority', resource: 'Resource' },
   caveat: {
-    unknownHour: ['The hour of birth is unknown, so only three pillars are read. Strength, structure and favourable elements are provisional.', 'The hour of birth is unknown, so this uses only the year, month and day. Adding the hour could change the picture.'],
-    termEdge: ['The birth could fall on either side of {{term}} ({{time}}). The likelier chart, {{side}}, is read here.', 'The birth was close to a change of season, so two charts are possible. This uses the likelier one; an exact time would settle it.'],
+    unknownHour: ['The hour of birth is unknown, so only three pillars are read, and strength, structure and favourable elements are provisional.', 'The hour of birth is unknown, so this uses only the year, month and day, and adding the hour could change the picture.'],
+    termEdge: ['The birth could fall on either side of {{term}} ({{time}}), and the likelier chart, {{side}}, is read here.', 'The birth was close to a change of season, so two charts are possible: this uses the likelier, and an exact time would settle it.'],
     twoHours: ['The hour given spans two double-hours, so the Hour pillar and what rests on it are provisional.', 'The time of birth could be read two ways, and adding the minutes would settle it.'],
     before: 'before the term',
     after: 'after the term',

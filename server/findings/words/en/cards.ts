@@ -39,7 +39,7 @@ export const cards: Translation<typeof original> = {
       present: ['{{cited}}, which allows a steady rise.', 'You can find your place in a team and take on more, step by step.'],
       faint: ['{{cited}}, so standing must come from results.', 'Titles will not come by themselves: you earn them with results that people can see.'],
     },
-    fields: ['The trades of {{element}} suit the chart: {{trades}}.', 'Fields in tune with you are {{trades}}.'],
+    fields: ['The trades of {{element}} suit the chart: {{trades}}.', 'Fields that suit you include {{trades}}.'],
     reconciled: ['So results come first, and rank after.', 'So for you the results tend to come first, and the position follows.'],
     step: {
       ample: 'Pick one task that need not be yours, and hand it over this month.',

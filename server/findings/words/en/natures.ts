@@ -19,7 +19,7 @@ export const natures: Translation<typeof original> = {
   element: {
     木: { gift: 'growth and initiative', habit: 'spending time among trees and learning new things', organs: 'the liver, sinews and eyes', excess: 'leave you wound up', care: 'stretch often, go to bed early and rest your eyes' },
     火: { gift: 'warmth and energy', habit: 'getting out in daylight and seeking company', organs: 'the heart and circulation', excess: 'make it hard to stop', care: 'keep warm and move regularly' },
-    土: { gift: 'steadiness and patience', habit: 'keeping a routine and a tidy home', organs: 'the spleen and stomach', excess: 'mean much thinking and little moving', care: 'eat at regular times and without hurry' },
+    土: { gift: 'steadiness and patience', habit: 'keeping a routine and a tidy home', organs: 'the spleen and stomach', excess: 'have you thinking more than moving', care: 'eat at regular times and without hurry' },
     金: { gift: 'order and resolve', habit: 'setting clear rules and clearing out clutter', organs: 'the lungs and skin', excess: 'make you hard on yourself', care: 'get fresh air and take care when the seasons change' },
     水: { gift: 'flexibility and calm', habit: 'taking quiet time to think and walking by water', organs: 'the kidneys and bladder', excess: 'make you bottle things up', care: 'drink enough water and rest when you are tired' },
   },

@@ -6,6 +6,7 @@ import type { times as original } from '../zh-Hant/times';
 export const times: Translation<typeof original> = {
   period: {
     year: ['{{year}} ({{ganzhi}})', '{{year}}'],
+    earlierYear: ['{{year}} ({{ganzhi}})', '{{year}}'],
     month: ['{{month}} {{year}} ({{ganzhi}})', '{{month}} {{year}}'],
     laterMonth: ['{{month}} ({{ganzhi}})', '{{month}}'],
     luck: ['the {{ganzhi}} luck period of {{from}} to {{to}}', 'the decade from {{from}} to {{to}}'],
@@ -17,12 +18,12 @@ export const times: Translation<typeof original> = {
     favourable: '{{elements}} favourable',
     neutral: '{{elements}} neutral',
     unfavourable: '{{elements}} unfavourable',
-    lead: ['{{when}} brings {{flow}}, {{tone}}{{event}}.', '{{when}} {{tone}}puts the focus on {{theme}}{{event}}.'],
+    lead: ['{{when}} brings {{flow}}, {{tone}}{{event}}.', 'In {{when}} {{tone}}the focus is on {{theme}}{{event}}.'],
     tone: {
-      good: ['a time to advance', 'looks promising, and '],
-      even: ['a time to move steadily', 'looks fairly steady, and '],
-      demanding: ['a time to consolidate', 'is best taken slowly, and '],
-      unsure: ['with no verdict either way', 'mainly '],
+      good: ['a time to advance', 'things look promising, and '],
+      even: ['a time to move steadily', 'life is fairly steady, and '],
+      demanding: ['a time to consolidate', 'it pays to go slowly, and '],
+      unsure: ['with no verdict either way', 'much of '],
     },
     event: {
       bond: ['; it forms the {{cited}}, which signals attachment', '; you may also give more thought to {{area}}'],
@@ -38,7 +39,7 @@ export const times: Translation<typeof original> = {
   trend: {
     taiSui: ['In {{year}}: {{names}}.', 'By folk custom, {{year}} is a year for your zodiac animal to take extra care.'],
     turns: ['Annual pillars turn at Start of Spring.', 'Each year here begins around 4 February.'],
-    notTurned: ['Annual pillars turn at Start of Spring, so {{ganzhi}} still rules until that day in {{year}}.', 'Here {{year}} does not begin until around 4 February.'],
+    notTurned: ['Annual pillars turn at Start of Spring, so {{ganzhi}} still rules until that day in {{year}}.', 'By this reckoning, {{year}} does not begin until around 4 February.'],
     monthTurns: ['Monthly pillars turn at the solar term, between the 4th and the 8th.', 'Each month here begins around the 6th.'],
     notBegun: ['The luck periods begin in {{year}}. Until then, only annual flows are read.', 'The ten-year phases of life begin in {{year}}, and until then each year is taken on its own.'],
     over: ['The listed luck periods have ended, so only annual flows are read.', 'This is beyond the ten-year phases in the chart, so each year is taken on its own.'],

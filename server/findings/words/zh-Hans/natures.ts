@@ -18,7 +18,7 @@ export const natures: Translation<typeof original> = {
   },
   element: {
     木: { gift: '成长与开创的动力', habit: '多接近绿地、持续学新东西', organs: '肝胆与筋目', excess: '容易绷得太紧', care: '多伸展、少熬夜，让眼睛休息' },
-    火: { gift: '热情与行动力', habit: '多晒太阳、主动与人往来', organs: '心与血脉', excess: '容易心急、停不下来', care: '注意保暖，规律活动身体' },
+    火: { gift: '热情与行动力', habit: '多晒太阳、主动与人往来', organs: '心与血脉', excess: '容易心急、停不下来', care: '保暖，规律活动身体' },
     土: { gift: '稳定与耐性', habit: '维持固定作息、把住处整理好', organs: '脾胃', excess: '容易想得多、动得少', care: '三餐定时，吃得慢一点' },
     金: { gift: '条理与决断', habit: '定好规则、定期断舍离', organs: '肺与皮肤', excess: '容易对自己太严格', care: '多到空气好的地方走动，换季时留意冷暖' },
     水: { gift: '弹性与冷静', habit: '留时间独处思考、到水边走走', organs: '肾与膀胱', excess: '容易把情绪闷在心里', care: '喝足够的水，累了就休息' },
@@ -37,7 +37,7 @@ export const natures: Translation<typeof original> = {
       theme: { adult: '兴趣、才艺与生活质量', child: '玩耍与培养兴趣', elder: '兴趣与生活的滋味' }, tip: '适合把一项兴趣认真做下去。',
     },
     傷官: {
-      trait: ['聪颖而敢言', '点子多、敢说敢做'], pitfall: ['锋芒太露', '话说得太直'], work: ['宜以创见与表达取胜', '需要创意与表达的工作'],
+      trait: ['聪颖而敢言', '点子多、敢说敢做'], pitfall: ['锋芒太露', '把话说得太直'], work: ['宜以创见与表达取胜', '需要创意与表达的工作'],
       theme: { adult: '表现自己与尝试新方向', child: '表达自己的想法', elder: '说说自己的想法' }, tip: '有想法就提，语气放软一些。',
     },
     偏財: {
@@ -61,7 +61,7 @@ export const natures: Translation<typeof original> = {
       theme: { adult: '钻研与沉淀', child: '满足好奇心', elder: '静下心来的嗜好' }, tip: '留点时间给自己，也别忘了和人联系。',
     },
     正印: {
-      trait: ['仁厚而好学', '温厚、体贴'], pitfall: ['依赖被动', '习惯等别人先开口'], work: ['宜文教与辅佐之职', '教学、照顾或提供专业意见的工作'],
+      trait: ['仁厚而好学', '温厚、体贴'], pitfall: ['依赖被动', '总是等别人先开口'], work: ['宜文教与辅佐之职', '教学、照顾或提供专业意见的工作'],
       theme: { adult: '学习与休养', child: '学习与家人的陪伴', elder: '休养与家人的陪伴' }, tip: '有疑问时，多请教信得过的人。',
     },
   },

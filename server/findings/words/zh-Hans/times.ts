@@ -6,6 +6,7 @@ import type { times as original } from '../zh-Hant/times';
 export const times: Translation<typeof original> = {
   period: {
     year: ['{{year}} {{ganzhi}}年', '{{year}} 年'],
+    earlierYear: ['{{year}} {{ganzhi}}', '{{year}}'],
     month: ['{{year}} 年 {{month}}（{{ganzhi}}月）', '{{year}} 年 {{month}}'],
     laterMonth: ['{{month}}（{{ganzhi}}月）', '{{month}}'],
     luck: ['{{from}} 至 {{to}} 年的{{ganzhi}}大运', '{{from}} 到 {{to}} 年这十年'],
@@ -26,9 +27,9 @@ export const times: Translation<typeof original> = {
     },
     event: {
       bond: ['；逢{{cited}}，主有牵绊', '，你也会多花心思在{{area}}上'],
-      team: ['；逢{{cited}}，主众力相聚', '，{{area}}方面容易找到帮手'],
-      clash: ['；逢{{cited}}，主有变动', '，{{area}}方面则可能有变动'],
-      strain: ['；逢{{cited}}，主有磨合', '，{{area}}方面则要多一点耐心'],
+      team: ['；逢{{cited}}，主众力相聚', '，在{{area}}上容易找到帮手'],
+      clash: ['；逢{{cited}}，主有变动', '，{{area}}也可能有变动'],
+      strain: ['；逢{{cited}}，主有磨合', '，对{{area}}要多一点耐心'],
     },
     palace: { year: '家族事务', month: '日常事务', day: '家庭生活', hour: '长远计划' },
     signs: '{{when}}见{{signs}}',

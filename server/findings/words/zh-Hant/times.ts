@@ -2,6 +2,7 @@
 export const times = {
   period: {
     year: ['{{year}} {{ganzhi}}年', '{{year}} 年'],
+    earlierYear: ['{{year}} {{ganzhi}}', '{{year}}'],
     month: ['{{year}} 年 {{month}}（{{ganzhi}}月）', '{{year}} 年 {{month}}'],
     laterMonth: ['{{month}}（{{ganzhi}}月）', '{{month}}'],
     luck: ['{{from}} 至 {{to}} 年的{{ganzhi}}大運', '{{from}} 到 {{to}} 年這十年'],
@@ -22,9 +23,9 @@ export const times = {
     },
     event: {
       bond: ['；逢{{cited}}，主有牽繫', '，你也會多花心思在{{area}}上'],
-      team: ['；逢{{cited}}，主眾力相聚', '，{{area}}方面容易找到幫手'],
-      clash: ['；逢{{cited}}，主有變動', '，{{area}}方面則可能有變動'],
-      strain: ['；逢{{cited}}，主有磨合', '，{{area}}方面則要多一點耐心'],
+      team: ['；逢{{cited}}，主眾力相聚', '，在{{area}}上容易找到幫手'],
+      clash: ['；逢{{cited}}，主有變動', '，{{area}}也可能有變動'],
+      strain: ['；逢{{cited}}，主有磨合', '，對{{area}}要多一點耐心'],
     },
     palace: { year: '家族事務', month: '日常事務', day: '家庭生活', hour: '長遠計畫' },
     signs: '{{when}}見{{signs}}',

@@ -34,7 +34,8 @@ export function asksWhen({ kind }: Question): boolean {
 
 /** The periods that a question is about: those it names, or else those it would have searched. */
 export function periodsAsked(subject: Subject, party: Subject[], question: Question): Period[] {
-  const { ages, years, months } = question.times;
+  const { ages, years, days } = question.times;
+  const months = [...question.times.months, ...days.slice(0, 1).map(dateParts)];
   const inMonths = (list: typeof months): Period[] =>
     list.map((month) => monthPeriod(subject, month));
   const inYears = (list: typeof years): Period[] => list.map((year) => yearPeriod(subject, year));

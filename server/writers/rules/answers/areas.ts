@@ -8,30 +8,33 @@ import { luckFinding } from '../../../findings/aspects/trend';
 import { tradesFinding } from '../../../findings/aspects/work';
 import { citeRole } from '../../../findings/roles';
 import { starFindings } from '../../../findings/stars';
-import { elementSlots, helperOf, type Subject } from '../../../findings/subject';
+import { elementSlots, helperOf, stageOf, type Subject } from '../../../findings/subject';
 import { say } from '../../../findings/voice';
 import { type Area, namesTime, type Question } from '../../../questions';
-import { type Answer, asksWhen, matterOf, MOST_TOLD, periodsAsked } from './answer';
+import { type Answer, asksWhen, matterOf, MOST_TOLD, periodsAsked, takesStance } from './answer';
 import { outlookAnswer, outlooks } from './outlook';
 import { betterYears, isOfAge, whenAnswer } from './when';
 
 /** The structures whose kind of work is one's own. */
 const SELF_DIRECTED: readonly (TenGod | null)[] = ['比肩', '劫財', '食神', '傷官', '偏財', '七殺'];
 
+/** Areas whose card tells what kind, and so adds to an answer that tells how much. */
+const TOLD_IN_KIND: readonly Area[] = ['career', 'marriage', 'study'];
+
 /** What the reading's card says first about an area. */
 function verdictOn(subject: Subject, area: Area): Passage[] {
-  if (area === 'children') return [childrenFinding(subject)];
   return ASPECTS.filter((aspect) => aspect === area).map(
     (aspect) => CARDS[aspect](subject).verdict,
   );
 }
 
 /** How an area stands in the birth chart, and then what that is read from. */
-function natureOf(subject: Subject, area: Area): Passage[] {
+function natureOf(subject: Subject, area: Area, { kind }: Question): Passage[] {
   const { voice, chart, birth, today } = subject;
   const words = voice.words.answers.nature;
   const matter = matterOf(area);
   if (area === 'fortune') return [luckFinding(subject, today), favourFinding(subject)];
+  if (area === 'children') return [say(words.count), childrenFinding(subject)];
   if (matter === 'move') return [starFindings(subject, ['travel'])[0] ?? say(words.settled)];
   const role = matter && matterRole(matter, birth.gender);
   if (!role) {
@@ -40,7 +43,9 @@ function natureOf(subject: Subject, area: Area): Passage[] {
   }
   const { level, element } = roleStanding(chart, role);
   return [
-    say(words[level], { topic: voice.words.areas[area].name }),
+    say(kind === 'why' && level === 'present' ? words.noCause : words[level], {
+      topic: voice.words.areas[area].name,
+    }),
     say(words.basis, { ...elementSlots(subject, element), cited: citeRole(subject, role) }),
   ];
 }
@@ -67,10 +72,16 @@ function angleOn(subject: Subject, area: Area, { angles }: Question): Passage[] 
   return asksAlly ? [allyFinding(subject), ...starFindings(subject, ['patron'])] : [];
 }
 
+/** A child or an old person is given the card's step, which suits their age. */
+export function stepForAge(subject: Subject, area: Area): Passage | undefined {
+  const aspect = ASPECTS.find((one) => one === area);
+  return aspect && stageOf(subject) !== 'adult' ? CARDS[aspect](subject).step : undefined;
+}
+
 function helpOn(subject: Subject, area: Area): Answer {
   const { words } = subject.voice;
   return {
-    lead: [say(words.areas[area].help)],
+    lead: [stepForAge(subject, area) ?? say(words.areas[area].help)],
     grounds: [
       ...verdictOn(subject, area),
       say(words.answers.help, elementSlots(subject, helperOf(subject))),
@@ -78,6 +89,14 @@ function helpOn(subject: Subject, area: Area): Answer {
     ],
     step: area === 'health' ? CARDS.health(subject).step : undefined,
   };
+}
+
+/** "Should I…?" is about the present, though it names no time. An illness is never given one. */
+function isOfTime(area: Area, question: Question): boolean {
+  const { angles, times, limit } = question;
+  if (area === 'health' && limit) return false;
+  if (asksWhen(question) || namesTime(times)) return true;
+  return !angles.includes('lifelong') && (area === 'fortune' || takesStance(question, area));
 }
 
 export function areaAnswer(subject: Subject, area: Area, question: Question): Answer {
@@ -90,39 +109,42 @@ export function areaAnswer(subject: Subject, area: Area, question: Question): An
     const tooYoung = say(words.answers.when.tooYoung, { topic: words.areas[area].name });
     return angle
       ? { lead: [angle], grounds: behindAngle }
-      : { lead: [tooYoung], grounds: area === 'children' ? [] : verdictOn(subject, area) };
+      : { lead: [tooYoung], grounds: verdictOn(subject, area) };
   }
   if (kind === 'help' && !namesTime(times)) return helpOn(subject, area);
 
-  const timed =
-    asksWhen(question) || periods.length > MOST_TOLD
-      ? whenAnswer(subject, area, periods, angles.includes('worst'))
-      : outlookAnswer(subject, area, periods, question);
-  const nature = natureOf(subject, area);
-  const isOfNow =
-    area === 'fortune' || (kind === 'whether' && area !== 'children' && area !== 'health');
-  const isTimed =
-    asksWhen(question) || namesTime(times) || (isOfNow && !angle && !angles.includes('lifelong'));
-  if (isTimed) {
-    const behind =
-      wantsReasons || kind === 'why'
-        ? nature
-        : namesTime(times) || asksWhen(question)
-          ? []
-          : nature.slice(0, 1);
-    return { ...timed, grounds: [...timed.grounds, ...behind] };
+  const nature = natureOf(subject, area, question);
+  if (isOfTime(area, question) && !angle) {
+    const timed =
+      asksWhen(question) || periods.length > MOST_TOLD
+        ? whenAnswer(subject, area, periods, angles.includes('worst'))
+        : outlookAnswer(subject, area, periods, question);
+    return wantsReasons || kind === 'why'
+      ? { ...timed, grounds: [...timed.grounds, ...nature] }
+      : timed;
   }
-  const [lead, ...grounds] = angle
-    ? [angle, ...behindAngle]
-    : [...nature, ...verdictOn(subject, area)];
+  const step = area === 'health' ? CARDS.health(subject).step : say(words.areas[area].help);
+  if (angle)
+    return {
+      lead: [angle],
+      grounds: [...behindAngle, ...(wantsReasons ? nature : betterYears(subject, area))],
+      step,
+    };
+  // Beside a fear or an illness, a hard year would be read as a sentence passed.
+  const coming =
+    area === 'health' || angles.includes('feared')
+      ? []
+      : [
+          ...(area === 'children' ? [] : outlooks(subject, area, periods)),
+          ...betterYears(subject, area),
+        ];
   return {
-    lead: [...(area === 'children' ? [say(words.answers.nature.count)] : []), lead!],
+    lead: nature.slice(0, 1),
     grounds: [
-      ...grounds,
-      ...(wantsReasons ? nature : []),
-      ...outlooks(subject, area, periods),
-      ...betterYears(subject, area, periods),
+      ...nature.slice(1),
+      ...(TOLD_IN_KIND.includes(area) ? verdictOn(subject, area) : []),
+      ...coming,
     ],
-    step: area === 'health' ? CARDS.health(subject).step : say(words.areas[area].help),
+    step,
   };
 }

@@ -57,7 +57,9 @@ export function elementsAnswer(subject: Subject, question: Question): Answer {
   const method = { pro: favourReason(voice.t, chart), plain: strengthFinding(subject).plain };
   if (angles.includes('custom')) return { lead: [custom], grounds: [favour, effect] };
   if (angles.includes('missing')) return { lead: [lack], grounds: [favour, effect], step: custom };
-  const [lead, next] = question.element ? [effect, favour] : [favour, effect];
+  const [lead, next] = question.element
+    ? [effect, judgement.doubt ? favour : { ...favour, pro: '' }]
+    : [favour, effect];
   return { lead: [lead], grounds: [method, next], step: custom };
 }
 
@@ -180,8 +182,14 @@ export function personalityAnswer(subject: Subject, { angles }: Question): Answe
   return { lead: [verdict], grounds: [...grounds.slice(0, 1), strengthFinding(subject)], step };
 }
 
-export function overviewAnswer(subject: Subject): Answer {
+export function overviewAnswer(subject: Subject, { kind }: Question): Answer {
   const { verdict, step } = CARDS.overview(subject);
+  if (kind === 'why') {
+    return {
+      lead: [say(subject.voice.words.answers.basis)],
+      grounds: [verdict, strengthFinding(subject), favourFinding(subject)],
+    };
+  }
   const [year = 0] = comingYears([subject], 1);
   return {
     lead: [verdict, strengthFinding(subject)],

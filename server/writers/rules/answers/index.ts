@@ -6,7 +6,7 @@ import { aboutWhom, doubtsOf, partyOf } from '../../../findings';
 import { aboutEach, type Pair } from '../../../findings/pair';
 import type { Subject } from '../../../findings/subject';
 import { meaningOf, termOnChart } from '../../../findings/terms';
-import { capitalised, say, type Voice } from '../../../findings/voice';
+import { tidied, say, type Voice } from '../../../findings/voice';
 import { isArea, type Limit, type Question, type Topic, understand } from '../../../questions';
 import type { Answer } from './answer';
 import { relativeAnswer } from './chart';
@@ -64,7 +64,8 @@ function termAnswer(whom: Subject | Pair, term: Term): Answer {
 function answersTo(whom: Subject | Pair, question: Question, today: string): Answer[] {
   const { term, relative, topics } = question;
   if (term) return [termAnswer(whom, term)];
-  const ofDay = relative ? undefined : dayAnswer(whom, question, today);
+  const ofDay =
+    relative || question.limit === 'medicine' ? undefined : dayAnswer(whom, question, today);
   if (ofDay) return [ofDay];
   if (!('chart' in whom))
     return topics.slice(0, 1).map((topic) => pairAnswer(whom, topic, question));
@@ -81,7 +82,7 @@ function answersTo(whom: Subject | Pair, question: Question, today: string): Ans
 function warnings(voice: Voice, { limit, kind, angles, term, topics }: Question): Passage[] {
   const words = voice.words.answers;
   if (limit) return [say(words.limit[limit])];
-  const isFeared = kind === 'whether' && angles.includes('feared') && !term && topics.some(isArea);
+  const isFeared = kind === 'whether' && angles.includes('feared') && !term && topics.every(isArea);
   return isFeared ? [say(words.stance.untold)] : [];
 }
 
@@ -96,10 +97,10 @@ export function answer(request: FollowupRequest): Reply {
 
   const answers = answersTo(whom, question, request.today);
   const lead = [...warnings(voice, question), ...answers.flatMap((one) => one.lead)];
-  const grounds = answers.flatMap((one, index) => (index === 0 ? one.grounds : []));
-  const step = answers.flatMap((one) => one.step ?? []).slice(0, 1);
+  const grounds = answers[0]?.grounds ?? [];
+  const step = answers.slice(0, 1).flatMap((one) => one.step ?? []);
   const written = (passages: Passage[]): Reply => ({
-    ...voice.sentences(passages.map(capitalised)),
+    ...voice.sentences(passages.map(tidied)),
     outcome: 'answered',
   });
   if (question.wantsSimpler)

@@ -1,22 +1,14 @@
-import { elementOf, favourOf } from '@/engine';
 import type { Passage } from '@/types/contract';
 
-import { citeFlow, eventOf, themeOf, toneOf } from '../../../findings/flows';
+import { eventOf, themeOf, toneOf } from '../../../findings/flows';
 import { type Period, periodNames } from '../../../findings/periods';
 import type { Subject } from '../../../findings/subject';
 import { say } from '../../../findings/voice';
 import type { Area, Question } from '../../../questions';
 import { type Answer, isPast, matterOf, takesStance } from './answer';
-import { betterYears, stirredIn, whenTheyTurn } from './when';
+import { because, betterYears, stirredIn, whenTheyTurn } from './when';
 
 type Outlook = 'good' | 'even' | 'demanding' | 'active' | 'quiet';
-
-const DECIDED_BY = {
-  good: 'favourable',
-  demanding: 'unfavourable',
-  even: undefined,
-  unsure: undefined,
-};
 
 /** By outlook: what to say to "should I?" when the area is quiet, and when it is stirred. */
 const STANCES = {
@@ -56,19 +48,6 @@ export function outlooks(subject: Subject, area: Area, periods: Period[]): Passa
   });
 }
 
-function because(subject: Subject, period: Period): Passage {
-  const { voice, judgement } = subject;
-  const tone = toneOf(subject, period);
-  const elements = [period.stem, period.branch]
-    .map(elementOf)
-    .filter((element) => !DECIDED_BY[tone] || favourOf(judgement, element) === DECIDED_BY[tone]);
-  return say(voice.words.answers.because[tone], {
-    when: periodNames(voice, [period]),
-    flow: citeFlow(subject, period),
-    elements: voice.elements(elements),
-  });
-}
-
 /** How an area stands in one period or a few. */
 export function outlookAnswer(
   subject: Subject,
@@ -83,11 +62,8 @@ export function outlookAnswer(
   const isAhead = !isPast(subject, last);
   const isOne = periods.length === 1;
   const stance = STANCES[outlook][isStirred(subject, area, last) ? 1 : 0];
-  const stirred = stirredIn(
-    subject,
-    area,
-    periods.filter((period) => isStirred(subject, area, period)),
-  );
+  const [stirred] = stirredIn(subject, area, [last]);
+  const looksFurther = stance !== 'yes' && !question.angles.includes('feared');
   const theme = say(matterOf(area) ? words.elsewhere : words.theme, {
     topic: voice.words.areas[area].name,
     theme: themeOf(subject, last),
@@ -101,13 +77,10 @@ export function outlookAnswer(
     ],
     grounds: [
       ...periods.map((period) => because(subject, period)),
-      ...(isOne && stirred.length === 0 ? [theme] : stirred),
+      ...(isOne ? [stirred ?? theme] : []),
       ...(judgement.doubt ? [say(words.unsure)] : []),
-      ...(last.month
-        ? [whenTheyTurn(voice, periods)]
-        : stance === 'yes'
-          ? []
-          : betterYears(subject, area, periods)),
+      ...(last.month ? [whenTheyTurn(voice, periods)] : []),
+      ...(looksFurther && !last.month ? betterYears(subject, area, periods) : []),
     ],
     step: isAhead ? step : undefined,
   };

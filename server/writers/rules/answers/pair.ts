@@ -2,7 +2,6 @@ import { scoreBand, SIDES, USUAL_SCORES } from '@/engine';
 import type { Passage } from '@/types/contract';
 
 import { CARDS } from '../../../findings/aspects';
-import { toneOf } from '../../../findings/flows';
 import { aboutEach, type Pair, wordedType } from '../../../findings/pair';
 import {
   challenges,
@@ -14,10 +13,11 @@ import {
   toEach,
   together,
 } from '../../../findings/pairSections';
-import { periodNames, rangeName } from '../../../findings/periods';
+import { type Period, periodNames, rangeName } from '../../../findings/periods';
+import type { Subject } from '../../../findings/subject';
 import { say } from '../../../findings/voice';
 import { type Area, isArea, namesTime, type Question, type Topic } from '../../../questions';
-import { type Answer, asksWhen, matterOf, MOST_TOLD, periodsAsked, takesStance } from './answer';
+import { type Answer, asksWhen, MOST_TOLD, periodsAsked, takesStance } from './answer';
 import { personAnswer } from './person';
 import { isOfAge, stirredIn, whenAnswer, whenTheyTurn, withTone } from './when';
 
@@ -39,6 +39,12 @@ const topicName = (pair: Pair, area: Area): string =>
     ? pair.voice.words.pair.type[wordedType(pair)].name
     : pair.voice.words.areas[area].name;
 
+function stepOf(pair: Pair, area: Area): Passage | undefined {
+  const { words } = pair.voice;
+  if (area === 'fortune' || area === 'romance') return counsel(pair)[0];
+  return say(area === 'career' ? words.pair.type.business.advice : words.areas[area].help);
+}
+
 const stirredForEach = (pair: Pair, area: Area, periods: SharedPeriod[]): Passage[] =>
   aboutEach(pair, (subject, side) =>
     stirredIn(
@@ -48,15 +54,16 @@ const stirredForEach = (pair: Pair, area: Area, periods: SharedPeriod[]): Passag
     ),
   );
 
-/** The periods that tax neither, and that stir or favour as many of the two as any does. */
+/** The periods with most for the two and least against: being stirred or favoured, or being taxed. */
 function bestForBoth(pair: Pair, area: Area, periods: SharedPeriod[]): SharedPeriod[] {
   const counts = periods.map((period) => {
-    if (SIDES.some((side) => toneOf(pair[side], period[side]) === 'demanding')) return 0;
-    return SIDES.filter((side) =>
-      matterOf(area)
-        ? stirredIn(pair[side], area, [period[side]]).length > 0
-        : withTone(pair[side], [period[side]], 'good').length > 0,
-    ).length;
+    const count = (find: (subject: Subject, own: Period[]) => unknown[]): number =>
+      SIDES.flatMap((side) => find(pair[side], [period[side]])).length;
+    return (
+      count((subject, own) => stirredIn(subject, area, own)) +
+      count((subject, own) => withTone(subject, own, 'good')) -
+      count((subject, own) => withTone(subject, own, 'demanding'))
+    );
   });
   return periods.filter((_, index) => counts[index] === Math.max(1, ...counts)).slice(0, MOST_TOLD);
 }
@@ -85,16 +92,15 @@ function whenForBoth(pair: Pair, area: Area, periods: SharedPeriod[], isWary: bo
         isWary,
       ).lead,
     ]);
-    return { lead: [say(words.none, slots)], grounds: each, step: counsel(pair)[0] };
+    return { lead: [say(words.none, slots)], grounds: each, step: stepOf(pair, area) };
   }
+  const stirred = isWary ? [] : stirredForEach(pair, area, found);
   const grounds =
-    matterOf(area) && !isWary
-      ? stirredForEach(pair, area, found)
-      : found.slice(0, 1).map((period) => toEach(pair, period));
+    stirred.length > 0 ? stirred : found.slice(0, 1).map((period) => toEach(pair, period));
   return {
     lead: [say(isWary ? voice.words.answers.when.demanding : words.both, slots)],
     grounds: [...grounds, whenTheyTurn(voice, all)],
-    step: counsel(pair)[0],
+    step: stepOf(pair, area),
   };
 }
 
@@ -104,7 +110,7 @@ function areaForBoth(pair: Pair, area: Area, question: Question): Answer {
     SIDES.every((side) => isOfAge(pair[side], area, [period[side]])),
   );
   const [first, second] = periods;
-  const [step] = counsel(pair);
+  const step = stepOf(pair, area);
   const topic = topicName(pair, area);
   if (!first) return { lead: [say(answers.when.tooYoung, { topic })], grounds: mainFactors(pair) };
   if (asksWhen(question) || periods.length > MOST_TOLD)
@@ -124,15 +130,22 @@ function areaForBoth(pair: Pair, area: Area, question: Question): Answer {
       step,
     };
   }
-  const bond = say(answers.pair.bond[scoreBand(pair.comparison.score)]);
-  if (area === 'fortune') return { lead: [bond], grounds: mainFactors(pair), step };
+  const { score } = pair.comparison;
+  const slots = { topic, score, footing: answers.pair.footing[scoreBand(score)] };
+  if (area === 'fortune' || question.angles.includes('feared')) {
+    return {
+      lead: [say(answers.pair.bond, slots)],
+      grounds: mainFactors(pair),
+      step: stepOf(pair, 'fortune'),
+    };
+  }
   const own =
     area === 'career' || area === 'wealth'
       ? aboutEach(pair, (subject) => [CARDS[area](subject).verdict])
       : mainFactors(pair);
   const when = areaForBoth(pair, area, { ...question, kind: 'when', angles: [] });
   return {
-    lead: [say(answers.about, { topic, text: bond })],
+    lead: [say(answers.pair.shared, slots)],
     grounds: [...own, ...when.lead],
     step,
   };

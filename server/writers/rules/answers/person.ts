@@ -1,7 +1,7 @@
 import type { Subject } from '../../../findings/subject';
 import { isArea, type Question, type Topic } from '../../../questions';
 import type { Answer } from './answer';
-import { areaAnswer } from './areas';
+import { areaAnswer, stepForAge } from './areas';
 import {
   elementsAnswer,
   luckAnswer,
@@ -11,12 +11,16 @@ import {
 } from './chart';
 
 export function personAnswer(subject: Subject, topic: Topic, question: Question): Answer {
-  const { times, angles } = question;
-  const isOfLife =
-    times.ages !== undefined || (angles.includes('lifelong') && angles.includes('best'));
+  const { angles } = question;
+  const isOfLife = angles.includes('lifelong') && angles.includes('best');
   if (topic === 'luck' || (topic === 'fortune' && isOfLife)) return luckAnswer(subject, question);
-  if (isArea(topic)) return areaAnswer(subject, topic, question);
+  if (isArea(topic)) {
+    const answer = areaAnswer(subject, topic, question);
+    return { ...answer, step: stepForAge(subject, topic) ?? answer.step };
+  }
   if (topic === 'taiSui') return taiSuiAnswer(subject, question);
   if (topic === 'elements') return elementsAnswer(subject, question);
-  return topic === 'personality' ? personalityAnswer(subject, question) : overviewAnswer(subject);
+  return topic === 'personality'
+    ? personalityAnswer(subject, question)
+    : overviewAnswer(subject, question);
 }

@@ -1,7 +1,7 @@
-import { effectNature, matterTiming, palaceEffect, signsOf } from '@/engine';
+import { effectNature, elementOf, favourOf, matterTiming, palaceEffect, signsOf } from '@/engine';
 import type { Passage } from '@/types/contract';
 
-import { citeSigns, toneOf } from '../../../findings/flows';
+import { citeFlow, citeSigns, toneOf } from '../../../findings/flows';
 import {
   comingYears,
   type Period,
@@ -10,12 +10,22 @@ import {
   yearPeriod,
   YEARS_SEARCHED,
 } from '../../../findings/periods';
-import { stageOf, type Subject } from '../../../findings/subject';
+import { birthYear, isMinor, stageOf, type Subject } from '../../../findings/subject';
 import { say, type Voice } from '../../../findings/voice';
 import type { Area } from '../../../questions';
 import { type Answer, matterOf } from './answer';
 
 const MOST_NAMED = 4;
+
+/** A minor is given no date for these, however far ahead. */
+const FOR_ADULTS: readonly Area[] = ['romance', 'marriage', 'children'];
+
+const DECIDED_BY = {
+  good: 'favourable',
+  demanding: 'unfavourable',
+  even: undefined,
+  unsure: undefined,
+};
 
 /** The periods of one tone. On a doubtful chart, those that combine or clash with it instead. */
 export function withTone(
@@ -31,7 +41,9 @@ export function withTone(
 }
 
 /** Whether the person is old enough for an area in any of these periods. */
-export function isOfAge({ chart, birth }: Subject, area: Area, periods: Period[]): boolean {
+export function isOfAge(subject: Subject, area: Area, periods: Period[]): boolean {
+  if (isMinor(subject) && FOR_ADULTS.includes(area)) return false;
+  const { chart, birth } = subject;
   const matter = matterOf(area);
   return !matter || matterTiming(chart, birth, matter, periods).examined.length > 0;
 }
@@ -57,15 +69,34 @@ export function stirredIn(subject: Subject, area: Area, periods: Period[]): Pass
   );
   if (!matter || stirred.length === 0) return [];
   const { name, stir } = voice.words.areas[area];
-  const slots = { cited: citeSigns(subject, matter, stirred), when: periodNames(voice, stirred) };
-  return [say(voice.words.answers.stirred, { ...slots, topic: name, stir })];
+  const isUphill = stirred.every((period) => toneOf(subject, period) === 'demanding');
+  const cited = citeSigns(subject, matter, stirred);
+  return [
+    say(voice.words.answers[isUphill ? 'strained' : 'stirred'], { cited, topic: name, stir }),
+  ];
+}
+
+/** Which elements a period brings, and whether they help. */
+export function because(subject: Subject, period: Period): Passage {
+  const { voice, judgement } = subject;
+  const tone = toneOf(subject, period);
+  const elements = [period.stem, period.branch]
+    .map(elementOf)
+    .filter((element) => !DECIDED_BY[tone] || favourOf(judgement, element) === DECIDED_BY[tone]);
+  return say(voice.words.answers.because[tone], {
+    when: periodNames(voice, [period]),
+    flow: citeFlow(subject, period),
+    elements: voice.elements(elements),
+  });
 }
 
 /** The best of the coming years, unless it is one of those just spoken of. */
 export function betterYears(subject: Subject, area: Area, told: Period[] = []): Passage[] {
   const { voice } = subject;
   const years = comingYears([subject], YEARS_SEARCHED).map((year) => yearPeriod(subject, year));
-  const best = openings(subject, area, years);
+  const best = openings(subject, area, years).filter(
+    (year) => toneOf(subject, year) !== 'demanding',
+  );
   const isTold = best.some(({ year }) => told.some((period) => period.year === year));
   if (best.length === 0 || isTold || stageOf(subject) !== 'adult') return [];
   const topic = voice.words.areas[area].name;
@@ -91,12 +122,22 @@ export function whenAnswer(
   const turn = whenTheyTurn(voice, periods);
 
   const best = isWary ? [] : openings(subject, area, periods);
-  if (best.length > 0) {
-    const isUphill = best.every((period) => toneOf(subject, period) === 'demanding');
+  const [soonest] = best;
+  if (soonest) {
+    const { year, month } = soonest;
+    const sooner = periods.find(
+      (period) => period.year < year - 1 && stirredIn(subject, area, [period]).length > 0,
+    );
     return {
-      lead: [say(words.stirred, { topic, range, when: named(best) })],
-      grounds: [...stirredIn(subject, area, best), ...(isUphill ? [say(words.uphill)] : []), turn],
-      step: say(isUphill ? wait : go),
+      lead: [say(words.stirred, { topic, when: named(best) })],
+      grounds: [
+        ...stirredIn(subject, area, best),
+        ...(toneOf(subject, soonest) === 'good' ? [because(subject, soonest)] : []),
+        ...(month ? [] : [say(words.age, { year, age: year - birthYear(subject) })]),
+        ...(sooner ? [say(words.sooner, { when: named([sooner]) })] : []),
+        month ? turn : say(words.compared, { range }),
+      ],
+      step: say(toneOf(subject, soonest) === 'demanding' ? wait : go),
     };
   }
 
