@@ -81,7 +81,7 @@ function birthEnding(last: number, whole: Minutes, jie: number): FoundBirth['bir
 }
 
 /**
- * Every birth of 1900–2100 with these pillars, the earliest first: none to three, as a rule. A 子
+ * Every birth of 1900–2100 with these pillars, the earliest first: none to three. A 子
  * hour with the next day's stem is read as 夜子時. Throws an `EngineError` for pillars that cannot
  * occur together.
  */

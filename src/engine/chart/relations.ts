@@ -31,7 +31,7 @@ export interface Relation<Label = PillarName> {
   readonly kind: RelationKind;
   /** In the table's order, as the set is spoken of: 申子辰. */
   readonly members: readonly { readonly label: Label; readonly character: Stem | Branch }[];
-  /** The nominal result of a combination. It changes no score. */
+  /** The result of a combination. Only a full set of natal branches changes the score. */
   readonly element: Element | null;
 }
 

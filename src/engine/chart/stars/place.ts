@@ -53,7 +53,8 @@ function indexOf(basis: StarBasis, key: string, direction: LuckDirection): Index
     for (const matched of cell.targets) {
       const star = starOf(cell.spirit, { ...cell, matched }, skipsOwnPillar && pillar);
       for (const place of placesWith(matched)) {
-        index[place] = [...index[place]!.filter(({ spirit }) => spirit !== replaced), star];
+        if (replaced) index[place] = index[place]!.filter(({ spirit }) => spirit !== replaced);
+        index[place]!.push(star);
       }
     }
   }
@@ -71,60 +72,62 @@ const lookupsFor = remembered((direction: LuckDirection) =>
   }),
 );
 
-const WONDERS = THREE_WONDERS.map((stems) => ({
-  run: [...stems],
-  star: starOf('三奇貴人', { basis: 'stems', stems }),
-}));
+/** The indexes that a chart's pillars select, in the order of the bases. */
+function indexesOf(places: Four<number>, direction: LuckDirection): Index[] {
+  return lookupsFor(direction)
+    .filter(({ from }) => places[from] !== null)
+    .map(({ from, indexAt }) => indexAt(places[from]!));
+}
 
 function threeWonders(places: Four<number>): Star | undefined {
-  const stems = places.map((place) => place !== null && ganzhiAt(place).stem);
-  const startsAt = (run: string[], first: number): boolean =>
-    run.every((stem, n) => stem === stems[first + n]);
-  return WONDERS.find(({ run }) => startsAt(run, 0) || startsAt(run, 1))?.star;
+  const row = places.map((place) => (place === null ? '' : SIXTY[place]!.stem)).join('');
+  const stems = THREE_WONDERS.find((run) => row.includes(run));
+  return stems ? starOf('三奇貴人', { basis: 'stems', stems }) : undefined;
 }
 
 /** Keeps the register's order, and the first reason found for a star. */
 function add(stars: Star[], star: Star): void {
-  if (stars.some(({ order }) => order === star.order)) return;
-  let at = stars.length;
-  for (; at > 0 && stars[at - 1]!.order > star.order; at -= 1) stars[at] = stars[at - 1]!;
-  stars[at] = star;
+  let at = 0;
+  while (at < stars.length && stars[at]!.order < star.order) at += 1;
+  if (at === stars.length) stars.push(star);
+  else if (stars[at]!.order > star.order) stars.splice(at, 0, star);
 }
 
-/** The stars that the chart at `places` gives to the pillar `place`, standing at `position`. */
-function evaluate(
-  places: Four<number>,
-  direction: LuckDirection,
-  position: Position,
-  place: number | null,
-): Star[] {
-  const stars: Star[] = [];
-  if (place === null) return stars;
-  for (const { from, indexAt } of lookupsFor(direction)) {
-    const source = places[from] ?? null;
-    if (source === null) continue;
-    for (const star of indexAt(source)[place]!) {
-      if (star.landsOn.includes(position)) add(stars, star);
+/** Gives the stars that the chart at `places` puts on the pillar `place`, standing at `position`. */
+type Evaluator = (position: Position, place: number | null) => Star[];
+
+function evaluatorOf(places: Four<number>, direction: LuckDirection): Evaluator {
+  const indexes = indexesOf(places, direction);
+  return (position, place) => {
+    const stars: Star[] = [];
+    if (place === null) return stars;
+    // Counted loops, since an iterator costs a phone's interpreter more than the work does.
+    for (let basis = 0; basis < indexes.length; basis += 1) {
+      const found = indexes[basis]![place]!;
+      for (let n = 0; n < found.length; n += 1) {
+        if (found[n]!.landsOn.includes(position)) add(stars, found[n]!);
+      }
     }
-  }
-  const wonders = position === 'day' && threeWonders(places);
-  if (wonders) add(stars, wonders);
-  return stars;
+    const wonders = position === 'day' && threeWonders(places);
+    if (wonders) add(stars, wonders);
+    return stars;
+  };
 }
 
 const spiritOf = ({ spirit }: Star): Spirit => spirit;
 
 export function starsOn(places: Four<number>, direction: LuckDirection): StarsOfChart {
-  const on = (n: 0 | 1 | 2 | 3): Spirit[] =>
-    evaluate(places, direction, PILLAR_NAMES[n], places[n]).map(spiritOf);
+  const evaluate = evaluatorOf(places, direction);
+  const on = (n: 0 | 1 | 2 | 3): Spirit[] => evaluate(PILLAR_NAMES[n], places[n]).map(spiritOf);
   return [on(0), on(1), on(2), on(3)];
 }
 
 function starsAt({ pillars, luck }: ChartCandidate, pillar: PillarName | Ganzhi): Star[] {
   const places = placesOf(pillars);
+  const evaluate = evaluatorOf(places, luck.direction);
   return typeof pillar === 'string'
-    ? evaluate(places, luck.direction, pillar, places[PILLAR_NAMES.indexOf(pillar)] ?? null)
-    : evaluate(places, luck.direction, 'outside', placeOf(pillar));
+    ? evaluate(pillar, places[PILLAR_NAMES.indexOf(pillar)] ?? null)
+    : evaluate('outside', placeOf(pillar));
 }
 
 /** Which of a chart's stars a pillar from outside would carry: a partner's, or a flow's. */
