@@ -75,8 +75,10 @@ function whereOf(t: Translate, topic: Topic): string | undefined {
 
 /** What a term on a chart means, and why it stands there. */
 export function explain(t: Translate, chart: ChartCandidate, topic: Topic): Explanation {
-  const kind = t(`terms.kind.${topic.kind}`);
+  const body = bodyOf(t, chart, topic);
+  const name = t(`terms.kind.${topic.kind}`);
+  const kind = name === body.title ? t('terms.kind.heading') : name;
   const where = whereOf(t, topic);
   const context = where ? t('explain.reasons.phrase.context', { kind, where }) : kind;
-  return { ...bodyOf(t, chart, topic), context };
+  return { ...body, context };
 }

@@ -23,7 +23,7 @@ export function explainRuler(
       t('explain.headings.ruler.reason', {
         month: marked(t, month),
         turns: listed(t, turns),
-        day: daysSinceTerm + 1,
+        days: daysSinceTerm,
         stem: marked(t, ruler),
       }),
       otherRuler

@@ -26,8 +26,8 @@ function conclusion(t: Translate, judgement: Judgement): string {
   return t(`explain.judgement.view.${judgement.doubt ? 'leaning' : 'firm'}`, { view });
 }
 
-/** Why these elements help, and those do not. */
-export function favourReason(t: Translate, chart: ChartCandidate): string {
+/** The method's grounds, and then `verdict`, or else what follows from them. */
+function reasoning(t: Translate, chart: ChartCandidate, verdict?: string | null): string {
   const judgement = judgementOf(chart);
   const { method, favourable, spared } = judgement;
   const named = (role: Role): string =>
@@ -46,9 +46,14 @@ export function favourReason(t: Translate, chart: ChartCandidate): string {
       first: t(`cycle.element.${favourable[0]}`),
       second: t(`cycle.element.${favourable[1]}`),
     }),
-    conclusion(t, judgement),
     spared && t('explain.judgement.view.spared', { element: t(`cycle.element.${spared}`) }),
+    verdict ?? conclusion(t, judgement),
   );
+}
+
+/** Why these elements help, and those do not. */
+export function favourReason(t: Translate, chart: ChartCandidate): string {
+  return reasoning(t, chart);
 }
 
 /** That schools differ, why, and what each would say. Null for a firm verdict. */
@@ -89,7 +94,7 @@ function explainFavour(t: Translate, chart: ChartCandidate, side: keyof Favours)
   return {
     title: t('explain.reasons.phrase.pairTitle', { term: t(`terms.favour.${side}`), detail }),
     meaning: t(`explain.judgement.about.${side}`),
-    reason: sentences(t, favourReason(t, chart), doubtText(t, chart), provisional(t, chart)),
+    reason: sentences(t, reasoning(t, chart, doubtText(t, chart)), provisional(t, chart)),
   };
 }
 

@@ -52,7 +52,7 @@ export const headings: Translation<typeof original> = {
       'Two or three stems take turns to rule each month. Books differ a little on their days. It is shown for reference, and does not count towards strength.',
     turn: '{{stem}} for {{days}} days',
     reason:
-      'The {{month}} month is ruled by {{turns}}. The birth falls on day {{day}} of it, under {{stem}}.',
+      'The {{month}} month is ruled by {{turns}}. The birth falls under {{stem}}, since the count of whole days before it is {{days}}.',
     other: 'The exact time of birth is not known, so it could also be {{stem}}.',
   },
   sinceTerm: {

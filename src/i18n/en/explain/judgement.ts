@@ -43,7 +43,7 @@ export const judgement: Translation<typeof original> = {
     clashed: 'has a clashed root in the {{places}}',
     taken: 'has a root taken by a set in the {{places}}',
     none: 'has no root in any branch',
-    clause: ', and ',
+    clause: '; it ',
     line: 'The Day Master {{master}} {{roots}}.',
   },
   root: {
@@ -89,7 +89,7 @@ export const judgement: Translation<typeof original> = {
       'The Day Master is strong, with more {{resource}} than {{peer}}. No stem or branch is itself {{wealth}}, so {{output}} comes first, as an outlet.',
     strongDrained: 'The Day Master is strong, and {{output}} is present to give it an outlet.',
     strongChecked:
-      'The Day Master is strong, and no stem or branch is itself {{output}}, so {{wealth}} and the {{officer}} put its force to work.',
+      'The Day Master is strong, and no stem or branch is itself {{output}}. {{wealth}} and the {{officer}} put its force to work.',
     dryWeak:
       'The Day Master is weak Metal, born in summer on dry Earth. It needs Water to moisten the Earth, and Metal to stand with it.',
     dryBalanced:

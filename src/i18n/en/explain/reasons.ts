@@ -150,7 +150,7 @@ export const reasons: Translation<typeof original> = {
       'The Day Master draws support from {{members}}, which a neighbour’s clash cuts by half.',
   },
   strength: {
-    line: 'The Day Master {{master}} is {{state}} in the {{month}} month and {{roots}}; its support scores {{score}} out of 100, which counts as {{verdict}}.',
+    line: 'The Day Master {{master}} is {{state}} in the {{month}} month. It {{roots}}. Its support scores {{score}} out of 100, which counts as {{verdict}}.',
   },
   state: {
     旺: 'at its height',

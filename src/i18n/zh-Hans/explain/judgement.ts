@@ -91,7 +91,7 @@ export const judgement: Translation<typeof original> = {
     favourable: '喜{{favourable}}，没有特别忌讳的五行',
     firm: '所以{{view}}。',
     leaning: '依这个看法，倾向{{view}}。',
-    spared: '{{element}}原本也在所忌之列，但出生的季节需要它，所以不算忌神。',
+    spared: '{{element}}原本该忌，但出生的季节需要它，便不算忌神。',
   },
   doubt: {
     following:

@@ -91,7 +91,7 @@ export const judgement = {
     favourable: '喜{{favourable}}，沒有特別忌諱的五行',
     firm: '所以{{view}}。',
     leaning: '依這個看法，傾向{{view}}。',
-    spared: '{{element}}原本也在所忌之列，但出生的季節需要它，所以不算忌神。',
+    spared: '{{element}}原本該忌，但出生的季節需要它，便不算忌神。',
   },
   doubt: {
     following:
