@@ -23,10 +23,16 @@ describe('an unknown hour after a 節 that falls past 23:00', () => {
     expect(dayOf(chart)).toBe(dayOf(chartOf('1948-05-05 12:00')));
   });
 
+  test('goes by the minute that was asked about', () => {
+    // 芒種 was at 22:59:56.
+    const chart = chartOf('1914-06-06', { timeZone: 'Asia/Tokyo', termSide: 'after' });
+    expect(chart.notes).toMatchObject([{ time: '23:00' }, { kind: 'lateNight' }]);
+  });
+
   test('is so on all 66 such days of 1901–2049', () => {
     const dates = Array.from({ length: 149 }, (_, n) => solarTerms(1901 + n))
       .flat()
-      .filter(({ instant }, n) => n % 2 === 0 && instant.includes('T23'))
+      .filter(({ time }, n) => n % 2 === 0 && time >= '22:59')
       .map(({ date }) => date)
       // On a summer or wartime clock, a few more fall past midnight.
       .filter((date) => chartOf(date, { timeZone }).alternative);

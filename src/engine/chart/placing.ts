@@ -6,6 +6,8 @@ import type { Four, LateZi, TermSide } from './types';
 
 export const MINUTES_A_DAY = 24 * 60;
 export const LATE_ZI_MINUTES = 23 * 60;
+/** A 節 is asked about by its nearest minute, so "after 22:59" is from 23:00. In seconds. */
+const NEXT_MINUTE = 90;
 
 /** A birth, taken to lie on one side of its nearest 節. */
 export interface Placing {
@@ -39,7 +41,8 @@ export function placingOf(moment: Moment, side: TermSide, lateZi?: LateZi): Plac
   const last = (isAfter ? timing.latest : Math.min(timing.latest, jieInstant)) - 1;
   // The side narrows a vague time: "after 23:19" cannot be noon, and lies in the next day.
   const instant = Math.max(earliest, Math.min(timing.instant, last));
-  const localMinutes = localMinutesAt(moment, precision === 'minute' ? timing.instant : instant);
+  const past = precision === 'day' && isAfter ? Math.min(instant + NEXT_MINUTE, last) : instant;
+  const localMinutes = localMinutesAt(moment, precision === 'minute' ? timing.instant : past);
 
   // 時辰 since 23:00 on the eve of the birth date. Twelve make a day, so the day turns at 23:00.
   const hours = Math.floor((localMinutes + 60) / 120);

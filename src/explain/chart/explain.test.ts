@@ -164,7 +164,7 @@ test('the strength is explained by the month, the roots and the score', () => {
     /己土生於丑月，正當令，在月支有根，在年支有微根，時支的根被沖.*69\.8.*身強/,
   );
   expect(strengthReason(zh, chartOf('2001-03-10 12:00'))).toMatch(
-    /壬水生於卯月，洩氣於月令，在日支有根/,
+    /壬水生於卯月，洩氣於月令，在日支有微根/,
   );
   expect(strengthReason(zh, chartOf('2002-06-19 12:00'))).toContain('得月令相生');
 });

@@ -12,7 +12,7 @@ import {
   PILLAR_NAMES,
   shareOf,
 } from '@/engine';
-import { ganzhiName, spelled } from '@/i18n/dates';
+import { ganzhiName } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
 
 import type { ExplanationBody, Heading, PillarTopic } from './explanation';

@@ -1,4 +1,4 @@
-import type { Doubt, Element, FavourMethod, Role } from '@/engine';
+import type { Element, FavourMethod, Role } from '@/engine';
 
 /** What each verdict on a chart means, and why this chart gets it. */
 export const judgement = {
