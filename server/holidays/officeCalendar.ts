@@ -29,8 +29,9 @@ const SPELLINGS = [
   /^(?:西元|(?:中華)?民國)? ?(\d{3,4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)(?: ?日)?(?:[ T]0?0:00(?::00)?)?$/,
 ];
 
-/** Undoes a spreadsheet's number format: 20,280,101 and 2.0. */
+/** Undoes a spreadsheet's number format: 20,280,101, 2.0280101E+07 and 2.0. */
 function plainNumber(cell: string): string {
+  if (/^\d\.\d{7}E\+?0?7$/i.test(cell)) return String(Number(cell));
   return /^[\d,]+(\.0+)?$/.test(cell) ? cell.replace(/,|\.0+$/g, '') : cell;
 }
 
@@ -51,6 +52,9 @@ function dateOf(text: string): IsoDate | undefined {
 function dayOf(line: Line): OfficialDay {
   const fault = (text: string): Error => new Error(`Line ${line.number}: ${text}`);
   const date = dateOf(line.date);
+  if (!date && /\dE\+/i.test(line.date)) {
+    throw fault(`a spreadsheet has rounded the date to ${line.date}. Use the file as downloaded.`);
+  }
   if (!date) {
     throw fault(`"${line.date}" is not a date. Write the year first: 20280101, 2028/1/1, 117/1/1.`);
   }
