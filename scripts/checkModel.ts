@@ -1,45 +1,67 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
-import { LANGUAGES } from '@/types/language';
+import { z } from 'zod';
 
-import { startBackend } from '../server/backend';
+import { LANGUAGES, languageSchema } from '@/types/language';
+
 import { run } from '../server/commands/run';
 import { readSettings } from '../server/settings';
-import { goodBodies, newTarget, post, receipt } from '../test/requests';
+import { connectModel } from '../server/writers/model/client';
+import { type Result, summarise, tryOnce } from './evaluation/score';
+import { trialsIn } from './evaluation/trials';
 
-const ROUTES = ['/readings', '/pairings', '/followups'] as const;
+const USAGE = `Usage: npm run model:check -- [--cards 14] [--questions 20] [--seed 1] [--no-pairs] [--language ${LANGUAGES.join('|')}]`;
 
-/** Prints each reply for a person to judge, and resolves to the number that failed. */
-async function askEverything(url: string): Promise<number> {
-  const target = newTarget();
-  await post(`${url}/receipts`, receipt(target));
-  let failures = 0;
-  for (const language of LANGUAGES) {
-    for (const route of ROUTES) {
-      const started = performance.now();
-      const { status, body } = await post(url + route, { ...goodBodies(target)[route], language });
-      const seconds = ((performance.now() - started) / 1000).toFixed(1);
-      console.log(`${status === 200 ? 'ok' : 'FAILED'} ${route} ${language} in ${seconds} s`);
-      console.log(JSON.stringify(body, null, 2).replace(/^/gm, '    '));
-      if (status !== 200) failures++;
-    }
-  }
-  return failures;
+const count = z.coerce.number().int().min(0);
+const optionsSchema = z.object({
+  cards: count.default(14),
+  questions: count.default(20),
+  seed: count.default(1),
+  'no-pairs': z.boolean().default(false),
+  language: z.array(languageSchema).default([...LANGUAGES]),
+});
+
+function readOptions(): z.infer<typeof optionsSchema> {
+  const text = { type: 'string' } as const;
+  const { values } = parseArgs({
+    options: {
+      cards: text,
+      questions: text,
+      seed: text,
+      'no-pairs': { type: 'boolean' },
+      language: { ...text, multiple: true },
+    },
+  });
+  const { data } = optionsSchema.safeParse(values);
+  if (!data) throw new Error(USAGE);
+  return data;
+}
+
+function print({ trial, flaw, isFitting, seconds, reply }: Result): void {
+  const verdict = flaw ?? (isFitting === false ? 'does not answer' : 'ok');
+  console.log(`${trial.language} ${trial.title} (${seconds.toFixed(1)} s): ${verdict}`);
+  for (const [field, value] of Object.entries(reply ?? {})) console.log(`    ${field}: ${value}`);
 }
 
 run(async () => {
-  if (!process.env.MODEL_URL) throw new Error('Set MODEL_URL and MODEL_NAME to a model server.');
-  const ownSettings = { HOST: '127.0.0.1', PORT: '0', DEMO: '1', DATABASE_URL: '' };
-  const settings = readSettings({ ...process.env, ...ownSettings });
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'model-check-'));
-  try {
-    const backend = await startBackend({ ...settings, DATA_DIR });
-    const failures = await askEverything(backend.url).finally(backend.close);
-    if (failures > 0) throw new Error(`${failures} requests failed.`);
-    console.log('The model completed every route in every language.');
-  } finally {
-    rmSync(DATA_DIR, { recursive: true });
+  const options = readOptions();
+  const settings = readSettings(process.env);
+  const { MODEL_URL, MODEL_NAME, MODEL_SECONDS } = settings;
+  if (!MODEL_URL || !MODEL_NAME) throw new Error('Set MODEL_URL and MODEL_NAME to a model server.');
+  const model = connectModel(MODEL_URL, MODEL_NAME, settings);
+
+  const all: Result[] = [];
+  const table: Record<string, object> = {};
+  for (const language of options.language) {
+    for (const trial of await trialsIn(language, { ...options, withPairs: !options['no-pairs'] })) {
+      const result = await tryOnce(model, trial, AbortSignal.timeout(MODEL_SECONDS * 1000));
+      print(result);
+      all.push(result);
+    }
+    table[language] = summarise(all.filter(({ trial }) => trial.language === language));
   }
+  console.log(`\n${MODEL_NAME}, first tries`);
+  console.table({ ...table, all: summarise(all) });
+  const unread = all.filter(({ reply }) => !reply).length;
+  if (unread > 0) throw new Error(`${unread} of ${all.length} calls gave no reply that parses.`);
 });

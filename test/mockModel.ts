@@ -12,7 +12,10 @@ interface Chat {
   response_format: {
     json_schema: {
       schema: {
-        properties: Record<string, { properties: { basis: { items: { enum: string[] } } } }>;
+        properties: Record<
+          string,
+          { properties: { outcome?: object; basis: { items: { enum: string[] } } } }
+        >;
       };
     };
   };
@@ -32,6 +35,13 @@ interface Options {
   alter?: (parts: Parts, call: number) => Outcome | undefined;
 }
 
+/** Its Chinese is the same in both scripts. */
+export function mockPassage(key: string, isEnglish = false) {
+  return isEnglish
+    ? { pro: `Pro ${key}`, plain: `Plain ${key}` }
+    : { pro: `行家看的一小段文字 ${key}`, plain: `大家看的一小段文字 ${key}` };
+}
+
 /** A chat-completions server that fills in the JSON schema it is given, citing the first fact. */
 export async function startMockModel({ tokensASecond = Infinity, alter }: Options = {}) {
   const calls: { chat: Chat; headers: IncomingHttpHeaders; path?: string }[] = [];
@@ -40,13 +50,14 @@ export async function startMockModel({ tokensASecond = Infinity, alter }: Option
   const server = await listen(async ({ request, body, wait, send }) => {
     const chat: Chat = JSON.parse(body);
     const wanted = Object.entries(chat.response_format.json_schema.schema.properties);
+    const isEnglish = chat.messages[0]?.content.includes('each text in English');
     const parts: Parts = Object.fromEntries(
       wanted.map(([key, { properties }]) => [
         key,
         {
           basis: properties.basis.items.enum.slice(0, 1),
-          pro: `Pro ${key}`,
-          plain: `Plain ${key}`,
+          ...(properties.outcome && { outcome: 'answered' }),
+          ...mockPassage(key, isEnglish),
         },
       ]),
     );
@@ -54,7 +65,7 @@ export async function startMockModel({ tokensASecond = Infinity, alter }: Option
       status = 200,
       content = parts,
       finishReason = 'stop',
-      delayMs = (1000 * TOKENS_A_CARD * wanted.length) / tokensASecond,
+      delayMs = (1000 * TOKENS_A_CARD) / tokensASecond,
     } = alter?.(parts, calls.length) ?? {};
     calls.push({ chat, headers: request.headers, path: request.url });
 
@@ -64,8 +75,9 @@ export async function startMockModel({ tokensASecond = Infinity, alter }: Option
     if (!isHeard) return streams.abandoned++;
     if (status !== 200) return send(status, { error: { message: `Could not handle ${body}` } });
     const text = typeof content === 'string' ? content : JSON.stringify(content);
+    const usage = { prompt_tokens: body.length, completion_tokens: TOKENS_A_CARD };
     const message = { role: 'assistant', content: text };
-    return send(200, { choices: [{ index: 0, message, finish_reason: finishReason }] });
+    return send(200, { choices: [{ index: 0, message, finish_reason: finishReason }], usage });
   });
 
   const settings = { MODEL_URL: `${server.url}/v1`, MODEL_NAME: 'mock' };

@@ -133,12 +133,3 @@ export function namedFacts(request: FollowupRequest): string[] {
   );
   return [...asLines(term ? [meaningOf(voice, term)] : []), ...own, ...asLines(grades)];
 }
-
-export { PLACEHOLDERS };
-
-export function followupFindings(request: FollowupRequest): Finding[] {
-  return numbered(
-    'f',
-    [...factSheet(request), ...namedFacts(request)].map((line) => ({ pro: line, plain: '' })),
-  );
-}

@@ -1,12 +1,15 @@
 import type { Settings } from '../settings';
 import { modelWriter } from './model';
 import { connectModel } from './model/client';
+import { createQueue } from './model/queue';
 import { rulesWriter } from './rules';
 import type { Writer } from './writer';
 
 /** A model that is set always writes, even under `DEMO=1` and even if it fails. */
 export function chooseWriter(settings: Settings): Writer | undefined {
   const { MODEL_URL, MODEL_NAME } = settings;
-  if (MODEL_URL && MODEL_NAME) return modelWriter(connectModel(MODEL_URL, MODEL_NAME, settings));
+  if (MODEL_URL && MODEL_NAME) {
+    return modelWriter(connectModel(MODEL_URL, MODEL_NAME, settings), createQueue(settings));
+  }
   return settings.DEMO ? rulesWriter : undefined;
 }

@@ -1,50 +1,74 @@
 import { APIError, OpenAI } from 'openai';
 import { z } from 'zod';
 
+import { parseJson } from '@/types/json';
+
 import { Refusal } from '../../refusal';
 import type { Settings } from '../../settings';
-import type { Listener } from '../writer';
-import { createQueue } from './queue';
+import type { Fault } from './check';
 
 /** One call to the model. Users' words go in `data` alone, which is sent as JSON. */
 export interface Prompt<Reply> {
   instructions: string;
   data: object;
+  /** The reply is an object with this one key. */
+  key: string;
   reply: z.ZodType<Reply>;
-  mostTokens: number;
+  faultsIn(reply: Reply): Fault[];
 }
 
-/** Resolves to every prompt's reply, or stops them all and rejects with a `Refusal`. */
-export type AskModel = <Reply>(prompts: Prompt<Reply>[], asker: Listener) => Promise<Reply[]>;
+export interface Attempt<Reply> {
+  /** Absent unless it is whole and fits its schema. */
+  reply?: Reply;
+  faults: Fault[];
+  /** Why it cannot be shown, in words for the log and the model. They quote nothing. */
+  flaw?: string;
+  /** As the model server counts them, if it does. */
+  tokens?: { prompt_tokens: number; completion_tokens: number };
+}
+
+export type Model = <Reply>(prompt: Prompt<Reply>, signal: AbortSignal) => Promise<Attempt<Reply>>;
+
+const MOST_TOKENS = 900;
 
 const completionSchema = z.object({
   choices: z.array(
-    z.object({ finish_reason: z.string().nullish(), message: z.object({ content: z.string() }) }),
+    z.object({
+      finish_reason: z.string().nullish(),
+      message: z.object({ content: z.string().nullish() }),
+    }),
   ),
+  usage: z
+    .object({ prompt_tokens: z.number(), completion_tokens: z.number() })
+    .optional()
+    .catch(undefined),
 });
 
-class Malformed extends Error {}
-
-function replyIn<Reply>(completion: unknown, schema: z.ZodType<Reply>): Reply {
-  const choice = completionSchema.safeParse(completion).data?.choices[0];
-  if (!choice) throw new Malformed('the reply holds no message');
-  if (choice.finish_reason === 'length') throw new Malformed('the reply was cut short');
-  try {
-    return schema.parse(JSON.parse(choice.message.content));
-  } catch {
-    throw new Malformed('the reply does not fit its JSON schema');
-  }
+function examine<Reply>(
+  completion: unknown,
+  prompt: Prompt<Reply>,
+  schema: z.ZodType<Record<string, Reply>>,
+): Attempt<Reply> {
+  const { choices: [choice] = [], usage: tokens } =
+    completionSchema.safeParse(completion).data ?? {};
+  const unread = (flaw: string): Attempt<Reply> => ({ faults: [], flaw, tokens });
+  if (!choice) return unread('the reply holds no message');
+  if (choice.finish_reason === 'length') return unread('the reply was cut short');
+  const reply = schema.safeParse(parseJson(choice.message.content ?? '')).data?.[prompt.key];
+  if (!reply) return unread('the reply does not fit its JSON schema');
+  const faults = prompt.faultsIn(reply);
+  const flaw = faults.length > 0 ? `the reply has a wrong ${faults.join(', ')}` : undefined;
+  return { reply, faults, flaw, tokens };
 }
 
 /** The model server's own words may quote the prompt, so they are left out. */
 function causeOf(error: unknown): string {
-  if (error instanceof Malformed) return error.message;
-  if (error instanceof APIError && error.status) return `MODEL_URL answered ${error.status}`;
-  return 'MODEL_URL gave no readable answer';
+  if (!(error instanceof APIError && error.status)) return 'MODEL_URL gave no readable answer';
+  const advice = error.status === 400 ? ': check MODEL_OPTIONS and the size of its context' : '';
+  return `MODEL_URL answered ${error.status}${advice}`;
 }
 
-export function connectModel(baseURL: string, model: string, settings: Settings): AskModel {
-  const queue = createQueue(settings);
+export function connectModel(baseURL: string, model: string, settings: Settings): Model {
   // The client would otherwise take a key, an account and a log level from OPENAI_ variables.
   const client = new OpenAI({
     baseURL,
@@ -56,41 +80,31 @@ export function connectModel(baseURL: string, model: string, settings: Settings)
     fetchOptions: { redirect: 'error' },
   });
 
-  async function call<Reply>(prompt: Prompt<Reply>, signal: AbortSignal): Promise<Reply> {
-    const completion = await client.chat.completions.create(
-      {
-        ...settings.MODEL_OPTIONS,
-        model,
-        stream: false,
-        // Ollama ignores the newer max_completion_tokens.
-        max_tokens: prompt.mostTokens,
-        messages: [
-          { role: 'system', content: prompt.instructions },
-          { role: 'user', content: JSON.stringify(prompt.data) },
-        ],
-        response_format: {
-          type: 'json_schema',
-          json_schema: { name: 'reply', strict: true, schema: z.toJSONSchema(prompt.reply) },
+  return async (prompt, signal) => {
+    const schema = z.object({ [prompt.key]: prompt.reply });
+    const completion = await client.chat.completions
+      .create(
+        {
+          ...settings.MODEL_OPTIONS,
+          model,
+          stream: false,
+          // Ollama ignores the newer max_completion_tokens.
+          max_tokens: MOST_TOKENS,
+          messages: [
+            { role: 'system', content: prompt.instructions },
+            { role: 'user', content: JSON.stringify(prompt.data) },
+          ],
+          response_format: {
+            type: 'json_schema',
+            json_schema: { name: 'reply', strict: true, schema: z.toJSONSchema(schema) },
+          },
         },
-      },
-      { signal },
-    );
-    return replyIn(completion, prompt.reply);
-  }
-
-  /** The one automatic retry happens here, where only the malformed part need be written again. */
-  function callTwiceAtMost<Reply>(prompt: Prompt<Reply>, signal: AbortSignal): Promise<Reply> {
-    return call(prompt, signal).catch((error: unknown) => {
-      if (error instanceof Malformed) return call(prompt, signal);
-      throw error;
-    });
-  }
-
-  return (prompts, asker) =>
-    queue(
-      prompts.map((prompt) => (signal) => callTwiceAtMost(prompt, signal)),
-      asker,
-    ).catch((error: unknown) => {
-      throw error instanceof Refusal ? error : new Refusal('modelFailed', causeOf(error));
-    });
+        { signal },
+      )
+      .catch((error: unknown) => {
+        signal.throwIfAborted();
+        throw new Refusal('modelFailed', causeOf(error));
+      });
+    return examine(completion, prompt, schema);
+  };
 }

@@ -1,18 +1,10 @@
 import type { PairingRequest, Passage, ReadingRequest } from '@/types/contract';
 
-import { aboutEach, pairOf } from '../../findings/pair';
-import { caveats, subjectOf } from '../../findings/subject';
-import { Voice } from '../../findings/voice';
+import { doubtsOf } from '../../findings';
 
-/** Adds what the birth data leaves in doubt, such as an unknown hour, which a model may skip. */
+/** Says first what the birth data leaves in doubt, such as an unknown hour: a model may skip it. */
 export function withDoubts(passage: Passage, request: ReadingRequest | PairingRequest): Passage {
-  const voice = new Voice(request.language);
-  const doubts =
-    'person' in request
-      ? caveats(subjectOf(request.person, request.today, voice))
-      : aboutEach(pairOf(request, request.today, voice), caveats);
-  return doubts.reduce(
-    (text, doubt) => ({ pro: `${text.pro}\n${doubt.pro}`, plain: `${text.plain}\n${doubt.plain}` }),
-    passage,
-  );
+  const passages = [...doubtsOf(request), passage];
+  const lines = (version: keyof Passage): string => passages.map((one) => one[version]).join('\n');
+  return { pro: lines('pro'), plain: lines('plain') };
 }

@@ -1,0 +1,66 @@
+import { remembered } from '@/engine';
+import type { Language } from '@/types/language';
+import { fillNames } from '@/types/placeholders';
+
+const HAN = /\p{Script=Han}/gu;
+const OTHER_WORD = /\p{Script=Latin}+|(?!\p{Script=Han})\p{L}/gu;
+const ENGLISH_WORD =
+  /(?<!\p{L})(the|an?|and|or|is|are|of|to|in|for|with|it|this|that|will|can|your?)(?!\p{L})/giu;
+/** English has one of its small words at least this often. */
+const WORDS_TO_A_SMALL_WORD = 15;
+/** Chinese may borrow a word such as "AI", but no oftener than this. */
+const CHARACTERS_TO_A_LOANWORD = 8;
+
+const count = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+const withoutPeople = (text: string): string => fillNames(text, { a: '', b: '' });
+
+/** Every character that a two-byte encoding has between two codes. */
+function repertoire(
+  encoding: string,
+  first: number,
+  last: number,
+  lowestByte: number,
+): Set<string> {
+  const decoder = new TextDecoder(encoding);
+  const codes = Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
+  return new Set(
+    codes
+      .filter((code) => code % 256 >= lowestByte)
+      .map((code) => decoder.decode(Uint8Array.of(code >> 8, code))),
+  );
+}
+
+/** The characters of Big5 stand for Traditional, and those of GB 2312 for Simplified. */
+const onlyInOtherScript = remembered((language: Language): ReadonlySet<string> => {
+  const traditional = repertoire('big5', 0xa440, 0xf9d5, 0x40);
+  const simplified = repertoire('gbk', 0xb0a1, 0xf7fe, 0xa1);
+  const [own, other] =
+    language === 'zh-Hant' ? [traditional, simplified] : [simplified, traditional];
+  return new Set([...other].filter((character) => !own.has(character)));
+});
+
+/** One character of the other script passes, since it may be a variant that both use. */
+export function isInLanguage(prose: string, language: Language): boolean {
+  const text = withoutPeople(prose);
+  const [characters, words] = [count(text, HAN), count(text, OTHER_WORD)];
+  if (language === 'en') {
+    return words > characters && words < WORDS_TO_A_SMALL_WORD * (count(text, ENGLISH_WORD) + 1);
+  }
+  const strays = new Set(text.match(HAN)?.filter((one) => onlyInOtherScript(language).has(one)));
+  return characters > CHARACTERS_TO_A_LOANWORD * words && strays.size <= 1;
+}
+
+const PLACEHOLDER_SHAPES = [
+  /[{}<>]/,
+  /\[[^\]]*]/,
+  /[【（(][AB][】）)]|\b[Pp]erson [AB]\b|\p{Script=Han} ?[AB](?![\p{Script=Latin}\d])|\b[AB] ?[的和與与是]/u,
+  /\b(undefined|null|NaN|XX+)\b/,
+  // A fact's id, such as F12 or career3.
+  /\b(F|[a-z]{4,})\d{1,3}\b/,
+];
+
+/** A pair's text may hold the two placeholders that names will replace, and no text any other. */
+export function hasPlaceholder(prose: string, isPair: boolean): boolean {
+  const text = isPair ? withoutPeople(prose) : prose;
+  return PLACEHOLDER_SHAPES.some((shape) => shape.test(text));
+}
