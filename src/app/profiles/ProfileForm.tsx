@@ -33,6 +33,9 @@ import { useSaveProfile } from './useSaveProfile';
 /** Where the year list opens: most living people's years are within a flick of it. */
 const TYPICAL_BIRTH_YEAR = 1980;
 
+/** Two buttons share the footer's one line. */
+const FOOTER_MAX_SCALE = 1.25;
+
 interface ProfileFormProps {
   editing?: ChartedProfile;
 }
@@ -52,6 +55,7 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
   const [hasTried, setHasTried] = useState(false);
   const page = useRef<ScrollView>(null);
   const dateTop = useRef(0);
+  const timeTop = useRef(0);
   const { save, isSaving, error, warning } = useSaveProfile(editing?.profile, (profileId) =>
     navigation.popTo('Chart', { profileId }),
   );
@@ -68,8 +72,11 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
 
   function showChecks(): void {
     const asked = JSON.stringify(moment);
-    if (asked !== shownFor.current) page.current?.scrollToEnd();
+    if (asked === shownFor.current) return;
     shownFor.current = asked;
+    // A time that is being typed stays in sight.
+    if (draft.clock.typed) page.current?.scrollTo({ y: timeTop.current });
+    else page.current?.scrollToEnd();
   }
 
   function submit(isQuick: boolean): void {
@@ -98,6 +105,7 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
                 <Button
                   kind="outline"
                   label={t('profile.quick.show')}
+                  maxScale={FOOTER_MAX_SCALE}
                   onPress={() => submit(true)}
                 />
               </Stack>
@@ -106,6 +114,7 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
               <Button
                 label={t(editing?.isUnsaved ? 'profile.quick.save' : 'profile.save')}
                 busy={isSaving}
+                maxScale={FOOTER_MAX_SCALE}
                 onPress={() => submit(false)}
               />
             </Stack>
@@ -125,9 +134,10 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
           onChange={(date) => form.onChange({ date })}
         />
       </Card>
-      <Card>
+      <Card onLayout={({ nativeEvent }) => (timeTop.current = nativeEvent.layout.y)}>
         <TimeFields {...form} />
       </Card>
+      {moment && <BirthChecks moment={moment} onChange={form.onChange} onAppear={showChecks} />}
       <FoldCard
         title={t('profile.filing')}
         summary={draft.group && groupName(t, draft.group)}
@@ -135,7 +145,6 @@ export function ProfileForm({ editing }: ProfileFormProps): ReactElement {
       >
         <FilingFields {...form} />
       </FoldCard>
-      {moment && <BirthChecks moment={moment} onChange={form.onChange} onAppear={showChecks} />}
 
       {warning}
       <DiscardGuard hasChanges={JSON.stringify(draft) !== JSON.stringify(start)} />

@@ -91,7 +91,7 @@ test("one profile at most is the user's own, and a typed Family is the app's gro
   await press('Edit Two');
   await press(/^Group and note/);
   fireEvent(screen.getByLabelText('This is my own chart'), 'valueChange', true);
-  type('Or name your own group', 'family');
+  type('Your own group', 'family');
   type('Note', ' Left-handed ');
   await press('Build chart');
   await screen.findByLabelText(/^Year Stem: 己/);

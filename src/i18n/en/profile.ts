@@ -48,7 +48,7 @@ export const profile: Translation<typeof original> = {
   typedTime: 'Type it, as 10:30',
   group: {
     label: 'Group',
-    own: 'Or name your own group',
+    own: 'Your own group',
     all: 'All',
     none: 'No group',
     家人: 'Family',
