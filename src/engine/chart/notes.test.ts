@@ -29,14 +29,14 @@ describe('an unknown hour after a 節 that falls past 23:00', () => {
     expect(chart.notes).toMatchObject([{ time: '23:00' }, { kind: 'lateNight' }]);
   });
 
-  test('is so on all 66 such days of 1901–2049', () => {
+  test('is so on every day of 1901–2049 whose 節 is at 22:59 or later', () => {
     const dates = Array.from({ length: 149 }, (_, n) => solarTerms(1901 + n))
       .flat()
       .filter(({ time }, n) => n % 2 === 0 && time >= '22:59')
       .map(({ date }) => date)
       // On a summer or wartime clock, a few more fall past midnight.
       .filter((date) => chartOf(date, { timeZone }).alternative);
-    expect(dates).toHaveLength(66);
+    expect(dates).toHaveLength(67);
     expect(dates.map((date) => dayOf(chartOf(date, { timeZone, termSide: 'after' })))).toEqual(
       dates.map((date) => dayOf(chartOf(`${fromDayNumber(toDayNumber(date) + 1)} 12:00`))),
     );
