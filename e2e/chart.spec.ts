@@ -88,7 +88,13 @@ test('strength, and a luck period with its years and months, offline', async ({ 
   await goOffline(page);
   await radio(page, '五行喜用').click();
   await expect(button(page, /五行強弱.*身強 · 偏財格/)).toBeVisible();
-  await expect(button(page, /個 · .*%$/)).toHaveText([SHARES]);
+  await expect(button(page, /個 · .*%$/)).toHaveText([
+    /^木.* 4\.2%/,
+    /^火.* 19\.9%/,
+    /^土.* 54\.6%/,
+    /^金.* 7\.5%/,
+    /^水.* 13\.8%/,
+  ]);
 
   await radio(page, '大運流年').click();
   await expect(button(page, /大運.*9 歲 5 個月起運 · 逆行/)).toBeVisible();

@@ -22,6 +22,13 @@ const FULLEST = {
     placeId: 'kashgar',
     trueSolarTime: true,
   },
+  'two views of what helps, with many stars and notes': {
+    birthSolar: '2051-07-07',
+    birthHour: 10,
+    birthMinute: 49,
+    placeId: 'kashgar',
+    trueSolarTime: true,
+  },
 };
 
 const squeezed = (words) => words.normalize('NFKC').replace(/\s/g, '');

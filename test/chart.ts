@@ -29,3 +29,9 @@ export const pillarsShown = () =>
     .join('')
     .match(/../g)
     .join(' ');
+
+const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(''));
+
+/** The button whose texts, run together, match. A role query's `name` sees only one at a time. */
+export const buttonSaying = (words, scope = screen) =>
+  scope.getAllByRole('button').find((button) => wordsOf(button).match(words));

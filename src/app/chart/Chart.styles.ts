@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   view: { gap: tokens.space.gutter, paddingBottom: tokens.space.gutter },
   /** Chips are taller to the touch than to the eye, so the row gives that height back. */
   chips: { columnGap: 6, marginVertical: -4 },
-  key: { justifyContent: 'space-between', paddingHorizontal: 4, marginVertical: -8 },
+  key: { justifyContent: 'space-between', paddingHorizontal: 4, marginTop: -8, marginBottom: -2 },
   shrink: { flexShrink: 1 },
   target: {
     minHeight: tokens.size.touch,

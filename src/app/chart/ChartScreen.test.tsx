@@ -1,5 +1,5 @@
 import { openApp, press, storedData } from '@test/app';
-import { NO_HOUR, openChart } from '@test/chart';
+import { buttonSaying, NO_HOUR, openChart } from '@test/chart';
 import { exampleProfile } from '@test/profiles';
 import { screen, waitFor, within } from '@testing-library/react-native';
 
@@ -43,7 +43,7 @@ test('an unknown hour makes the verdict provisional and the luck start rough', a
   await openChart({ birthSolar: '1990-06-15', ...NO_HOUR });
   expect(screen.queryAllByLabelText(/^Hour .+:/)).toEqual([]);
   await press('Elements', 'radio');
-  expect(screen.getByText(/\(provisional\)/)).toBeVisible();
+  expect(screen.getByText(/ · .*\(provisional\)/)).toBeVisible();
 
   await press('Luck', 'radio');
   expect(screen.getByText(/may be two months out/)).toBeVisible();
@@ -83,13 +83,13 @@ test('the natal view gives the void, the ruling stem, both animals and both ages
   for (const name of [
     /辰巳.*Day’s void/,
     /己.*Ruling stem/,
-    /^28 days After Minor Cold/,
-    /^Snake Horse by the lunar year/,
-    /^37 /,
-    /^38 /,
+    /^28 daysAfter Minor Cold/,
+    /^SnakeHorse by the lunar year/,
+    /^37Age/,
+    /^38Nominal age/,
     /Life Palace/,
   ]) {
-    expect(screen.getByRole('button', { name })).toBeVisible();
+    expect(buttonSaying(name)).toBeVisible();
   }
 });
 
@@ -98,7 +98,8 @@ test('an unknown hour lists the twelve, and one of them can be saved', async () 
   const hours = within(screen.getByLabelText('What each hour would give'));
   expect(hours.getAllByRole('button')).toHaveLength(12);
 
-  await press(/^03:00–04:59 丙寅.*Strong 55.3 Leans to: Earth, Fire/);
+  expect(buttonSaying(/^03:00–04:59丙寅.*Strong 55.3Leans to: Earth, Fire/)).toBeVisible();
+  await press('03:00–04:59');
   await press('Save as the hour of birth');
 
   expect(await screen.findByLabelText(/^Hour Branch: 寅/)).toBeVisible();

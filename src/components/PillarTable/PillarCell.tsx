@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type Branch, elementOf, NATURES, spiritNature, type Stem } from '@/engine';
+import { type Branch, elementOf, spiritNature, type Stem } from '@/engine';
 import { pinyinOf, spelled } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
+import { shortTenGod } from '@/i18n/tenGods';
 import { tokens } from '@/tokens';
 
 import { Glyph } from '../Glyph/Glyph';
+import { byNature } from '../NaturePill/byNature';
 import { NaturePill } from '../NaturePill/NaturePill';
 import { Text } from '../Text/Text';
 import { inked } from '../Text/Text.styles';
@@ -79,7 +81,9 @@ export function PillarCell(props: PillarCellProps): ReactElement {
                 <Glyph character={stem} size={size} />
                 {isLatin ? ` ${pinyinOf(t, stem)}\n` : size === 'detail' && ' '}
                 <Text size={size}>
-                  {isLatin ? twoLines(t(`terms.tenGod.${tenGod}`)) : t(`terms.tenGod.${tenGod}`)}
+                  {isLatin && !layout.isBrief
+                    ? twoLines(t(`terms.tenGod.${tenGod}`))
+                    : shortTenGod(t, tenGod)}
                 </Text>
               </Text>,
             ),
@@ -107,18 +111,15 @@ export function PillarCell(props: PillarCellProps): ReactElement {
     case 'spirit':
       return (
         <View {...frame}>
-          {NATURES.flatMap((nature) =>
-            pillar.spirits
-              .filter((spirit) => spiritNature(spirit) === nature)
-              .map((spirit) => {
-                const label = t(`terms.spirit.${spirit}`);
-                return tappable(
-                  { kind: row, spirit },
-                  label + t('common.separator') + t(`terms.nature.${nature}`),
-                  <NaturePill nature={nature} {...fitPill(label, layout)} />,
-                );
-              }),
-          )}
+          {byNature(pillar.spirits).map((spirit) => {
+            const label = t(`terms.spirit.${spirit}`);
+            const nature = spiritNature(spirit);
+            return tappable(
+              { kind: row, spirit },
+              label + t('common.separator') + t(`terms.nature.${nature}`),
+              <NaturePill nature={nature} {...fitPill(label, layout)} />,
+            );
+          })}
         </View>
       );
   }

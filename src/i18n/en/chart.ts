@@ -63,12 +63,13 @@ export const chart: Translation<typeof original> = {
     unpick: 'Tap again to clear',
     age: 'Age {{age}}',
     early: 'Early years',
+    until: 'Until {{year}}',
     minor: 'Minor luck\n{{pillar}}',
     now: 'Now',
     today: 'Today',
     gods: 'With each pillar are the ten gods of its stem and of its branch.',
     strips:
-      'The strips give their initials, such as DO for Direct Officer. A filled top marks the present.',
+      'Small cells give their initials, such as DO for Direct Officer. A filled top marks the present.',
   },
   flows: {
     column: { luck: 'Luck', minor: 'Minor', monthly: 'Monthly' },

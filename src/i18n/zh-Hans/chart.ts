@@ -52,6 +52,7 @@ export const chart: Translation<typeof original> = {
     unpick: '再点一次可取消',
     age: '{{age}} 岁',
     early: '起运前',
+    until: '至 {{year}}',
     minor: '小运\n{{pillar}}',
     now: '当前',
     today: '今天',

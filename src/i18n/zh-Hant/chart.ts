@@ -49,6 +49,7 @@ export const chart = {
     unpick: '再點一次可取消',
     age: '{{age}} 歲',
     early: '起運前',
+    until: '至 {{year}}',
     minor: '小運\n{{pillar}}',
     now: '現在',
     today: '今天',

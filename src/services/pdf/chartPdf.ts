@@ -128,7 +128,7 @@ export function chartPdf(t: Translate, chart: ChartCandidate, person?: Profile):
         <header>
           ${person && html`<div class="quiet kind">${t('pdf.heading')}</div>`}
           <h1>${caption.title}</h1>
-          ${caption.lines.map((line) => html`<p>${line}</p>`)}
+          <p>${caption.lines.join(' · ')}</p>
         </header>
         <main>
           ${pillarTable(t, chart)}${strength(t, chart)}${favour(t, chart)}

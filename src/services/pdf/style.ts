@@ -10,7 +10,7 @@ export const STYLE = html`<style>
 @page { size: A4; margin: 0; }
 * { box-sizing: border-box; margin: 0; }
 body {
-  width: 740px; min-height: 1044px; margin: 0 auto; padding: 34px 28px 18px;
+  width: 740px; min-height: 1044px; margin: 0 auto; padding: 28px 28px 18px;
   display: flex; flex-direction: column; color: #111; background: #fff;
   font: 13px/1.4 system-ui, sans-serif; -webkit-text-size-adjust: none;
 }
@@ -21,8 +21,8 @@ header .kind { float: right; }
 h1 { font-size: 24px; line-height: 1.35; overflow: hidden; overflow-wrap: anywhere; }
 h2 { display: flex; justify-content: space-between; font-size: 14px; border-bottom: 1px solid; }
 h2 { margin-bottom: 4px; padding-bottom: 2px; }
-section { margin-top: 18px; }
-:lang(en) section { margin-top: 10px; }
+section { margin-top: 13px; }
+:lang(en) section { margin-top: 8px; }
 small, .quiet, footer { font-size: 11px; line-height: 1.35; color: #444; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; text-align: center; }
 td, th { padding: 2px 4px; }
@@ -31,8 +31,10 @@ ul { padding-left: 14px; }
 .pillars { flex: 1 0 auto; }
 .pillars tr { border-bottom: 1px solid #bbb; }
 .pillars th:first-child { width: 72px; padding-left: 0; text-align: left; font-weight: 400; color: #444; }
-.pillars .glyph { font-size: 42px; line-height: 1.15; vertical-align: middle; }
-:lang(en) .pillars .glyph { font-size: 34px; }
+.pillars .glyph { font-size: 38px; line-height: 1.15; vertical-align: middle; }
+:lang(en) .pillars .glyph { font-size: 28px; }
+.spirit td { font-size: 12px; }
+:lang(en) .spirit td { padding: 2px 0; font-size: 10px; line-height: 1.2; }
 .pillars .day { border-left: 1px solid #111; border-right: 1px solid #111; }
 .pillars .stem { border-bottom: 0; }
 .aside { display: inline-block; width: 0; white-space: nowrap; vertical-align: middle; }

@@ -29,9 +29,13 @@ export function StrengthCard({ chart, judgement, onExplain }: JudgedProps): Reac
         <Stack>
           <StrengthScale score={judgement.score} strength={judgement.strength} />
           <Text>{strengthReason(t, chart)}</Text>
-          <Text size="detail" tone="secondary">
-            {strengthWorking(t, chart).join('\n')}
-          </Text>
+          <Stack gap="tight">
+            {strengthWorking(t, chart).map((step) => (
+              <Text key={step} size="detail" tone="secondary">
+                {step}
+              </Text>
+            ))}
+          </Stack>
         </Stack>
       </Tap>
       <ListRow

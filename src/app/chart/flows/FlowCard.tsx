@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
+import { byNature } from '@/components/NaturePill/byNature';
 import { NaturePill } from '@/components/NaturePill/NaturePill';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
@@ -77,7 +78,7 @@ export function FlowCard({ flow, year, onExplain, children }: FlowCardProps): Re
             {t(spirits.length > 0 ? 'chart.flows.stars' : 'chart.flows.noStars')}
           </Text>
         </Tap>
-        {spirits.map((spirit) => (
+        {byNature(spirits).map((spirit) => (
           <Tap
             key={spirit}
             onPress={() => onExplain({ kind: 'spirit', pillar: flow, spirit })}

@@ -1,5 +1,5 @@
 import { press } from '@test/app';
-import { openChart, pillarsShown } from '@test/chart';
+import { buttonSaying, openChart, pillarsShown } from '@test/chart';
 import { screen, within } from '@testing-library/react-native';
 
 const NATAL = '己巳 丁丑 己亥 己巳';
@@ -27,7 +27,7 @@ test('it opens on today’s period and year, with what they stir', async () => {
     'Canopy',
     /Branch Earth: Unfavourable/i,
   ]) {
-    expect(year.getByRole('button', { name })).toBeVisible();
+    expect(buttonSaying(name, year)).toBeVisible();
   }
   expect(screen.getByText(/For entertainment and reference only/)).toBeVisible();
 });
@@ -74,8 +74,8 @@ test('nothing is marked as the present in the life of someone not yet born', asy
 test('a person with two animals is told of 太歲 by each', async () => {
   await openFlows();
   await press(/^2025 /, 'radio');
-  expect(screen.getByRole('button', { name: /^巳巳.*Own year.*Snake/ })).toBeVisible();
-  expect(screen.getByRole('button', { name: /^午巳.*Does not meet Tai Sui.*Horse/ })).toBeVisible();
+  expect(buttonSaying(/^巳巳.*Own year.*Snake/)).toBeVisible();
+  expect(buttonSaying(/^午巳.*Does not meet Tai Sui.*Horse/)).toBeVisible();
 });
 
 test('on a doubtful chart no flow is called favourable', async () => {

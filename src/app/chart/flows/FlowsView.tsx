@@ -57,7 +57,9 @@ export const FlowsView = memo(function FlowsView({
           )}
         </FlowCard>
       ))}
-      <Notice>{`${luckKey(t, chart, birth)}\n${t('chart.luck.gods')}`}</Notice>
+      <Notice>
+        {[luckKey(t, chart, birth), t('chart.luck.gods'), t('chart.luck.strips')].join('\n')}
+      </Notice>
     </>
   );
 });

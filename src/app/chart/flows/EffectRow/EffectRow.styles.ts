@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   glyphs: { minWidth: 60, maxWidth: '40%', alignItems: 'flex-start' },
-  words: { flex: 1 },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  part: { flexShrink: 1 },
 });

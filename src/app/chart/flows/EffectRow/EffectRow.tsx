@@ -31,10 +31,14 @@ export function EffectRow({
       <View style={styles.glyphs}>
         <GlyphRun characters={characters} size="title" maxScale={1.2} />
       </View>
-      <Text tone={NATURE_TONES[nature]} style={styles.words}>
-        {name}
-        <Text size="detail" tone="secondary">{`  ${detail}`}</Text>
-      </Text>
+      <View style={styles.words}>
+        <Text tone={NATURE_TONES[nature]} style={styles.part}>
+          {name}
+        </Text>
+        <Text size="detail" tone="secondary" style={styles.part}>
+          {detail}
+        </Text>
+      </View>
       <Icon name="chevron-forward" size={18} />
     </Tap>
   );

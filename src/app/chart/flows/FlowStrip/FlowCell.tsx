@@ -6,6 +6,7 @@ import { Text } from '@/components/Text/Text';
 import type { Branch, Stem, TenGod } from '@/engine';
 import { ganzhiName, pinyinOf } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';
+import { shortTenGod } from '@/i18n/tenGods';
 
 import type { StripItem } from '../stripItems';
 import { styles } from './FlowStrip.styles';
@@ -21,11 +22,8 @@ interface FlowCellProps extends StripItem {
 
 const GLYPH_SIZE = 17;
 
-/** English writes a ten god by its initials here. The table above spells it out. */
 function beside(t: Translate, character: Stem | Branch, tenGod: TenGod): string {
-  const name = t(`terms.tenGod.${tenGod}`);
-  const pinyin = pinyinOf(t, character);
-  return pinyin ? ` ${pinyin} · ${name.replace(/[^A-Z]/g, '')}` : ` ${name}`;
+  return ` ${[pinyinOf(t, character), shortTenGod(t, tenGod)].filter(Boolean).join(' · ')}`;
 }
 
 export function FlowCell({
