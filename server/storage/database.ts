@@ -45,11 +45,13 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promis
     db = new Kysely({ dialect: DATABASE_URL ? postgres(DATABASE_URL) : sqlite(DATA_DIR) });
     const provider = { getMigrations: async () => migrations };
     const migrator = new Migrator({ db, provider });
-    // SQLite has no migration lock: of two processes that start together, one must look again.
-    const first = await migrator.migrateToLatest();
-    const { error } = first.error ? await migrator.migrateToLatest() : first;
-    if (error) throw error;
-    return db;
+    // SQLite has no migration lock. Processes that start together may collide in each migration
+    // and in recording it, and the loser looks again.
+    for (let triesLeft = 2 * Object.keys(migrations).length; ; triesLeft--) {
+      const { error } = await migrator.migrateToLatest();
+      if (!error) return db;
+      if (triesLeft === 0) throw error;
+    }
   } catch (error) {
     await db?.destroy();
     const { message, code } = error as NodeJS.ErrnoException;

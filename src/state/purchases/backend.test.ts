@@ -29,9 +29,8 @@ const talkTo = ({ url }) => void (buildSettings.apiUrl = url);
 
 beforeAll(async () => {
   DATA_DIR = mkdtempSync(join(tmpdir(), 'bazi-'));
-  [accepting, refusing] = await Promise.all(
-    ['1', '0'].map((DEMO) => spawnBackend({ DATA_DIR, DEMO, ...NO_ADDRESS_LIMITS })),
-  );
+  accepting = await spawnBackend({ DATA_DIR, DEMO: '1', ...NO_ADDRESS_LIMITS });
+  refusing = await spawnBackend({ DATA_DIR, ...NO_ADDRESS_LIMITS });
 });
 
 afterAll(async () => {
