@@ -30,7 +30,7 @@ export function spanItems(t: Translate, spans: readonly LuckSpan[]): StripItem[]
         }
       : {
           caption: t('chart.luck.early'),
-          detail: t('chart.luck.until', { year: years.at(-1) }),
+          detail: t('chart.luck.until', { year: Math.max(...years) }),
           flow: null,
           note: t('terms.pillar.minor'),
         },
