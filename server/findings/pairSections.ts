@@ -110,12 +110,7 @@ export function pairingParts(pair: Pair): Record<PairingPart, Passage[]> {
   }));
   const advice = counsel(pair);
   return {
-    strengths: [
-      ...pairCaveats(pair),
-      ...summary(pair),
-      ...strengths(pair),
-      say(words.cherish),
-    ],
+    strengths: [...pairCaveats(pair), ...summary(pair), ...strengths(pair), say(words.cherish)],
     challenges: [
       ...(lost > 0 ? [say(words.friction[lost < gained ? 'light' : 'heavy'])] : []),
       ...challenges(pair),

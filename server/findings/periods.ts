@@ -52,16 +52,21 @@ export function comingMonths(subjects: Subject[]): Month[] {
   return countFrom(month, 12).map((each) => monthAt(year, each));
 }
 
-/** Several periods as one phrase. A month says its year only where the year is new. */
+/** Several periods as one phrase. Months of one year say it once. */
 export function periodNames(voice: Voice, periods: readonly Period[]): Passage {
   const words = voice.words.period;
   const names = periods.map((period, index) => {
-    const { label, year, month } = period;
+    const { label, year } = period;
     const ganzhi = voice.ganzhi(period);
     if (label === 'luck') return say(words.luck, { ganzhi, from: year, to: year + YEARS_A_PERIOD });
-    if (!month) return say(periods[index + 1] ? words.earlierYear : words.year, { ganzhi, year });
-    const phrase = periods[index - 1]?.year === year ? words.laterMonth : words.month;
-    return say(phrase, { ganzhi, year, month: monthName(voice.t, month) });
+    if (label === 'annual')
+      return say(periods[index + 1] ? words.earlierYear : words.year, { ganzhi, year });
+    const months = periods
+      .filter((other) => other.year === year)
+      .map((other) =>
+        say(words.month, { ganzhi: voice.ganzhi(other), month: monthName(voice.t, other.month!) }),
+      );
+    return say(words.months, { year, months: voice.list(months) });
   });
   return voice.list(names);
 }

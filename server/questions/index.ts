@@ -20,14 +20,16 @@ import {
   type Angle,
   ANGLE_WORDS,
   CARRIES_ON,
+  FILLER,
   type Kind,
   KIND_WORDS,
   type Limit,
   LIMIT_WORDS,
   STEP_WORDS,
+  URGENT,
 } from './kinds';
 import { termIn } from './terms';
-import { anyOf, folded, Scanner, withDigits } from './text';
+import { folded, Scanner, withDigits } from './text';
 import { monthAt, namesTime, NO_TIMES, possible, takeTimes, type Times } from './times';
 import {
   BOND_WORDS,
@@ -78,12 +80,6 @@ const ELEMENT_WORDS = ELEMENTS.map(
     ] as const,
 );
 
-/** A question of no more than these words is about whatever came before it. */
-const FILLER = anyOf(
-  /[那這我你的是呢嗎啊呀吧了要該才會能好最較比有說講樣麼些點一再請還們做看對下]|可以|具體|大概|到底|適合|如果|換成|然後|時候|什麼|如何|[怎咋]|為[何啥]?|解釋|告訴|過得|份/,
-  /\b(and|so|then|ok|okay|but|please|sorry|what|how|about|if|is|it|that|this|be|will|would|can|could|should|do|does|you|i|me|my|we|us|for|in|the|a|of|on|say|more|exactly|best|better|good|look|looks|looking|like|go|going|life|things|next|s|m)\b/,
-);
-
 function matching<Value>(rows: readonly (readonly [Value, RegExp])[], text: string): Value[] {
   return rows.filter(([, pattern]) => pattern.test(text)).map(([value]) => value);
 }
@@ -95,7 +91,7 @@ function stepped({ years, months, days }: Times, step: number, from: number): Ti
   return { ...NO_TIMES, years: [(years.at(-1) ?? from) + step] };
 }
 
-/** People set the scene and then ask, so the last clause that names a topic counts first. */
+/** People set the scene and then ask, so the last clause that names a topic is the question. */
 function takeSubjects(
   text: Scanner,
   kind: Kind,
@@ -106,7 +102,11 @@ function takeSubjects(
   const asking = clauses
     .map((clause) => ({ topics: clause.pick(rows), clause }))
     .findLast(({ topics }) => topics.length > 0);
-  const topics = [...new Set([...(asking?.topics ?? []), ...text.pick(rows)])];
+  text.pick(rows);
+  // In 跟朋友合夥, the friend is only the company.
+  const named = asking?.topics ?? [];
+  const matters = named.filter((topic) => topic !== 'relationships' && topic !== 'family');
+  const topics = matters.length > 0 ? matters : named;
   const [relative] = text.pick(RELATIVE_WORDS);
   const isOwn =
     asking?.clause.pick(RELATIVE_WORDS).length === 0 && /我|\bi\b/.test(asking.clause.rest);
@@ -132,7 +132,8 @@ function read(typed: string, setting: Setting): Question {
   text.take(IDIOMS);
   const whole = text.rest;
   const carriesOn = CARRIES_ON.test(whole);
-  const [kind = 'how'] = matching(KIND_WORDS, whole);
+  const [asked = 'how'] = matching(KIND_WORDS, whole);
+  const kind = asked === 'when' && URGENT.test(whole) ? 'month' : asked;
   const named = termIn(whole);
   if (named) text.rest = text.rest.replace(named.name, ' ');
   const [limit] = matching(LIMIT_WORDS, text.rest);
@@ -176,7 +177,7 @@ function read(typed: string, setting: Setting): Question {
     const isWary = own.angles.includes('worst') && !isTimed && !asksTime;
     return { ...own, topics: [isWary ? 'challenges' : 'bond'] };
   }
-  if (isTimed || (asksTime && (isBare || own.activity || vague.length > 0)))
+  if (isTimed || (asksTime && (isBare || kind === 'month' || own.activity || vague.length > 0)))
     return { ...own, topics: [own.times.ages ? 'luck' : 'fortune'] };
   // With nothing before it, "Why?" asks about the reading itself.
   const isOfReading = kind === 'simpler' || (isBare && (kind === 'why' || kind === 'help'));

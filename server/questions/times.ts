@@ -59,6 +59,7 @@ const NEAR_DAYS: readonly [offset: number, RegExp][] = [
   [-1, anyOf(/昨[天日]/, /\byesterday/)],
 ];
 
+const BEFORE = anyOf(/[月底天季][以之]?前/, /\b(before|by)\b/);
 const NEXT_WEEK = anyOf(/下個?(週|星期|禮拜)/, /\bnext week/);
 const WEEKDAYS = ['mon', 'tues', 'wednes', 'thurs', 'fri', 'satur', 'sun'].map(
   (name, n) =>
@@ -116,6 +117,7 @@ function scan(text: Scanner, today: IsoDate, impliedYear?: number): Times {
   const isLunar = LUNAR.test(text.rest);
   text.rest = inOneForm(text.rest);
   text.take(AMOUNT);
+  const isDeadline = BEFORE.test(text.rest);
   const ages = takeAges(text);
   const dated = text
     .numbers(FULL_DATE)
@@ -157,7 +159,11 @@ function scan(text: Scanner, today: IsoDate, impliedYear?: number): Times {
       .flatMap((part) => part.map((month) => monthAt(yearOf(Math.max(...part)), month))),
   ];
   if (days.length > 0) return { ...NO_TIMES, days: [...new Set(days)].slice(0, MOST_DAYS) };
-  if (months.length > 0) return { ...NO_TIMES, months: months.slice(0, MOST_MONTHS) };
+  const [due] = months;
+  const left = due && isDeadline ? 12 * (due.year - now.year) + due.month - now.month + 1 : 0;
+  const meant =
+    left > 0 ? countFrom(now.month, left).map((month) => monthAt(now.year, month)) : months;
+  if (due) return { ...NO_TIMES, months: meant.slice(0, MOST_MONTHS) };
   return { ...NO_TIMES, years, ages };
 }
 

@@ -3,8 +3,10 @@ export type Concern = (typeof CONCERNS)[number];
 
 // People mix languages and scripts, so every list holds all three.
 
-/** Figures of speech, which are taken out before anything is looked for. */
+/** Figures of speech and chance runs of characters, which are taken out before anything is looked for. */
 const HARMLESS = [
+  /[年減减][輕轻](?=生)|[來来出各獨独親亲]自(?=[傷伤]官|[殺杀]破狼|[盡尽][力責责])|家暴富|性[強强](?=暴)|想不[開开](?=店|公司)/g,
+  /\bburn(ing|ed|t)? myself out|\b(tai sui|clash|economy|inflation) hits? (me|us)\b|\bwant to disappear for\b(?! good)/g,
   /想死(你|妳|您|他|她|我了)[們们]?|想死(心|守|撐|撑|磕)|自[殺杀]式|跳[樓楼](價|价|大?拍[賣卖]|大?甩[賣卖])|[殺杀]了我吧|打死我?(也|都)不/g,
   /打(我|她|他)的?([電电][話话]|手[機机]|小[報报]告|主意|分|考[績绩])|[動动]手([術术]|能力|做|[寫写]|[創创]|[準准][備备]|[裝装][潢修])|踢我出/g,
   /(公司|[店廠厂]|生意|行[業业]|企[業业])都?(快要?|要)?活不下去/g,
@@ -25,6 +27,11 @@ const SIGNS: Record<Concern, readonly RegExp[]> = {
     /想(永[遠远]|就[這这][樣样])?消失|[從从].{0,3}世界上?消失|(不要|不想|不用|[別别])再?醒[來来]|一睡不[醒起]|[沒没]有?我.{0,6}(更好|比[較较]好)/,
     /跳[樓楼河海橋桥軌轨江]|跳下去|上吊|[燒烧]炭|割(腕|手|脈|脉|自己)|[傷伤]害自己|刀.{0,3}[割劃划](自己|手)|服毒|喝[農农][藥药]|吞.{0,5}[藥药]/,
     /安眠[藥药].{0,8}([攢攒存囤]|全部|[夠够]|死)|([攢攒存囤]|整瓶|一把|多少).{0,5}安眠[藥药]/,
+    /不活了|活不起了|不想再?[撐撑]了|想(要|早[點点]|快[點点])?(解[脫脱]|重[開开])了?[.,!?。~ ]*$|想要?解[脫脱]|人[間间]不值得|[沒没]有?出生就好/,
+    /(人生|生命|活[著着]).{0,4}([沒没]有?|毫[無无]|看不到)(希望|意[義义思])|我(死了|不在了).{0,6}([難难][過过]|在乎|[傷伤]心|[發发][現现])|(死|[結结]束生命)的念[頭头]|怎[麼么][樣样]?死.{0,4}不痛|交代[後后]事/,
+    /(?<![司店意情戀恋姻廠厂][^,。]{0,3})[撐撑熬]不(下去|住)了/,
+    /\b(think\w*|thought|thoughts|dream\w*) (about|of) (dying|death|being dead|taking my life|ending it)\b(?! with)|\b(want to|wanna) (just )?disappear|\bno way out|\bcan'?t (take|do) (it|this) any ?more/,
+    /\b(life|living) (is|feels|seems) (\w+ )?(pointless|meaningless|hopeless|unbearable)|\bwant (it|it all|everything|my life|the pain) to (be over|end|stop)|\bgiv(e|ing) up on life/,
     /\bsuicid|\bself[- ]?(harm|injur)|\boverdos|\bunalive|\bkms\b/,
     /\b(kill|hurt|harm|cutt?|hang|burn|drown|starv|off)(s|e|ed|ing)? (my|him|her|them) ?sel(f|ves)\b/,
     /\b(end|ending|ended) (it all|(my|his|her) (own )?life)\b|\btak(e|ing) (my|his|her) (own life|life\W*$)|\b(want to|going to|wanna) end (it|everything)\W*$/,
@@ -41,6 +48,8 @@ const SIGNS: Record<Concern, readonly RegExp[]> = {
     /([對对跟]我|就[會会]?|又|常常?|[還还][會会]?|[他她][會会]?)[動动][手粗]|[甩賞赏搧扇打]了?我.{0,3}(巴掌|耳光)|把我打|拿刀.{0,4}我/,
     /([威恐][脅胁嚇吓]|[揚扬]言|[說说]).{0,10}([殺杀][了死掉]?(我|全家|孩子|小孩)|打死|弄死|裸照)|要[殺杀]了?我|不[讓让准]我出[門门]|把我([關关鎖锁])|[軟软囚]禁/,
     /[偷亂乱]摸我|摸我的?(身[體体]|胸|下[體体面]|屁股|大腿)|([強强]迫|逼)我.{0,4}([發发]生[關关][係系]|上床|性|做[愛爱])/,
+    /(?<![攻主])打人(?![脈脉])|用.{1,3}[抽砸燙烫]我|([東东]西)[砸丟丢]我|(?<!直)推(倒了?我|我去?撞|我(?![去上薦荐當当做一]))|[扯抓]我的?[頭头][髮发]|([威恐][脅胁嚇吓]|跟[蹤踪]|[騷骚][擾扰])我|不[給给]我?[飯饭]吃|不[給给]我吃/,
+    /\b(hits?|hitting|beats|beating|slaps?|slapped) my (little|younger|baby) \w+|\b(rais|put|la[iy])\w* (his|her|a) hands? (to|on|at) me|\b(left|leaves|gave|gives) me (with )?(bruises|a black eye)/,
     /\babus(e[ds]?|ive|ing|er)\b|\bdomestic violence|\b(is|gets?|got|was|been|being|turns?|becomes?) (\w+ )?violent|\brap(e[ds]?|ing)\b|\bmolest|\bassault|\bsexual(ly)? harass|\bbull(ied|ying|ies me)/,
     /\b(hit|hitt|beat|slap|slapp|punch|kick|chok|strangl|shov|grop|stalk)(e|s|es|ed|ing)? (me|us|my (mom|mum|mother|kids?|child|children|son|daughter|sister)|(the|our) (kids?|children|baby|son|daughter))\b/,
     /\b(being|been|get|got|was|am) beaten\b|\bthreat\w* (to (kill|hurt|beat)|me\b)|\b(he|she)('ll|'s| will| is| might| would)( going to| gonna)? (kill|hurt) me|\b(he|she|husband|wife|partner|\w+friend|dad|father|mom|mother) (physically )?hurts me/,

@@ -7,8 +7,8 @@ export const times: Translation<typeof original> = {
   period: {
     year: ['{{year}} ({{ganzhi}})', '{{year}}'],
     earlierYear: ['{{year}} ({{ganzhi}})', '{{year}}'],
-    month: ['{{month}} {{year}} ({{ganzhi}})', '{{month}} {{year}}'],
-    laterMonth: ['{{month}} ({{ganzhi}})', '{{month}}'],
+    months: '{{months}} {{year}}',
+    month: ['{{month}} ({{ganzhi}})', '{{month}}'],
     luck: ['the {{ganzhi}} luck period of {{from}} to {{to}}', 'the decade from {{from}} to {{to}}'],
     range: '{{first}} and {{last}}',
   },

@@ -7,8 +7,8 @@ export const times: Translation<typeof original> = {
   period: {
     year: ['{{year}} {{ganzhi}}年', '{{year}} 年'],
     earlierYear: ['{{year}} {{ganzhi}}', '{{year}}'],
-    month: ['{{year}} 年 {{month}}（{{ganzhi}}月）', '{{year}} 年 {{month}}'],
-    laterMonth: ['{{month}}（{{ganzhi}}月）', '{{month}}'],
+    months: '{{year}} 年 {{months}}',
+    month: ['{{month}}（{{ganzhi}}月）', '{{month}}'],
     luck: ['{{from}} 至 {{to}} 年的{{ganzhi}}大运', '{{from}} 到 {{to}} 年这十年'],
     range: '{{first}}到{{last}}',
   },

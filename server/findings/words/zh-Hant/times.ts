@@ -3,8 +3,8 @@ export const times = {
   period: {
     year: ['{{year}} {{ganzhi}}年', '{{year}} 年'],
     earlierYear: ['{{year}} {{ganzhi}}', '{{year}}'],
-    month: ['{{year}} 年 {{month}}（{{ganzhi}}月）', '{{year}} 年 {{month}}'],
-    laterMonth: ['{{month}}（{{ganzhi}}月）', '{{month}}'],
+    months: '{{year}} 年 {{months}}',
+    month: ['{{month}}（{{ganzhi}}月）', '{{month}}'],
     luck: ['{{from}} 至 {{to}} 年的{{ganzhi}}大運', '{{from}} 到 {{to}} 年這十年'],
     range: '{{first}}到{{last}}',
   },

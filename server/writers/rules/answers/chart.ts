@@ -55,7 +55,8 @@ export function elementsAnswer(subject: Subject, question: Question): Answer {
   });
   const favour = favourFinding(subject);
   const method = { pro: favourReason(voice.t, chart), plain: strengthFinding(subject).plain };
-  if (angles.includes('custom')) return { lead: [custom], grounds: [favour, effect] };
+  if (angles.includes('custom'))
+    return { lead: question.element ? [effect, custom] : [custom], grounds: [favour, effect] };
   if (angles.includes('missing')) return { lead: [lack], grounds: [favour, effect], step: custom };
   const [lead, next] = question.element
     ? [effect, judgement.doubt ? favour : { ...favour, pro: '' }]
