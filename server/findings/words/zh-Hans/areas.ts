@@ -26,7 +26,7 @@ export const areas: Translation<typeof original> = {
   },
   children: {
     name: '子女缘', stir: '孩子的事容易成为生活的重点',
-    go: '有计划的话，先和伴侣把时间与分工谈好。', wait: '照你们自己准备好的步调来，不必为了年份赶或等。',
+    go: '有计划的话，先和伴侣把时间与分工谈好。', wait: '照你们自己准备好的节奏来，不必为了年份赶或等。',
     help: '想迎接孩子，最有用的是把作息调好，并先听听医生的建议。',
   },
   family: {
@@ -37,7 +37,7 @@ export const areas: Translation<typeof original> = {
   study: {
     name: '学业', stir: '比较有进修、考试的机缘',
     go: '定下目标和日期，照进度准备。', wait: '把准备的时间留足一些，多做几次练习。',
-    help: '对学业最有用的，是每天在固定的时间读一小段，隔天再考自己一次。',
+    help: '对学业最有用的，是每天在固定的时间读一小段，第二天再考自己一次。',
   },
   relationships: {
     name: '人际关系', stir: '和朋友、同伴的往来会变多',
@@ -51,7 +51,7 @@ export const areas: Translation<typeof original> = {
   },
   travel: {
     name: '出行', stir: '容易有出远门的机会',
-    go: '想去的地方，可以开始排行程了。', wait: '想去还是可以去，把行程排松一点，证件和保险先备好。',
+    go: '想去的地方，可以开始排行程了。', wait: '想去还是可以去，把行程排得松一点，证件和保险先备好。',
     help: '想走得顺利，最有用的是提早办好证件，行程留一天空余。',
   },
   home: {
@@ -60,7 +60,7 @@ export const areas: Translation<typeof original> = {
     help: '想有自己的房子，最有用的是先定下预算，每月固定存一笔。',
   },
   health: {
-    name: '身心状态', stir: '生活步调容易有变化',
+    name: '身心状态', stir: '生活节奏容易有变化',
     go: '趁状态好，养成一个做得到的运动习惯。', wait: '把睡眠摆在第一位，该做的体检别拖。',
     help: '保养身体最有用的，还是睡得够、常走动、定期检查。',
   },

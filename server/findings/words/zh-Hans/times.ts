@@ -46,7 +46,7 @@ export const times: Translation<typeof original> = {
     step: {
       adult: '眼前这一年，{{tip}}',
       child: '眼前最要紧的，是睡得饱、玩得够。',
-      elder: '眼前最要紧的，是照自己舒服的步调过日子。',
+      elder: '眼前最要紧的，是照自己舒服的节奏过日子。',
     },
   },
 };

@@ -21,7 +21,7 @@ export const answers = {
     demanding: ['{{when}}，{{flow}}。', '{{when}}帶來的{{elements}}，對你是一種負擔。'],
     unsure: ['{{when}}，{{flow}}。', '{{when}}的五行是{{elements}}。'],
   },
-  unsure: ['此局喜忌各派不一，故只論引動，不斷順逆。', '各派對你的命盤看法不一，所以這裡只看哪裡有變化，不斷好壞。'],
+  unsure: ['此局喜忌各派不一，故只論引動，不判順逆。', '各派對你的命盤看法不一，所以這裡只看哪裡有變化，不論好壞。'],
   stirred: ['{{cited}}，{{topic}}受引動。', '那時{{stir}}。'],
   strained: ['{{cited}}，{{topic}}受引動，惟逢忌神，宜謀定後動。', '那時雖然{{stir}}，做起來卻不輕鬆，看清楚再決定。'],
   theme: ['其象在{{theme}}{{event}}。', '生活的重心在{{theme}}{{event}}。'],
