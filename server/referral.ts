@@ -5,7 +5,7 @@ import type { Language } from '@/types/language';
 
 import { type Topic, understand } from './questions';
 
-export { type Concern, concernOf, CONCERNS } from '@/explain/referral';
+export { type Concern, CONCERNS } from '@/explain/referral';
 
 /** Just after a cry for help, a question on these is taken to be about the same trouble. */
 // prettier-ignore
@@ -16,7 +16,9 @@ const CLOSE_TO_HOME: readonly Topic[] = [
 /** The concern that a question raises, or that it carries on with, as "Will he change?" does. */
 export function concernIn(request: FollowupRequest): Concern | undefined {
   const own = concernOf(request.question);
-  const before = concernOf(request.messages.findLast((message) => message.role === 'user')?.text ?? '');
+  const before = concernOf(
+    request.messages.findLast((message) => message.role === 'user')?.text ?? '',
+  );
   if (own || !before) return own;
   const { topics, term } = understand(request);
   return !term && topics.every((topic) => CLOSE_TO_HOME.includes(topic)) ? before : undefined;

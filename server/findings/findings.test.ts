@@ -185,5 +185,7 @@ test('a day master rooted in its day branch is not called rootless', () => {
 test('a chart built by earlier rules keeps its own score', () => {
   const sent = person();
   const chart = { ...sent.chart, rulesVersion: 1, score: 77.9 };
-  expect(pro(read({}, { person: { ...sent, chart } }).overview)).toContain('77.9 分，屬身強，取偏財格');
+  expect(pro(read({}, { person: { ...sent, chart } }).overview)).toContain(
+    '77.9 分，屬身強，取偏財格',
+  );
 });

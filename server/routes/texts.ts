@@ -14,7 +14,7 @@ import {
   writtenReadingSchema,
 } from '@/types/contract';
 
-import { concernOf, referral } from '../referral';
+import { concernIn, referral } from '../referral';
 import { Refusal } from '../refusal';
 import { takeFollowup } from '../storage/followupCounts';
 import { passesOf } from '../storage/purchases';
@@ -40,7 +40,7 @@ export const textRoutes: Routes = async (app, { parts, guards }) => {
   /** Only a question that is answered, to an app that still listens, uses one of the day's. */
   async function answer(request: FollowupRequest, listener: Listener): Promise<FollowupReply> {
     // Help needs no writer, no pass and no follow-up left.
-    const concern = concernOf(request.question);
+    const concern = concernIn(request);
     if (concern) {
       return { ...referral(request.language, concern), writer: 'rules', outcome: 'referred' };
     }

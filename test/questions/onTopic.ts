@@ -1,5 +1,5 @@
 import { understand } from '../../server/questions';
-import { concernOf } from '../../server/referral';
+import { concernIn } from '../../server/referral';
 import { answer } from '../../server/writers/rules/answers';
 import { twoDigits } from '../../src/engine';
 import type { FollowupRequest } from '../../src/types/contract';
@@ -18,8 +18,8 @@ export function requestFor({
 
 /** What the built-in writer's reply is about, in the labels' own terms. */
 export function repliedTo(labelled: LabelledQuestion) {
-  if (concernOf(labelled.question)) return { subject: 'referred' };
   const request = requestFor(labelled);
+  if (concernIn(request)) return { subject: 'referred' };
   const { outcome, plain } = answer(request);
   if (outcome !== 'answered') return { subject: outcome };
   const { term, relative, topics, kind, wantsReasons, wantsSimpler, times } = understand(request);

@@ -123,7 +123,7 @@ export const answers: Translation<typeof original> = {
     },
     bond: 'The charts {{footing}} ({{score}} out of 100), and how far you go is up to you.',
     shared: 'For taking on {{topic}} together, the charts {{footing}} ({{score}} out of 100).',
-    score: 'Your {{score}} comes about like this: every pair starts at {{base}}, what fits adds {{gained}}, and what rubs takes away {{lost}}.',
+    score: 'Your {{score}} comes about like this: every pair starts at {{base}}, your points of harmony add {{gained}}, and your points of friction take away {{lost}}.',
     best: 'Your greatest asset: {{text}}',
     hardest: 'The main thing to watch: {{text}}',
     usual: 'The top score is 100, and most pairs fall between {{from}} and {{to}}.',

@@ -70,7 +70,7 @@ export const pairs: Translation<typeof original> = {
     },
     cherish: 'Find a moment to tell each other what you value most.',
     friction: {
-      light: ['Harmony outweighs friction.', 'More fits than rubs between you, but here is what to watch.'],
+      light: ['Harmony outweighs friction.', 'You have more harmony than friction, but here is what to watch.'],
       heavy: ['The friction is considerable, and needs work.', 'There is a fair amount to work through, and it helps to know where it lies.'],
     },
     reconciled: ['Harmony and friction stand side by side, and neither cancels the other.', 'None of this undoes what is good between you: differences show most between people who are close.'],
