@@ -1,7 +1,10 @@
 import { button, dialog, expect, expectAccessible, openTab, text } from './app';
+import { test } from './ownBackend';
 import {
+  analyse,
   ask,
   buyPass,
+  entitlementRecord,
   expectText,
   goHome,
   goOffline,
@@ -10,7 +13,6 @@ import {
   openWithTwo,
   questionBox,
   readingRecord,
-  test,
 } from './readings';
 
 const banner = (page) => text(page, /^廣告$/);
@@ -39,7 +41,7 @@ async function expectBanners(page, count) {
   }
 }
 
-/** Forgets the keys that match, and launches again. The store's ledger is not the app's. */
+/** Forgets the keys that match, and launches again. */
 async function loseKeys(page, pattern) {
   await page.evaluate((source) => {
     for (const key of Object.keys(localStorage)) {
@@ -60,7 +62,7 @@ test('acceptance 11: after a reinstall, with a new device id, Restore removes th
   await expectText(page, '已永久移除廣告');
   await expectBanners(page, 0);
 
-  await loseKeys(page, '^(?!ledger\\.)');
+  await loseKeys(page, '.');
   await expectBanners(page, 1);
   await openSettings(page);
   const restored = page.waitForRequest('**/restore');
@@ -80,7 +82,7 @@ test('Restore with nothing bought says so, and offline offers Retry', async ({ p
   await context.setOffline(false);
   await button(page, '重試').click();
 
-  await expectText(page, '沒有可恢復的購買項目');
+  await expect(text(page, '沒有可恢復的購買項目')).toBeInViewport();
   await expectBanners(page, 1);
 });
 
@@ -89,7 +91,7 @@ test('Restore brings a pass back to its own profile, on a new device id', async 
   await openReading(page, '甲');
   await buyPass(page);
   await button(page, '延長').click();
-  await button(page, '購買通行證').click();
+  await button(page, '購買通行證').dblclick({ delay: 150 });
   await expectText(page, '剩 60 天');
 
   await loseKeys(page, '^keychain\\.');
@@ -120,6 +122,49 @@ test('a purchase that the backend missed is confirmed at the next launch', async
   await expectBanners(page, 0);
   const [lost, resent] = standIn.requests('/receipts');
   expect(resent.body).toEqual(lost.body);
+});
+
+test('a refused pass is shown after a launch, and granted on reconnecting', async ({
+  page,
+  standIn,
+}) => {
+  await openWithTwo(page, (a) => readingRecord(a));
+  standIn.set('/receipts', { refuse: 'receiptRefused' });
+  await openReading(page, '甲');
+  await lockedBox(page).click();
+  await button(page, '購買通行證').click();
+  for (let tries = 0; tries < 3; tries++) await button(page, '重試').click();
+
+  await page.goto('/');
+  await expect(button(page, '查看尚未完成的購買')).toBeVisible();
+  await openReading(page, '甲');
+  await expect(text(page, '伺服器無法驗證這筆購買').last()).toBeInViewport();
+  await goOffline(page);
+  standIn.set('/receipts');
+  await page.context().setOffline(false);
+
+  await expect(questionBox(page)).toBeVisible();
+  expect(new Set(standIn.requests('/receipts').map(({ body }) => body.transactionId)).size).toBe(1);
+});
+
+test('cancelling the pass for a sixth pairing leaves no row, and a pending one arrives', async ({
+  page,
+}) => {
+  const pairings = () =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('.pairing.')));
+  await openWithTwo(page, () => entitlementRecord({ freePairingsUsed: 5 }));
+  await page.evaluate(() => localStorage.setItem('ledger.answer', 'cancel'));
+  await analyse(page, '甲', '乙', '友情');
+  await button(page, '購買通行證').click();
+  await page.waitForFunction(() => localStorage.getItem('almanac.orders.only') === '[]');
+  expect(await pairings()).toEqual([]);
+
+  await page.evaluate(() => localStorage.setItem('ledger.answer', 'pending'));
+  await button(page, '購買通行證').click();
+
+  await expectText(page, '商店還在等候付款完成');
+  await expect(questionBox(page)).toBeVisible();
+  expect(await pairings()).toHaveLength(1);
 });
 
 test('cancelling is no error, and a declined purchase offers Retry', async ({ page, posts }) => {
@@ -169,7 +214,7 @@ test('Delete all data warns of a pass, drops a reply on its way, and leaves the 
   await expectText(page, '尚未移除廣告');
   await expect(text(page, '已恢復')).toHaveCount(0);
   const kept = await page.evaluate(() => Object.keys(localStorage).sort());
-  expect(kept.filter((key) => !key.startsWith('ledger.sold.'))).toEqual([
+  expect(kept.filter((key) => !/^(ledger\.sold|almanac\.receipt)\./.test(key))).toEqual([
     'almanac.format',
     'almanac.journal',
   ]);

@@ -1,0 +1,122 @@
+import { readFileSync } from 'node:fs';
+
+import { household } from '../test/household';
+import { button, dialog, expect, expectAccessible, openApp, openTab, text } from './app';
+import { exampleProfile, profileRecords } from './profiles';
+import { buyPass, expectText, openReading, questionBox, test } from './readings';
+
+const family = () => household(exampleProfile({ name: '甲' }), exampleProfile({ name: '乙' }));
+const recordKeys = (page) =>
+  page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('almanac.'))
+      .sort(),
+  );
+
+async function download(page) {
+  await page.goto('/settings');
+  const started = page.waitForEvent('download');
+  await button(page, '匯出備份').click();
+  const file = await started;
+  return {
+    name: file.suggestedFilename(),
+    mimeType: 'application/json',
+    buffer: readFileSync(await file.path()),
+  };
+}
+
+async function pick(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, '匯入備份').click();
+  await (await chooser).setFiles(file);
+}
+
+async function becomeNewDevice(page) {
+  await page.evaluate(() => localStorage.clear());
+  await page.goto('/settings');
+}
+
+test('a backup takes the records and a pass to a new device', async ({ page }) => {
+  await openApp(page, { records: family() });
+  await openReading(page, '甲');
+  await buyPass(page);
+  const file = await download(page);
+  expect(file.name).toMatch(/^almanac-backup-.*\.json$/);
+  await expectText(page, '上次備份');
+  await becomeNewDevice(page);
+  // As a real store does not list a finished pass.
+  await page.route('**/demo-sales', (route) => route.fulfill({ json: [] }));
+
+  await pick(page, { ...file, buffer: file.buffer.subarray(0, 500) });
+  await expectText(page, '不完整');
+  await pick(page, file);
+  await expect(dialog(page)).toContainText('命盤：2');
+  await expectAccessible(page);
+  await button(page, '匯入').click();
+  await expectText(page, '已匯入備份');
+  await button(page, '恢復購買').last().click();
+  await expectText(page, '已恢復 1 張通行證');
+  await pick(page, file);
+  await button(page, '匯入').click();
+  await expectText(page, '資料並未更動');
+
+  await openReading(page, '甲');
+  await expectText(page, 'Question 1');
+  await expect(questionBox(page)).toBeVisible();
+});
+
+test("an import that does not fit the browser's store says so, and leaves nothing", async ({
+  page,
+}) => {
+  const many = Array.from({ length: 1000 }, () => exampleProfile());
+  await openApp(page, { records: profileRecords(...many) });
+  const file = await download(page);
+  await becomeNewDevice(page);
+  await page.evaluate(() => localStorage.setItem('filler', 'x'.repeat(4_700_000)));
+
+  await pick(page, file);
+  await button(page, '匯入').click();
+  await expectText(page, '儲存空間不足');
+  expect(await recordKeys(page)).toEqual(['almanac.format', 'almanac.journal']);
+
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await button(page, '匯入').click();
+  await expectText(page, '已匯入備份');
+  expect(await recordKeys(page)).toHaveLength(1002);
+});
+
+test('one tab at a time holds the data, so a deleted profile cannot come back', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, { records: family() });
+  await openTab(page, '命盤');
+  const second = await context.newPage();
+  await second.goto('/settings');
+  await expectText(second, '已在另一個分頁開啟');
+
+  await button(second, '改在這裡使用').click();
+  await expectText(page, '已在另一個分頁開啟');
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await button(second, '刪除所有資料').click();
+  await button(dialog(second), '刪除').click();
+  await expectText(second, '已刪除所有資料');
+
+  await button(page, '改在這裡使用').click();
+  await expectText(second, '已在另一個分頁開啟');
+  await openTab(page, '命盤');
+  await expect(text(page, '1990-02-03')).toHaveCount(0);
+  expect(await recordKeys(page)).toEqual(['almanac.format', 'almanac.journal']);
+});
+
+test('without Web Locks, as over plain HTTP, the newest tab holds the data', async ({
+  page,
+  context,
+}) => {
+  await context.addInitScript(() => delete Navigator.prototype.locks);
+  await openApp(page);
+
+  await openApp(await context.newPage());
+
+  await expectText(page, '已在另一個分頁開啟');
+});
