@@ -2,17 +2,24 @@ import {
   type Activity,
   type BirthYear,
   type BirthYears,
+  dateParts,
   type DayAlmanac,
   type DayFactor,
+  type IsoDate,
   printedDay,
 } from '@/engine';
 
-import { ganzhiName } from './dates';
+import { ganzhiName, monthName } from './dates';
 import type { Translate } from './instance';
 
 /** Words as one list, or "none". */
 export function wordList(t: Translate, words: readonly string[]): string {
   return words.length > 0 ? words.join(t('common.separator')) : t('almanac.none');
+}
+
+export function monthDayText(t: Translate, date: IsoDate): string {
+  const { month, day } = dateParts(date);
+  return t('almanac.monthDay', { month: monthName(t, month), day });
 }
 
 export function activityName(t: Translate, activity: Activity): string {

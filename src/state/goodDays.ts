@@ -4,7 +4,7 @@ import { type Activity, type Attendee, type BirthYears, birthYears, type IsoDate
 import type { PartyMember, ShortListed, StoredParty } from '@/types/goodDays';
 import { birthOf, type Profile } from '@/types/profile';
 
-import { type Database, ONLY, useRecord, useRecords } from './database';
+import { type Database, ONLY, type Transaction, useRecord, useRecords } from './database';
 import { partyTable, profilesTable, shortListTable } from './tables';
 
 type Party = Omit<StoredParty, 'updatedAt'>;
@@ -13,17 +13,21 @@ export type PartyPerson = Attendee & { id: string; name: string; years: BirthYea
 
 const FIRST_PARTY: Party = { activity: '結婚', members: [] };
 
-/** `change` is given the party as it is stored, less anyone whose profile has been deleted. */
-export function changeParty(db: Database, change: (party: Party) => Partial<Party>): Promise<void> {
-  return db.transact(async (tx) => {
-    const { activity, members } = (await tx.get(partyTable, ONLY)) ?? FIRST_PARTY;
-    const profiles = await tx.getMany(
-      profilesTable,
-      members.map(({ id }) => id),
-    );
-    const party = { activity, members: members.filter((member) => personOf(member, profiles)) };
-    tx.put(partyTable, ONLY, { ...party, ...change(party), updatedAt: new Date().toISOString() });
-  });
+/** It is given the party as it is stored, less anyone whose profile has been deleted. */
+type PartyChange = (party: Party) => Partial<Party>;
+
+async function putParty(tx: Transaction, change: PartyChange): Promise<void> {
+  const { activity, members } = (await tx.get(partyTable, ONLY)) ?? FIRST_PARTY;
+  const profiles = await tx.getMany(
+    profilesTable,
+    members.map(({ id }) => id),
+  );
+  const party = { activity, members: members.filter((member) => personOf(member, profiles)) };
+  tx.put(partyTable, ONLY, { ...party, ...change(party), updatedAt: new Date().toISOString() });
+}
+
+export function changeParty(db: Database, change: PartyChange): Promise<void> {
+  return db.transact((tx) => putParty(tx, change));
 }
 
 function personOf(
@@ -52,6 +56,9 @@ export function toggleShortListed(
 ): Promise<void> {
   const id = `${activity}.${date}`;
   return db.transact(async (tx) => {
+    // The next search opens on this activity, so that its short list is found again.
+    if ((await tx.get(partyTable, ONLY))?.activity !== activity)
+      await putParty(tx, () => ({ activity }));
     if (await tx.get(shortListTable, id)) tx.remove(shortListTable, id);
     else tx.put(shortListTable, id, { id, activity, date, createdAt: new Date().toISOString() });
   });

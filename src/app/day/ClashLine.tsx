@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
+import { NaturePill } from '@/components/NaturePill/NaturePill';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { dayAlmanac, type IsoDate } from '@/engine';
+import { factorNature, tieText } from '@/explain/almanac';
 import { clashDetail } from '@/i18n/almanac';
 
-import { TiePill } from './TiePill';
 import { useFamilyTies } from './useFamilyTies';
 
 const MOST_NAMED = 3;
@@ -22,7 +23,11 @@ export function ClashLine({ date }: { date: IsoDate }): ReactElement {
     <Stack wrap gap="tight">
       <Text size="detail">{`${t(`cycle.animal.${almanac.clash}`)} · ${clashDetail(t, almanac)}`}</Text>
       {tied.slice(0, MOST_NAMED).map((person) => (
-        <TiePill key={person.id} person={person} />
+        <NaturePill
+          key={person.id}
+          nature={factorNature(person.ties[0])}
+          label={tieText(t, person)}
+        />
       ))}
       {tied.length > MOST_NAMED && (
         <Chip label={t('almanac.day.others', { number: tied.length - MOST_NAMED })} />

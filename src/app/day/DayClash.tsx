@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
-import { NaturePill } from '@/components/NaturePill/NaturePill';
-import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
-import { dayMarks } from '@/engine';
-import { factorNature } from '@/explain/almanac';
+import { type DayFactorName, dayMarks, isMerit } from '@/engine';
+import { type DayTopic, tieText } from '@/explain/almanac';
 import { clashDetail, clashName } from '@/i18n/almanac';
 
 import type { DayCardProps } from './explained';
-import { TiePill } from './TiePill';
 import { useFamilyTies } from './useFamilyTies';
 import { Word } from './Word/Word';
 import { styles } from './Word/Word.styles';
@@ -23,6 +20,18 @@ export function DayClash({ almanac, onExplain }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const tied = useFamilyTies(almanac.date);
   const [named, setNamed] = useState(NAMED.atFirst);
+  const pill = (key: string, label: string, name: DayFactorName, topic: DayTopic): ReactElement => (
+    <Word
+      key={key}
+      pill
+      size="detail"
+      tone={isMerit(name) ? 'good' : 'caution'}
+      label={label}
+      onPress={() => onExplain(topic)}
+    >
+      {`${isMerit(name) ? '●' : '▲'} ${label}`}
+    </Word>
+  );
 
   return (
     <Card style={styles.card}>
@@ -30,21 +39,17 @@ export function DayClash({ almanac, onExplain }: DayCardProps): ReactElement {
         <Text bold>{clashName(t, almanac)}</Text> {clashDetail(t, almanac)}
       </Word>
       <View style={styles.words}>
-        {tied.slice(0, named).map((person) => (
-          <Tap key={person.id} onPress={() => onExplain({ person })} style={styles.target}>
-            <TiePill person={person} />
-          </Tap>
-        ))}
+        {tied
+          .slice(0, named)
+          .map((person) => pill(person.id, tieText(t, person), person.ties[0], { person }))}
         {tied.length > named && (
           <Word size="detail" tone="accentText" onPress={() => setNamed(named + NAMED.more)}>
             {t('almanac.day.others', { number: tied.length - named })}
           </Word>
         )}
-        {dayMarks(almanac.date).map((mark) => (
-          <Tap key={mark} onPress={() => onExplain({ mark })} style={styles.target}>
-            <NaturePill nature={factorNature(mark)} label={t(`almanac.factor.${mark}`)} />
-          </Tap>
-        ))}
+        {dayMarks(almanac.date).map((mark) =>
+          pill(mark, t(`almanac.factor.${mark}`), mark, { mark }),
+        )}
       </View>
     </Card>
   );

@@ -1,26 +1,28 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button/Button';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { useExplanation } from '@/components/ExplanationSheet/useExplanation';
-import { Button } from '@/components/Button/Button';
 import { IconButton } from '@/components/IconButton/IconButton';
+import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Screen } from '@/components/Screen/Screen';
 import { ACTIVITIES, dateParts, toLunar } from '@/engine';
-import { dayChatText, type DayTopic, explainDay } from '@/explain/almanac';
+import { type DayTopic, explainDay } from '@/explain/almanac';
+import { monthDayText } from '@/i18n/almanac';
 import { solarDateText } from '@/i18n/dates';
 
 import { useYearSubtitle } from '../calendar/useYearSubtitle';
 import type { RouteProps } from '../routes';
-import { ShareButton } from '../sharing/ShareButton';
 import { DayPage } from './DayPage';
-import { DayPicture } from './DayPicture';
+import { ShareDay } from './ShareDay';
 
 export function DayDetailScreen({ route, navigation }: RouteProps<'DayDetail'>): ReactElement {
   const { t } = useTranslation();
   const { date } = route.params;
-  const title = solarDateText(t, date);
-  const subtitle = useYearSubtitle(dateParts(date).year, toLunar(date).lunarYear);
+  const { year } = dateParts(date);
+  const subtitle = useYearSubtitle(year, toLunar(date).lunarYear);
+  const isCramped = useIsCramped();
   const explanation = useExplanation(
     (topic: DayTopic) => explainDay(t, date, topic),
     (topic, close) =>
@@ -41,8 +43,8 @@ export function DayDetailScreen({ route, navigation }: RouteProps<'DayDetail'>):
 
   return (
     <Screen
-      title={title}
-      subtitle={subtitle}
+      title={(isCramped ? monthDayText : solarDateText)(t, date)}
+      subtitle={isCramped ? `${year} · ${subtitle}` : subtitle}
       actions={
         <>
           <IconButton
@@ -50,11 +52,7 @@ export function DayDetailScreen({ route, navigation }: RouteProps<'DayDetail'>):
             label={t('almanac.day.addDate')}
             onPress={() => navigation.navigate('NewOwnDate', { date })}
           />
-          <ShareButton
-            isFortune
-            title={title}
-            content={() => ({ text: dayChatText(t, date), picture: <DayPicture date={date} /> })}
-          />
+          <ShareDay date={date} />
         </>
       }
     >

@@ -6,44 +6,63 @@ import { Card } from '@/components/Card/Card';
 import { inks, styles as paper } from '@/components/PagedPaper/PagedPaper.styles';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { AppScale } from '@/components/Text/textScale';
 import { dayAlmanac, type IsoDate } from '@/engine';
-import { activitiesText, avoidText, clashText } from '@/i18n/almanac';
+import { activityName, avoidText, clashText, wordList } from '@/i18n/almanac';
 import { solarDateWithWeekday } from '@/i18n/dates';
 
 import { styles as advice } from './DayAdvice/DayAdvice.styles';
 import { DayLeaf } from './DayLeaf/DayLeaf';
 import { styles as leaf } from './DayLeaf/DayLeaf.styles';
 
-/** A day as it is shared: it names nobody. */
-export function DayPicture({ date }: { date: IsoDate }): ReactElement {
+interface DayPictureProps {
+  date: IsoDate;
+  festivals: readonly string[];
+}
+
+/** A day as a picture, which looks the same whatever text size its sender uses. */
+export function DayPicture({ date, festivals }: DayPictureProps): ReactElement {
   const { t } = useTranslation();
   const almanac = dayAlmanac(date);
   const lists = [
-    ['suitable', activitiesText(t, almanac.suitable)],
+    ['suitable', t('almanac.none')],
     ['avoid', avoidText(t, almanac)],
   ] as const;
 
   return (
-    <>
+    <AppScale value={1}>
       <View style={[paper.paper, leaf.paper]}>
         <Text center style={inks.faint}>
           {solarDateWithWeekday(t, date)}
         </Text>
         <DayLeaf date={date} />
+        {festivals.length > 0 && (
+          <Text center bold style={[inks.red, leaf.leaf]}>
+            {wordList(t, festivals)}
+          </Text>
+        )}
       </View>
       <Card>
-        {lists.map(([list, words]) => (
+        {lists.map(([list, ifEmpty]) => (
           <Stack key={list} row>
             <Text bold tone="onAccent" style={[advice.seal, advice[list]]}>
               {t(`almanac.day.heading.${list}`)}
             </Text>
-            <Text style={advice.beside}>{words}</Text>
+            <Stack wrap fill gap="none">
+              {almanac[list].map((activity, index, { length }) => (
+                <Text key={activity}>
+                  {activityName(t, activity) + (index < length - 1 ? t('common.separator') : '')}
+                </Text>
+              ))}
+              {almanac[list].length === 0 && <Text>{ifEmpty}</Text>}
+            </Stack>
           </Stack>
         ))}
         <Text size="detail" tone="secondary">
+          {almanac.caution && `${t(`almanac.caution.${almanac.caution}`)}\n`}
           {clashText(t, almanac)}
         </Text>
       </Card>
-    </>
+    </AppScale>
   );
 }

@@ -9,7 +9,7 @@ import { tokens } from '@/tokens';
 
 import { DayCard, type DayCardProps } from './DayCard/DayCard';
 
-const DAYS_AT_A_TIME = 8;
+const DAYS_AT_A_TIME = 6;
 
 interface DayListProps extends Omit<DayCardProps, 'day'> {
   days: readonly ChosenDay[];

@@ -45,14 +45,15 @@ export function DayVerdict({ day, occasion, onLeave }: DayVerdictProps): ReactEl
   return (
     <>
       <Stack row>
-        <GradeSeal grade={grade} />
-        <Stack fill>
-          <Text size="detail" tone="secondary">
-            {dayOutline(t, date)}
-          </Text>
+        <Stack wrap fill gap="tight">
+          <GradeSeal grade={grade} />
+          <Text bold>{activityName(t, occasion.activity)}</Text>
         </Stack>
         <Bookmark activity={occasion.activity} date={date} />
       </Stack>
+      <Text size="detail" tone="secondary">
+        {dayOutline(t, date)}
+      </Text>
       <Text>{t(`almanac.goodDays.gradeMeaning.${grade ?? 'out'}`)}</Text>
       <Notice>{isMedical(occasion.activity) && t('almanac.day.medical')}</Notice>
       {KINDS.filter(({ kind }) => day[kind].length > 0).map(({ kind, tone }) => (

@@ -36,6 +36,7 @@ export function GoodDaysScreen({ route, navigation }: RouteProps<'GoodDays'>): R
 
   return (
     <GoodDays
+      key={route.params?.from}
       occasion={{ people: party.people, activity: route.params?.activity ?? party.activity }}
       start={route.params?.from ?? today}
       onActivity={(activity) => {
@@ -62,7 +63,7 @@ function GoodDays({ occasion, start, onActivity }: GoodDaysProps): ReactElement 
   return (
     <Screen
       title={t('almanac.goodDays.title')}
-      subtitle={`${solarDateText(t, search.from)} – ${solarDateText(t, search.to)}`}
+      subtitle={t('almanac.goodDays.starting', { date: solarDateText(t, search.from) })}
       actions={<ShareDays search={search} />}
       scrollRef={page}
     >

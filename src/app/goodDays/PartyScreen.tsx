@@ -5,6 +5,7 @@ import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
+import { activityKind } from '@/engine';
 import { useChange } from '@/state/database';
 import { changeParty, useParty } from '@/state/goodDays';
 import { MOST_IN_PARTY, type PartyMember } from '@/types/goodDays';
@@ -20,7 +21,8 @@ const MAIN_AT_FIRST = 2;
 
 export function PartyScreen({ navigation }: RouteProps<'Party'>): ReactElement {
   const { t } = useTranslation();
-  const people = useParty()?.people ?? [];
+  const { activity, people = [] } = useParty() ?? {};
+  const isFuneral = activity && activityKind(activity) === 'funeral';
   const saving = useChange(changeParty);
   const change = (edit: (members: PartyMember[]) => PartyMember[], onSuccess?: () => void): void =>
     saving.mutate(({ members }) => ({ members: edit(members) }), { onSuccess });
@@ -43,7 +45,7 @@ export function PartyScreen({ navigation }: RouteProps<'Party'>): ReactElement {
         </>
       }
     >
-      <Notice>{t('almanac.goodDays.party.about')}</Notice>
+      <Notice>{t(`almanac.goodDays.party.${isFuneral ? 'aboutFuneral' : 'about'}`)}</Notice>
       {people.length > 0 && (
         <Card>
           {people.map((person) => (

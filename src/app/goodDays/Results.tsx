@@ -9,6 +9,7 @@ import { type ChosenDay, DAY_GRADES } from '@/engine';
 import { leftOutSummary } from '@/explain/almanac';
 
 import { DayList, FoldedDays } from './DayList';
+import { styles } from './Results.styles';
 import { namesOf, type Search } from './search';
 import { FilterChip } from './SearchCard/FilterChip';
 
@@ -62,12 +63,10 @@ export function Results({ search }: { search: Search }): ReactElement {
     <>
       {first ? (
         <>
-          <Stack row>
-            <Stack fill>
-              <Text bold size="heading" role="heading">
-                {first.title}
-              </Text>
-            </Stack>
+          <Stack wrap gap="none" style={styles.heading}>
+            <Text bold size="heading" role="heading">
+              {first.title}
+            </Text>
             <FilterChip
               label={t(`almanac.goodDays.order.${order}`)}
               icon="swap-vertical"

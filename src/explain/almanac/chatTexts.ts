@@ -87,13 +87,14 @@ export function dayOutline(t: Translate, date: IsoDate): string {
   ].join(' · ');
 }
 
-export function dayChatText(t: Translate, date: IsoDate): string {
+export function dayChatText(t: Translate, date: IsoDate, festivals: readonly string[]): string {
   const almanac = dayAlmanac(date);
   const cautions = dayMarks(date).filter((mark) => !isMerit(mark));
   const hours = almanac.hours.filter(({ lucky }) => lucky);
   return lines(
     solarDateWithWeekday(t, date),
     t('common.date.lunarIs', { date: lunarDateText(t, toLunar(date)) }),
+    festivals.length > 0 && wordList(t, festivals),
     labelled(t, t('almanac.day.heading.suitable'), [activitiesText(t, almanac.suitable)]),
     labelled(t, t('almanac.day.heading.avoid'), [avoidText(t, almanac)]),
     almanac.caution !== null && t(`almanac.caution.${almanac.caution}`),

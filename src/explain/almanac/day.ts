@@ -59,6 +59,10 @@ export function factorNature(name: DayFactorName): Nature {
   return natureIf(isMerit(name));
 }
 
+export function tieText(t: Translate, { name, ties }: TiedPerson): string {
+  return `${name} · ${t(`almanac.factor.${ties[0]}`)}`;
+}
+
 export function spiritName(t: Translate, spirit: DaySpirit): string {
   return isLucky(spirit)
     ? t(`almanac.luckySpirit.${spirit}`)

@@ -6,7 +6,7 @@ import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { keysOf } from '@/engine';
 import { type DayFact, dayFacts } from '@/explain/almanac';
-import { useSettings } from '@/state/settings';
+import { useSetting } from '@/state/settings';
 
 import type { DayCardProps } from '../explained';
 import { useCellWidth } from '../useCellWidth';
@@ -17,7 +17,7 @@ const WIDE: readonly DayFact[] = ['fetus', 'sayings'];
 
 export function DayFacts({ almanac, onExplain }: DayCardProps): ReactElement {
   const { t } = useTranslation();
-  const { showJP } = useSettings();
+  const showJP = useSetting('showJP');
   const width = useCellWidth(CELL);
   const facts = dayFacts(t, almanac.date);
 

@@ -18,6 +18,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    paddingVertical: tokens.space.tight,
     alignContent: 'center',
     columnGap: tokens.space.gutter,
   },

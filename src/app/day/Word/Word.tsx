@@ -7,13 +7,15 @@ import { styles } from './Word.styles';
 
 export interface WordProps extends Omit<TextProps, 'onPress'> {
   pill?: boolean;
+  /** For screen readers, where the text has a mark that should not be read. */
+  label?: string;
   onPress: () => void;
 }
 
 /** A word that opens its meaning. A day has dozens, so it is one view lighter than a Chip. */
-export function Word({ pill, onPress, style, ...text }: WordProps): ReactElement {
+export function Word({ pill, label, onPress, style, ...text }: WordProps): ReactElement {
   return (
-    <Tap onPress={onPress} style={styles.target}>
+    <Tap aria-label={label} onPress={onPress} style={styles.target}>
       <Text style={[pill && styles.pill, style]} {...text} />
     </Tap>
   );

@@ -4,7 +4,7 @@ import { tokens } from '@/tokens';
 
 export const styles = StyleSheet.create({
   body: { padding: tokens.space.card, gap: 6 },
-  head: { paddingRight: tokens.size.touch - tokens.space.gutter },
+  head: { columnGap: 8, paddingRight: tokens.size.touch - tokens.space.gutter },
   corner: { position: 'absolute', top: 4, right: 2 },
   bookmark: {
     width: tokens.size.touch,

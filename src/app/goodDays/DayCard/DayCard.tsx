@@ -7,11 +7,10 @@ import { Sheet } from '@/components/Sheet/Sheet';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
-import { type ChosenDay, dateParts, type IsoDate } from '@/engine';
+import type { ChosenDay } from '@/engine';
 import { bestHoursText, dayOutline } from '@/explain/almanac';
-import { factorText } from '@/i18n/almanac';
-import { monthName, solarDateWithWeekday } from '@/i18n/dates';
-import type { Translate } from '@/i18n/instance';
+import { factorText, monthDayText } from '@/i18n/almanac';
+import { solarDateWithWeekday } from '@/i18n/dates';
 
 import { DayVerdict } from '../DayVerdict';
 import { namesOf, type Occasion } from '../search';
@@ -24,11 +23,6 @@ export interface DayCardProps {
   occasion: Occasion;
   /** For a list whose days may lie in any year. */
   withYear?: boolean;
-}
-
-function monthDayText(t: Translate, date: IsoDate): string {
-  const { month, day } = dateParts(date);
-  return t('almanac.goodDays.monthDay', { month: monthName(t, month), day });
 }
 
 /** A graded day in brief. It opens its reasons in full. */

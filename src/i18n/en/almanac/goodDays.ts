@@ -3,6 +3,7 @@ import type { goodDays as original } from '../../zh-Hant/almanac/goodDays';
 
 export const goodDays: Translation<typeof original> = {
   title: 'Good days',
+  starting: 'From {{date}}',
   activity: 'Activity',
   search: 'Search activities',
   range: 'Dates',
@@ -35,7 +36,6 @@ export const goodDays: Translation<typeof original> = {
   eachHasCaution: 'Each has a caution',
   clashesWith: 'Clash with {{name}}',
   order: { best: 'Best first', date: 'By date' },
-  monthDay: '{{day}} {{month}}',
   bars: 'Why not',
   cautions: 'Cautions',
   merits: 'Merits',
@@ -53,7 +53,9 @@ export const goodDays: Translation<typeof original> = {
     main: 'Main',
     family: 'Family',
     about:
-      'Main people are the couple, the householders, the owner or the deceased. They are checked more closely. For the rest of the family, only clashes are avoided.',
+      'Main people are the couple, the householders or the owner, and are checked more closely. For the rest of the family, clashes are avoided.',
+    aboutFuneral:
+      'The main person is the deceased, who is checked more closely. For the family, clashes are avoided.',
     isMain: '{{name}} is a main person',
     remove: 'Remove {{name}}',
     saved: 'Add a saved profile',

@@ -314,6 +314,7 @@ export const names: Translation<typeof original> = {
   avoidAll: { 諸事不宜: 'Important matters', 餘事勿取: 'Everything else' },
   none: 'None',
   more: 'Show {{number}} more',
+  monthDay: '{{day}} {{month}}',
   clash: 'Clashes with the {{animal}} ({{pillar}}).',
   clashAndEvil: 'Clashes with the {{animal}} ({{pillar}})\nEvil direction: {{direction}}',
 };

@@ -3,6 +3,7 @@ import type { goodDays as original } from '../../zh-Hant/almanac/goodDays';
 
 export const goodDays: Translation<typeof original> = {
   title: '择吉日',
+  starting: '{{date}}起',
   activity: '要做的事',
   search: '搜索，例如：乔迁、提亲',
   range: '日期范围',
@@ -34,8 +35,7 @@ export const goodDays: Translation<typeof original> = {
   days_other: '{{count}} 天',
   eachHasCaution: '各有要留意的事',
   clashesWith: '冲{{name}}',
-  order: { best: '按吉利程度排序', date: '按日期排序' },
-  monthDay: '{{month}} {{day}} 日',
+  order: { best: '吉日优先', date: '按日期排序' },
   bars: '不建议的原因',
   cautions: '要留意',
   merits: '优点',
@@ -52,7 +52,8 @@ export const goodDays: Translation<typeof original> = {
     edit: '调整人选',
     main: '当事人',
     family: '家人',
-    about: '当事人是新人、屋主、负责人或逝者，会看得比较仔细；其他家人只避开相冲。',
+    about: '当事人是新人、房主或负责人，会看得比较仔细；其他家人主要避开相冲。',
+    aboutFuneral: '当事人是逝者，会看得比较仔细；家属主要避开相冲。',
     isMain: '{{name}}是当事人',
     remove: '移除{{name}}',
     saved: '从命盘添加',

@@ -29,6 +29,7 @@ export const names: Translation<typeof original> = {
   avoidAll: { 諸事不宜: '诸事', 餘事勿取: '其余诸事' },
   none: '无',
   more: '再显示 {{number}} 条',
+  monthDay: '{{month}} {{day}} 日',
   clash: '冲{{animal}}（{{pillar}}）',
   clashAndEvil: '冲{{animal}}（{{pillar}}）煞{{direction}}',
 };

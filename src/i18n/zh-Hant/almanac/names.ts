@@ -29,6 +29,7 @@ export const names = {
   avoidAll: { 諸事不宜: '諸事', 餘事勿取: '其餘諸事' },
   none: '無',
   more: '再顯示 {{number}} 筆',
+  monthDay: '{{month}} {{day}} 日',
   clash: '沖{{animal}}（{{pillar}}）',
   clashAndEvil: '沖{{animal}}（{{pillar}}）煞{{direction}}',
 } as const;
