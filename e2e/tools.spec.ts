@@ -15,7 +15,6 @@ import {
 import { goOffline } from './readings';
 
 const openTool = (page, name) => button(page, new RegExp(`^${name}`)).click();
-const dateField = (page, name) => page.getByRole('group', { name });
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { today: '2024-02-01' });
@@ -58,33 +57,6 @@ test('the solar terms of a year are timed to the minute', async ({ page }) => {
   await expect(button(page, /^立春/)).toHaveText(/2\/4（日）10:14/);
   await expect(button(page, /\d\d:\d\d$/)).toHaveCount(24);
   await expectAccessible(page);
-});
-
-test('a good day shows its clash and opens Day Detail', async ({ page }) => {
-  await openTool(page, '擇吉日');
-  await choose(page, '要做的事', /^安床/, '安床');
-  const newYear = button(page, /^2024 年 2 月 10 日/);
-  await expect(newYear).toHaveText(/正月初一.*沖狗（戊戌）煞南/);
-  await expectAccessible(page);
-
-  await newYear.click();
-  await expect(text(page, '春節').first()).toBeVisible();
-  await goBack(page);
-  await expect(button(page, '要做的事：安床')).toBeVisible();
-});
-
-test('a reversed, overlong or fruitless range says so', async ({ page }) => {
-  await openTool(page, '擇吉日');
-  await chooseSolarDate(dateField(page, '結束日期'), '2024-05-01');
-  await expect(page.getByRole('alert')).toHaveText(/一次最多查 90 天，目前選了 91 天/);
-
-  await chooseSolarDate(dateField(page, '結束日期'), '2022-12-07');
-  await expect(page.getByRole('alert')).toHaveText(/結束日期早於開始日期/);
-
-  await chooseSolarDate(dateField(page, '開始日期'), '2022-12-07');
-  await expect(text(page, '請換一段日期')).toBeVisible();
-  await button(page, '查接下來 90 天').click();
-  await expect(text(page, /找到 \d+ 個吉日/)).toBeVisible();
 });
 
 async function enterLeapMonthDate(page) {

@@ -98,6 +98,7 @@ test('names the family that a day clashes or agrees with, and nobody else', asyn
 });
 
 test('from 23:00 the present hour is on the next day', async () => {
+  AppState.addEventListener.mockClear();
   const hours = jest.spyOn(Date.prototype, 'getHours').mockReturnValue(22);
   const now = jest.spyOn(Date, 'now').mockReturnValue(new Date(2027, 2, 26, 22).getTime());
   await openApp('DayDetail', { date: '2027-03-26' });

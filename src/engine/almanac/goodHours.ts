@@ -1,6 +1,13 @@
 import { type Branch, ganzhiAt, placeOf, STEMS } from '../cycle';
 import { inCycle, shared, tabulated } from '../util';
-import { asOne, betterFirst, type DayFactor, oneEach, type Weighed } from './factors';
+import {
+  asOne,
+  betterFirst,
+  type DayFactor,
+  type DayFactorName,
+  oneEach,
+  type Weighed,
+} from './factors';
 import { hoursOf } from './hours';
 import type { PlacedDay } from './marks';
 import { type Party, struckBack } from './party';
@@ -47,9 +54,12 @@ function cautioned({ branch, from, to, cautions, merits }: GoodHour, more: DayFa
 
 /** A day's hours as they stand for anyone. */
 export function openHours({ place, monthPlace, year }: PlacedDay): GoodHour[] {
-  const opposites = { 沖月: clashedBy(monthPlace).branch, 沖年: clashedBy(placeOf(year)).branch };
+  const againstMonth = clashedBy(monthPlace).branch;
+  const againstYear = clashedBy(placeOf(year)).branch;
   return daytimeOf(place).map((hour) => {
-    const clashes = (['沖月', '沖年'] as const).filter((name) => opposites[name] === hour.branch);
+    const clashes: DayFactorName[] = [];
+    if (hour.branch === againstMonth) clashes.push('沖月');
+    if (hour.branch === againstYear) clashes.push('沖年');
     return clashes.length > 0 ? shared(cautioned(hour, oneEach(clashes))) : hour;
   });
 }

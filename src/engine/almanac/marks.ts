@@ -11,9 +11,9 @@ import {
   yearOfJie,
 } from '../calendar/terms';
 import { dayPlace, type Ganzhi, ganzhiAt, yearPlace } from '../cycle';
-import { inCycle } from '../util';
+import { inCycle, keysOf, tabulated } from '../util';
 import { isYellowPath, officerAt } from './hours';
-import { cellOf, ruledIn } from './spirits';
+import { cellOf, CELLS, ruledIn } from './spirits';
 import { clashedBy } from './zodiac';
 
 export const GOOD_MARKS = [
@@ -67,8 +67,8 @@ export function placeDay(dayNumber: number): PlacedDay {
 
 const YANG_GONG_DAYS = '1/13 2/11 3/9 4/7 5/5 6/3 7/1 7/29 8/27 9/25 10/23 11/21 12/19'.split(' ');
 
-/** The marks that are not here go by the month and the day's pillar, in the spirits' tables. */
-const MARK_RULES: Partial<Record<DayMark, (day: PlacedDay) => boolean>> = {
+/** The marks that need more than the month's branch and the day's pillar. */
+const DATE_RULES = {
   歲破: ({ place, year }) => clashedBy(place).branch === year.branch,
   四離: ({ eveOf = '' }) => ['春分', '夏至', '秋分', '冬至'].includes(eveOf),
   四絕: ({ eveOf = '' }) => ['立春', '立夏', '立秋', '立冬'].includes(eveOf),
@@ -79,12 +79,19 @@ const MARK_RULES: Partial<Record<DayMark, (day: PlacedDay) => boolean>> = {
   七月: ({ lunar }) => lunar.lunarMonth === 7,
   閏月: ({ lunar }) => lunar.isLeapMonth,
   清明: ({ term }) => term === '清明',
-  黃道: ({ place, monthPlace }) => isYellowPath(officerAt(place, monthPlace)),
-};
+} satisfies Partial<Record<DayMark, (day: PlacedDay) => boolean>>;
+
+const DATED_MARKS = keysOf(DATE_RULES);
+
+const marksIn = tabulated(CELLS, (cell): DayMark[] => {
+  const isYellow = isYellowPath(officerAt(cell, Math.floor(cell / 60)));
+  const ruled = ruledIn(cell).concat(isYellow ? '黃道' : []);
+  return DAY_MARKS.filter((mark) => ruled.includes(mark));
+});
 
 export function marksOf(day: PlacedDay): DayMark[] {
-  const ruled = ruledIn(cellOf(day.monthPlace, day.place));
-  return DAY_MARKS.filter((mark) => MARK_RULES[mark]?.(day) ?? ruled.includes(mark));
+  const dated: DayMark[] = DATED_MARKS.filter((mark) => DATE_RULES[mark](day));
+  return dated.concat(marksIn(cellOf(day.monthPlace, day.place)));
 }
 
 /** Those to avoid come first. */

@@ -23,9 +23,15 @@ function columnOf(row: string, month: number): string {
   return inCycle(columns, Math.floor((mod(month - 2, 12) * columns.length) / 12));
 }
 
-const rulesOf = tabulated(12, (month) =>
-  ROWS.map(([names, row]) => ({ names: names.split(' '), days: columnOf(row, month).split('/') })),
-);
+/** A month's spirits, by the stem, branch or pillar that they fall on. */
+const spiritsOfMonth = tabulated(12, (month) => {
+  const byDay: Record<string, string[]> = {};
+  for (const [names, row] of ROWS) {
+    for (const day of columnOf(row, month).split('/'))
+      (byDay[day] ??= []).push(...names.split(' '));
+  }
+  return byDay;
+});
 
 /** The names of all that the tables place in a cell. */
 export const ruledIn = tabulated(CELLS, (cell): readonly string[] => {
@@ -36,8 +42,7 @@ export const ruledIn = tabulated(CELLS, (cell): readonly string[] => {
     columnOf(UNOPPOSED.stems, month).includes(stem) &&
     columnOf(UNOPPOSED.branches, month).includes(branch) &&
     `${inCycle(BRANCHES, month)}月${pillar}` !== UNOPPOSED.except;
-  return rulesOf(month)
-    .filter(({ days }) => days.includes(branch) || days.includes(stem) || days.includes(pillar))
-    .flatMap(({ names }) => names)
+  return [stem, pillar, branch]
+    .flatMap((day) => spiritsOfMonth(month)[day] ?? [])
     .concat(isUnopposed ? '不將' : []);
 });
