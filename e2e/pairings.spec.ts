@@ -92,7 +92,8 @@ test('a pass buys the sixth pairing, which outlives a profile and takes follow-u
   await button(page, /^甲 與 乙.*剩 30 天/).click();
   const replied = page.waitForResponse('**/followups');
   await ask(page, '明年相處得如何？');
-  await expectParagraphs(page, (await (await replied).json()).plain);
+  const { plain } = await (await replied).json();
+  await expectParagraphs(page, plain.replaceAll('[A]', '甲').replaceAll('[B]', '乙'));
 });
 
 test('an edit outdates a pairing, and neither that nor a delete costs a second slot', async ({
