@@ -61,12 +61,3 @@ export function explainGround(
   const topic = topicOf(chart, ground);
   return topic && explain(t, chart, topic);
 }
-
-export function groundName(
-  t: Translate,
-  chart: ChartCandidate,
-  ground: Ground,
-): string | undefined {
-  const title = explainGround(t, chart, ground)?.title;
-  return ground.kind === 'year' ? `${ground.year} ${title}` : title;
-}

@@ -7,5 +7,6 @@ export {
   termName,
   termTopic,
 } from './glossary';
-export { explainGround, groundName } from './grounds';
+export { groundName } from './groundName';
+export { explainGround } from './grounds';
 export { suggestPairQuestions, suggestQuestions } from './suggestions';

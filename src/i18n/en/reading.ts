@@ -37,6 +37,13 @@ export const reading: Translation<typeof original> = {
     },
   },
   grounds: 'Based on',
+  ground: {
+    strength: '{{name}} Day Master',
+    structure: '{{name}} structure',
+    favour: 'Favours {{name}}',
+    luck: '{{name}} period',
+    year: '{{year}} · {{name}}',
+  },
   allCards: 'Wording of all cards',
   see: { pro: 'See professional', plain: 'See plain' },
   jumpTo: 'Jump to',

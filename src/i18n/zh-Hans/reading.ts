@@ -33,6 +33,13 @@ export const reading: Translation<typeof original> = {
     },
   },
   grounds: '依据',
+  ground: {
+    strength: '{{name}}',
+    structure: '{{name}}',
+    favour: '喜{{name}}',
+    luck: '{{name}}大运',
+    year: '{{year}} · {{name}}年',
+  },
   allCards: '所有段落的说法',
   see: { pro: '看专业版', plain: '看白话版' },
   jumpTo: '跳到段落',

@@ -27,6 +27,13 @@ export const reading = {
     year: { mark: '已經跨年了', body: '這份解讀的運勢是從過去的年份算起，可以免費改從今年重寫。' },
   },
   grounds: '依據',
+  ground: {
+    strength: '{{name}}',
+    structure: '{{name}}',
+    favour: '喜{{name}}',
+    luck: '{{name}}大運',
+    year: '{{year}} · {{name}}年',
+  },
   allCards: '所有段落的說法',
   see: { pro: '看專業版', plain: '看白話版' },
   jumpTo: '跳到段落',

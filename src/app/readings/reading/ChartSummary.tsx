@@ -14,7 +14,7 @@ import { ElementName } from '../ElementName';
 import { GroundChips } from './GroundChips';
 import { styles } from './Reading.styles';
 
-const VERDICTS: Ground[] = [{ kind: 'strength' }, { kind: 'structure' }, { kind: 'favour' }];
+const VERDICTS: Ground[] = [{ kind: 'strength' }, { kind: 'structure' }];
 
 /** The pillars, what helps them, and the year that they are meeting. */
 export const ChartSummary = memo(function ChartSummary({
