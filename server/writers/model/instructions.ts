@@ -10,19 +10,20 @@ export const STYLES = {
     language: 'Traditional Chinese, as written in Taiwan',
     length: '60 to 120 characters',
     characters: 400,
-    reminder: '請用臺灣的繁體中文寫 pro 和 plain。',
+    reminder: '請用臺灣的繁體中文。pro 用命理術語寫三句話；plain 用白話寫三句話，最後給一個建議。',
   },
   'zh-Hans': {
     language: 'Simplified Chinese, as written in mainland China',
     length: '60 to 120 characters',
     characters: 400,
-    reminder: '请用简体中文写 pro 和 plain。',
+    reminder: '请用简体中文。pro 用命理术语写三句话；plain 用白话写三句话，最后给一个建议。',
   },
   en: {
-    language: 'English, keeping stems and branches as Chinese characters with pinyin',
+    language: 'English',
     length: '40 to 75 words',
     characters: 1000,
-    reminder: 'Write pro and plain in English.',
+    reminder:
+      'In English: three sentences with the chart’s terms for pro, then three in everyday words for plain, ending with one thing to do.',
   },
 } satisfies Record<Language, object>;
 
@@ -59,10 +60,10 @@ You write Bazi (four-pillar) readings, for entertainment and reference. The fact
 
 Reply with one JSON object. Its one key is the value of "write", and holds:
 - "basis": the ids of the facts that you use, at least one.
-- "pro": for a practitioner, citing the stems, branches and terms of those facts.
-- "plain": the same meaning in everyday words, with no jargon.
+- "pro": a paragraph for a practitioner, citing stems, branches and terms exactly as the facts write them.
+- "plain": a different paragraph, with the same meaning in everyday words and no jargon.
 
-Write each text in ${style.language}, in ${style.length}, without Markdown or ids. ${naming} Speak of tendencies, not certainties, and suit the person’s age. Give no medical diagnosis, no date of death or length of life, and no instruction to buy, sell or invest: if asked, suggest a qualified professional.
+Write each text in ${style.language}, in ${style.length}, in whole sentences, without lists, Markdown or ids. ${naming} Speak of tendencies, not certainties, and suit the person’s age. Give no medical diagnosis, no date of death or length of life, and no instruction to buy, sell or invest: if asked, suggest a qualified professional.
 
 ${TASKS[task]}`;
 }

@@ -100,7 +100,7 @@ function cardPrompts<Key extends string>(
         ...introduce(request),
         write: key,
         facts,
-        language: STYLES[language].reminder,
+        style: STYLES[language].reminder,
       },
       key,
       reply: z.object(
@@ -155,7 +155,7 @@ export function followupPrompt(request: FollowupRequest): Prompt<Answer> {
       facts: lines.slice(sheet.length),
       write: 'answer',
       question,
-      language: STYLES[language].reminder,
+      style: STYLES[language].reminder,
     },
     key: 'answer',
     reply: z.object({

@@ -93,7 +93,7 @@ function favourClaim(side: 'favourable' | 'unfavourable', wordings: RegExp[]): C
     kind: 'favourable element',
     wordings,
     unless: CLIMATE_WORDS,
-    isTrue({ elements }, chart) {
+    isTrue({ elements }: Caught, chart: Chart): boolean {
       const judgement = judgementOf(chart);
       const right = [...judgement[side], ...(judgement.otherView?.[side] ?? [])];
       return ELEMENTS.every((element) => !elements.includes(element) || right.includes(element));
@@ -110,7 +110,7 @@ export const CLAIMS: Claim[] = [
   {
     kind: 'pillar',
     wordings: says('{SEAT}柱{IS}{GANZHI}', '(?<!柱){GANZHI}{SEAT}柱'),
-    isTrue({ seat, ganzhi }, chart) {
+    isTrue({ seat, ganzhi }: Caught, chart: Chart): boolean {
       const pillar = pillarAt(chart, seat);
       return !!pillar && ganzhiText(pillar) === ganzhi;
     },
@@ -150,7 +150,7 @@ export const CLAIMS: Claim[] = [
   {
     kind: 'ten god',
     wordings: says('{SEAT}[柱干支](?:{HAS}|{IS}){GOD}'),
-    isTrue({ seat, god }, chart) {
+    isTrue({ seat, god }: Caught, chart: Chart): boolean {
       const pillar = pillarAt(chart, seat);
       return !!pillar && [pillar, ...pillar.hiddenStems].some(({ tenGod }) => tenGod === god);
     },
@@ -158,7 +158,7 @@ export const CLAIMS: Claim[] = [
   {
     kind: 'ten god',
     wordings: says('{YEAR}年?{IS}{GOD}(?:之?年|流年|year)'),
-    isTrue({ year, god }, chart) {
+    isTrue({ year, god }: Caught, chart: Chart): boolean {
       const { tenGod, branchTenGod } = annualFlow(chart, Number(year));
       return isAmong(god, [tenGod, branchTenGod]);
     },
