@@ -41,7 +41,7 @@ export const settings: Translation<typeof original> = {
   deleteAll: {
     action: 'Delete all data',
     title: 'Delete all data?',
-    body: 'Profiles, readings, pairings, conversations and settings will be gone for good. Restore Purchases can bring back ad removal.',
+    body: 'Profiles, readings, pairings, conversations, your dates and settings will be gone for good. Restore Purchases can bring back ad removal.',
     done: 'All data has been deleted.',
   },
 };

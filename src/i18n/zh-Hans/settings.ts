@@ -38,7 +38,7 @@ export const settings: Translation<typeof original> = {
   deleteAll: {
     action: '删除所有数据',
     title: '要删除所有数据吗？',
-    body: '命盘、解读、合盘、对话与设置都会从这台设备删除，无法恢复。已购的去广告权益可通过“恢复购买”找回。',
+    body: '命盘、解读、合盘、对话、我的日子与设置都会从这台设备删除，无法恢复。已购的去广告权益可通过“恢复购买”找回。',
     done: '已删除所有数据。',
   },
 };
