@@ -1,6 +1,7 @@
-/** Cuts the bundled font and draws the icons. Run it again after changing either. */
+/** Cuts the two bundled fonts and draws the app's icon. Run it again after changing either. */
 import { readFile, writeFile } from 'node:fs/promises';
 
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { chromium } from '@playwright/test';
 import subsetFont from 'subset-font';
 
@@ -8,9 +9,12 @@ import { BRANCHES, ELEMENTS, STEMS } from '@/engine';
 import { tokens } from '@/tokens';
 
 import { chromiumOptions } from './chromium';
+import { ICON_NAMES } from './iconNames';
 
 const SOURCE_FONT =
   require.resolve('@expo-google-fonts/noto-serif-sc/600SemiBold/NotoSerifSC_600SemiBold.ttf');
+const SOURCE_ICONS =
+  require.resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf');
 /** The entries of a font's name table that hold its licence. */
 const LICENCE_NAMES = [13, 14];
 const ICON_CHARACTER = '曆';
@@ -49,7 +53,19 @@ function drawIcon({ scale, ground = 'none', ink }: IconSpec): string {
   </svg>`;
 }
 
+async function cutIconFont(): Promise<void> {
+  const kept = Object.fromEntries(ICON_NAMES.map((name) => [name, glyphs[name]]));
+  const text = String.fromCodePoint(...Object.values(kept));
+  const font = await subsetFont(await readFile(SOURCE_ICONS), text, { targetFormat: 'truetype' });
+  await writeFile('assets/fonts/Ionicons.ttf', font);
+  await writeFile(
+    'src/components/Icon/glyphs.generated.json',
+    `${JSON.stringify(kept, null, 2)}\n`,
+  );
+}
+
 async function main(): Promise<void> {
+  await cutIconFont();
   const source = await readFile(SOURCE_FONT);
   const cut = (text: string): Promise<Buffer> =>
     subsetFont(source, text, { targetFormat: 'truetype', preserveNameIds: LICENCE_NAMES });

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 const ROOT = join(__dirname, '..');
 const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+const FONT_LICENCES = { 'Noto Serif SC': 'OFL.txt', Ionicons: 'Ionicons-MIT.txt' };
 
 function licenceOf(folder: string): string {
   const read = (file: string): string => readFileSync(join(ROOT, folder, file), 'utf8');
@@ -18,10 +19,12 @@ export function replaceMapsWithLicences(web: string): void {
     .map((file) => join(web, file));
   const sources: string[] = maps.flatMap((map) => JSON.parse(readFileSync(map, 'utf8')).sources);
   const folders = new Set(sources.flatMap((source) => PACKAGE_FOLDER.exec(source)?.[0] ?? []));
-  const font = `== Noto Serif SC ==\n\n${readFileSync(join(ROOT, 'assets/fonts/OFL.txt'), 'utf8')}`;
+  const fonts = Object.entries(FONT_LICENCES).map(
+    ([name, file]) => `== ${name} ==\n\n${readFileSync(join(ROOT, 'assets/fonts', file), 'utf8')}`,
+  );
   writeFileSync(
     join(web, 'LICENSES.txt'),
-    [font, ...[...folders].sort().map(licenceOf)].join('\n\n'),
+    [...fonts, ...[...folders].sort().map(licenceOf)].join('\n\n'),
   );
   maps.forEach((map) => rmSync(map));
 }

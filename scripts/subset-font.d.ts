@@ -2,6 +2,6 @@ declare module 'subset-font' {
   export default function subsetFont(
     font: Buffer,
     text: string,
-    options: { targetFormat: 'truetype'; preserveNameIds: number[] },
+    options: { targetFormat: 'truetype'; preserveNameIds?: number[] },
   ): Promise<Buffer>;
 }

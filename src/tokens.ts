@@ -29,6 +29,7 @@ export const tokens = {
   },
   element: { 木: '#74D085', 火: '#FF8570', 土: '#D6A36A', 金: '#F4DC7A', 水: '#74B6FF' },
   font: { title: 20, heading: 16, body: 15, detail: 13, small: 12, serifFamily: 'AlmanacSerif' },
+  iconFamily: 'ionicons',
   radius: { card: 15, pill: 20, field: 7, round: 999 },
   space: { tight: 5, gutter: 10, card: 14, wide: 20 },
   size: { topBar: 55, tabBar: 70, touch: 44, icon: 24, column: 720 },

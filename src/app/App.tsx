@@ -6,7 +6,6 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ICON_FONT } from '@/components/Icon/Icon';
 import { DatabaseContext } from '@/state/database';
 import { type AppState, launch } from '@/state/launch';
 import { tokens } from '@/tokens';
@@ -17,7 +16,7 @@ import { Navigator, type NavigatorProps } from './Navigator';
 import { StoredPreferences } from './Preferences';
 
 const FONTS = {
-  ...ICON_FONT,
+  [tokens.iconFamily]: require('../../assets/fonts/Ionicons.ttf'),
   [tokens.font.serifFamily]: require('../../assets/fonts/AlmanacSerif.ttf'),
 };
 

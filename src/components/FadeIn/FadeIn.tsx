@@ -1,13 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 
-import { tokens } from '@/tokens';
+import { MovingView, useMotion } from '../motion/motion';
 
 export interface FadeInProps extends ViewProps {
   /** How far below its place it starts, in points. */
@@ -16,14 +10,8 @@ export interface FadeInProps extends ViewProps {
 
 /** Fades its children in when it mounts, unless the system asks for reduced motion. */
 export function FadeIn({ rise = 0, style, ...rest }: FadeInProps): ReactElement {
-  const shown = useSharedValue(useReducedMotion() ? 1 : 0);
-  useEffect(() => {
-    shown.set(withTiming(1, { duration: tokens.motion.fade }));
-  }, [shown]);
-  const fading = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ translateY: (1 - shown.get()) * rise }],
-  }));
+  const { props, settle } = useMotion({ y: rise, fade: 1 });
+  useLayoutEffect(() => settle(), [settle]);
 
-  return <Animated.View style={[style, fading]} {...rest} />;
+  return <MovingView {...rest} {...props} style={[style, props.style]} />;
 }

@@ -1,12 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import { tokens } from '@/tokens';
 
-/** To load at launch. Otherwise the first icons are blank until it arrives. */
-export const ICON_FONT = Ionicons.font;
+import { inked } from '../Text/Text.styles';
+import GLYPHS from './glyphs.generated.json';
+import { iconAt } from './Icon.styles';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** The Ionicons that the app's font holds. `scripts/iconNames.ts` says how to add one. */
+export type IconName = keyof typeof GLYPHS;
 
 export interface IconProps {
   name: IconName;
@@ -23,13 +25,14 @@ export const Icon = memo(function Icon({
   label,
 }: IconProps): ReactElement {
   return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={color}
+    <Text
       role="img"
       aria-label={label}
       aria-hidden={!label}
-    />
+      allowFontScaling={false}
+      style={[iconAt(size), inked(color)]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 });

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { tokens } from '@/tokens';
 
 import { Icon, type IconName } from '../Icon/Icon';
+import { MovingView } from '../motion/motion';
 import { BAR_MAX_SCALE } from '../ScreenBar/ScreenBar';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
@@ -21,8 +21,7 @@ export interface PagedPaperProps {
 
 /** A paper card whose page turns by a swipe, or by its arrows. */
 export function PagedPaper({ caption, swipe, children }: PagedPaperProps): ReactElement {
-  const { gesture, offset, previous, next, isDragging } = swipe;
-  const drawnAside = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const { gesture, page, previous, next, isDragging } = swipe;
   const arrow = (icon: IconName, { label, onTurn }: Turn): ReactElement => (
     <Tap
       aria-label={label}
@@ -44,7 +43,7 @@ export function PagedPaper({ caption, swipe, children }: PagedPaperProps): React
           </Text>
           {arrow('chevron-forward', next)}
         </View>
-        <Animated.View style={drawnAside}>{children}</Animated.View>
+        <MovingView {...page.props}>{children}</MovingView>
       </View>
     </GestureDetector>
   );

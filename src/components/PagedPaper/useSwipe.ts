@@ -1,8 +1,7 @@
-import { useCallback } from 'react';
+import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { tokens } from '@/tokens';
+import { useMotion } from '../motion/motion';
 
 /** A way to the page before or after. It has no `onTurn` at the end of the range. */
 export interface Turn {
@@ -14,8 +13,8 @@ export interface Swipe {
   previous: Turn;
   next: Turn;
   gesture: PanGesture;
-  /** How far the page is drawn aside, in points. */
-  offset: SharedValue<number>;
+  /** Draws the page aside. */
+  page: ReturnType<typeof useMotion>;
   /** A browser ends a drag with a click, which whatever lies on the page should ignore. */
   isDragging: () => boolean;
 }
@@ -26,9 +25,15 @@ const TURNS_AFTER = 50;
 const FLICK_SECONDS = 0.1;
 const FOLLOWS_BY = 0.35;
 
+/** A fact that handlers share, and that nothing is drawn from. */
+function createFlag(): { get: () => boolean; set: (to: boolean) => void } {
+  let isSet = false;
+  return { get: () => isSet, set: (to) => void (isSet = to) };
+}
+
 export function useSwipe(previous: Turn, next: Turn): Swipe {
-  const offset = useSharedValue(0);
-  const dragging = useSharedValue(false);
+  const page = useMotion();
+  const [dragging] = useState(createFlag);
 
   const gesture = Gesture.Pan()
     .withTestId('swipe')
@@ -36,20 +41,18 @@ export function useSwipe(previous: Turn, next: Turn): Swipe {
     .activeOffsetX([-STARTS_AFTER, STARTS_AFTER])
     .failOffsetY([-STARTS_AFTER, STARTS_AFTER])
     .onStart(() => dragging.set(true))
-    .onUpdate(({ translationX }) => offset.set(translationX * FOLLOWS_BY))
+    .onUpdate(({ translationX }) => page.hold({ x: translationX * FOLLOWS_BY }))
     .onEnd(({ translationX, velocityX }, isComplete) => {
       const reach = translationX + velocityX * FLICK_SECONDS;
       const { onTurn } = reach > 0 ? previous : next;
       if (isComplete && onTurn && Math.abs(reach) > TURNS_AFTER) {
         onTurn();
         // The new page settles in from the side that it was pulled from.
-        offset.set(-Math.sign(reach) * TURNS_AFTER * FOLLOWS_BY);
+        page.hold({ x: -Math.sign(reach) * TURNS_AFTER * FOLLOWS_BY });
       }
-      offset.set(withTiming(0, { duration: tokens.motion.fade }));
+      page.settle();
       setTimeout(() => dragging.set(false));
     });
 
-  const isDragging = useCallback(() => dragging.get(), [dragging]);
-
-  return { previous, next, gesture, offset, isDragging };
+  return { previous, next, gesture, page, isDragging: dragging.get };
 }
