@@ -16,8 +16,6 @@ import { cellTermText, weekdayInFull } from '@/i18n/calendar';
 import { lunarDayName, lunarMonthName, monthName } from '@/i18n/dates';
 import { holidayNames, worshipNames } from '@/i18n/holidays';
 import type { Translate } from '@/i18n/instance';
-import { occurrenceTitle } from '@/i18n/ownDates';
-import type { OwnOccurrence } from '@/rules/ownDates';
 
 import type { CellLine, DayCellContent } from './DayCell/DayCell';
 import type { MonthDay } from './useMonth';
@@ -89,13 +87,11 @@ function nameLines(t: Translate, { term, observed, worship }: MonthDay): CellLin
   return isTermNamed ? lines : [{ text: termText, look: 'term' }, ...lines];
 }
 
-/** Each own date by `nameOf`, or their number where they are many. */
-function ownNames(
-  t: Translate,
-  { own }: MonthDay,
-  nameOf: (each: OwnOccurrence) => string,
-): string[] {
-  return own.length > MOST_OWN_NAMES ? [commonWords(t).ownCount(own.length)] : own.map(nameOf);
+/** Each own date's title, or their number where they are many. */
+function ownLines(t: Translate, { own }: MonthDay): CellLine[] {
+  if (own.length > MOST_OWN_NAMES)
+    return [{ text: commonWords(t).ownCount(own.length), look: 'own' }];
+  return own.map(({ kept }) => ({ text: kept.title, look: 'own' }));
 }
 
 function spokenHoliday(t: Translate, row: ObservedHoliday): string {
@@ -109,17 +105,14 @@ function spokenHoliday(t: Translate, row: ObservedHoliday): string {
 /** What a day's cell shows and says. The days of other months show no names. */
 export function cellContent(t: Translate, monthDay: MonthDay, today: IsoDate): DayCellContent {
   const { date, day, isInMonth, isWeekend, term, observed, worship } = monthDay;
-  const own = ownNames(t, monthDay, ({ kept }) => kept.title).map((text): CellLine => ({
-    text,
-    look: 'own',
-  }));
+  const own = ownLines(t, monthDay);
   const spoken = [
     ...spokenDate(t, monthDay),
     date === today && t('calendar.today'),
     term && t(`cycle.solarTerm.${term}`),
     ...(observed?.rows ?? []).map((row) => spokenHoliday(t, row)),
     ...worship.map((each) => worshipNames(t, each).full),
-    ...ownNames(t, monthDay, (each) => occurrenceTitle(t, each)),
+    ...own.map(({ text }) => text),
   ];
 
   return {

@@ -34,11 +34,12 @@ export function useEvents(year: number, from: IsoDate, to = from): RangeOfEvents
   const dates = stored?.length ? stored : undefined;
 
   return useMemo(() => {
-    const own = occurrencesOf(dates ?? [], from, to);
+    const own: Record<IsoDate, OwnOccurrence[]> = {};
+    for (const each of occurrencesOf(dates ?? [], from, to)) (own[each.date] ??= []).push(each);
     const eventsOn = (date: IsoDate): Events => ({
       observed: byDate.get(date),
       worship: showsWorship ? worshipDaysOn(date, byDate.get(date)?.festivals) : [],
-      own: own.filter((each) => each.date === date),
+      own: own[date] ?? [],
     });
     return { eventsOn, notices };
   }, [byDate, notices, showsWorship, dates, from, to]);

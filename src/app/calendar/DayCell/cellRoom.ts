@@ -37,6 +37,14 @@ function widestWord(text: string): number {
   return Math.max(/[a-z]/.test(text) ? ORDINARY_WORD_EMS : 1, ...words.map(widthInEms));
 }
 
+/** Registered styles, since the web draws those much faster than inline ones. */
+const typeOf = remembered((fontSize: number) =>
+  remembered((maxWidth: number) => {
+    const lineHeight = Math.round(fontSize * 1.15);
+    return StyleSheet.create({ type: { fontSize, lineHeight, maxWidth } }).type;
+  }),
+);
+
 /** As large as was asked, less only what keeps its words whole, and never below the smallest size. */
 function fit(text: string, clear: number, wanted: number): TextStyle {
   const onOneLine = clear / widthInEms(text);
@@ -44,7 +52,7 @@ function fit(text: string, clear: number, wanted: number): TextStyle {
   const fontSize = Math.max(tokens.font.small, Math.floor(Math.min(wanted, most)));
   // On a narrow phone a long word leans into the next cell's margin, rather than break.
   const maxWidth = Math.max(clear, Math.ceil(widestWord(text) * fontSize));
-  return { fontSize, lineHeight: Math.round(fontSize * 1.15), maxWidth };
+  return typeOf(fontSize)(maxWidth);
 }
 
 export const cellRoom = remembered((width: number) =>
