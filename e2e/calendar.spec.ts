@@ -51,7 +51,7 @@ test('acceptance 1: Day Detail for 2024-02-10 is month 1, day 1, the Spring Fest
   await expect(text(page, '農曆 甲辰年 正月初一')).toBeVisible();
   await expect(text(page, '春節')).toHaveCount(1);
   await expect(text(page, '僅供娛樂與參考')).toBeVisible();
-  await expect(page.getByRole('listitem')).toHaveCount(12);
+  await expect(button(page, /\d\d:00–\d\d:59/)).toHaveCount(12);
 });
 
 test("acceptance 2: with Taiwan off, October loses Taiwan's festivals and keeps China's", async ({

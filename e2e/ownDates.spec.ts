@@ -12,6 +12,7 @@ import {
   test,
   text,
 } from './app';
+import { exampleProfile, openChart, profileRecords } from './profiles';
 
 const today = '2027-03-26';
 
@@ -51,6 +52,26 @@ test('an edit returns to the list, and leaving one asks first', async ({ page })
   await button(page, '儲存').click();
 
   await expect(button(page, /^媽媽.*3\/31.*每年農曆二月廿四/)).toBeVisible();
+});
+
+test("a profile's birthday is added in one tap, and deleting the profile asks about it", async ({
+  page,
+}) => {
+  await openApp(page, { today: '2027-02-10', records: profileRecords(exampleProfile()) });
+  await openChart(page, '示例');
+  const birthday = page.getByRole('checkbox', { name: '農曆生日' });
+  await birthday.click();
+  await expect(birthday).toBeChecked();
+  await page.goto('/');
+  await expect(button(page, /^2027 年 2 月 13 日/)).toContainText('示例');
+
+  await openChart(page, '示例');
+  await page.getByRole('heading', { name: '示例' }).click();
+  await button(page, '刪除命盤').click();
+  await page.getByRole('checkbox', { name: /日曆上的生日/ }).click();
+  await button(dialog(page), '刪除').click();
+  await page.getByRole('tab', { name: '日曆' }).click();
+  await expect(button(page, /^2027 年 2 月 13 日/)).not.toContainText('示例');
 });
 
 test.describe('on a device set to the mainland', () => {
