@@ -7,7 +7,6 @@ import {
   occurrencesOf,
   type SolarTerm,
   termOn,
-  toDayNumber,
   toLunar,
   type WorshipDay,
   worshipDaysOn,

@@ -17,7 +17,8 @@ beforeEach(() => {
 });
 afterEach(() => spies.forEach((spy) => spy.mockRestore()));
 
-const seed = async (date) => (await storedData()).transact((tx) => tx.put(ownDatesTable, date.id, date));
+const seed = async (date) =>
+  (await storedData()).transact((tx) => tx.put(ownDatesTable, date.id, date));
 const stored = async () => (await storedData()).list(ownDatesTable);
 const scheduled = () => [...phone.scheduled.values()];
 const expectScheduled = (count) => waitFor(() => expect(scheduled()).toHaveLength(count));
@@ -80,7 +81,7 @@ test('a launch refills the schedule, a switch fills it up, and a title stays as 
   await expectScheduled(2);
   expect(scheduled()[0].content.title).toBe(`${AWKWARD_TITLE}’s lunar birthday`);
   for (const name of [/^Worship days/, /^Solar terms/]) {
-    await act(async () => fireEvent(screen.getByRole('switch', { name }), 'valueChange', true));
+    await act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', true));
   }
   await expectScheduled(64);
   expect(scheduled().filter(({ identifier }) => identifier.startsWith('mum'))).toHaveLength(2);
@@ -103,7 +104,9 @@ test('a memorial day gives its 對年, and says why it comes early', async () =>
   await openApp('OwnDates');
   await press(/Mum’s memorial day/);
 
-  expect(await screen.findByText('The first anniversary (duìnián) is on 29 August 2028')).toBeVisible();
+  expect(
+    await screen.findByText('The first anniversary (duìnián) is on 29 August 2028'),
+  ).toBeVisible();
   expect(screen.getByText(/^A month early/)).toBeVisible();
 });
 
