@@ -60,7 +60,7 @@ test.each([
     expect(screen.getByText('示例 and 乙 · Love')).toBeVisible();
 
     await press('Share');
-    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Leave out names and birth data'), 'valueChange', true);
     await press('Copy text');
     const [copied] = setStringAsync.mock.lastCall;
     expect(copied).toMatch(/72 out of 100.*Person A should listen to Person B.*For entertainment/s);

@@ -136,7 +136,7 @@ test('a reading is shared whole, with or without the name and birth', async () =
     /示例.*1990-02-03.*己巳 丁丑 己亥 己巳.*Plain trend.*For entertainment/s,
   );
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Leave out names and birth data'), 'valueChange', true);
   await press('Copy text');
   expect(copied()).toContain('this person: Plain trend');
   expect(copied()).not.toMatch(/示例|1990|己巳/);

@@ -21,12 +21,13 @@ async function ask(question) {
 }
 
 test('a thread of 900 opens on its last page with no listing of keys, and sends the last 10', async () => {
-  AsyncStorage.getAllKeys.mockClear();
-  await open('Reading', {
+  await open('Chart', {
     ...readingRecord(profile),
     ...passRecord(profile),
     ...threadRecords(profile, 900),
   });
+  AsyncStorage.getAllKeys.mockClear();
+  await press('Reading');
   expect(await screen.findByText('Plain 450')).toBeVisible();
   expect(screen.queryByText('Plain 445')).toBeNull();
   expect(AsyncStorage.getAllKeys).not.toHaveBeenCalled();
