@@ -4,7 +4,7 @@ import { buildChart } from '@/engine';
 import { translator, wordLists } from '@/i18n/instance';
 import { birthOf } from '@/types/profile';
 
-import { button, expect, openApp, test } from './app';
+import { expect, openApp, test } from './app';
 import { htmlSentToPrint } from './print';
 import { exampleProfile, openChart, profileRecords } from './profiles';
 import { goOffline } from './readings';
