@@ -27,7 +27,7 @@ const LATEST_WEIGHT = 0.2;
  * A model's first calls include its loading. So a request that comes before any has ended may wait
  * this share of its deadline for a truer measure.
  */
-const COLD_GRACE = 0.25;
+const COLD_GRACE = 1 / 3;
 const REVIEW_MS = 1000;
 const DEVICES_REMEMBERED = 20_000;
 
