@@ -21,6 +21,10 @@ export const settings: Translation<typeof original> = {
       title: 'Japan’s holidays',
       body: 'Worked out from Japan’s Act on National Holidays, and checked against the list published by Japan’s Cabinet Office.',
     },
+    otherRegions: {
+      title: 'Mainland China’s and Hong Kong’s holidays',
+      body: 'The State Council’s yearly notices, as transcribed by holiday-cn and ChinaHolidayAPI (MIT licence), and the rules of Hong Kong’s General Holidays Ordinance.',
+    },
     calendar: {
       title: 'Lunar dates, solar terms and the almanac',
       body: 'From lunar-javascript (MIT licence), with some spellings and day spirits corrected.',

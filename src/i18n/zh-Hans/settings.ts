@@ -21,6 +21,10 @@ export const settings: Translation<typeof original> = {
       title: '日本假日',
       body: '依日本《国民假日法》推算，并与日本内阁府公布的国民假日一览核对。',
     },
+    otherRegions: {
+      title: '中国大陆与香港的假日',
+      body: '依据国务院每年的放假通知（由 holiday-cn 与 ChinaHolidayAPI 整理，MIT 许可），以及香港《公众假期条例》的规定。',
+    },
     calendar: {
       title: '农历、节气与宜忌',
       body: '取自 lunar-javascript（MIT 许可），其中部分错字与神煞已经修正。',

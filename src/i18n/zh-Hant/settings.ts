@@ -18,6 +18,10 @@ export const settings = {
       title: '日本假日',
       body: '依日本《國民假日法》推算，並與日本內閣府公布的國民假日一覽核對。',
     },
+    otherRegions: {
+      title: '中國大陸與香港的假日',
+      body: '依國務院每年的放假通知（由 holiday-cn 與 ChinaHolidayAPI 整理，MIT 授權），以及香港《公眾假期條例》的規定。',
+    },
     calendar: {
       title: '農曆、節氣與宜忌',
       body: '取自 lunar-javascript（MIT 授權），其中部分錯字與神煞已經修正。',
