@@ -163,3 +163,9 @@ test('a fetched year replaces the one in hand unless it is empty or older', () =
   expect(replacesYear(inHand, inHand)).toBe(true);
   expect(replacesYear(revisedOn('2025-12-01'), inHand)).toBe(true);
 });
+
+test("Taiwan's rows hold the festivals that it shares, whichever switch shows them", () => {
+  expect(holidays('TW', 2026)).toContainEqual(
+    expect.objectContaining({ date: '2026-08-19', name: '七夕', kind: 'festival' }),
+  );
+});

@@ -3,6 +3,7 @@
  * docs/calendar.md says how to add a year.
  */
 import type { IsoDate } from '../calendar/dates';
+import { SHARED_FESTIVALS } from './china';
 import { lunar, nth, on, type Rule, SUNDAY, term } from './rules';
 
 export const FIRST_OFFICIAL_YEAR = 2017;
@@ -30,8 +31,9 @@ export const TAIWAN_HOLIDAYS = [
   ['行憲紀念日', on(12, 25), 2025],
 ] as const satisfies readonly Rule[];
 
-/** Taiwan's own marked days. One that is a day off in some year is then listed as a holiday only. */
+/** Days that are marked. One that is a day off in some year is then listed as a holiday only. */
 export const TAIWAN_FESTIVALS = [
+  ...SHARED_FESTIVALS,
   ['小年夜', lunar(1, -1)],
   ['天公生', lunar(1, 9)],
   ['頭牙', lunar(2, 2)],
