@@ -30,7 +30,7 @@ import { nearestSupported } from '../calendar/months';
 import { DeleteDialog } from '../DeleteDialog';
 import { errorText } from '../errorText';
 import { Missing } from '../Missing';
-import { DiscardGuard } from '../profiles/DiscardGuard';
+import { DiscardGuard } from '@/components/DiscardGuard/DiscardGuard';
 import { type RouteProps, useAppNavigation } from '../routes';
 import { NextDays } from './NextDays';
 import { ReminderFields } from './ReminderFields';

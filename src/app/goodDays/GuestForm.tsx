@@ -13,7 +13,7 @@ import { newId } from '@/services/ids';
 import type { PartyMember } from '@/types/goodDays';
 import { countCharacters, nameSchema } from '@/types/text';
 
-import { DiscardGuard } from '../profiles/DiscardGuard';
+import { DiscardGuard } from '@/components/DiscardGuard/DiscardGuard';
 
 const LIKELY_YEAR = 1985;
 

@@ -7,7 +7,7 @@ import { limits } from '@/config';
 import { countCharacters } from '@/types/text';
 
 import type { FormProps } from './form';
-import { GenderField } from './GenderField';
+import { GenderField } from '@/components/GenderField/GenderField';
 
 export function PersonFields({ draft, problems, onChange }: FormProps): ReactElement {
   const { t } = useTranslation();

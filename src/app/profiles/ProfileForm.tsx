@@ -23,7 +23,7 @@ import type { ChartedProfile } from '@/state/profiles';
 import { useAppNavigation } from '../routes';
 import { BirthChecks } from './BirthChecks';
 import { DeleteProfileButton } from './DeleteProfileButton';
-import { DiscardGuard } from './DiscardGuard';
+import { DiscardGuard } from '@/components/DiscardGuard/DiscardGuard';
 import { FilingFields } from './FilingFields';
 import { PersonFields } from './PersonFields';
 import { PlaceField } from './PlaceField';

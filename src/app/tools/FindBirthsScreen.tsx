@@ -17,7 +17,7 @@ import { useSession } from '@/state/session';
 import type { Profile } from '@/types/profile';
 
 import { errorText } from '../errorText';
-import { GenderField } from '../profiles/GenderField';
+import { GenderField } from '@/components/GenderField/GenderField';
 import { useAppNavigation } from '../routes';
 import { PillarFields } from './PillarFields';
 

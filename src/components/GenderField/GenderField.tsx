@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '@/components/Field/Field';
-import { Segmented } from '@/components/Segmented/Segmented';
+import { Field } from '../Field/Field';
+import { Segmented } from '../Segmented/Segmented';
 import type { Profile } from '@/types/profile';
 
 const GENDERS = ['M', 'F'] as const;

@@ -1,10 +1,8 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/Dialog/Dialog';
-
-import { useAppNavigation } from '../routes';
+import { Dialog } from '../Dialog/Dialog';
 
 /** The browser's Back resets the stack. */
 const WAYS_BACK = ['GO_BACK', 'POP', 'RESET'];
@@ -12,7 +10,7 @@ const WAYS_BACK = ['GO_BACK', 'POP', 'RESET'];
 /** Asks before going back throws away what was entered. Saving and deleting pass unasked. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data: { action } }) =>
     WAYS_BACK.includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
