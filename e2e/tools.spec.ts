@@ -29,6 +29,7 @@ test('the list of tools carries an ad', async ({ page }) => {
 });
 
 test('three numbers cast a hexagram, once each is positive and whole', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 560 });
   await openTool(page, '數字占卜');
   await page.getByLabel('第一個數字').fill('　３ ');
   await page.getByLabel('第二個數字').fill('8');
@@ -45,6 +46,11 @@ test('three numbers cast a hexagram, once each is positive and whole', async ({ 
   await expect(text(page, '僅供娛樂與參考')).toBeVisible();
   await button(page, /^互卦/).click();
   await expect(text(page, '水山蹇')).toBeVisible();
+  const lastCard = button(page, /^體用/);
+  await lastCard.click();
+  await expect(lastCard).toHaveAttribute('aria-expanded', 'true');
+  await page.evaluate(() => new Promise((done) => setTimeout(done, 200)));
+  await expect(lastCard).toBeInViewport();
   await expectAccessible(page);
 });
 
