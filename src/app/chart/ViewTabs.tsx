@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -23,7 +23,11 @@ interface ViewTabsProps {
 const LEAST_ROOM = 250;
 
 /** They stay on screen, so they grow no more than the bar does, and keep to one row. */
-export function ViewTabs({ value, onChange, children }: ViewTabsProps): ReactElement {
+export const ViewTabs = memo(function ViewTabs({
+  value,
+  onChange,
+  children,
+}: ViewTabsProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const scale = Math.min(useTextScale(), BAR_MAX_SCALE, useCardWidth() / LEAST_ROOM);
@@ -43,4 +47,4 @@ export function ViewTabs({ value, onChange, children }: ViewTabsProps): ReactEle
       {children}
     </Stack>
   );
-}
+});

@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../Card/Card';
 import { Text } from '../Text/Text';
 import type { PillarColumn } from './columns';
-import { BRIEF_ROWS, isList, type PillarRow, type Row, ROWS, type TableLayout } from './layout';
+import { BRIEF_ROWS, isList, type PillarRow, ROWS, type TableLayout } from './layout';
 import { PillarCell } from './PillarCell';
 import { styles, tints } from './PillarTable.styles';
 import { Spot } from './Spot';
-import { type Frame, useRowFrames } from './useRowFrames';
+import { type FrameOf, useRowFrames } from './useRowFrames';
 
 interface PillarGridProps {
   columns: PillarColumn[];
@@ -24,11 +24,6 @@ export function PillarGrid({ columns, layout, onExplainRow }: PillarGridProps): 
     Math.max(...columns.map(({ pillar }) => pillar?.hiddenStems.length ?? 1)),
     layout,
   );
-  const framed = (row: Row, style: Frame['style']): Frame => {
-    const frame = frameOf(row);
-    return { ...frame, style: [frame.style, style] };
-  };
-  const single = layout.isBrief ? styles.briefSingle : styles.single;
 
   return (
     <Card flush style={styles.grid}>
@@ -39,7 +34,7 @@ export function PillarGrid({ columns, layout, onExplainRow }: PillarGridProps): 
             <Spot
               key={row}
               onPress={onExplainRow && (() => onExplainRow(row))}
-              {...framed(row, isList(row) ? styles.listLabel : styles.label)}
+              {...frameOf(row, isList(row) ? styles.listLabel : styles.label)}
             >
               <Text size="small" tone="secondary">
                 {t(`terms.kind.${row}`)}
@@ -49,33 +44,49 @@ export function PillarGrid({ columns, layout, onExplainRow }: PillarGridProps): 
         </View>
       )}
       {columns.map((column, index) => (
-        <View
-          key={index}
-          role="group"
-          aria-label={column.title}
-          collapsable={false}
-          style={[styles.column, column.tint && tints[column.tint]]}
-        >
-          <Spot
-            onPress={column.onExplain && (() => column.onExplain?.({ kind: 'pillar' }))}
-            {...framed('head', single)}
-          >
-            <Text size="detail" tone="secondary" center>
-              {column.title}
-            </Text>
-          </Spot>
-          {(layout.isBrief ? BRIEF_ROWS : ROWS).map((row) => (
-            <PillarCell
-              key={row}
-              t={t}
-              row={row}
-              column={column}
-              layout={layout}
-              frame={framed(row, isList(row) ? styles.list : single)}
-            />
-          ))}
-        </View>
+        <Column key={index} column={column} layout={layout} frameOf={frameOf} />
       ))}
     </Card>
   );
 }
+
+interface ColumnProps {
+  column: PillarColumn;
+  layout: TableLayout;
+  frameOf: FrameOf;
+}
+
+/** A column that is given again is not drawn again. */
+const Column = memo(function Column({ column, layout, frameOf }: ColumnProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, tint, onExplain } = column;
+  const single = layout.isBrief ? styles.briefSingle : styles.single;
+
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      collapsable={false}
+      style={[styles.column, tint && tints[tint]]}
+    >
+      <Spot
+        onPress={onExplain && (() => onExplain({ kind: 'pillar' }))}
+        {...frameOf('head', single)}
+      >
+        <Text size="detail" tone="secondary" center>
+          {title}
+        </Text>
+      </Spot>
+      {(layout.isBrief ? BRIEF_ROWS : ROWS).map((row) => (
+        <PillarCell
+          key={row}
+          t={t}
+          row={row}
+          column={column}
+          layout={layout}
+          frame={frameOf(row, isList(row) ? styles.list : single)}
+        />
+      ))}
+    </View>
+  );
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -27,11 +27,14 @@ export function PillarTable({
 }: PillarTableProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const layout = tableLayout(usePageWidth() - 2 * inset, useTextScale(), {
-    count: columns.length,
-    isLatin: languageOf(t) === 'en',
-    isBrief: brief,
-  });
+  const width = usePageWidth() - 2 * inset;
+  const textScale = useTextScale();
+  const count = columns.length;
+  const isLatin = languageOf(t) === 'en';
+  const layout = useMemo(
+    () => tableLayout(width, textScale, { count, isLatin, isBrief: brief }),
+    [width, textScale, count, isLatin, brief],
+  );
   const starts = [...columns.keys()].filter((index) => index % layout.across === 0);
   // Rows only ever grow to fit, so another language or text size starts a new grid.
   const measure = [layout.scale, layout.isCompact, languageOf(t)].join();

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
@@ -9,7 +9,6 @@ import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { effectNature, elementOf, type FlowJudgement, spiritNature } from '@/engine';
 import { effectSeats } from '@/explain/chart';
-import { ganzhiName } from '@/i18n/dates';
 
 import { CardHeading } from '../CardHeading/CardHeading';
 import { styles } from '../Chart.styles';
@@ -18,7 +17,7 @@ import { EffectRow } from './EffectRow/EffectRow';
 
 interface FlowCardProps extends Pick<ExplainedProps, 'onExplain'> {
   flow: FlowJudgement;
-  year: number;
+  title: string;
   /** Rows to stand before the flow's own. */
   children?: ReactNode;
 }
@@ -26,10 +25,14 @@ interface FlowCardProps extends Pick<ExplainedProps, 'onExplain'> {
 const TONE_NATURES = { good: 'auspicious', even: 'neutral', demanding: 'inauspicious' } as const;
 
 /** What one flow does to the chart. */
-export function FlowCard({ flow, year, onExplain, children }: FlowCardProps): ReactElement {
+export const FlowCard = memo(function FlowCard({
+  flow,
+  title,
+  onExplain,
+  children,
+}: FlowCardProps): ReactElement {
   const { t } = useTranslation();
   const { favour, effects, spirits } = flow;
-  const title = t(`chart.flows.card.${flow.label}`, { year, pillar: ganzhiName(t, flow) });
   const elements =
     favour &&
     (['stem', 'branch'] as const).map((part) =>
@@ -90,4 +93,4 @@ export function FlowCard({ flow, year, onExplain, children }: FlowCardProps): Re
       </Stack>
     </Card>
   );
-}
+});

@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
 import { natalColumns, type PillarColumn } from '@/components/PillarTable/columns';
 import { PillarTable } from '@/components/PillarTable/PillarTable';
 import { luckKey } from '@/explain/chart';
+import { ganzhiName } from '@/i18n/dates';
 import { birthOf } from '@/types/profile';
 
 import { cellTopic } from '../cellTopic';
@@ -31,8 +32,12 @@ export const FlowsView = memo(function FlowsView({
   const birth = birthOf(profile);
   const timeline = useTimeline(chart, pick);
   const { flows, chosen } = timeline;
+  const natal = useMemo(
+    () => natalColumns(t, chart.pillars, (pillar, cell) => onExplain(cellTopic(pillar, cell))),
+    [t, chart, onExplain],
+  );
   const columns = [
-    ...natalColumns(t, chart.pillars, (pillar, cell) => onExplain(cellTopic(pillar, cell))),
+    ...natal,
     ...flows.map((flow): PillarColumn => ({
       title: flow.label === 'annual' ? String(chosen.year) : t(`chart.flows.column.${flow.label}`),
       pillar: flow,
@@ -44,14 +49,17 @@ export const FlowsView = memo(function FlowsView({
   return (
     <>
       <PillarTable brief columns={columns} />
-      <FlowStrips
-        chart={chart}
-        timeline={timeline}
-        onPick={(place) => onPick(place && { ...place, chart })}
-        onExplain={onExplain}
-      />
+      <FlowStrips chart={chart} timeline={timeline} onPick={onPick} onExplain={onExplain} />
       {[...flows].reverse().map((flow) => (
-        <FlowCard key={flow.label} flow={flow} year={chosen.year} onExplain={onExplain}>
+        <FlowCard
+          key={flow.label}
+          flow={flow}
+          title={t(`chart.flows.card.${flow.label}`, {
+            year: chosen.year,
+            pillar: ganzhiName(t, flow),
+          })}
+          onExplain={onExplain}
+        >
           {flow.label === 'annual' && (
             <TaiSuiRows birth={birth} branch={flow.branch} onExplain={onExplain} />
           )}

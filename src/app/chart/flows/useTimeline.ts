@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import {
   annualFlow,
   type ChartCandidate,
@@ -14,7 +16,7 @@ import {
 import { useToday } from '@/state/today';
 
 /** A place in a life: indexes into the spans and the months, and a year. */
-export interface FlowPlace {
+interface FlowPlace {
   span: number;
   year: number;
   month?: number;
@@ -35,21 +37,27 @@ export interface Timeline {
   flows: readonly FlowJudgement[];
 }
 
-/** With nothing picked, it stands on today's period and year. */
+/**
+ * With nothing picked, it stands on today's period and year. What a pick leaves alone stays the
+ * same object, so that it is not drawn again.
+ */
 export function useTimeline(chart: ChartCandidate, pick: FlowPick | undefined): Timeline {
   const today = useToday();
-  const spans = luckSpans(chart, today);
+  const spans = useMemo(() => luckSpans(chart, today), [chart, today]);
   const now = flowsOn(chart, today);
   const present = now.year === flowYearOf(today) ? now : undefined;
   const chosen: FlowPlace = pick?.chart === chart ? pick : { span: now.span, year: now.year };
-  const months = datedMonths(chart, chosen.year);
-  const luck = spans[chosen.span]?.period;
-  const flows = judgeFlows(chart, {
-    luck,
-    minor: luck ? null : minorLuck(chart, chosen.year),
-    annual: annualFlow(chart, chosen.year),
-    monthly: chosen.month === undefined ? null : months[chosen.month],
-  });
+  const { span, year, month } = chosen;
 
-  return { spans, months, present, chosen, flows };
+  const luck = spans[span]?.period;
+  const months = useMemo(() => datedMonths(chart, year), [chart, year]);
+  const ofPeriod = useMemo(() => judgeFlows(chart, { luck }), [chart, luck]);
+  const ofYear = useMemo(() => {
+    const minor = luck ? null : minorLuck(chart, year);
+    const flows = judgeFlows(chart, { luck, minor, annual: annualFlow(chart, year) });
+    return flows.filter(({ label }) => label !== 'luck');
+  }, [chart, luck, year]);
+  const ofMonth = month === undefined ? [] : judgeFlows(chart, { monthly: months[month] });
+
+  return { spans, months, present, chosen, flows: [...ofPeriod, ...ofYear, ...ofMonth] };
 }

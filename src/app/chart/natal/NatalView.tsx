@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { natalColumns } from '@/components/PillarTable/columns';
 import { PillarTable } from '@/components/PillarTable/PillarTable';
+import { birthSummary } from '@/i18n/profile';
 
+import { BirthdayCard } from '../../dates/BirthdayCard';
+import { QuickChartNotice } from '../../profiles/QuickChartNotice';
 import { cellTopic } from '../cellTopic';
 import type { ChartViewProps } from '../explained';
+import { BarOverflow } from './BarOverflow';
 import { ChartNotes } from './ChartNotes';
 import { FactsCard } from './FactsCard';
 import { HoursCard } from './HoursCard';
@@ -13,12 +17,17 @@ import { RelationsCard } from './RelationsCard';
 import { TableKey } from './TableKey';
 
 /** 本命: what the birth alone gives. */
-export const NatalView = memo(function NatalView(props: ChartViewProps): ReactElement {
+export const NatalView = memo(function NatalView({
+  isUnsaved,
+  ...props
+}: ChartViewProps & { isUnsaved?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { chart, onExplain } = props;
+  const { profile, chart, onExplain } = props;
 
   return (
     <>
+      <BarOverflow name={profile.name} birth={birthSummary(t, profile)} />
+      {isUnsaved && <QuickChartNotice profileId={profile.id} />}
       <ChartNotes {...props} />
       <PillarTable
         columns={natalColumns(t, chart.pillars, (pillar, cell) =>
@@ -30,6 +39,7 @@ export const NatalView = memo(function NatalView(props: ChartViewProps): ReactEl
       <RelationsCard {...props} />
       <FactsCard {...props} />
       {!chart.pillars[3] && <HoursCard {...props} />}
+      {!isUnsaved && <BirthdayCard profile={profile} />}
     </>
   );
 });

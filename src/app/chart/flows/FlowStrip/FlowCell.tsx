@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Glyph } from '@/components/Glyph/Glyph';
 import { Tap } from '@/components/Tap/Tap';
@@ -17,7 +17,8 @@ interface FlowCellProps extends StripItem {
   width: number;
   isPresent: boolean;
   isSelected: boolean;
-  onPress: () => void;
+  index: number;
+  onSelect: (index: number, wasSelected: boolean) => void;
 }
 
 const GLYPH_SIZE = 17;
@@ -26,7 +27,7 @@ function beside(t: Translate, character: Stem | Branch, tenGod: TenGod): string 
   return ` ${[pinyinOf(t, character), shortTenGod(t, tenGod)].filter(Boolean).join(' · ')}`;
 }
 
-export function FlowCell({
+export const FlowCell = memo(function FlowCell({
   t,
   caption,
   detail,
@@ -35,7 +36,8 @@ export function FlowCell({
   width,
   isPresent,
   isSelected,
-  onPress,
+  index,
+  onSelect,
 }: FlowCellProps): ReactElement {
   const pillar = flow
     ? [
@@ -51,7 +53,7 @@ export function FlowCell({
       role="radio"
       aria-checked={isSelected}
       aria-label={spoken.filter(Boolean).join(' ')}
-      onPress={onPress}
+      onPress={() => onSelect(index, isSelected)}
       style={[styles.item, { width }, isSelected && styles.selected]}
     >
       <Text
@@ -65,19 +67,16 @@ export function FlowCell({
       </Text>
       <Text size="small" tone="secondary" center>
         {detail}
-      </Text>
-      {flow && (
-        <>
-          <Text size="small" tone="secondary" center>
+        {flow && (
+          <>
+            {'\n'}
             <Glyph serif size={GLYPH_SIZE} character={flow.stem} />
-            {beside(t, flow.stem, flow.tenGod)}
-          </Text>
-          <Text size="small" tone="secondary" center>
+            {`${beside(t, flow.stem, flow.tenGod)}\n`}
             <Glyph serif size={GLYPH_SIZE} character={flow.branch} />
             {beside(t, flow.branch, flow.branchTenGod)}
-          </Text>
-        </>
-      )}
+          </>
+        )}
+      </Text>
       {note !== undefined && (
         <Text size="small" center style={styles.note}>
           {note}
@@ -85,4 +84,4 @@ export function FlowCell({
       )}
     </Tap>
   );
-}
+});

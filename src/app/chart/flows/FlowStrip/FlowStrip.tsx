@@ -24,7 +24,7 @@ export interface FlowStripProps {
   selected?: number;
   /** When it changes, the selected item comes to the middle. A tap leaves the strip where it is. */
   scrollKey: string;
-  onSelect: (index: number) => void;
+  onSelect: (index: number, wasSelected: boolean) => void;
   onExplain: () => void;
 }
 
@@ -77,7 +77,8 @@ export function FlowStrip({
             width={width}
             isPresent={index === present}
             isSelected={index === selected}
-            onPress={() => onSelect(index)}
+            index={index}
+            onSelect={onSelect}
           />
         ))}
       </ScrollView>
