@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
+
 import { translator, wordLists } from '@/i18n/instance';
 
-import { dialog, expect, expectAccessible, openApp, radio, test, text } from './app';
+import { button, dialog, expect, expectAccessible, openApp, radio, test, text } from './app';
 import { exampleProfile, openChart, profileRecords } from './profiles';
 
 async function openExample(page, settings, changed = {}) {
@@ -64,3 +66,19 @@ for (const [width, largeText] of [
       .toBeLessThan(3);
   });
 }
+
+test('a chart is saved as a picture, whole although the sheet shows only its top', async ({
+  page,
+}) => {
+  await openExample(page);
+  await button(page, '分享').click();
+
+  const download = page.waitForEvent('download');
+  await button(page, '分享圖片').click();
+  const path = test.info().outputPath('chart.png');
+  await (await download).saveAs(path);
+
+  const png = await readFile(path);
+  expect(png.toString('latin1', 1, 4)).toBe('PNG');
+  expect(png.readUInt32BE(20) / png.readUInt32BE(16)).toBeGreaterThan(2);
+});
