@@ -16,6 +16,7 @@ jest.mock('react-i18next', () => ({
   useTranslation: jest.fn(),
 }));
 jest.mock('@/components/Icon/Icon', () => ({ Icon: () => null }));
+jest.mock('../dates/BirthdayCard', () => ({ BirthdayCard: () => null }));
 
 const UNWORDED = /{{|undefined|NaN|\b(chart|terms|explain|almanac|cycle)\.\w/;
 

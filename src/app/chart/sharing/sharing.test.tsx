@@ -123,7 +123,7 @@ test('left out, the name and birth are in neither the text, the picture nor the 
   await press('Share');
   expect(drawn()).toBeGreaterThan(onTheChart);
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Leave out names and birth data'), 'valueChange', true);
 
   expect(drawn()).toBe(onTheChart);
   const text = await copied();
