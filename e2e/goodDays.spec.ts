@@ -43,7 +43,7 @@ test('a family picks a moving day, and can say why', async ({ page }) => {
 
   await button(page, '查某一天').click();
   await chooseSolarDate(dateField(page, '要查的日期'), '2027-05-17');
-  await expect(dialog(page)).toContainText(/上吉.*爸爸 · 貴人.*兒子 · 貴人/);
+  await expect(dialog(page)).toContainText(/上吉.*爸爸 · 貴人.*兒子 · 貴人/s);
   await checkbox(dialog(page), '把 5/17 列入候選').click();
   await expectAccessible(page);
   await button(page, '關閉').click();

@@ -4,11 +4,13 @@ import { Solar } from 'lunar-javascript';
 import {
   ACTIVITIES,
   birthYears,
+  buildChart,
   chooseDays,
   dayTies,
   findGoodDays,
   fromDayNumber,
   judgeDay,
+  PLACES,
   toDayNumber,
 } from '@/engine';
 
@@ -103,6 +105,24 @@ test('the New Year animal cautions for anyone, and the birth day for a main pers
   // A 申 day, for someone born on a 寅 day.
   const cautions = (isMain) => judgeDay('祭祀', '2027-05-17', [{ ...COUPLE[0], isMain }]).cautions;
   expect([true, false].map(cautions).map(brief)).toEqual([['0害', '0沖日柱'], []]);
+});
+
+test("the day of birth is the chart's, at any hour and place", () => {
+  const anyBirth = fc.record({
+    gender: fc.constant('F'),
+    birthSolar: fc.integer({ min: -25_000, max: 20_000 }).map(fromDayNumber),
+    birthHour: fc.constantFrom(null, 0, 2, 3, 20, 21, 23),
+    timeZone: fc.constantFrom(...Object.values(PLACES).map(({ timeZone }) => timeZone)),
+  });
+  fc.assert(
+    fc.property(anyBirth, (birth) => {
+      // 2024-01-07 is a 午 day.
+      const steps = '子丑寅卯辰巳午未申酉戌亥'.indexOf(buildChart(birth).pillars[2].branch);
+      const opposite = fromDayNumber(toDayNumber('2024-01-07') + steps);
+      const { cautions } = judgeDay('祭祀', opposite, [{ birth, isMain: true }]);
+      expect(brief(cautions)).toContain('0沖日柱');
+    }),
+  );
 });
 
 test.each([

@@ -4,8 +4,8 @@ import { remembered, shared } from '../util';
 import { type Activity, type ActivityKind, activityKind } from './activities';
 import { asOne, betterFirst, type DayFactor, oneEach, type Weighed } from './factors';
 import { isAvoided, offeredDays, offersOf } from './goodDays';
-import { type GoodHour, hoursFor, openHours } from './goodHours';
-import { type DayMark, marksOf, placeDay } from './marks';
+import { type GoodHour, hoursFor } from './goodHours';
+import { type DayMark, marksOf, placeDay, type PlacedDay } from './marks';
 import { type Attendee, clashWith, type Party, partyOf, struckBack } from './party';
 import { cellOf } from './spirits';
 
@@ -41,40 +41,42 @@ const MARKS_FOR: Record<ActivityKind, Record<'bars' | 'cautions' | 'merits', Day
 
 const MERITS_FOR_BEST = 2;
 
-/** Days as they stand for anyone. They are kept, since a search is run again at each change of party. */
-const openDaysFor = remembered((kind: ActivityKind) =>
-  remembered((dayNumber: number) => {
-    const day = placeDay(dayNumber);
-    const marks = marksOf(day);
-    const among = (wanted: DayMark[]): DayMark[] => marks.filter((mark) => wanted.includes(mark));
+type Standing = Pick<ChosenDay, 'bars' | 'cautions' | 'merits'>;
+
+/** Days are kept, since a search is run again at each change of activity or party. */
+const markedDay = remembered((dayNumber: number) => {
+  const day = placeDay(dayNumber);
+  return { day, marks: marksOf(day).join(' ') };
+});
+
+/** What a set of marks means for a kind of activity, whoever it is for. Days share a few hundred sets. */
+const weigherFor = remembered((kind: ActivityKind) =>
+  remembered((marks: string): Standing => {
+    const present = marks.split(' ');
+    const among = (wanted: DayMark[]): DayMark[] => wanted.filter((mark) => present.includes(mark));
     const { bars, cautions, merits } = MARKS_FOR[kind];
-    const { branch } = ganzhiAt(day.place);
-    return {
-      day,
-      branch,
-      branches: day.year.branch + ganzhiAt(day.monthPlace).branch + branch,
-      bars: shared(oneEach(among(bars))),
-      cautions: shared(oneEach(among(cautions))),
-      merits: shared(asOne(among(VIRTUES)).concat(oneEach(among(merits)))),
-      hours: openHours(day),
-    };
+    return shared({
+      bars: oneEach(among(bars)),
+      cautions: oneEach(among(cautions)),
+      merits: asOne(among(VIRTUES)).concat(oneEach(among(merits))),
+    });
   }),
 );
 
-type OpenDay = ReturnType<ReturnType<typeof openDaysFor>>;
-
-function gradeDay(open: OpenDay, party: Party): ChosenDay {
-  const { date, place } = open.day;
-  const bearing = party.on(open.branch);
+function gradeDay(day: PlacedDay, open: Standing, party: Party): ChosenDay {
+  const { date, place, monthPlace, year } = day;
+  const { branch } = ganzhiAt(place);
+  const branches = year.branch + ganzhiAt(monthPlace).branch + branch;
+  const bearing = party.on(branch);
   const cautions = open.cautions.concat(bearing.cautions);
   const merits = open.merits.concat(bearing.merits);
   const bars = open.bars.concat(
     bearing.clashed.map(({ pillar, people }) => ({ names: [clashWith(pillar, place)], people })),
-    struckBack(party, open.branches).map(({ people }) => ({ names: ['回頭貢殺'], people })),
+    struckBack(party, branches).map(({ people }) => ({ names: ['回頭貢殺'], people })),
   );
   if (bars.length > 0) return { date, grade: null, bars, cautions, merits, hours: [] };
   const grade = cautions.length > 0 ? '可用' : merits.length >= MERITS_FOR_BEST ? '上吉' : '吉';
-  return { date, grade, bars, cautions, merits, hours: hoursFor(party, open.hours, open.branches) };
+  return { date, grade, bars, cautions, merits, hours: hoursFor(party, day, branches) };
 }
 
 /** The days of `findGoodDays`, graded for these people: best first, then those left out, by date. */
@@ -85,9 +87,9 @@ export function chooseDays(
   people: readonly Attendee[] = [],
 ): ChosenDay[] {
   const offered = offeredDays(activity, from, to);
-  const openDay = openDaysFor(activityKind(activity));
+  const weigh = weigherFor(activityKind(activity));
   const party = partyOf(people);
-  const days = offered.map((dayNumber) => gradeDay(openDay(dayNumber), party));
+  const days = offered.map(markedDay).map(({ day, marks }) => gradeDay(day, weigh(marks), party));
   return days
     .filter(({ grade }) => grade !== null)
     .sort((one, other) => betterFirst(one, other) || (one.date < other.date ? -1 : 1))
@@ -100,10 +102,11 @@ export function judgeDay(
   date: IsoDate,
   people: readonly Attendee[] = [],
 ): ChosenDay {
-  const open = openDaysFor(activityKind(activity))(toDayNumber(date));
-  const cell = cellOf(open.day.monthPlace, open.day.place);
+  const { day, marks } = markedDay(toDayNumber(date));
+  const open = weigherFor(activityKind(activity))(marks);
+  const cell = cellOf(day.monthPlace, day.place);
   const unlisted = offersOf(activity)(cell)
     ? []
     : asOne([isAvoided(activity, cell) ? '列忌' : '未列宜']);
-  return gradeDay({ ...open, bars: unlisted.concat(open.bars) }, partyOf(people));
+  return gradeDay(day, { ...open, bars: unlisted.concat(open.bars) }, partyOf(people));
 }

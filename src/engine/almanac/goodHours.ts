@@ -1,13 +1,6 @@
 import { type Branch, ganzhiAt, placeOf, STEMS } from '../cycle';
 import { inCycle, shared, tabulated } from '../util';
-import {
-  asOne,
-  betterFirst,
-  type DayFactor,
-  type DayFactorName,
-  oneEach,
-  type Weighed,
-} from './factors';
+import { asOne, betterFirst, type Weighed } from './factors';
 import { hoursOf } from './hours';
 import type { PlacedDay } from './marks';
 import { type Party, struckBack } from './party';
@@ -48,29 +41,24 @@ const daytimeOf = tabulated(60, (place): readonly GoodHour[] => {
   );
 });
 
-function cautioned({ branch, from, to, cautions, merits }: GoodHour, more: DayFactor[]): GoodHour {
-  return { branch, from, to, cautions: cautions.concat(more), merits };
-}
-
-/** A day's hours as they stand for anyone. */
-export function openHours({ place, monthPlace, year }: PlacedDay): GoodHour[] {
+/** Those of a day's hours that suit a party, best first. `branches` are its year's, month's and own. */
+export function hoursFor(
+  party: Party,
+  { place, monthPlace, year }: PlacedDay,
+  branches: string,
+): GoodHour[] {
   const againstMonth = clashedBy(monthPlace).branch;
   const againstYear = clashedBy(placeOf(year)).branch;
-  return daytimeOf(place).map((hour) => {
-    const clashes: DayFactorName[] = [];
-    if (hour.branch === againstMonth) clashes.push('沖月');
-    if (hour.branch === againstYear) clashes.push('沖年');
-    return clashes.length > 0 ? shared(cautioned(hour, oneEach(clashes))) : hour;
-  });
-}
-
-/** Those of a day's hours that suit a party, best first. `branches` are the year's, month's and day's. */
-export function hoursFor(party: Party, hours: readonly GoodHour[], branches: string): GoodHour[] {
   const suited: GoodHour[] = [];
-  hours.forEach((hour) => {
-    const { clashed, killed } = party.on(hour.branch);
-    if (clashed.length > 0 || struckBack(party, branches + hour.branch).length > 0) return;
-    suited.push(killed.length > 0 ? cautioned(hour, asOne(['三殺'], killed)) : hour);
+  daytimeOf(place).forEach((hour) => {
+    const { branch, from, to, merits } = hour;
+    const { clashed, killed } = party.on(branch);
+    if (clashed.length > 0 || struckBack(party, branches + branch).length > 0) return;
+    let { cautions } = hour;
+    if (branch === againstMonth) cautions = cautions.concat(asOne(['沖月']));
+    if (branch === againstYear) cautions = cautions.concat(asOne(['沖年']));
+    if (killed.length > 0) cautions = cautions.concat(asOne(['三殺'], killed));
+    suited.push({ branch, from, to, cautions, merits });
   });
   return suited.sort((one, other) => betterFirst(one, other) || (one.from < other.from ? -1 : 1));
 }

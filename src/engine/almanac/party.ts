@@ -1,6 +1,7 @@
 /** How a day's branch stands to people. Day-choosers go by the year of birth. */
 import { type IsoDate, toDayNumber } from '../calendar/dates';
 import { buildChart } from '../chart/build';
+import type { Birth } from '../chart/types';
 import { type Branch, dayPlace, type Ganzhi, ganzhiAt, placeOf } from '../cycle';
 import { remembered, shared } from '../util';
 import { type BirthYears, birthYears, type Born } from './birthYears';
@@ -50,16 +51,28 @@ export interface Party {
   readonly fatalTrines: readonly { trine: readonly Branch[]; people: readonly number[] }[];
 }
 
+/** No clock's correction moves a birth in these hours past either end of its day. */
+const MID_DAY = { from: 3, to: 20 };
+
+/** The day pillar's place. A whole chart costs as much as a search, so one is built only in doubt. */
+function birthDayPlace(birth: Birth): number {
+  const { birthSolar, birthHour, longitude } = birth;
+  const isMidDay = birthHour !== null && birthHour >= MID_DAY.from && birthHour <= MID_DAY.to;
+  return isMidDay && longitude === undefined
+    ? dayPlace(toDayNumber(birthSolar))
+    : placeOf(buildChart(birth).pillars[2]);
+}
+
 export function partyOf(attendees: readonly Attendee[]): Party {
   const members = attendees.map((person, index) => {
     const [first, second] = birthYears(person);
-    const day = person.isMain && 'birth' in person && buildChart(person.birth).pillars[2];
     return {
       people: [index],
       isMain: person.isMain,
       year: natalYear(first.pillar),
       oppositeSecond: second && natalYear(second.pillar).opposite,
-      oppositeDay: day && clashedBy(placeOf(day)).branch,
+      oppositeDay:
+        person.isMain && 'birth' in person && clashedBy(birthDayPlace(person.birth)).branch,
     };
   });
 
@@ -92,5 +105,6 @@ export function partyOf(attendees: readonly Attendee[]): Party {
 
 /** Those for whom an event's branches make 回頭貢殺. */
 export function struckBack({ fatalTrines }: Party, branches: string): Party['fatalTrines'] {
+  if (fatalTrines.length === 0) return fatalTrines;
   return fatalTrines.filter(({ trine }) => trine.every((branch) => branches.includes(branch)));
 }
