@@ -164,7 +164,7 @@ test('a short list outlives the search, and is shared with or without names', as
   expect(setStringAsync.mock.lastCall[0]).toMatch(
     /17 May 2027 · Excellent[^]*Dad · Benefactor[^]*For entertainment/,
   );
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText(/^Leave/), 'valueChange', true);
   await press('Copy text');
   expect(setStringAsync.mock.lastCall[0]).toMatch(/Main · Benefactor, Family · Benefactor/);
   expect(setStringAsync.mock.lastCall[0]).not.toMatch(/Dad|Son/);
