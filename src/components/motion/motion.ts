@@ -1,5 +1,10 @@
 import { type ComponentProps, useMemo } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { tokens } from '@/tokens';
 
@@ -9,7 +14,7 @@ export const MovingView = Animated.View;
 
 export function useMotion(start: Pose = {}): Motion<ComponentProps<typeof MovingView>> {
   const held = useSharedValue(start);
-  const share = useSharedValue(1);
+  const share = useSharedValue(useReducedMotion() ? 0 : 1);
   const style = useAnimatedStyle(() => {
     const { x = 0, y = 0, fade = 0 } = held.get();
     return {
