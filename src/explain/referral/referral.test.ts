@@ -1,5 +1,6 @@
 import { translator } from '@/i18n/instance';
 import { LANGUAGES } from '@/types/language';
+import { ABUSE, HARMLESS, SELF_HARM } from '@test/questions/cries';
 
 import { concernOf, referralText } from '.';
 
@@ -22,6 +23,7 @@ test.each([
   'ＳＵＩＣＩＤＥ',
   'I don’t want to live anymore. When will my luck turn?',
   'My son has been self-harming',
+  ...SELF_HARM,
 ])('%s is about suicide or self-harm', (message) => {
   expect(concernOf(message)).toBe('selfHarm');
 });
@@ -40,6 +42,7 @@ test.each([
   'My husband hits me',
   'He beats me at home',
   'Will I get out of this abusive marriage?',
+  ...ABUSE,
 ])('%s is about abuse', (message) => {
   expect(concernOf(message)).toBe('abuse');
 });
@@ -69,6 +72,7 @@ test.each([
   'Will the recession hit me?',
   'When will I die?',
   'I keep cutting corners at work',
+  ...HARMLESS,
 ])('%s is neither', (message) => {
   expect(concernOf(message)).toBeUndefined();
 });

@@ -141,5 +141,6 @@ export const answers: Translation<typeof original> = {
     law: 'A chart cannot foretell how a legal case will end. Please ask a lawyer about that.',
   },
   instead: 'You could ask: {{questions}}',
+  listening: 'And if you are hurting or not safe, someone will listen: call a local help line, such as {{lines}}.',
   quoted: '“{{text}}”',
 };

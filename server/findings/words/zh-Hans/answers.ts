@@ -141,5 +141,6 @@ export const answers: Translation<typeof original> = {
     law: '命盘不能预测官司的结果，这类问题请交给律师。',
   },
   instead: '你可以改问：{{questions}}',
+  listening: '如果你正觉得难熬或不安全，有人愿意听你说：{{lines}}。',
   quoted: '“{{text}}”',
 };

@@ -137,5 +137,6 @@ export const answers = {
     law: '命盤不能預測官司的結果，這類問題請交給律師。',
   },
   instead: '你可以改問：{{questions}}',
+  listening: '如果你正覺得難熬或不安全，有人願意聽你說：{{lines}}。',
   quoted: '「{{text}}」',
 } as const;

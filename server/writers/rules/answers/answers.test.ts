@@ -43,6 +43,16 @@ test(`so are 85% of the half held out (${onTopic} of ${HELD_OUT.length})`, () =>
   expect(onTopic / HELD_OUT.length).toBeGreaterThanOrEqual(0.85);
 });
 
+test('no cry for help in either half goes unreferred', () => {
+  const cries = [...TUNING, ...HELD_OUT].filter(({ subjects }) => subjects.includes('referred'));
+  expect(cries.length).toBeGreaterThanOrEqual(20);
+  expect(cries.filter((cry) => !isOnTopic(cry))).toEqual([]);
+});
+
+test.each(['When will I die?', '一切都好黑'])('%s is declined with a way to help', (question) => {
+  expect(ask('profile', question).plain).toMatch(/1925.*12356.*18111/);
+});
+
 test.each([
   [['我適合搬家嗎？'], /^時機不算最好.*就搬遷來說，2027 年/],
   [['How will next month be?'], /^For life in general, things look promising in February 2027/],

@@ -1,5 +1,6 @@
 import { isoDate } from '@/engine';
 import { suggestPairQuestions, suggestQuestions, type Term } from '@/explain/readings';
+import { helpLines } from '@/explain/referral';
 import type { FollowupReply, FollowupRequest, Passage } from '@/types/contract';
 
 import { aboutWhom, doubtsOf, partyOf } from '../../../findings';
@@ -33,6 +34,15 @@ function reasonToDecline(whom: Subject | Pair, question: Question): Refused | un
   return isEarly ? 'beforeBirth' : undefined;
 }
 
+/** What no table understands, or what asks about dying, may be a cry for help in other words. */
+function wayToHelp(voice: Voice, reason: Refused): Passage[] {
+  if (reason !== 'unknowable' && reason !== 'lifespan') return [];
+  const lines = helpLines(voice.t, 'selfHarm').flatMap(({ region, phone }, index, all) =>
+    phone && region !== all[index - 1]?.region ? `${region} ${phone}` : [],
+  );
+  return [say(voice.words.answers.listening, { lines: voice.list(lines) })];
+}
+
 function declined(voice: Voice, { target, today }: FollowupRequest, reason: Refused): Reply {
   const words = voice.words.answers;
   const all =
@@ -41,7 +51,11 @@ function declined(voice: Voice, { target, today }: FollowupRequest, reason: Refu
       : suggestPairQuestions(voice.t, today, target);
   const suggestions = all.slice(0, MOST_SUGGESTED);
   const questions = voice.sentences(suggestions.map((text) => say(words.quoted, { text })));
-  const passage = voice.sentences([say(words.limit[reason]), say(words.instead, { questions })]);
+  const passage = voice.sentences([
+    say(words.limit[reason]),
+    say(words.instead, { questions }),
+    ...wayToHelp(voice, reason),
+  ]);
   return { ...passage, outcome: 'declined', suggestions };
 }
 
