@@ -24,6 +24,7 @@ export {
   monthlyFlowStart,
 } from './flows/flows';
 export * from './flows/judgeFlows';
+export * from './flows/openings';
 export * from './flows/timeline';
 export * from './flows/timing';
 export { elementRelation, HIDDEN_STEMS, polarityOf, TEN_GODS, type TenGod, tenGodOf } from './gods';
@@ -46,6 +47,9 @@ export {
   chartRelations,
   findRelations,
   isHarmony,
+  isOfBranches,
+  palaceStanding,
+  type PalaceState,
   type Relation,
   RELATION_KINDS,
   type RelationKind,
@@ -61,4 +65,5 @@ export {
   SPIRITS,
   spiritSource,
 } from './stars/register';
+export * from './stars/themes';
 export * from './types';

@@ -82,3 +82,25 @@ export function findRelations<Label>(pillars: readonly Labelled<Label>[]): Relat
 export function chartRelations(chart: ChartCandidate): Relation[] {
   return findRelations(labelledPillars(chart));
 }
+
+export function isOfBranches({ kind }: Relation<unknown>): boolean {
+  return kind !== '五合' && kind !== '相沖';
+}
+
+export type PalaceState = 'harmony' | 'friction' | 'both' | 'quiet';
+
+/** How the branches of these pillars stand, with the first harmony and friction that take in all. */
+export function palaceStanding(
+  chart: ChartCandidate,
+  palaces: readonly PillarName[],
+): { state: PalaceState; relations: Relation[] } {
+  const all = chartRelations(chart)
+    .filter(isOfBranches)
+    .filter(({ members }) => palaces.every((name) => members.some(({ label }) => label === name)));
+  const harmony = all.find(({ kind }) => isHarmony(kind));
+  const friction = all.find(({ kind }) => !isHarmony(kind));
+  return {
+    state: harmony ? (friction ? 'both' : 'harmony') : friction ? 'friction' : 'quiet',
+    relations: [harmony, friction].flatMap((relation) => relation ?? []),
+  };
+}

@@ -7,4 +7,5 @@ export {
   type Side,
   SIDES,
 } from './compare';
+export * from './timing';
 export type { PairType } from './weights';

@@ -15,6 +15,7 @@ import { effectsOf, type FlowEffect, labelled } from './effects';
 import { flowFavour, type FlowTone } from './judgeFlows';
 
 const SCHOOL_AGE = 6;
+const LAST_AGE_FOR_A_BIRTH = 55;
 
 /** What a flow can do to a natal branch that is worth telling, the strongest first. */
 const TOLD: readonly RelationKind[] = ['六沖', '三刑', '六合', '三合', '三會', '相刑'];
@@ -28,6 +29,7 @@ interface Trigger {
   readonly by?: readonly RelationKind[];
   /** The age that a person must reach in the year for it to matter. */
   readonly fromAge: number;
+  readonly toAge?: number;
 }
 
 /** What a flow must bring to stir a matter: a ten god, a star, or a relation with a palace. */
@@ -36,7 +38,13 @@ const TRIGGERS = {
   wealth: { role: 'wealth', stars: ['祿神'], fromAge: ADULT_AGE },
   romance: { role: spouseRole, stars: ['桃花', '紅鸞', '天喜'], fromAge: ADULT_AGE },
   marriage: { role: spouseRole, stars: ['紅鸞'], palaces: ['day'], fromAge: ADULT_AGE },
-  children: { role: childRole, stars: ['天喜'], palaces: ['hour'], fromAge: ADULT_AGE },
+  children: {
+    role: childRole,
+    stars: ['天喜'],
+    palaces: ['hour'],
+    fromAge: ADULT_AGE,
+    toAge: LAST_AGE_FOR_A_BIRTH,
+  },
   family: { palaces: ['year'], fromAge: 0 },
   home: { role: 'resource', fromAge: ADULT_AGE },
   move: { stars: ['驛馬'], palaces: ['day', 'year', 'month'], by: ['六沖'], fromAge: 0 },
@@ -50,6 +58,8 @@ export const MATTERS: readonly Matter[] = keysOf(TRIGGERS);
 
 /** A year, unless it is labelled otherwise. */
 type AnyFlow = Ganzhi & { readonly label?: FlowName };
+
+export type FlowInYear = AnyFlow & { readonly year: number };
 
 export interface Signs {
   readonly gods: readonly TenGod[];
@@ -116,14 +126,15 @@ export function signsOf(
   return { gods, stars, effect, count: gods.length + stars.length + (effect ? 1 : 0) };
 }
 
-export function matterTiming<T extends AnyFlow & { readonly year: number }>(
+export function matterTiming<T extends FlowInYear>(
   chart: ChartCandidate,
   { gender, birthSolar }: Pick<Birth, 'gender' | 'birthSolar'>,
   matter: Matter,
   flows: readonly T[],
 ): MatterTiming<T> {
-  const firstYear = dateParts(birthSolar).year + TRIGGERS[matter].fromAge;
-  const examined = flows.filter(({ year }) => year >= firstYear);
+  const { fromAge, toAge = Infinity }: Trigger = TRIGGERS[matter];
+  const born = dateParts(birthSolar).year;
+  const examined = flows.filter(({ year }) => year - born >= fromAge && year - born <= toAge);
   const all = examined.map((flow) => ({ ...flow, signs: signsOf(chart, gender, matter, flow) }));
   const most = Math.max(1, ...all.map(({ signs }) => signs.count));
   const stirred = all.filter(({ signs }) => signs.count === most);

@@ -120,6 +120,13 @@ export function elementCounts(chart: ChartCandidate): ElementCounts {
   };
 }
 
+/** The structures whose kind of work is one's own. */
+const SELF_DIRECTED: readonly (TenGod | null)[] = ['比肩', '劫財', '食神', '傷官', '偏財', '七殺'];
+
+export function suitsSelfEmployment({ structure }: ChartCandidate): boolean {
+  return SELF_DIRECTED.includes(structureGod(structure));
+}
+
 export function wealthOf(chart: ChartCandidate): WealthVerdict {
   const { level, placements } = roleStanding(chart, 'wealth');
   const levelOf = (role: Role): RoleLevel => roleStanding(chart, role).level;
