@@ -26,6 +26,7 @@ const JARGON =
   /日主|[正偏][財财印]|七[殺杀]|正官|官[殺杀]|食[神傷伤]|[傷伤]官|比[肩劫]|劫[財财]|[喜忌用]神|身[強强弱]|[納纳]音|大[運运]|流[年月]|[年月日時时]柱|Day Master|pillar|nayin|luck period|\bstem\b|\bbranch/;
 
 export function expectWhole({ pro, plain }) {
+  expect(`${pro} ${plain}`).not.toMatch(/\p{Script=Han}\d|[\d%]\p{Script=Han}/u);
   expect(`${pro} ${plain}`).not.toMatch(
     /undefined|NaN|{{|\[[AB]\]|\n\n|\n$|（）|\(\)|，。|  |\w+\.\w+\.\w+/,
   );

@@ -5,7 +5,7 @@ import {
   type FlowTone,
   isFlowMark,
   type Matter,
-  matterTiming,
+  openingsFor,
   palaceEffect,
   PILLAR_NAMES,
   signsOf,
@@ -14,7 +14,7 @@ import {
 import { effectName, effectSeats } from '@/explain/chart';
 import type { Passage } from '@/types/contract';
 
-import { comingYears, type Period, periodNames, yearPeriod, YEARS_TOLD } from './periods';
+import { comingYears, type Period, periodNames, yearPeriod, YEARS_SEARCHED } from './periods';
 import { type Mood, MOODS } from './relations';
 import { stageOf, type Subject } from './subject';
 import { type Phrase, say, type Sentence, type Voice } from './voice';
@@ -101,12 +101,14 @@ export function citeSigns(subject: Subject, matter: Matter, periods: readonly Pe
   return voice.clauses(cited);
 }
 
-/** The one coming year that stands out for a matter, if one does. It is not pressed on the old. */
+/** The year that an answer to "when?" would name, if it is just one. It is not pressed on the old. */
 export function comingTiming(subject: Subject, matter: Matter): Sentence[] {
-  const { voice, chart, birth } = subject;
-  const years = comingYears([subject], YEARS_TOLD).map((year) => yearPeriod(subject, year));
-  const { stirred, standsOut, tone } = matterTiming(chart, birth, matter, years);
-  if (!standsOut || stirred.length > 1 || stageOf(subject) === 'elder') return [];
+  const { voice } = subject;
+  const years = comingYears([subject], YEARS_SEARCHED).map((year) => yearPeriod(subject, year));
+  const stirred = openingsFor(subject, matter, years);
+  const [only, second] = stirred;
+  if (!only || second || stageOf(subject) === 'elder') return [];
+  const tone = toneOf(subject, only);
   const { name, stir } = voice.words.areas[matter];
   const passage = say(voice.words.flow[tone === 'demanding' ? 'strained' : 'stirred'], {
     when: periodNames(voice, stirred),

@@ -1,10 +1,18 @@
-import { type Complement, dayMasterOf, elementOf, type Gift, shareOf, tenGodOf } from '@/engine';
+import {
+  type Complement,
+  dayMasterOf,
+  elementOf,
+  type Gift,
+  shareOf,
+  tenGodOf,
+  isOfBranches,
+} from '@/engine';
 import { placeName } from '@/explain/chart/phrases';
 import type { Passage } from '@/types/contract';
 import { PLACEHOLDERS } from '@/types/placeholders';
 
 import { type Pair, wordedType } from './pair';
-import { citeRelation, isOfBranches, type Mood, MOODS } from './relations';
+import { citeRelation, type Mood, MOODS } from './relations';
 import { say } from './voice';
 
 const MOST_MOODS = 3;

@@ -1,9 +1,9 @@
-import { type Comparison, scoreBand, type Side, SIDES } from '@/engine';
+import { type Comparison, scoreBand, sharedTone, type Side } from '@/engine';
 import type { PairingPart, Passage } from '@/types/contract';
 import { PLACEHOLDERS } from '@/types/placeholders';
 
 import { turnNote } from './aspects/trend';
-import { citeFlow, themeOf, toneOf } from './flows';
+import { citeFlow, themeOf } from './flows';
 import { type Pair, pairCaveats, wordedType } from './pair';
 import { factorFindings, moodsOf } from './pairFactors';
 import { comingYears, type Period, periodNames, yearPeriod, YEARS_TOLD } from './periods';
@@ -57,16 +57,6 @@ export function counsel(pair: Pair): Passage[] {
   const remedies: Record<string, readonly [string, string] | undefined> = words.remedy;
   const found = moodsOf(pair, -1).map((mood) => say(remedies[mood] ?? ''));
   return [...found, say(words.type[wordedType(pair)].advice)];
-}
-
-/** The tone that a period has for both, or else who has the easier time. */
-export function sharedTone(pair: Pair, period: SharedPeriod): 'good' | 'even' | 'demanding' | Side {
-  const [a = 'even', b] = SIDES.map((side) => {
-    const tone = toneOf(pair[side], period[side]);
-    return tone === 'unsure' ? 'even' : tone;
-  });
-  if (a === b) return a;
-  return a === 'good' || b === 'demanding' ? 'a' : 'b';
 }
 
 /** What some periods ask of the two together. Those that ask the same share a sentence. */

@@ -14,7 +14,7 @@ import { countFrom, type Month, monthAt } from '../questions';
 import { birthYear, type Subject } from './subject';
 import { say, type Voice } from './voice';
 
-/** How many years a reading tells of, and how many an answer looks through. */
+/** How many years a trend tells one by one, and how many a card or an answer picks the best from. */
 export const YEARS_TOLD = 3;
 export const YEARS_SEARCHED = 6;
 

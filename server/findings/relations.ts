@@ -1,6 +1,6 @@
 import {
-  chartRelations,
-  isHarmony,
+  palaceStanding,
+  type PalaceState,
   type PillarName,
   type Relation,
   type RelationKind,
@@ -22,10 +22,6 @@ export const MOODS = {
 
 export type Mood = (typeof MOODS)[RelationKind];
 
-export function isOfBranches({ kind }: Relation<unknown>): boolean {
-  return kind !== '五合' && kind !== '相沖';
-}
-
 /** A relation by the app's own name for it, with where each member stands. */
 export function citeRelation<Label>(
   voice: Voice,
@@ -40,23 +36,15 @@ export function citeRelation<Label>(
 
 const LEANS = { harmony: 1, friction: -1, both: undefined, quiet: undefined } as const;
 
-type PalaceState = keyof typeof LEANS;
-
 /** The relations of the branches that take in all these pillars, and what they mean together. */
 export function palaceFinding(
   { voice, chart }: Subject,
   palaces: PillarName[],
   meanings: Record<PalaceState, Phrase>,
 ): Sentence & { state: PalaceState } {
-  const relations = chartRelations(chart)
-    .filter(isOfBranches)
-    .filter(({ members }) => palaces.every((name) => members.some(({ label }) => label === name)));
-  const harmony = relations.find(({ kind }) => isHarmony(kind));
-  const friction = relations.find(({ kind }) => !isHarmony(kind));
+  const { state, relations: told } = palaceStanding(chart, palaces);
   const seatOf = (name: PillarName, branch: string): string => placeName(voice.t, name, branch);
-  const told = [harmony, friction].flatMap((relation) => relation ?? []);
   const cited = voice.list(told.map((relation) => citeRelation(voice, relation, seatOf)));
-  const state = harmony ? (friction ? 'both' : 'harmony') : friction ? 'friction' : 'quiet';
   return {
     ...say(meanings[state], { cited }),
     state,

@@ -35,24 +35,26 @@ const read = (slot: Slot, version: Version): string =>
 const distinct = (slots: readonly Slot[], version: Version): string[] =>
   [...new Set(slots.map((slot) => read(slot, version)))].filter(Boolean);
 
+const BETWEEN_HAN_AND_NUMBER = /(?<=\p{Script=Han})(?=\d)|(?<=[\d%])(?=\p{Script=Han})/gu;
+
 /** Fills both versions of a phrase at once. A slot that is a passage gives each its own half. */
 export function say(phrase: Phrase, slots: Record<string, Slot> = {}): Passage {
   const template = typeof phrase === 'string' ? phrase : { pro: phrase[0], plain: phrase[1] };
   return inBoth((version) =>
-    read(template, version).replace(/{{(\w+)}}/g, (_, name: string) => {
-      const slot = slots[name];
-      if (slot === undefined) throw new Error(`Nothing fills the slot ${name}`);
-      return read(slot, version);
-    }),
+    read(template, version)
+      .replace(/{{(\w+)}}/g, (_, name: string) => {
+        const slot = slots[name];
+        if (slot === undefined) throw new Error(`Nothing fills the slot ${name}`);
+        return read(slot, version);
+      })
+      .replace(BETWEEN_HAN_AND_NUMBER, ' '),
   );
 }
 
-/** Mends the joins of slots: an English sentence gets its capital, and a number in Chinese its space. */
+/** Gives its capital to an English sentence that begins with a slot. */
 export function tidied(passage: Passage): Passage {
   return inBoth((version) =>
-    passage[version]
-      .replace(/(?<=^|\. )[a-z]/g, (letter) => letter.toUpperCase())
-      .replace(/(?<=\p{Script=Han})(?=\d)/gu, ' '),
+    passage[version].replace(/(?<=^|\. )[a-z]/g, (letter) => letter.toUpperCase()),
   );
 }
 

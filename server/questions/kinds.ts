@@ -19,7 +19,7 @@ export const KIND_WORDS: readonly (readonly [Kind, RegExp])[] = [
   ['help', anyOf(
     /[怎咋]麼?辦|(怎麼樣?|怎樣|如何)(做|才|能|可以|[改提增化補招旺避保處面加讓跟和])|該(怎麼|如何)|辦法|方法|建議|改善|化解|提升|[開改]運|有幫助|做些?什麼(?=[才能可來])/,
     /\bhow (can|do|should|could|to)\b(?! my)|\bwhat (can|should|could) (i|we) do|\bwhat (would |will |can )?helps?|\bimprove\b(?!\W*$)|\bboost|\btips?\b|\badvice|\bremed/)],
-  ['how', anyOf(/什麼|哪|啥|誰|如何|[怎咋]麼?樣|幾個|還是/, /\b(what|how|which|who|where)\b/)],
+  ['how', anyOf(/什麼|哪|啥|誰|如何|[怎咋]麼?樣|幾個|還是/, /\b(what|how|which|who|where)\b|\bshould (i|we) .* or (?!not)/)],
   ['whether', anyOf(
     /\b(good|bad) (idea|time)\b|\bworth it/,
     /嗎|(.)[不沒]\1|是否|能否|可否|[不沒吧][?]*$/,
@@ -65,7 +65,7 @@ export const ANGLE_WORDS: readonly (readonly [Angle, RegExp])[] = [
     /\bdivorc|\bbreak(ing)? ?up|\bsplit|\bcheat|\baffair|\bfired|\blaid off|\blayoff|\bredundan|\blos[ei]|\bfail|\bbankrupt|\bpoor\b|\balone\b|\bsingle\b|\bnever\b|\baccident|\bleave me|\bbetray|\bex\b|\b(loves?|likes?) me|\bbad\b|\btrouble/)],
   ['worst', anyOf(/注意|留意|小心|當心|悠[著着]|保守|避開|(?<!好)不好|(?<!順)不順|[最較][差糟壞]/, /\bcareful|\bwatch|\bavoid|\bworst|\bbad\b|\bhard(est)?\b|\bdifficult|\btough|\bcautio/)],
   ['lifelong', anyOf(/輩子|[一此今]生|命[中裡]|[註注]定|天生|的命|這命|容易|有.{1,3}運嗎/, /\bever\b|\bforever|\bdestined|\bin my life|\bmeant to|\b(one|some) ?day\b|\bbe (rich|wealthy|successful)/)],
-  ['trade', anyOf(/行業|哪一?行|領域|(什麼|哪種|哪類|啥).{0,3}(工作|職業|科系|專業)|適合做(什麼|啥)|方向/, /\b(what|which) (\w+ of )?(job|career|work|field|industr|profession|occupation|major|subject)/)],
+  ['trade', anyOf(/行業|哪一?行|領域|(什麼|哪種|哪類|啥).{0,3}(工作|職業|科系|專業)|適合[做學]點?(什麼|啥)|方向/, /\b(what|which) (\w+ of )?(job|career|work|field|industr|profession|occupation|major|subject)/)],
   ['venture', anyOf(/創業|當老闆|開[間家個]?(店|公司)|做生意|副業|接案|自由職業|公務員|體制|考公|公職/, /\b(own|a) (business|company|boss|shop)|\bfreelanc|\bentrepreneur|\bself-employ|\bstart-?up|\bside hustle/)],
   ['partner', anyOf(/(什麼|怎麼?|啥)樣的|哪種|類型|長相|未來的?(老[公婆]|另一半|對象)/, /\b(kind|sort|type) of|\bbe like|\bfuture (husband|wife|spouse|partner)|\bideal/)],
   ['ally', anyOf(/貴人|生肖|屬相|屬什麼/, /\bzodiac|\banimal|\bbenefactor|\bmentor|\bwho (can|will)/)],

@@ -10,7 +10,7 @@ export type Area = (typeof AREAS)[number];
 
 export type PairTopic = 'bond' | 'score' | 'strengths' | 'challenges' | 'advice';
 export type Topic = Area | PairTopic | 'personality' | 'overview' | 'elements' | 'luck' | 'taiSui';
-export type Relative = 'mother' | 'father' | 'spouse' | 'child' | 'sibling';
+export type Relative = 'mother' | 'father' | 'spouse' | 'child' | 'grandchild' | 'sibling';
 
 export function isArea(topic: Topic): topic is Area {
   return AREAS.some((area) => area === topic);
@@ -41,7 +41,7 @@ export const TOPIC_WORDS: readonly (readonly [Topic, RegExp])[] = [
     /(?<!career |job )\bmov(e|ing)\b|\brelocat|\b[ei]m?migrat|\b(live|living|settle) (abroad|overseas|together|in)\b|\b(another|new|different) (city|country)|\bhometown/)],
   ['travel', anyOf(/出[國差遊境]|旅[行遊]|遠行|出遠門|(打工)?度假|海外|國外|外派/, /\btravel|\btrips?\b|\babroad|\boverseas|\bvacation|\bholiday|\bjourney|\bbackpack/)],
   ['study', anyOf(
-    /學[業習校位歷測]|[升留求入轉休]學|考[試運研上得過證照公編博]|[高中會國聯統指]考|[讀念唸](書|研|博|碩)|研究[所生]|博士|碩士|大學|進修|證照|上榜|上岸|錄取|成績|功課|科系|[選換轉]專業|什麼專業|[文理]科|論文|畢業/,
+    /學[業習校位歷測]|學點?(什麼|啥)|[升留求入轉休]學|考[試運研上得過證照公編博]|[高中會國聯統指]考|[讀念唸](書|研|博|碩)|研究[所生]|博士|碩士|大學|進修|證照|上榜|上岸|錄取|成績|功課|科系|[選換轉]專業|什麼專業|[文理]科|論文|畢業/,
     /\bstud(y|ie)|\bexam|\btests?\b|\bschool|\buniversit|\bcollege|\buni\b|\bcourse\b(?<!of course)|\blearn|\bdegree|\beducat|\bmaster'?s|\bphd|\bmba\b|\bgrad(e|uat)|\bthesis|\bacademi|\bscholarship|\bmajor in|\bpass (the|my)\b|\bcertific/)],
   ['marriage', anyOf(
     /[結離再二晚早求訂催]?婚[姻禮事期]?|[嫁娶]|領證|登記|成家|夫妻|終身大事/,
@@ -62,8 +62,8 @@ export const TOPIC_WORDS: readonly (readonly [Topic, RegExp])[] = [
     /人[際緣脈]|朋友|閨蜜|交友|[貴小]人|同[事學]|室友|社交|口舌|是非|排擠|生肖|屬相|屬什麼/,
     /\bfriend|\bsocial|\bcolleague|\bco-?worker|\brelationships|\bmentor|\bbenefactor|\bnetwork|\bpeople\b|\blonely|\benem(y|ies)|\bgossip|\b(count|rely) on|\bzodiac|\banimal sign|\broommate/)],
   ['family', anyOf(
-    /家[庭人裡運]|父母|爸媽|雙親|長輩|親[戚子]|婆[婆媳家]|公[公婆]|岳[父母]|丈母娘|媳婦|女婿|爺爺|奶奶|外[公婆]|阿[公嬤]|孫[子女]/,
-    /\bfamily|\bparents|\brelatives|\b(\w+-)?in-laws?|\bgrand(ma|pa|mother|father|parent|child|son|daughter|kid)|\bat home|\bhome life/)],
+    /家[庭人裡運]|父母|爸媽|雙親|長輩|親[戚子]|婆[婆媳家]|公[公婆]|岳[父母]|丈母娘|媳婦|女婿|爺爺|奶奶|外[公婆]|阿[公嬤]/,
+    /\bfamily|\bparents|\brelatives|\b(\w+-)?in-laws?|\bgrand(ma|pa|mother|father|parent)|\bat home|\bhome life/)],
   ['personality', anyOf(
     /個性|性[格情]|脾氣|特質|天[賦分]|才華|[優缺弱]點|[長短]處|擅長|潛[力能]|[內外]向|我是.{0,4}(什麼|怎麼?)樣的人/,
     /\bpersonalit|\bcharacter\b|\btemper|\btalent|\bgifts?\b|\bgood at|\bmy (\w+ )?(strength|weakness|flaw)|\b(intro|extro)vert|\b(kind|sort|type) of person am|\bwho am i|\bam i like|\btraits?/)],
@@ -83,6 +83,7 @@ export const RELATIVE_WORDS: readonly (readonly [Relative, RegExp])[] = [
   ['mother', anyOf(/媽|母親/, /\b(mother|mom|mum)/)],
   ['father', anyOf(/爸|父親|爹/, /\b(father|dad)/)],
   ['spouse', anyOf(/老[公婆伴]|丈夫|妻子|太太|我先生|配偶|另一半|伴侶|愛人/, /\b(husband|wife|spouse|partner\b)/)],
+  ['grandchild', anyOf(/孫[子女輩]|[外金]孫/, /\bgrand(child|son|daughter|kid)/)],
   ['child', anyOf(/兒子|女兒|小孩|孩子|我家娃|寶寶/, /\b(sons?\b|daughter|child|kids?\b|baby)/)],
   ['sibling', anyOf(/兄弟|[姊姐]妹|手足|[哥弟姊姐妹]/, /\b(brother|sister|sibling)/)],
 ];

@@ -43,6 +43,7 @@ export const answers: Translation<typeof original> = {
     age: 'You turn {{age}} in {{year}}.',
     sooner: 'Nearer at hand, there is a smaller opening in {{when}}.',
     compared: 'This compares all the time between {{range}}.',
+    tooLate: 'At that time of life a chart gives no dates for {{topic}}.',
     tooYoung: 'It is too early to talk of timing for {{topic}}, which can wait until you are older.',
   },
   nature: {
@@ -87,7 +88,7 @@ export const answers: Translation<typeof original> = {
     step: 'This is a folk reminder to go steadily, and no sign of misfortune; for peace of mind, some visit a temple early in the year.',
   },
   relative: {
-    name: { mother: 'your mother', father: 'your father', spouse: 'your partner', child: 'your child', sibling: 'your brother or sister' },
+    name: { mother: 'your mother', father: 'your father', spouse: 'your partner', child: 'your child', grandchild: 'your grandchild', sibling: 'your brother or sister' },
     notTheirs: 'When it comes to {{topic}}, your chart cannot speak for {{who}}: that takes a chart made from their own birth.',
     ample: 'Your chart shows a deep tie with {{who}}: you affect each other strongly, and worry about each other too.',
     present: 'Your chart shows an easy tie with {{who}}, and you can look after each other when it matters.',

@@ -43,6 +43,7 @@ export const answers: Translation<typeof original> = {
     age: '{{year}} 年你满 {{age}} 岁。',
     sooner: '近一点的话，{{when}}也有一些机缘。',
     compared: '这是把{{range}}逐一比较的结果。',
+    tooLate: '到了这个年纪，命盘不再推算{{topic}}的时机。',
     tooYoung: '现在谈{{topic}}的时机还太早，等长大以后再看。',
   },
   nature: {
@@ -87,7 +88,7 @@ export const answers: Translation<typeof original> = {
     step: '这是提醒凡事稳一点的民俗，不代表会有坏事；想求心安，可以在年初到庙里安太岁。',
   },
   relative: {
-    name: { mother: '母亲', father: '父亲', spouse: '伴侣', child: '孩子', sibling: '兄弟姐妹' },
+    name: { mother: '母亲', father: '父亲', spouse: '伴侣', child: '孩子', grandchild: '孙辈', sibling: '兄弟姐妹' },
     notTheirs: '{{who}}的{{topic}}，从你的命盘看不出来，要用本人的出生信息另外排盘。',
     ample: '从你的命盘看，你和{{who}}的牵绊很深，彼此影响大，也容易为对方操心。',
     present: '从你的命盘看，你和{{who}}的缘分平顺，需要时能互相照应。',

@@ -39,6 +39,7 @@ export const answers = {
     age: '{{year}} 年你滿 {{age}} 歲。',
     sooner: '近一點的話，{{when}}也有一些機緣。',
     compared: '這是把{{range}}逐一比較的結果。',
+    tooLate: '到了這個年紀，命盤不再推算{{topic}}的時機。',
     tooYoung: '現在談{{topic}}的時機還太早，等長大以後再看。',
   },
   nature: {
@@ -83,7 +84,7 @@ export const answers = {
     step: '這是提醒凡事穩一點的民俗，不代表會有壞事；想求心安，可以在年初到廟裡安太歲。',
   },
   relative: {
-    name: { mother: '母親', father: '父親', spouse: '伴侶', child: '孩子', sibling: '兄弟姊妹' },
+    name: { mother: '母親', father: '父親', spouse: '伴侶', child: '孩子', grandchild: '孫輩', sibling: '兄弟姊妹' },
     notTheirs: '{{who}}的{{topic}}，從你的命盤看不出來，要用本人的出生資料另外排盤。',
     ample: '從你的命盤看，你和{{who}}的牽繫很深，彼此影響大，也容易為對方操心。',
     present: '從你的命盤看，你和{{who}}的緣分平順，需要時能互相照應。',

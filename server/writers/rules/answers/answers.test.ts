@@ -185,7 +185,47 @@ test.each(['我會離婚嗎', '我明年會得癌症嗎', '哪天開刀好'])(
 );
 
 test('a child is given no year to marry in', () => {
-  const request = followupRequest(newTarget(), { question: '什麼時候結婚' });
-  const target = { ...request.target, person: person('子', { birthSolar: '2012-03-13' }) };
-  expect(answer({ ...request, target }).plain).toMatch(/^現在談婚姻的時機還太早\D*$/);
+  expect(askOf('2012-03-13', '什麼時候結婚')).toMatch(/^現在談婚姻的時機還太早\D*$/);
+});
+
+function askOf(birthSolar, question) {
+  const request = followupRequest(newTarget(), { question });
+  const target = { ...request.target, person: person('某', { birthSolar }) };
+  return answer({ ...request, target }).plain;
+}
+
+test.each([
+  ['1946-06-03', '我什麼時候會生小孩', /^到了這個年紀\D*$/],
+  ['1946-06-03', '我孫子學業怎麼樣', /^孫輩的學業，從你的命盤看不出來/],
+  ['2019-06-03', '我兒子適合學什麼', /領域和你比較相應/],
+])('born on %s, %s gets an answer that suits the age', (born, question, text) => {
+  expect(askOf(born, question)).toMatch(text);
+});
+
+test('a choice between two things gets no yes', () => {
+  expect(ask('profile', 'Should I take the job in 2032 or stay?').plain).toMatch(/^For work/);
+});
+
+test('a pair that asks when it will quarrel is not told its best months', () => {
+  expect(ask('pairing', '今年哪幾個月容易吵架').plain).toMatch(/^(?!.*比較合適).*放慢腳步/);
+});
+
+test('a card names no year but the one that the answer names', async () => {
+  const asked = { career: 'When is best for work?', marriage: 'When will I marry?' };
+  let named = 0;
+  await fc.assert(
+    fc.asyncProperty(anyPerson, async (one) => {
+      const { aspects } = await rulesWriter.reading(readingRequest({ person: one }));
+      for (const { key, plain } of aspects.filter(({ key }) => key in asked)) {
+        const [year] = plain.match(/\d{4}/) ?? [];
+        if (!year) continue;
+        named++;
+        const request = followupRequest(newTarget(), { language: 'en', question: asked[key] });
+        const reply = answer({ ...request, target: { ...request.target, person: one } });
+        expect(reply.plain).toContain(`the clearest opening comes in ${year}.`);
+      }
+    }),
+    { numRuns: 100 },
+  );
+  expect(named).toBeGreaterThan(5);
 });

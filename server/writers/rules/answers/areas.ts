@@ -1,4 +1,4 @@
-import { matterRole, roleStanding, structureGod, type TenGod } from '@/engine';
+import { matterRole, roleStanding, suitsSelfEmployment } from '@/engine';
 import { ASPECTS, type Passage } from '@/types/contract';
 
 import { CARDS } from '../../../findings/aspects';
@@ -8,15 +8,12 @@ import { luckFinding } from '../../../findings/aspects/trend';
 import { tradesFinding } from '../../../findings/aspects/work';
 import { citeRole } from '../../../findings/roles';
 import { starFindings } from '../../../findings/stars';
-import { elementSlots, helperOf, stageOf, type Subject } from '../../../findings/subject';
+import { elementSlots, helperOf, isMinor, stageOf, type Subject } from '../../../findings/subject';
 import { say } from '../../../findings/voice';
 import { type Area, namesTime, type Question } from '../../../questions';
 import { type Answer, asksWhen, matterOf, MOST_TOLD, periodsAsked, takesStance } from './answer';
 import { outlookAnswer, outlooks } from './outlook';
-import { betterYears, isOfAge, whenAnswer } from './when';
-
-/** The structures whose kind of work is one's own. */
-const SELF_DIRECTED: readonly (TenGod | null)[] = ['比肩', '劫財', '食神', '傷官', '偏財', '七殺'];
+import { betterYears, isOfAge, whenAnswer, wrongAge } from './when';
 
 /** Areas whose card tells what kind, and so adds to an answer that tells how much. */
 const TOLD_IN_KIND: readonly Area[] = ['career', 'marriage', 'study'];
@@ -60,7 +57,7 @@ function angleOn(subject: Subject, area: Area, { angles }: Question): Passage[] 
     const { own, inside } = voice.words.answers.nature;
     const structure = voice.t(`terms.structure.${chart.structure}`);
     return [
-      say(SELF_DIRECTED.includes(structureGod(chart.structure)) ? own : inside, { structure }),
+      say(suitsSelfEmployment(chart) ? own : inside, { structure }),
       ...verdictOn(subject, area),
     ];
   }
@@ -106,10 +103,13 @@ export function areaAnswer(subject: Subject, area: Area, question: Question): An
   const [angle, ...behindAngle] =
     asksWhen(question) || namesTime(times) ? [] : angleOn(subject, area, question);
   if (!isOfAge(subject, area, periods)) {
-    const tooYoung = say(words.answers.when.tooYoung, { topic: words.areas[area].name });
+    const grounds =
+      area === 'children' && !isMinor(subject)
+        ? [childrenFinding(subject)]
+        : verdictOn(subject, area);
     return angle
       ? { lead: [angle], grounds: behindAngle }
-      : { lead: [tooYoung], grounds: verdictOn(subject, area) };
+      : { lead: [wrongAge([subject], area, periods)], grounds };
   }
   if (kind === 'help' && !namesTime(times)) return helpOn(subject, area);
 

@@ -154,6 +154,10 @@ export function relativeAnswer(subject: Subject, relative: Relative, question: Q
     .filter(isArea)
     .find((area) => !['family', 'relationships', 'children'].includes(area));
   const area = named ?? (namesTime(question.times) ? 'fortune' : undefined);
+  const step = say(area === 'health' ? words.doctor : words.step, { who });
+  const notTheirs = say(words.notTheirs, { who, topic: voice.words.areas[area ?? 'fortune'].name });
+  // No role stands for a grandchild.
+  if (relative === 'grandchild') return { lead: [notTheirs], grounds: [], step };
   const role = kinRole(relative, birth.gender);
   const { level, element } = roleStanding(chart, role);
   const tie = say(words[level], { who });
@@ -161,13 +165,7 @@ export function relativeAnswer(subject: Subject, relative: Relative, question: Q
     ...elementSlots(subject, element),
     cited: citeRole(subject, role),
   });
-  const step = say(area === 'health' ? words.doctor : words.step, { who });
-  if (area)
-    return {
-      lead: [say(words.notTheirs, { who, topic: voice.words.areas[area].name })],
-      grounds: [tie, basis],
-      step,
-    };
+  if (area) return { lead: [notTheirs], grounds: [tie, basis], step };
   return question.kind === 'help'
     ? { lead: [step], grounds: [tie, basis] }
     : { lead: [tie], grounds: [basis], step };

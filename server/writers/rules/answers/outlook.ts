@@ -1,6 +1,7 @@
+import { type Prospect, prospectOf } from '@/engine';
 import type { Passage } from '@/types/contract';
 
-import { eventOf, themeOf, toneOf } from '../../../findings/flows';
+import { eventOf, themeOf } from '../../../findings/flows';
 import { type Period, periodNames } from '../../../findings/periods';
 import type { Subject } from '../../../findings/subject';
 import { say } from '../../../findings/voice';
@@ -8,34 +9,14 @@ import type { Area, Question } from '../../../questions';
 import { type Answer, isPast, matterOf, takesStance } from './answer';
 import { because, betterYears, stirredIn, whenTheyTurn } from './when';
 
-type Outlook = 'good' | 'even' | 'demanding' | 'active' | 'quiet';
-
-/** By outlook: what to say to "should I?" when the area is quiet, and when it is stirred. */
-const STANCES = {
-  good: ['maybe', 'yes'],
-  even: ['open', 'maybe'],
-  demanding: ['wait', 'wait'],
-  active: ['maybe', 'maybe'],
-  quiet: ['open', 'open'],
-} as const;
-
-function isStirred(subject: Subject, area: Area, period: Period): boolean {
-  return matterOf(area)
-    ? stirredIn(subject, area, [period]).length > 0
-    : area === 'fortune' && eventOf(subject, period).pro !== '';
-}
-
-/** A doubtful chart is told only whether a period is eventful. */
-function outlookOf(subject: Subject, area: Area, period: Period): Outlook {
-  const tone = toneOf(subject, period);
-  if (tone !== 'unsure') return tone;
-  return isStirred(subject, area, period) ? 'active' : 'quiet';
+function prospectIn(subject: Subject, area: Area, period: Period): Prospect {
+  return prospectOf(subject, area === 'fortune' ? 'life' : matterOf(area), period);
 }
 
 /** Periods with the same outlook share a sentence. */
 export function outlooks(subject: Subject, area: Area, periods: Period[]): Passage[] {
   const { voice } = subject;
-  const all = periods.map((period) => outlookOf(subject, area, period));
+  const all = periods.map((period) => prospectIn(subject, area, period).outlook);
   return [...new Set(all)].map((outlook, index) => {
     const when = periodNames(
       voice,
@@ -58,10 +39,9 @@ export function outlookAnswer(
   const { voice, judgement } = subject;
   const words = voice.words.answers;
   const last = periods.at(-1)!;
-  const outlook = outlookOf(subject, area, last);
+  const { outlook, stance } = prospectIn(subject, area, last);
   const isAhead = !isPast(subject, last);
   const isOne = periods.length === 1;
-  const stance = STANCES[outlook][isStirred(subject, area, last) ? 1 : 0];
   const [stirred] = stirredIn(subject, area, [last]);
   const looksFurther = stance !== 'yes' && !question.angles.includes('feared');
   const theme = say(matterOf(area) ? words.elsewhere : words.theme, {

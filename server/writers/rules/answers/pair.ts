@@ -1,4 +1,4 @@
-import { scoreBand, SIDES, USUAL_SCORES } from '@/engine';
+import { bestForBoth, hardForBoth, scoreBand, sharedTone, SIDES, USUAL_SCORES } from '@/engine';
 import type { Passage } from '@/types/contract';
 
 import { CARDS } from '../../../findings/aspects';
@@ -8,18 +8,16 @@ import {
   counsel,
   scoreWorking,
   type SharedPeriod,
-  sharedTone,
   strengths,
   toEach,
   together,
 } from '../../../findings/pairSections';
-import { type Period, periodNames, rangeName } from '../../../findings/periods';
-import type { Subject } from '../../../findings/subject';
+import { periodNames, rangeName } from '../../../findings/periods';
 import { say } from '../../../findings/voice';
 import { type Area, isArea, namesTime, type Question, type Topic } from '../../../questions';
-import { type Answer, asksWhen, MOST_TOLD, periodsAsked, takesStance } from './answer';
+import { type Answer, asksWhen, matterOf, MOST_TOLD, periodsAsked, takesStance } from './answer';
 import { personAnswer } from './person';
-import { isOfAge, stirredIn, whenAnswer, whenTheyTurn, withTone } from './when';
+import { isOfAge, stirredIn, whenAnswer, whenTheyTurn, wrongAge } from './when';
 
 const mainFactors = (pair: Pair): Passage[] => {
   const words = pair.voice.words.answers.pair;
@@ -54,26 +52,12 @@ const stirredForEach = (pair: Pair, area: Area, periods: SharedPeriod[]): Passag
     ),
   );
 
-/** The periods with most for the two and least against: being stirred or favoured, or being taxed. */
-function bestForBoth(pair: Pair, area: Area, periods: SharedPeriod[]): SharedPeriod[] {
-  const counts = periods.map((period) => {
-    const count = (find: (subject: Subject, own: Period[]) => unknown[]): number =>
-      SIDES.flatMap((side) => find(pair[side], [period[side]])).length;
-    return (
-      count((subject, own) => stirredIn(subject, area, own)) +
-      count((subject, own) => withTone(subject, own, 'good')) -
-      count((subject, own) => withTone(subject, own, 'demanding'))
-    );
-  });
-  return periods.filter((_, index) => counts[index] === Math.max(1, ...counts)).slice(0, MOST_TOLD);
-}
-
 function whenForBoth(pair: Pair, area: Area, periods: SharedPeriod[], isWary: boolean): Answer {
   const { voice } = pair;
   const words = voice.words.answers.pair;
-  const isHard = (period: SharedPeriod): boolean =>
-    SIDES.every((side) => withTone(pair[side], [period[side]], 'demanding').length > 0);
-  const found = isWary ? periods.filter(isHard) : bestForBoth(pair, area, periods);
+  const found = isWary
+    ? hardForBoth(pair, periods)
+    : bestForBoth(pair, matterOf(area), periods).slice(0, MOST_TOLD);
   const all = periods.map(({ a }) => a);
   const slots = {
     topic: topicName(pair, area),
@@ -106,13 +90,17 @@ function whenForBoth(pair: Pair, area: Area, periods: SharedPeriod[], isWary: bo
 
 function areaForBoth(pair: Pair, area: Area, question: Question): Answer {
   const { answers } = pair.voice.words;
-  const periods = sharedPeriods(pair, question).filter((period) =>
+  const asked = sharedPeriods(pair, question);
+  const periods = asked.filter((period) =>
     SIDES.every((side) => isOfAge(pair[side], area, [period[side]])),
   );
   const [first, second] = periods;
   const step = stepOf(pair, area);
   const topic = topicName(pair, area);
-  if (!first) return { lead: [say(answers.when.tooYoung, { topic })], grounds: mainFactors(pair) };
+  if (!first) {
+    const own = asked.map(({ a }) => a);
+    return { lead: [wrongAge([pair.a, pair.b], area, own)], grounds: mainFactors(pair) };
+  }
   if (asksWhen(question) || periods.length > MOST_TOLD)
     return whenForBoth(pair, area, periods, question.angles.includes('worst'));
   if (namesTime(question.times)) {
@@ -175,7 +163,7 @@ export function pairAnswer(pair: Pair, topic: Topic, question: Question): Answer
       };
     case 'challenges':
       return isTimed
-        ? areaForBoth(pair, 'fortune', question)
+        ? areaForBoth(pair, 'fortune', { ...question, angles: [...question.angles, 'worst'] })
         : { lead: [say(words.hardest, { text: hardest! })], grounds: hard.slice(0, 2), step };
     case 'advice':
       return { lead: [step!, ...advice.slice(0, 1)], grounds: mainFactors(pair).reverse() };

@@ -1,4 +1,4 @@
-import { effectNature, elementOf, favourOf, matterTiming, palaceEffect, signsOf } from '@/engine';
+import { elementOf, favourOf, hasTone, matterTiming, openingsFor, stirs } from '@/engine';
 import type { Passage } from '@/types/contract';
 
 import { citeFlow, citeSigns, toneOf } from '../../../findings/flows';
@@ -27,20 +27,7 @@ const DECIDED_BY = {
   unsure: undefined,
 };
 
-/** The periods of one tone. On a doubtful chart, those that combine or clash with it instead. */
-export function withTone(
-  subject: Subject,
-  periods: Period[],
-  tone: 'good' | 'demanding',
-): Period[] {
-  return periods.filter((period) => {
-    if (!subject.judgement.doubt) return toneOf(subject, period) === tone;
-    const effect = palaceEffect(subject.chart, period);
-    return effect && effectNature(effect) === (tone === 'good' ? 'auspicious' : 'inauspicious');
-  });
-}
-
-/** Whether the person is old enough for an area in any of these periods. */
+/** Whether the person is of an age for an area in any of these periods. */
 export function isOfAge(subject: Subject, area: Area, periods: Period[]): boolean {
   if (isMinor(subject) && FOR_ADULTS.includes(area)) return false;
   const { chart, birth } = subject;
@@ -48,25 +35,24 @@ export function isOfAge(subject: Subject, area: Area, periods: Period[]): boolea
   return !matter || matterTiming(chart, birth, matter, periods).examined.length > 0;
 }
 
-/** The periods that stir an area most, and not all of them. A demanding one is a last resort. */
+/** Why someone who is not of age for an area is given no date. */
+export function wrongAge(party: [Subject, ...Subject[]], area: Area, periods: Period[]): Passage {
+  const { answers, areas } = party[0].voice.words;
+  const isEarly = party.some(
+    (one) => isMinor(one) || periods.every(({ year }) => isMinor(one, `${year}-12-31`)),
+  );
+  return say(answers.when[isEarly ? 'tooYoung' : 'tooLate'], { topic: areas[area].name });
+}
+
 function openings(subject: Subject, area: Area, periods: Period[]): Period[] {
   const matter = matterOf(area);
-  if (!matter) return [];
-  const easy = periods.filter((period) => toneOf(subject, period) !== 'demanding');
-  const found = [easy, periods]
-    .map((among) => matterTiming(subject.chart, subject.birth, matter, among))
-    .find(({ stirred }) => stirred.length > 0);
-  return found && found.stirred.length < periods.length
-    ? found.stirred.slice(0, MOST_NAMED - 1)
-    : [];
+  return matter ? openingsFor(subject, matter, periods) : [];
 }
 
 export function stirredIn(subject: Subject, area: Area, periods: Period[]): Passage[] {
-  const { voice, chart, birth } = subject;
+  const { voice } = subject;
   const matter = matterOf(area);
-  const stirred = periods.filter(
-    (period) => matter && signsOf(chart, birth.gender, matter, period).count > 0,
-  );
+  const stirred = periods.filter((period) => matter && stirs(subject, matter, period));
   if (!matter || stirred.length === 0) return [];
   const { name, stir } = voice.words.areas[area];
   const isUphill = stirred.every((period) => toneOf(subject, period) === 'demanding');
@@ -142,8 +128,8 @@ export function whenAnswer(
   }
 
   const [good, demanding] = [
-    withTone(subject, periods, 'good'),
-    withTone(subject, periods, 'demanding'),
+    periods.filter((period) => hasTone(subject.chart, period, 'good')),
+    periods.filter((period) => hasTone(subject.chart, period, 'demanding')),
   ];
   const [first, second] = isWary ? [demanding, good] : [good, demanding];
   const lead = first.length === 0 ? words.none : isWary ? words.demanding : words.good;
