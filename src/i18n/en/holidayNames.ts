@@ -19,11 +19,7 @@ const CN = {
 
 export const holidayNames: Translation<typeof original> = {
   TW: {
-    除夕: CN.除夕,
-    春節: CN.春節,
-    清明節: CN.清明節,
-    端午節: CN.端午節,
-    中秋節: CN.中秋節,
+    ...CN,
     開國紀念日: 'Republic Day|New Year',
     小年夜: 'Day before Lunar New Year’s Eve|2 days to New Year',
     天公生: 'Jade Emperor’s Birthday|Jade Emperor',

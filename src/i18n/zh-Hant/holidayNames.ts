@@ -19,11 +19,7 @@ const CN = {
 /** After a `|` comes the name for a cell: three characters, or short whole words. */
 export const holidayNames = {
   TW: {
-    除夕: CN.除夕,
-    春節: CN.春節,
-    清明節: CN.清明節,
-    端午節: CN.端午節,
-    中秋節: CN.中秋節,
+    ...CN,
     開國紀念日: '開國紀念日|元旦',
     小年夜: '小年夜',
     天公生: '天公生',
