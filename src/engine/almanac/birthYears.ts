@@ -1,8 +1,8 @@
 import { checkYear, dateParts } from '../calendar/dates';
-import { toLunar } from '../calendar/lunar';
-import { buildChart } from '../chart/build';
+import { isBeforeNewYear } from '../calendar/lunar';
+import { yearPlacesOf } from '../chart/build';
 import type { Birth } from '../chart/types';
-import { type Animal, animalOf, type Ganzhi, ganzhiAt, placeOf, yearPlace } from '../cycle';
+import { type Animal, animalOf, type Ganzhi, ganzhiAt, yearPlace } from '../cycle';
 
 /** Someone as the almanac needs to know them. */
 export type Born = { birth: Birth } | { birthYear: number };
@@ -16,9 +16,8 @@ export interface BirthYear {
 
 export type BirthYears = readonly [BirthYear] | readonly [BirthYear, BirthYear];
 
-/** As `MM-DD`. On any clock, 立春 and New Year fall within these days. */
+/** As `MM-DD`. On any clock, 立春 falls within these days. */
 const SPRING = { from: '02-02', to: '02-06' };
-const NEW_YEAR = { from: '01-21', to: '02-20' };
 
 function yearAt(place: number, by: BirthYear['by']): BirthYear {
   const pillar = ganzhiAt(place);
@@ -35,14 +34,13 @@ export function birthYears(person: Born): BirthYears {
     return [yearAt(yearPlace(person.birthYear), 'spring')];
   }
   const { birthSolar } = person.birth;
-  const { year } = dateParts(birthSolar);
+  const date = dateParts(birthSolar);
   const day = birthSolar.slice(5);
-  const chart = day >= SPRING.from && day <= SPRING.to ? buildChart(person.birth) : undefined;
-  const place = chart ? placeOf(chart.pillars[0]) : yearPlace(day < SPRING.from ? year - 1 : year);
+  const placeIf = (isBefore: boolean): number => yearPlace(isBefore ? date.year - 1 : date.year);
+  const [place = placeIf(day < SPRING.from), otherSide = place] =
+    day >= SPRING.from && day <= SPRING.to ? yearPlacesOf(person.birth) : [];
   const first = yearAt(place, 'spring');
-  if (chart?.alternative)
-    return [first, yearAt(placeOf(chart.alternative.pillars[0]), 'otherSide')];
-  if (day < NEW_YEAR.from || day > NEW_YEAR.to) return [first];
-  const byNewYear = yearPlace(toLunar(birthSolar).lunarYear);
+  if (otherSide !== place) return [first, yearAt(otherSide, 'otherSide')];
+  const byNewYear = placeIf(isBeforeNewYear(date));
   return byNewYear === place ? [first] : [first, yearAt(byNewYear, 'newYear')];
 }

@@ -1,7 +1,17 @@
 import fc from 'fast-check';
 import { SolarDay } from 'tyme4ts';
 
-import { FIRST_DATE, fromDayNumber, LAST_DATE, toDayNumber, toLunar, toSolar } from '@/engine';
+import {
+  dateParts,
+  FIRST_DATE,
+  fromDayNumber,
+  LAST_DATE,
+  toDayNumber,
+  toLunar,
+  toSolar,
+} from '@/engine';
+
+import { isBeforeNewYear } from './lunar';
 
 const lunar = (lunarYear, lunarMonth, lunarDay, isLeapMonth = false) => ({
   lunarYear,
@@ -61,4 +71,15 @@ test.each([
   ['10 August', 'notADate'],
 ])('refuses solar %s as %s', (date, code) => {
   expect(() => toLunar(date)).toThrow(expect.objectContaining({ code }));
+});
+
+test('the short way to the lunar year agrees with the numbered months on every winter day', () => {
+  const wrong = [];
+  for (let year = 1900; year <= 2100; year += 1) {
+    for (let day = 1; day <= 62; day += 1) {
+      const date = new Date(Date.UTC(year, 0, day)).toISOString().slice(0, 10);
+      if (isBeforeNewYear(dateParts(date)) !== toLunar(date).lunarYear < year) wrong.push(date);
+    }
+  }
+  expect(wrong).toEqual([]);
 });

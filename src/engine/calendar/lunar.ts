@@ -1,6 +1,8 @@
 import { EngineError } from '../errors';
+import { moonOfDay, newMoonDay } from './adapter';
 import {
   checkYear,
+  type DateParts,
   dateParts,
   dayNumberOf,
   FIRST_YEAR,
@@ -29,6 +31,19 @@ export function lunarOfDay(dayNumber: number, year: number): LunarDate {
 export function toLunar(date: IsoDate): LunarDate {
   const { year, month, day } = dateParts(date);
   return lunarOfDay(dayNumberOf(year, month, day), year);
+}
+
+/** In the supported range, a lunar year begins from 21 January to 20 February. */
+const NEW_YEAR_SPAN = { january: 21, february: 20 };
+
+/** Whether a date still lies in the lunar year before, without numbering the months if it can. */
+export function isBeforeNewYear({ year, month, day }: DateParts): boolean {
+  if (month > 2 || (month === 2 && day >= NEW_YEAR_SPAN.february)) return false;
+  if (month === 1 && day < NEW_YEAR_SPAN.january) return true;
+  const dayNumber = dayNumberOf(year, month, day);
+  // Only a new moon on the span's first day can open either month 12 or month 1.
+  const early = dayNumberOf(year, 1, NEW_YEAR_SPAN.january) - newMoonDay(moonOfDay(dayNumber));
+  return early === 0 ? lunarOfDay(dayNumber, year).lunarYear < year : early > 0;
 }
 
 /** The twelve or thirteen months of a lunar year, in order. */

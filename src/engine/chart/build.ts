@@ -28,6 +28,11 @@ function chartOn(side: TermSide, birth: Birth, moment: Moment, edge?: EdgeNote):
   };
 }
 
+/** The side of its 節 that a chart takes, and then its alternative's. */
+function sidesOnEdge(birth: Birth, likelier: TermSide): [TermSide, ...TermSide[]] {
+  return birth.termSide ? [birth.termSide] : [likelier, likelier === 'after' ? 'before' : 'after'];
+}
+
 /** Throws an `EngineError` for a birth that is impossible or out of range. */
 export function buildChart(birth: Birth): Chart {
   const moment = momentOf(birth);
@@ -38,9 +43,14 @@ export function buildChart(birth: Birth): Chart {
   const kind = birth.termSide ? 'termChosen' : 'termUncertain';
   const candidate = (side: TermSide): ChartCandidate =>
     chartOn(side, birth, moment, { kind, ...edge, side, isLikelier: side === likelier });
-  if (birth.termSide) return candidate(birth.termSide);
-  return {
-    ...candidate(likelier),
-    alternative: candidate(likelier === 'after' ? 'before' : 'after'),
-  };
+  const [side, other] = sidesOnEdge(birth, likelier);
+  return other ? { ...candidate(side), alternative: candidate(other) } : candidate(side);
+}
+
+/** The place of a chart's year pillar, and then its alternative's, without building either. */
+export function yearPlacesOf(birth: Birth): number[] {
+  const moment = momentOf(birth);
+  const likelier = likelierSide(moment);
+  const sides = termEdgeOf(moment) ? sidesOnEdge(birth, likelier) : [likelier];
+  return sides.map((side) => placingOf(moment, side).places[0]);
 }

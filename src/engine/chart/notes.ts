@@ -1,13 +1,5 @@
-import {
-  clockText,
-  dayNumberOf,
-  fromDayNumber,
-  SECONDS_A_DAY,
-  SOLAR_TERMS,
-  UTC_PLUS_8,
-} from '../calendar';
-import { moonOfDay, newMoonDay } from '../calendar/adapter';
-import { lunarOfDay } from '../calendar/lunar';
+import { clockText, fromDayNumber, SECONDS_A_DAY, SOLAR_TERMS, UTC_PLUS_8 } from '../calendar';
+import { isBeforeNewYear } from '../calendar/lunar';
 import { yearOfJie } from '../calendar/terms';
 import { ganzhiAt } from '../cycle';
 import { inCycle } from '../util';
@@ -17,17 +9,6 @@ import { LATE_ZI_MINUTES, localMinutesAt, MINUTES_A_DAY, type Placing } from './
 import type { ChartCandidate, ChartNote, PillarName } from './types';
 
 export type EdgeNote = Extract<ChartNote, { isLikelier: boolean }>;
-
-/** In the supported range, a lunar year begins from 21 January to 20 February. */
-const NEW_YEAR_SPAN = { january: 21, february: 20 };
-
-function isBeforeNewYear({ date, dayNumber }: Moment): boolean {
-  if (date.month !== 2 || date.day >= NEW_YEAR_SPAN.february) return false;
-  // Numbering the months costs more than a whole chart, and only a new moon on the span's first
-  // day can be either month 12 or month 1.
-  const early = dayNumberOf(date.year, 1, NEW_YEAR_SPAN.january) - newMoonDay(moonOfDay(dayNumber));
-  return early === 0 ? lunarOfDay(dayNumber, date.year).lunarYear < date.year : early > 0;
-}
 
 /** An almanac prints a 節 in UTC+8, and a birth on another clock may seem to lie across it. */
 function abroadNote(moment: Moment, { side }: Placing): ChartNote | undefined {
@@ -45,7 +26,7 @@ function abroadNote(moment: Moment, { side }: Placing): ChartNote | undefined {
 function yearNote(moment: Moment, { jie, places }: Placing): ChartNote | undefined {
   const pillar = ganzhiAt(places[0]);
   if (yearOfJie(jie) < moment.date.year) return { kind: 'beforeSpring', pillar };
-  return isBeforeNewYear(moment) ? { kind: 'afterSpring', pillar } : undefined;
+  return isBeforeNewYear(moment.date) ? { kind: 'afterSpring', pillar } : undefined;
 }
 
 function dayNote(moment: Moment, placing: Placing): ChartNote | undefined {
