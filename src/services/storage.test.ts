@@ -39,3 +39,17 @@ test('the device id is made once, and kept in the keychain', async () => {
   expect(ids[0]).toMatch(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
   expect(ids).toEqual(Array(3).fill(keychain.get('secure.device')));
 });
+
+test('lists asked for together are made once, and one asked for after a write holds it', async () => {
+  let finishListing;
+  AsyncStorage.getAllKeys.mockClear();
+  AsyncStorage.getAllKeys.mockReturnValueOnce(new Promise((resolve) => (finishListing = resolve)));
+  const together = [deviceStorage.keys(), deviceStorage.keys()];
+  expect(AsyncStorage.getAllKeys).toHaveBeenCalledTimes(1);
+
+  await deviceStorage.write([['a', '1']]);
+  const after = deviceStorage.keys();
+  finishListing([]);
+
+  expect(await Promise.all([...together, after])).toEqual([[], [], ['a']]);
+});

@@ -7,12 +7,17 @@ export const SECURE_PREFIX = 'secure.';
 const plainStore = asyncStore('almanac.');
 const isSecure = (key: string): boolean => key.startsWith(SECURE_PREFIX);
 
+/** A listing that is under way. The rows of a list all ask at once, and share it. */
+let listing: Promise<string[]> | undefined;
+
+async function listKeys(): Promise<string[]> {
+  const [plain, secure] = await Promise.all([plainStore.keys(), secureStore.keys()]);
+  return plain.concat(secure);
+}
+
 /** All that the app keeps on the device, as one store. */
 export const deviceStorage: KeyValueStore = {
-  async keys() {
-    const [plain, secure] = await Promise.all([plainStore.keys(), secureStore.keys()]);
-    return [...plain, ...secure];
-  },
+  keys: () => (listing ??= listKeys().finally(() => (listing = undefined))),
   async read(keys) {
     const [plain, secure] = await Promise.all([
       plainStore.read(keys.filter((key) => !isSecure(key))),
@@ -23,7 +28,11 @@ export const deviceStorage: KeyValueStore = {
     return keys.map((key) => (isSecure(key) ? secure : plain).pop() ?? null);
   },
   async write(entries) {
-    await plainStore.write(entries.filter(([key]) => !isSecure(key)));
-    await secureStore.write(entries.filter(([key]) => isSecure(key)));
+    try {
+      await plainStore.write(entries.filter(([key]) => !isSecure(key)));
+      await secureStore.write(entries.filter(([key]) => isSecure(key)));
+    } finally {
+      listing = undefined;
+    }
   },
 };

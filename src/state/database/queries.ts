@@ -1,7 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { isSweep } from './changes';
 import type { Database } from './database';
+
+// By default a result waits for a timer, and a screen would be painted once without it.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 /** Query keys are `[STORED, the start of the keys that the query reads, ...]`. */
 export const STORED = 'stored';
