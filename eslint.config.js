@@ -115,6 +115,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/app/screens.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['src/engine/**'],
     ignores: TESTS,

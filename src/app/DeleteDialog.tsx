@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Dialog, type DialogProps } from '@/components/Dialog/Dialog';
+import { useTranslation } from '@/components/translation';
 import { type Database, useChange } from '@/state/database';
 
 import { errorText } from './errorText';

@@ -1,11 +1,11 @@
 import { QueryErrorResetBoundary } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { CrashGuard } from './CrashGuard/CrashGuard';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 
 /** A screen that throws is replaced by one with a way back, and the others carry on. */
 export function Guarded({ children }: { children: ReactNode }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { useTranslation } from '@/components/translation';
 import { NewerFormatError } from '@/state/database';
 import { OtherTabError } from '@/state/launch';
 import { DEFAULT_SETTINGS } from '@/types/settings';

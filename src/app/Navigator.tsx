@@ -1,39 +1,21 @@
 import { DarkTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 
+import { useTranslation } from '@/components/translation';
 import { keysOf } from '@/engine';
 import { tokens } from '@/tokens';
 
-import { chartScreens } from './chart';
-import { dateScreens } from './dates';
-import { dayScreens } from './day';
-import { goodDayScreens } from './goodDays';
 import { Guarded } from './Guarded';
 import { linking } from './linking';
 import { NotFoundScreen } from './Missing';
-import { profileScreens } from './profiles';
-import { readingScreens } from './readings';
-import type { Routes, StackScreens } from './routes';
-import { settingsScreens } from './settings';
+import { type Routes, ROUTES, type StackScreens } from './routes';
+import { loadFlowsSoon, screenNamed } from './screens';
 import { Tabs } from './Tabs';
-import { toolScreens } from './tools';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const SCREENS: StackScreens = {
-  Tabs,
-  NotFound: NotFoundScreen,
-  ...dayScreens,
-  ...dateScreens,
-  ...goodDayScreens,
-  ...profileScreens,
-  ...chartScreens,
-  ...toolScreens,
-  ...readingScreens,
-  ...settingsScreens,
-};
+const AT_LAUNCH: StackScreens = { Tabs, NotFound: NotFoundScreen };
 
 const THEME = {
   ...DarkTheme,
@@ -47,6 +29,7 @@ export interface NavigatorProps {
 
 export function Navigator({ initialState }: NavigatorProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => loadFlowsSoon(), []);
 
   return (
     <NavigationContainer
@@ -59,8 +42,12 @@ export function Navigator({ initialState }: NavigatorProps): ReactElement {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <Guarded>{children}</Guarded>}
       >
-        {keysOf(SCREENS).map((name) => (
-          <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
+        {keysOf(ROUTES).map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={() => (AT_LAUNCH[name] as ComponentType) ?? screenNamed(name)}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

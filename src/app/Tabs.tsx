@@ -1,27 +1,26 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon/Icon';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { useHolidayRetry } from '@/state/holidays';
 import { tokens } from '@/tokens';
 
 import { styles } from './App.styles';
 import { CalendarScreen } from './calendar';
-import { useReminders } from './dates';
+import { useReminders } from './dates/useReminders';
 import { Guarded } from './Guarded';
-import { ProfilesScreen } from './profiles';
-import { ToolsScreen } from './tools';
+import { profilesTab, toolsTab } from './screens';
 
 const Tab = createBottomTabNavigator();
 
 const TABS = [
-  { name: 'calendar', icon: 'calendar', screen: CalendarScreen },
-  { name: 'profiles', icon: 'people', screen: ProfilesScreen },
-  { name: 'tools', icon: 'compass', screen: ToolsScreen },
+  { name: 'calendar', icon: 'calendar', screen: () => CalendarScreen },
+  { name: 'profiles', icon: 'people', screen: profilesTab },
+  { name: 'tools', icon: 'compass', screen: toolsTab },
 ] as const;
 
 export function Tabs(): ReactElement {
@@ -45,7 +44,7 @@ export function Tabs(): ReactElement {
         <Tab.Screen
           key={name}
           name={name}
-          component={screen}
+          getComponent={screen}
           options={{
             title: t(`common.tabs.${name}`),
             tabBarIcon: ({ focused, color }) => (

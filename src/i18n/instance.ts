@@ -31,21 +31,29 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+type Slots = Record<string, unknown>;
+
+/** What asks more of i18next than to fill a slot: a plural form, say. */
+const OPTIONS = ['count', 'context', 'defaultValue', 'replace', 'returnObjects'];
+const SLOT = /\{\{(\w+)\}\}/g;
+
 /**
- * Translates into one language, whichever the app is showing. A text with no slots is looked up
- * once, since a chart asks for hundreds.
+ * Translates into one language, whichever the app is showing. A screen asks for hundreds of texts,
+ * so each is looked up once, and only its slots are filled afresh.
  */
 export const translator = remembered((language: Language): Translate => {
-  const translate = i18n.getFixedT(language) as (key: string, slots?: object) => string;
-  const fixed = remembered(translate);
-  return ((key: string, slots?: object) =>
-    slots ? translate(key, slots) : fixed(key)) as Translate;
+  const translate = i18n.getFixedT(language) as (key: string, slots?: Slots) => string;
+  const textOf = remembered(
+    (key: string): string => i18n.getResource(language, 'translation', key) ?? key,
+  );
+  return ((key: string, slots?: Slots) => {
+    if (!slots) return textOf(key);
+    if (OPTIONS.some((option) => option in slots)) return translate(key, slots);
+    return textOf(key).replace(SLOT, (slot, name) =>
+      name in slots ? `${slots[name] ?? ''}` : slot,
+    );
+  }) as Translate;
 });
-
-/** For react-i18next, which then gives every component the same `translator`. */
-export const instanceFor = remembered((language: Language): Instance =>
-  Object.assign(i18n.cloneInstance({ lng: language }), { getFixedT: () => translator(language) }),
-);
 
 export function languageOf(t: Translate): Language {
   return t('common.language') as Language;

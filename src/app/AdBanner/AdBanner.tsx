@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { View } from '@/components/primitives';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { styles } from './AdBanner.styles';
 
 /** What an ad vendor's adapter provides: a banner that needs nothing from the app. */

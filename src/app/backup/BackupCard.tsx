@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { useLastBackupTime } from '@/state/backup';
 
 import { ExportButton } from './ExportButton';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { keysOf } from '@/engine';
 import type { Backup } from '@/state/backup';
 import {

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Dialog } from '@/components/Dialog/Dialog';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { pickFile } from '@/services/pickFile';
 import { importBackup, openBackup } from '@/state/backup';
 import { useChange } from '@/state/database';

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
+import { useTranslation } from '@/components/translation';
 
 import { useAppNavigation } from '../routes';
 

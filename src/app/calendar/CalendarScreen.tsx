@@ -1,10 +1,10 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import { dateParts } from '@/engine';
 import { monthTitle } from '@/i18n/calendar';
 import { useToday } from '@/state/today';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Field } from '@/components/Field/Field';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Segmented } from '@/components/Segmented/Segmented';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
+import { useTranslation } from '@/components/translation';
 import { REGIONS } from '@/engine';
 import { weekdayInFull } from '@/i18n/calendar';
 import type { Settings } from '@/types/settings';

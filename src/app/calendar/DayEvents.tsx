@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { dateParts, type IsoDate } from '@/engine';
 import { worshipNames } from '@/i18n/holidays';
 import { occurrenceLines, occurrenceTitle } from '@/i18n/ownDates';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
+import { useTranslation } from '@/components/translation';
 import { shortDateText } from '@/i18n/dates';
 
 import { useAppNavigation } from '../routes';

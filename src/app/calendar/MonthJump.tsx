@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
 import { Segmented } from '@/components/Segmented/Segmented';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { YearSelect } from '@/components/YearSelect/YearSelect';
 import { monthName } from '@/i18n/dates';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PagedPaper } from '@/components/PagedPaper/PagedPaper';
 import { type Turn, useSwipe } from '@/components/PagedPaper/useSwipe';
+import { useTranslation } from '@/components/translation';
 import type { IsoDate } from '@/engine';
 import { lunarSpanText } from '@/i18n/calendar';
 

@@ -1,12 +1,12 @@
 import { useLocales } from 'expo-localization';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { regionToOffer, showingOnly } from '@/rules/regions';
 import { useChange } from '@/state/database';
 import { changeSettings, useSettings } from '@/state/settings';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/components/translation';
 import { useEraYear } from '@/components/YearSelect/era';
 import { animalOf, ganzhiAt, yearPlace } from '@/engine';
 import { ganzhiName } from '@/i18n/dates';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Segmented } from '@/components/Segmented/Segmented';
+import { useTranslation } from '@/components/translation';
 import type { Chart, ChartCandidate, TermSide } from '@/engine';
 import { languageOf } from '@/i18n/instance';
 

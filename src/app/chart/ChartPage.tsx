@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import type { ChartCandidate, TermSide } from '@/engine';
 import { birthSummary } from '@/i18n/profile';
 import type { ChartedProfile } from '@/state/profiles';

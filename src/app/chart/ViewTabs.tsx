@@ -1,5 +1,4 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useCardWidth } from '@/components/Screen/pageWidth';
@@ -7,6 +6,7 @@ import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Segmented } from '@/components/Segmented/Segmented';
 import { Stack } from '@/components/Stack/Stack';
 import { AppScale, useTextScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 
 const VIEWS = ['natal', 'flows', 'elements'] as const;
 

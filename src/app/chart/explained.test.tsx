@@ -1,7 +1,7 @@
 import { exampleProfile } from '@test/profiles';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { useTranslation } from 'react-i18next';
 
+import { Translation } from '@/components/translation';
 import { buildChart } from '@/engine';
 import { explain } from '@/explain/chart';
 import { translator, wordLists } from '@/i18n/instance';
@@ -11,10 +11,6 @@ import { ElementsView } from './elements/ElementsView';
 import { FlowsView } from './flows/FlowsView';
 import { NatalView } from './natal/NatalView';
 
-jest.mock('react-i18next', () => ({
-  ...jest.requireActual('react-i18next'),
-  useTranslation: jest.fn(),
-}));
 jest.mock('@/components/Icon/Icon', () => ({ Icon: () => null }));
 jest.mock('../dates/BirthdayCard', () => ({ BirthdayCard: () => null }));
 
@@ -31,17 +27,16 @@ describe.each(Object.keys(wordLists))(
   (language) => {
     test.each(Object.entries(BIRTHS))('%s', (_, birth) => {
       const t = translator(language);
-      useTranslation.mockReturnValue({ t });
       const profile = exampleProfile(birth);
       const chart = buildChart(birthOf(profile));
       const props = { profile, chart, onExplain: jest.fn() };
       const onPick = jest.fn();
       render(
-        <>
+        <Translation value={t}>
           <NatalView {...props} />
           <ElementsView {...props} />
           <FlowsView {...props} pick={{ chart, span: 0, year: 1993, month: 3 }} onPick={onPick} />
-        </>,
+        </Translation>,
       );
       const today = screen.getByRole('button', { name: t('chart.luck.today') });
       const buttons = screen.getAllByRole('button').filter((button) => button !== today);

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/Button/Button';
 import { type Explaining, useExplanation } from '@/components/ExplanationSheet/useExplanation';
+import { useTranslation } from '@/components/translation';
 import type { ChartCandidate } from '@/engine';
 import { explain } from '@/explain/chart';
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { Chart, ChartCandidate, TermSide } from '@/engine';
 
 import { candidatesOf } from './candidates';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { CheckRow } from '@/components/CheckRow/CheckRow';
 import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { birthdayId, birthdayOf } from '@/rules/ownDates';
 import { useChange } from '@/state/database';
 import { BIRTHDAY_CALENDARS, changeOwnDate, useBirthdays } from '@/state/ownDates';

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { calendarFile, EXPORTED_YEARS } from '@/services/calendarFile';
 import { reminders } from '@/services/reminders';
 import { shareFile } from '@/services/sharing';

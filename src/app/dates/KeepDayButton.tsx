@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '@/components/CheckRow/CheckRow';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { type IsoDate, occurrencesOf } from '@/engine';
 import { dayCalled } from '@/rules/ownDates';
 import { newId } from '@/services/ids';

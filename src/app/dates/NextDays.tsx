@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { EventRow } from '@/components/EventRow/EventRow';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { daysLater, type IsoDate, type KeptDate, occurrencesOf } from '@/engine';
 import { solarDateWithWeekday } from '@/i18n/dates';
 import { firstMemorialText, movesText, yearsText } from '@/i18n/ownDates';

@@ -1,6 +1,5 @@
 import { StackActions } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Segmented } from '@/components/Segmented/Segmented';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { limits } from '@/config';
 import { dateParts, KEPT_KINDS } from '@/engine';
 import { ownDateTitle } from '@/i18n/ownDates';

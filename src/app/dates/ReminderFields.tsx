@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/Field/Field';
 import { Select } from '@/components/Select/Select';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { clockText } from '@/engine';
 import { noticeText } from '@/i18n/ownDates';
 import { DEFAULT_REMINDER, LONGEST_NOTICE_DAYS, type Reminder } from '@/types/ownDate';

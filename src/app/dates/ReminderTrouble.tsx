@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { useRefillReminders, useReminderTrouble } from '@/state/reminders';
 
 /** Says so where reminders are wanted and will not come. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
+import { useTranslation } from '@/components/translation';
 import { MOST_REMINDERS, REMINDER_SWITCHES } from '@/rules/reminders';
 import { reminders } from '@/services/reminders';
 import { useChange } from '@/state/database';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { CheckRow } from '@/components/CheckRow/CheckRow';
@@ -7,6 +6,7 @@ import { CalendarChoice, DateEntry } from '@/components/DateEntry/DateEntry';
 import { DateLists } from '@/components/DateLists/DateLists';
 import { Field } from '@/components/Field/Field';
 import { Segmented } from '@/components/Segmented/Segmented';
+import { useTranslation } from '@/components/translation';
 import { REPEATS } from '@/engine';
 import { type DateDraft, withParts } from '@/rules/dateDraft';
 import { type CheckedOwnDate, type OwnDateDraft, takesYear } from '@/rules/ownDateDraft';

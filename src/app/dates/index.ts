@@ -3,8 +3,6 @@ import { EditOwnDateScreen, NewOwnDateScreen } from './OwnDateForm';
 import { OwnDatesScreen } from './OwnDatesScreen';
 import { RemindersScreen } from './RemindersScreen';
 
-export { useReminders } from './useReminders';
-
 export const dateScreens: StackScreens = {
   OwnDates: OwnDatesScreen,
   NewOwnDate: NewOwnDateScreen,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/components/translation';
 import { reminders } from '@/services/reminders';
 import { useReminderUpkeep } from '@/state/reminders';
 

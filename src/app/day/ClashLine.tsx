@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
 import { NaturePill } from '@/components/NaturePill/NaturePill';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { dayAlmanac, type IsoDate } from '@/engine';
 import { factorNature, tieText } from '@/explain/almanac';
 import { clashDetail } from '@/i18n/almanac';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
+import { View } from '@/components/primitives';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { type DayFactorName, dayMarks, isMerit } from '@/engine';
 import { type DayTopic, tieText } from '@/explain/almanac';
 import { clashDetail, clashName } from '@/i18n/almanac';

@@ -1,5 +1,4 @@
 import { type ReactElement, useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
@@ -7,6 +6,7 @@ import { useExplanation } from '@/components/ExplanationSheet/useExplanation';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import { ACTIVITIES, dateParts, toLunar } from '@/engine';
 import { type DayTopic, explainDay } from '@/explain/almanac';
 import { monthDayText } from '@/i18n/almanac';

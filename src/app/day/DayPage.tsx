@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PagedPaper } from '@/components/PagedPaper/PagedPaper';
 import { type Turn, useSwipe } from '@/components/PagedPaper/useSwipe';
+import { useTranslation } from '@/components/translation';
 import { dayAlmanac, daysLater, type IsoDate, toDayNumber, weekdayOf } from '@/engine';
 import { weekdayInFull } from '@/i18n/calendar';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { inks, styles as paper } from '@/components/PagedPaper/PagedPaper.styles';
+import { View } from '@/components/primitives';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { AppScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import { dayAlmanac, type IsoDate } from '@/engine';
 import { activityName, avoidText, clashText, wordList } from '@/i18n/almanac';
 import { solarDateWithWeekday } from '@/i18n/dates';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/components/translation';
 import { dateParts, type IsoDate } from '@/engine';
 import { dayChatText } from '@/explain/almanac';
 import { solarDateText } from '@/i18n/dates';

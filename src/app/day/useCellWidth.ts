@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useCardWidth } from '@/components/Screen/pageWidth';
 import { useTextScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import { languageOf } from '@/i18n/instance';
 
 const MOST_COLUMNS = 4;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/Sheet/Sheet';
+import { useTranslation } from '@/components/translation';
 import { type IsoDate, judgeDay } from '@/engine';
 import { draftOf, resolveDraft } from '@/rules/dateDraft';
 

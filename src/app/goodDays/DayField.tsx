@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/Field/Field';
 import { SolarDateField } from '@/components/SolarDateField/SolarDateField';
+import { useTranslation } from '@/components/translation';
 import { dateParts, type EngineError } from '@/engine';
 import { type DateDraft, resolveDraft } from '@/rules/dateDraft';
 import { useToday } from '@/state/today';

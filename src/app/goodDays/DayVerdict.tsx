@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { type ChosenDay, isMedical } from '@/engine';
 import { dayOutline, factorsLine } from '@/explain/almanac';
 import { activityName, factorText } from '@/i18n/almanac';

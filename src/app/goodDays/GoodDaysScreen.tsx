@@ -1,11 +1,11 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import {
   type Activity,
   almanacWordsFor,

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Field } from '@/components/Field/Field';
 import { Notice } from '@/components/Notice/Notice';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { YearSelect } from '@/components/YearSelect/YearSelect';
 import { limits } from '@/config';
 import { birthYears } from '@/engine';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
 import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { animalsText } from '@/i18n/almanac';
 import type { PartyPerson } from '@/state/goodDays';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Notice/Notice';
 import { Sheet } from '@/components/Sheet/Sheet';
+import { useTranslation } from '@/components/translation';
 import { daysInRange, MOST_SEARCH_DAYS, rangeError } from '@/engine';
 import { type DateDraft, draftOf, resolveDraft } from '@/rules/dateDraft';
 import { rangeFrom, type SearchRange } from '@/rules/searchRange';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { matchingName, MOST_WITHOUT_SEARCH } from '@/rules/profile';
 import type { PartyPerson } from '@/state/goodDays';
 import { usePeople } from '@/state/people';

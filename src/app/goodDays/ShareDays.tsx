@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/components/translation';
 import { goodDaysChatText } from '@/explain/almanac';
 
 import { ShareButton } from '../sharing/ShareButton';

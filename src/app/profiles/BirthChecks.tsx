@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { LiveText } from '@/components/LiveText/LiveText';
 import { Notice } from '@/components/Notice/Notice';
 import { Segmented, type SegmentedProps } from '@/components/Segmented/Segmented';
+import { useTranslation } from '@/components/translation';
 import { examineBirth } from '@/engine';
 import { noteText } from '@/explain/chart';
 import { type BirthData, birthOf } from '@/types/profile';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '@/components/CheckRow/CheckRow';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { useBirthdays } from '@/state/ownDates';
 import { deleteProfile } from '@/state/profiles';
 import { usePairings } from '@/state/readings/hooks';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/Field/Field';
 import { Stack } from '@/components/Stack/Stack';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { Text } from '@/components/Text/Text';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { limits } from '@/config';
 import { groupName, groupOfName } from '@/i18n/profile';
 import { groupsInUse } from '@/rules/profile';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
+import { useTranslation } from '@/components/translation';
 import { groupName } from '@/i18n/profile';
 
 interface GroupChipsProps<Group> {

@@ -1,10 +1,10 @@
-import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import type { Option } from '@/components/OptionSheet/OptionSheet';
 import { Select } from '@/components/Select/Select';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { PlaceId } from '@/engine';
 import type { Translate } from '@/i18n/instance';
 import { placeName, placeRegion, searchPlaces } from '@/i18n/places';
@@ -20,10 +20,6 @@ function placeOptions(t: Translate, ids: Iterable<PlaceId>): Option<PlaceId>[] {
 export function PlaceField({ draft, onChange }: FormProps): ReactElement {
   const { t } = useTranslation();
   const { lastPlaceId = draft.placeId } = useSettings();
-  const places = useMemo(
-    () => placeOptions(t, new Set([lastPlaceId, ...searchPlaces('')])),
-    [t, lastPlaceId],
-  );
 
   return (
     <Stack row>
@@ -32,7 +28,8 @@ export function PlaceField({ draft, onChange }: FormProps): ReactElement {
       </Text>
       <Select
         label={t('profile.place')}
-        options={places}
+        chosen={placeName(t, draft.placeId)}
+        options={() => placeOptions(t, new Set([lastPlaceId, ...searchPlaces('')]))}
         search={{
           label: t('profile.searchPlace'),
           find: (query) => placeOptions(t, searchPlaces(query)),

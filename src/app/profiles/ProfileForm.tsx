@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
@@ -9,6 +8,7 @@ import { FoldCard } from '@/components/FoldCard/FoldCard';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import type { Translate } from '@/i18n/instance';
 import { groupName, homePlace } from '@/i18n/profile';
 import {

@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { animalOf, buildChart, ganzhiText } from '@/engine';
 import { birthSummary, groupName } from '@/i18n/profile';
 import { birthOf, type Profile } from '@/types/profile';

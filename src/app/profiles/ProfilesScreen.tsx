@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { SwipeList } from '@/components/SwipeList/SwipeList';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { groupsInUse, listedProfiles, MOST_WITHOUT_SEARCH } from '@/rules/profile';
 import { useProfiles } from '@/state/profiles';
 import type { Profile } from '@/types/profile';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/Field/Field';
 import { Notice } from '@/components/Notice/Notice';
@@ -8,6 +7,7 @@ import { Select } from '@/components/Select/Select';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { Text } from '@/components/Text/Text';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { DOUBLE_HOUR_STARTS, doubleHourLabel, doubleHourSpan } from '@/i18n/profile';
 import { TIME_KINDS } from '@/rules/profileDraft';
 import { readTypedTime } from '@/rules/typedTime';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/Button/Button';
 import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { Product } from '@/services/billing';
 import { useUnconfirmedOrders } from '@/state/purchases/hooks';
 import { buy, isOrderFor } from '@/state/purchases/purchases';

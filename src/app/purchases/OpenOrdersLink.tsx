@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
+import { useTranslation } from '@/components/translation';
 
 import { useAppNavigation } from '../routes';
 

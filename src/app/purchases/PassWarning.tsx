@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { useActivePasses, useUnconfirmedOrders } from '@/state/purchases/hooks';
 
 /** Warns of the paid passes that deleting these targets would lose, or deleting everything. */

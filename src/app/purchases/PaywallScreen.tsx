@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { limits } from '@/config';
 import { quotaOf } from '@/rules/quota';
 import type { Product } from '@/services/billing';

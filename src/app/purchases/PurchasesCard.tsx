@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { useRecord } from '@/state/database';
 import { usePairing } from '@/state/readings/hooks';
 import { useActivePasses, useEntitlements } from '@/state/purchases/hooks';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { quotaOf } from '@/rules/quota';
 import { useEntitlements } from '@/state/purchases/hooks';
 import type { Target } from '@/types/contract';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { useUnconfirmedOrders } from '@/state/purchases/hooks';
 import { confirmOrders } from '@/state/purchases/purchases';
 import type { Order } from '@/types/purchases';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/components/translation';
 import type { Translate } from '@/i18n/instance';
 import { draftPairing, readPartners } from '@/state/readings/pairings';
 import { type Session, useSession } from '@/state/session';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button/Button';
+import { useTranslation } from '@/components/translation';
 import { useJob } from '@/state/jobs';
 import { PURCHASE_JOB } from '@/state/purchases/orders';
 import { type Session, useSession } from '@/state/session';

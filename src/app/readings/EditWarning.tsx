@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog/Dialog';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { EditEffects } from '@/state/readings/editEffects';
 
 interface EditWarningProps {

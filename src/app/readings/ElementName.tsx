@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Text } from '@/components/Text/Text';
 import { inked } from '@/components/Text/Text.styles';
+import { useTranslation } from '@/components/translation';
 import type { Element } from '@/engine';
 import { tokens } from '@/tokens';
 

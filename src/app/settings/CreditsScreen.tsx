@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 
 import { Sections } from './Sections';
 

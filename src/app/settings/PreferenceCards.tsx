@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Field } from '@/components/Field/Field';
 import { Notice } from '@/components/Notice/Notice';
 import { Select } from '@/components/Select/Select';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
+import { useTranslation } from '@/components/translation';
 import { useChange } from '@/state/database';
 import { changeSettings, useSettings } from '@/state/settings';
 import { LANGUAGES } from '@/types/language';

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import { languageOf } from '@/i18n/instance';
 import { backendUrl } from '@/services/backend';
 

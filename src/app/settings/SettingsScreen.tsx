@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 
 import { BackupCard } from '../backup/BackupCard';
 import { PurchasesCard } from '../purchases/PurchasesCard';

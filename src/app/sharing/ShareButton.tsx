@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
+import { useTranslation } from '@/components/translation';
 
 import { type Shareable, ShareSheet } from './ShareSheet';
 

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
@@ -10,6 +9,7 @@ import { Sheet } from '@/components/Sheet/Sheet';
 import { Stack } from '@/components/Stack/Stack';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { type PdfDocument, sharePdf } from '@/services/pdf';
 import { canShareText, copyText, sharePicture, shareText } from '@/services/sharing';
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { DateEntry } from '@/components/DateEntry/DateEntry';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import { dateParts } from '@/engine';
 import { draftOf, resolveDraft } from '@/rules/dateDraft';
 import { useToday } from '@/state/today';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { FoldCard } from '@/components/FoldCard/FoldCard';
 import { HexagramFigure } from './HexagramFigure/HexagramFigure';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { Divination, Hexagram, LinePosition } from '@/engine';
 
 export function DivinationResult({

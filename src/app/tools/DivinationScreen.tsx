@@ -1,5 +1,4 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { type Divination, divine, inCycle, keysOf } from '@/engine';
 
 import { divinationSchema } from './divinationForm';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Field } from '@/components/Field/Field';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import { type FoundBirth, toLunar } from '@/engine';
 import { lunarDateText, shortDateText, solarDateText } from '@/i18n/dates';
 import type { Translate } from '@/i18n/instance';

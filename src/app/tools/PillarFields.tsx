@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Select } from '@/components/Select/Select';
 import { Stack } from '@/components/Stack/Stack';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { fittingHours, fittingMonths, ganzhiText, PILLAR_NAMES, SIXTY } from '@/engine';
 import { pinyinOf } from '@/i18n/dates';
 import { splitPillars, withPillar } from '@/rules/typedPillars';

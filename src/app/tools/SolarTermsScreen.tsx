@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { dateParts, solarTerms } from '@/engine';
 import { shortDateText, solarDateWithWeekday } from '@/i18n/dates';
 import { useToday } from '@/state/today';

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
@@ -9,6 +8,7 @@ import { NaturePill } from '@/components/NaturePill/NaturePill';
 import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { type Branch, remembered, type TaiSuiRelation, taiSuiRelations } from '@/engine';
 import { animalText } from '@/i18n/almanac';
 import { usePeople } from '@/state/people';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { dateParts, taiSuiYear } from '@/engine';
 import { ganzhiName, shortDateText } from '@/i18n/dates';
 import { useToday } from '@/state/today';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 
 import { useAppNavigation } from '../routes';
 import { useAdBanner } from '../useAdBanner';

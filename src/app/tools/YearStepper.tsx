@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton/IconButton';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { YearSelect } from '@/components/YearSelect/YearSelect';
 import { FIRST_YEAR, LAST_YEAR } from '@/engine';
 

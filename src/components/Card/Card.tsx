@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
 
+import { View, type ViewProps } from '../primitives';
 import { Text } from '../Text/Text';
 import { styles } from './Card.styles';
 

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { toLunar } from '@/engine';
 import { lunarDateText, lunarMonthName, solarDateWithWeekday } from '@/i18n/dates';
@@ -11,11 +9,13 @@ import { CheckRow } from '../CheckRow/CheckRow';
 import { type DateFieldProps, DateLists } from '../DateLists/DateLists';
 import { Field } from '../Field/Field';
 import { LiveText } from '../LiveText/LiveText';
+import { View } from '../primitives';
 import { Segmented } from '../Segmented/Segmented';
 import { SolarDateField } from '../SolarDateField/SolarDateField';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
 import { TextBox } from '../TextBox/TextBox';
+import { useTranslation } from '../translation';
 import { styles } from './DateEntry.styles';
 
 export interface DateEntryProps extends DateFieldProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { lunarDayName, lunarMonthName, monthName } from '@/i18n/dates';
 import { type DateDraft, daysToOffer, withParts } from '@/rules/dateDraft';
@@ -7,6 +6,7 @@ import { type DateDraft, daysToOffer, withParts } from '@/rules/dateDraft';
 import { numberOptions } from '../Select/numberOptions';
 import { Select } from '../Select/Select';
 import { Stack } from '../Stack/Stack';
+import { useTranslation } from '../translation';
 import { YearSelect } from '../YearSelect/YearSelect';
 
 export interface DateFieldProps {

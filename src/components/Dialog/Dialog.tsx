@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button/Button';
 import { FadeIn } from '../FadeIn/FadeIn';
 import { Notice } from '../Notice/Notice';
 import { Overlay } from '../Overlay/Overlay';
+import { View } from '../primitives';
 import { Text } from '../Text/Text';
+import { useTranslation } from '../translation';
 import { styles } from './Dialog.styles';
 
 export interface DialogProps {

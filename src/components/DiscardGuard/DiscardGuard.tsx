@@ -1,8 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../Dialog/Dialog';
+import { useTranslation } from '../translation';
 
 /** The browser's Back resets the stack. */
 const WAYS_BACK = ['GO_BACK', 'POP', 'RESET'];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../Notice/Notice';
+import { useTranslation } from '../translation';
 
 /** Shown wherever a fortune is told. */
 export function Disclaimer(): ReactElement {

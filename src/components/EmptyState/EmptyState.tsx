@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon/Icon';
+import { View } from '../primitives';
 import { Text } from '../Text/Text';
 import { styles } from './EmptyState.styles';
 

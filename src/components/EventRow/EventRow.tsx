@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '../primitives';
 import { Tap } from '../Tap/Tap';
 import { Text, type TextProps } from '../Text/Text';
 import { styles } from './EventRow.styles';

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Explanation } from '@/explain/explanation';
 
 import { MarkedText } from '../MarkedText/MarkedText';
 import { NaturePill } from '../NaturePill/NaturePill';
+import { View } from '../primitives';
 import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
+import { useTranslation } from '../translation';
 import { styles } from './ExplanationSheet.styles';
 
 export interface ExplanationSheetProps {

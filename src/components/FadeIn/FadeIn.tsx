@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
-import type { ViewProps } from 'react-native';
 
 import { MovingView, useMotion } from '../motion/motion';
+import type { ViewProps } from '../primitives';
 
 export interface FadeInProps extends ViewProps {
   /** How far below its place it starts, in points. */

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button/Button';
+import { useTranslation } from '../translation';
 
 export interface FirstFewProps<Item> {
   items: readonly Item[];

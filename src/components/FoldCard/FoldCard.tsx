@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { tokens } from '@/tokens';
 
 import { Card } from '../Card/Card';
 import { FadeIn } from '../FadeIn/FadeIn';
 import { Icon } from '../Icon/Icon';
+import { View } from '../primitives';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { styles } from './FoldCard.styles';

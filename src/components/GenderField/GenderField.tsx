@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '../Field/Field';
 import { Segmented } from '../Segmented/Segmented';
+import { useTranslation } from '../translation';
 import type { Profile } from '@/types/profile';
 
 const GENDERS = ['M', 'F'] as const;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Branch, Stem } from '@/engine';
 import { pinyinOf } from '@/i18n/dates';
 
 import { Glyph } from '../Glyph/Glyph';
+import { View } from '../primitives';
 import { Text, type TextProps } from '../Text/Text';
+import { useTranslation } from '../translation';
 import { styles } from './GlyphRun.styles';
 
 export interface GlyphRunProps extends Pick<TextProps, 'size' | 'maxScale'> {

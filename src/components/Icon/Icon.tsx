@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import { BareText } from '../primitives';
 import { inked } from '../Text/Text.styles';
 import GLYPHS from './glyphs.generated.json';
 import { iconAt } from './Icon.styles';
@@ -25,7 +25,7 @@ export const Icon = memo(function Icon({
   label,
 }: IconProps): ReactElement {
   return (
-    <Text
+    <BareText
       role="img"
       aria-label={label}
       aria-hidden={!label}
@@ -33,6 +33,6 @@ export const Icon = memo(function Icon({
       style={[iconAt(size), inked(color)]}
     >
       {String.fromCodePoint(GLYPHS[name])}
-    </Text>
+    </BareText>
   );
 });

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { tokens } from '@/tokens';
 
 import { Icon, type IconName } from '../Icon/Icon';
+import { View } from '../primitives';
 import { Tap, type TapProps } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { styles } from './ListRow.styles';

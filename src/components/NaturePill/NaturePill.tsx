@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Nature } from '@/engine';
 
+import { View } from '../primitives';
 import { Text } from '../Text/Text';
 
 import { styles } from './NaturePill.styles';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { tokens } from '@/tokens';
 
 import { Icon } from '../Icon/Icon';
 import { LiveText } from '../LiveText/LiveText';
+import { View } from '../primitives';
 import { Text } from '../Text/Text';
 import { useTextScale } from '../Text/textScale';
 import { styles } from './Notice.styles';

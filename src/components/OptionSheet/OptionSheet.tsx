@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { Notice } from '../Notice/Notice';
+import { View } from '../primitives';
 import { usePageWidth } from '../Screen/pageWidth';
 import { Sheet } from '../Sheet/Sheet';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { useTextScale } from '../Text/textScale';
 import { TextBox, type TextBoxProps } from '../TextBox/TextBox';
+import { useTranslation } from '../translation';
 import { styles } from './OptionSheet.styles';
 
 export interface Option<Value> {
@@ -85,6 +86,7 @@ export function OptionSheet<Value>({
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={ROWS_IN_VIEW}
+        windowSize={5}
         initialScrollIndex={isLong && !isSearching ? Math.max(0, chosenRow - ROWS_ABOVE_CHOICE) : 0}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
         contentContainerStyle={styles.list}

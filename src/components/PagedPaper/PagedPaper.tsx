@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { tokens } from '@/tokens';
 
 import { Icon, type IconName } from '../Icon/Icon';
 import { MovingView } from '../motion/motion';
+import { View } from '../primitives';
 import { BAR_MAX_SCALE } from '../ScreenBar/ScreenBar';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../Icon/Icon';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
+import { useTranslation } from '../translation';
 import { styles } from './PickerButton.styles';
 
 export interface PickerButtonProps {

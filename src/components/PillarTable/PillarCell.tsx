@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type Branch, elementOf, spiritNature, type Stem } from '@/engine';
 import { pinyinOf, spelled } from '@/i18n/dates';
@@ -10,6 +9,7 @@ import { tokens } from '@/tokens';
 import { Glyph } from '../Glyph/Glyph';
 import { byNature } from '../NaturePill/byNature';
 import { NaturePill } from '../NaturePill/NaturePill';
+import { View } from '../primitives';
 import { Text } from '../Text/Text';
 import { inked } from '../Text/Text.styles';
 import type { Cell, PillarColumn } from './columns';

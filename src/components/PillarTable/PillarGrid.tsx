@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '../Card/Card';
+import { View } from '../primitives';
 import { Text } from '../Text/Text';
+import { useTranslation } from '../translation';
 import type { PillarColumn } from './columns';
 import { BRIEF_ROWS, isList, type PillarRow, ROWS, type TableLayout } from './layout';
 import { PillarCell } from './PillarCell';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { type Four, type Ganzhi, PILLAR_NAMES } from '@/engine';
 import { ganzhiName } from '@/i18n/dates';
 
 import { Card } from '../Card/Card';
 import { GlyphRun } from '../GlyphRun/GlyphRun';
+import { View } from '../primitives';
 import { useIsCramped } from '../Screen/pageWidth';
 import { Text } from '../Text/Text';
+import { useTranslation } from '../translation';
 import { styles, tints } from './PillarTable.styles';
 
 export interface PillarRowsProps {

@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { languageOf } from '@/i18n/instance';
 
 import { usePageWidth } from '../Screen/pageWidth';
 import { AppScale, useTextScale } from '../Text/textScale';
+import { useTranslation } from '../translation';
 import type { PillarColumn } from './columns';
 import { type PillarRow, tableLayout } from './layout';
 import { PillarGrid } from './PillarGrid';

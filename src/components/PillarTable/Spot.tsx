@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
 
-import { Tap } from '../Tap/Tap';
+import { View } from '../primitives';
+import { Tap, type TapProps } from '../Tap/Tap';
 
 /** A place in the table: a button where it has something to open, as in a picture it has not. */
-export function Spot({ onPress, ...view }: ViewProps & { onPress?: () => void }): ReactElement {
+export function Spot({ onPress, ...view }: TapProps): ReactElement {
   return onPress ? <Tap onPress={onPress} {...view} /> : <View {...view} aria-label={undefined} />;
 }

@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
-import type { ViewProps } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import type { ViewProps } from '../primitives';
 import type { Row, TableLayout } from './layout';
 import { atLeast, ITEM_HEIGHT, styles } from './PillarTable.styles';
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
+import { View } from '../primitives';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
+import { useTranslation } from '../translation';
 import { styles } from './ScreenBar.styles';
 
 export interface ScreenBarProps {

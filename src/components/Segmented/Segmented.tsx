@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import { View } from '../primitives';
 import { useCardWidth } from '../Screen/pageWidth';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';

@@ -1,10 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { OptionSheet, type OptionSheetProps } from '../OptionSheet/OptionSheet';
+import { type Option, OptionSheet, type OptionSheetProps } from '../OptionSheet/OptionSheet';
 import { PickerButton } from '../PickerButton/PickerButton';
 
-export interface SelectProps<Value> extends Omit<OptionSheetProps<Value>, 'title' | 'onClose'> {
+export interface SelectProps<Value> extends Omit<
+  OptionSheetProps<Value>,
+  'title' | 'options' | 'onClose'
+> {
+  /** A long list is given as a function, with `chosen`, and is then made only when it opens. */
+  options: readonly Option<Value>[] | (() => readonly Option<Value>[]);
   label: string;
   placeholder?: string;
   /** What the field says, where that is more than the chosen option's label. */
@@ -16,22 +21,26 @@ export function Select<Value>({
   label,
   placeholder,
   chosen,
+  options,
   ...sheet
 }: SelectProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const listed = typeof options !== 'function' ? options : isOpen ? options() : [];
 
   return (
     <>
       <PickerButton
         label={label}
         placeholder={placeholder}
-        chosen={chosen ?? sheet.options.find(({ value }) => value === sheet.value)?.label}
+        chosen={chosen ?? listed.find(({ value }) => value === sheet.value)?.label}
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);
         }}
       />
-      {isOpen && <OptionSheet title={label} onClose={() => setIsOpen(false)} {...sheet} />}
+      {isOpen && (
+        <OptionSheet title={label} options={listed} onClose={() => setIsOpen(false)} {...sheet} />
+      )}
     </>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadeIn } from '../FadeIn/FadeIn';
 import { IconButton } from '../IconButton/IconButton';
 import { Overlay } from '../Overlay/Overlay';
+import { View } from '../primitives';
 import { Text } from '../Text/Text';
+import { useTranslation } from '../translation';
 import { styles } from './Sheet.styles';
 
 export interface SheetProps {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { solarDateText, withEra } from '@/i18n/dates';
 import { emptyDraft, resolveDraft } from '@/rules/dateDraft';
 
 import type { DateFieldProps } from '../DateLists/DateLists';
 import { SystemPicker } from '../SystemPicker/SystemPicker';
+import { useTranslation } from '../translation';
 import { useEraYear } from '../YearSelect/era';
 
 export function SolarDateField({

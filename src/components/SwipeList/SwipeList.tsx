@@ -1,10 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
 import { tokens } from '@/tokens';
 
 import { Icon } from '../Icon/Icon';
+import { View } from '../primitives';
 import { Tap } from '../Tap/Tap';
 import { ACTION_WIDTH, styles } from './SwipeList.styles';
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import { View } from '../primitives';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
 import { styles } from './SwitchRow.styles';

@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 
 import { FIRST_YEAR, LAST_YEAR } from '@/engine';
@@ -9,6 +8,7 @@ import { languageOf } from '@/i18n/instance';
 import { Button } from '../Button/Button';
 import { PickerButton, type PickerButtonProps } from '../PickerButton/PickerButton';
 import { Sheet } from '../Sheet/Sheet';
+import { useTranslation } from '../translation';
 import { styles } from './SystemPicker.styles';
 
 export interface SystemPickerProps extends Omit<PickerButtonProps, 'onPress'> {

@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
-import {
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, Pressable } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import type { TapProps } from '../primitives';
 import { styles } from './Tap.styles';
 
-export interface TapProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+export type { TapProps };
 
 const RIPPLE = { color: tokens.color.pressed, foreground: true };
 

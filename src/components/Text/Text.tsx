@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { tokens } from '@/tokens';
 
+import { BareText, type BareTextProps } from '../primitives';
 import { inked, styles, typeAt } from './Text.styles';
 import { useAppScale } from './textScale';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BareTextProps {
   /** A size of the type scale, or a number of points. */
   size?: Exclude<keyof typeof tokens.font, 'serifFamily'> | number;
   tone?: 'text' | 'secondary' | 'accentText' | 'onAccent' | 'error' | 'good' | 'caution';
@@ -32,7 +32,7 @@ export function Text({
   const fontSize = (typeof size === 'number' ? size : tokens.font[size]) * scale;
 
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={maxScale && maxScale / scale}
       style={[
         typeAt(fontSize),

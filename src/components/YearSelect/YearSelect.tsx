@@ -1,5 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import { FIRST_LUNAR_YEAR, FIRST_YEAR, LAST_YEAR } from '@/engine';
 import { withEra } from '@/i18n/dates';
@@ -7,6 +6,7 @@ import { withEra } from '@/i18n/dates';
 import type { Option } from '../OptionSheet/OptionSheet';
 import { numberOptions } from '../Select/numberOptions';
 import { Select } from '../Select/Select';
+import { useTranslation } from '../translation';
 import { useEraYear } from './era';
 
 export interface YearSelectProps {
@@ -32,14 +32,11 @@ export function YearSelect({ value, onChange, startAt, isLunar }: YearSelectProp
   const { t } = useTranslation();
   const eraYear = useEraYear();
   const firstYear = isLunar ? FIRST_LUNAR_YEAR : FIRST_YEAR;
-  const years = useMemo(
-    () =>
-      numberOptions(firstYear, LAST_YEAR, String).map((year) => ({
-        ...year,
-        detail: eraYear(year.value),
-      })),
-    [eraYear, firstYear],
-  );
+  const years = (): Option<number>[] =>
+    numberOptions(firstYear, LAST_YEAR, String).map((year) => ({
+      ...year,
+      detail: eraYear(year.value),
+    }));
 
   return (
     <Select
@@ -50,7 +47,7 @@ export function YearSelect({ value, onChange, startAt, isLunar }: YearSelectProp
       search={{
         label: t(eraYear(LAST_YEAR) ? 'common.date.searchYear' : 'calendar.searchYear'),
         inputMode: 'numeric',
-        find: (query) => findYears(years, query),
+        find: (query) => findYears(years(), query),
       }}
       value={value}
       startAt={startAt}

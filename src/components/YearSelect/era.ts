@@ -1,7 +1,8 @@
 import { createContext, useCallback, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { eraYear } from '@/i18n/dates';
+
+import { useTranslation } from '../translation';
 
 /** 民國 years are shown only with Taiwan switched on. */
 export const EraShown = createContext(true);

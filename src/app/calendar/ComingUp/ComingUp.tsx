@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { IconButton } from '@/components/IconButton/IconButton';
+import { View } from '@/components/primitives';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { IsoDate } from '@/engine';
 import { countdownText } from '@/i18n/ownDates';
 import { useOwnDates } from '@/state/ownDates';

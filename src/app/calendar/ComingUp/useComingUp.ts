@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { IconName } from '@/components/Icon/Icon';
+import { useTranslation } from '@/components/translation';
 import {
   type Break,
   dateParts,

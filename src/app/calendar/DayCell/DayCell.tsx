@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
 
 import { inks } from '@/components/PagedPaper/PagedPaper.styles';
+import { BareText, View } from '@/components/primitives';
 import { Tap } from '@/components/Tap/Tap';
 
 import type { CellRoom } from './cellRoom';
@@ -43,24 +43,24 @@ export function DayCell({ content, room, onPress }: DayCellProps): ReactElement 
   return (
     <Tap aria-label={label} onPress={() => onPress(date)} style={styles.cell}>
       {isToday && <View style={styles.ring} />}
-      <Text
+      <BareText
         allowFontScaling={false}
         style={[isInMonth ? room.day : room.outsideDay, isRed ? inks.red : workdayInk]}
       >
         {day}
-      </Text>
+      </BareText>
       {lines.map(({ text, look }, place) => (
-        <Text
+        <BareText
           key={place}
           allowFontScaling={false}
           numberOfLines={look === 'own' ? 1 : undefined}
           style={[looks[look], room.fitted(look === 'own' ? SHORT_TITLE : text)]}
         >
           {text}
-        </Text>
+        </BareText>
       ))}
       {marks.length > 0 && (
-        <Text
+        <BareText
           allowFontScaling={false}
           style={[
             looks.marks,
@@ -68,7 +68,7 @@ export function DayCell({ content, room, onPress }: DayCellProps): ReactElement 
           ]}
         >
           {marked}
-        </Text>
+        </BareText>
       )}
     </Tap>
   );

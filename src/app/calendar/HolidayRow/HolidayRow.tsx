@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
 import { EventRow } from '@/components/EventRow/EventRow';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Text } from '@/components/Text/Text';
 import { useTextScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import { describeRegion, isDayOff, type ObservedHoliday } from '@/engine';
 import { holidayKindText, holidayNames, originalName } from '@/i18n/holidays';
 

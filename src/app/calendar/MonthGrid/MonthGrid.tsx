@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { inks } from '@/components/PagedPaper/PagedPaper.styles';
+import { View } from '@/components/primitives';
 import { usePageWidth } from '@/components/Screen/pageWidth';
 import { Text } from '@/components/Text/Text';
 import { useTextScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import { LARGE_TEXT_SCALE } from '@/config';
 import type { IsoDate } from '@/engine';
 import { weekdayName } from '@/i18n/dates';

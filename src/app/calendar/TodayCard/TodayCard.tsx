@@ -1,15 +1,15 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { Icon } from '@/components/Icon/Icon';
 import { Notice } from '@/components/Notice/Notice';
+import { View } from '@/components/primitives';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { useTextScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import { dateParts, dayAlmanac, type IsoDate, toLunar } from '@/engine';
 import { activitiesText, avoidText } from '@/i18n/almanac';
 import { lunarMonthDayText, shortDateText } from '@/i18n/dates';

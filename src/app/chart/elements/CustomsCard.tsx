@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { useTranslation } from '@/components/translation';
 import { favourViews } from '@/explain/chart/favourViews';
 
 import { CardHeading } from '../CardHeading/CardHeading';

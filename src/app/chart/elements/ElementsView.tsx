@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { useTranslation } from '@/components/translation';
 import { judgementOf } from '@/engine';
 import { climateText } from '@/explain/chart';
 

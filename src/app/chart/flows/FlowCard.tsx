@@ -1,5 +1,4 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { byNature } from '@/components/NaturePill/byNature';
@@ -7,6 +6,7 @@ import { NaturePill } from '@/components/NaturePill/NaturePill';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { effectNature, elementOf, type FlowJudgement, spiritNature } from '@/engine';
 import { effectSeats } from '@/explain/chart';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Chip } from '@/components/Chip/Chip';
+import { useTranslation } from '@/components/translation';
 import { inCycle } from '@/engine';
 import { luckSummary } from '@/explain/chart';
 

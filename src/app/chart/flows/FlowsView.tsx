@@ -1,9 +1,9 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
 import { natalColumns, type PillarColumn } from '@/components/PillarTable/columns';
 import { PillarTable } from '@/components/PillarTable/PillarTable';
+import { useTranslation } from '@/components/translation';
 import { luckKey } from '@/explain/chart';
 import { ganzhiName } from '@/i18n/dates';
 import { birthOf } from '@/types/profile';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/components/translation';
 import { type Birth, birthYears, type Branch, taiSuiRelations } from '@/engine';
 
 import type { ExplainedProps } from '../explained';

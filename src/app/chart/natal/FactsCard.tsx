@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { GlyphRun } from '@/components/GlyphRun/GlyphRun';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { agesOn, type Branch, EXTRA_PILLARS, natalFacts, type Stem } from '@/engine';
 import type { Topic } from '@/explain/chart';
 import { useToday } from '@/state/today';

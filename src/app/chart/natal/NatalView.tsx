@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { natalColumns } from '@/components/PillarTable/columns';
 import { PillarTable } from '@/components/PillarTable/PillarTable';
+import { useTranslation } from '@/components/translation';
 import { birthSummary } from '@/i18n/profile';
 
 import { BirthdayCard } from '../../dates/BirthdayCard';

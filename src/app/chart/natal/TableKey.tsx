@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NaturePill } from '@/components/NaturePill/NaturePill';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { NATURES } from '@/engine';
 
 import { styles } from '../Chart.styles';

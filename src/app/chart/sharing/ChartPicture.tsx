@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
@@ -8,6 +7,7 @@ import { PillarTable } from '@/components/PillarTable/PillarTable';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { AppScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import type { ChartCandidate } from '@/engine';
 import { chartCaption } from '@/explain/chart/caption';
 import { tokens } from '@/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { chartPdf } from '@/services/pdf';
 import type { ChartedProfile } from '@/state/profiles';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
+import { View } from '@/components/primitives';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { activityName, avoidText } from '@/i18n/almanac';
 import { languageOf } from '@/i18n/instance';
 

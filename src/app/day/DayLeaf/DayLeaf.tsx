@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { inks } from '@/components/PagedPaper/PagedPaper.styles';
+import { View } from '@/components/primitives';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { calendarDay, dateParts, ganzhiText, type IsoDate, keysOf } from '@/engine';
 import { twoYearsNote } from '@/explain/almanac';
 import { lunarDateText, pinyinOf } from '@/i18n/dates';

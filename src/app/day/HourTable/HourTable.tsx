@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
+import { View } from '@/components/primitives';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { ganzhiText, toDayNumber } from '@/engine';
 import { hourDetails } from '@/explain/almanac';
 import { ganzhiName, pinyinOf } from '@/i18n/dates';

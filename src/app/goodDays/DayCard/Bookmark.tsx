@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog/Dialog';
 import { Icon } from '@/components/Icon/Icon';
 import { Tap, type TapProps } from '@/components/Tap/Tap';
+import { useTranslation } from '@/components/translation';
 import type { Activity, IsoDate } from '@/engine';
 import { shortDateText } from '@/i18n/dates';
 import { useChange } from '@/state/database';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { NaturePill } from '@/components/NaturePill/NaturePill';
@@ -7,6 +6,7 @@ import { Sheet } from '@/components/Sheet/Sheet';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { ChosenDay } from '@/engine';
 import { bestHoursText, dayOutline } from '@/explain/almanac';
 import { factorText, monthDayText } from '@/i18n/almanac';

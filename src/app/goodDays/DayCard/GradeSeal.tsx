@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { ChosenDay } from '@/engine';
 
 import { styles } from './DayCard.styles';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { styles as chip } from '@/components/Chip/Chip.styles';
 import { Icon, type IconName } from '@/components/Icon/Icon';
+import { View } from '@/components/primitives';
 import { Tap, type TapProps } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { tokens } from '@/tokens';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { type Option, OptionSheet } from '@/components/OptionSheet/OptionSheet';
+import { View } from '@/components/primitives';
+import { useTranslation } from '@/components/translation';
 import type { Activity } from '@/engine';
 import { searchActivities } from '@/i18n/activitySearch';
 import { activityName } from '@/i18n/almanac';

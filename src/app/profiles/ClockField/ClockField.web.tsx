@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/components/translation';
 import { twoDigits } from '@/engine';
 
 import { numberOptions } from '@/components/Select/numberOptions';

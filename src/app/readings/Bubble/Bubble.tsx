@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/primitives';
 import { Text } from '@/components/Text/Text';
 import { styles } from './Bubble.styles';
 

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/Chip/Chip';
+import { View } from '@/components/primitives';
 import { usePageWidth } from '@/components/Screen/pageWidth';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 

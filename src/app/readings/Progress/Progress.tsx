@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useTranslation } from '@/components/translation';
 import { tokens } from '@/tokens';
 
 import { LiveText } from '@/components/LiveText/LiveText';

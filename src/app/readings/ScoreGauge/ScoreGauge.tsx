@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { View } from '@/components/primitives';
 import { tokens } from '@/tokens';
 
 import { Text } from '@/components/Text/Text';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { View } from '@/components/primitives';
 
 import { styles } from './Skeleton.styles';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
+import { useTranslation } from '@/components/translation';
 import { useChange } from '@/state/database';
 import { changeSettings, useSettings } from '@/state/settings';
 

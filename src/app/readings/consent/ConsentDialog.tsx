@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog/Dialog';
 import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { limits } from '@/config';
 import { useChange } from '@/state/database';
 import { changeSettings } from '@/state/settings';

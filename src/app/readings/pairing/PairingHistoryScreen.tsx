@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { Screen } from '@/components/Screen/Screen';
 import { SwipeList } from '@/components/SwipeList/SwipeList';
+import { useTranslation } from '@/components/translation';
 import { type LivePairing, usePairings } from '@/state/readings/hooks';
 import { deletePairing } from '@/state/readings/removal';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillarRows } from '@/components/PillarTable/PillarRows';
+import { useTranslation } from '@/components/translation';
 import { buildChart, comparePair } from '@/engine';
 import { suggestPairQuestions } from '@/explain/readings';
 import { languageOf } from '@/i18n/instance';

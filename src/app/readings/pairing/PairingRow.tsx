@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { hasEarlierRules } from '@/rules/texts';
 import { type LivePairing, useGeneration, useIsOutdated } from '@/state/readings/hooks';
 

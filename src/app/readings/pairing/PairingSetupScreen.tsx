@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
@@ -9,6 +8,7 @@ import { Field } from '@/components/Field/Field';
 import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { useProfiles } from '@/state/profiles';
 import { useGeneration, usePairing } from '@/state/readings/hooks';
 import { pairingTarget } from '@/state/readings/pairings';

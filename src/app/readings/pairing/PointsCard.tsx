@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { GlyphRun } from '@/components/GlyphRun/GlyphRun';
 import { Notice } from '@/components/Notice/Notice';
+import { View } from '@/components/primitives';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { type ComparedPair, type ScorePoint, scorePoints } from '@/explain/pairing/points';
 import { languageOf } from '@/i18n/instance';
 import { tokens } from '@/tokens';

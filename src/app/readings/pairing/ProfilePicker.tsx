@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/Field/Field';
 import type { Option } from '@/components/OptionSheet/OptionSheet';
 import { Select } from '@/components/Select/Select';
+import { useTranslation } from '@/components/translation';
 import { birthSummary } from '@/i18n/profile';
 import { matchingName, MOST_WITHOUT_SEARCH } from '@/rules/profile';
 import type { Profile } from '@/types/profile';
@@ -42,7 +42,8 @@ export function ProfilePicker({
       <Select
         label={label}
         placeholder={t('common.choose')}
-        options={find('')}
+        chosen={value?.name}
+        options={() => find('')}
         search={
           profiles.length > MOST_WITHOUT_SEARCH
             ? { label: t('profile.searchName'), find }

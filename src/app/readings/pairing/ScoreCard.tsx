@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { scoreBand, USUAL_SCORES } from '@/engine';
 
 import { ScoreGauge } from '../ScoreGauge/ScoreGauge';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card/Card';
 import { GlyphRun } from '@/components/GlyphRun/GlyphRun';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { type Chart, judgementOf } from '@/engine';
 import type { Ground } from '@/types/ground';
 

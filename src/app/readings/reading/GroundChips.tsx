@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
 import { useExplanation } from '@/components/ExplanationSheet/useExplanation';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { ChartCandidate } from '@/engine';
 import type { Explanation } from '@/explain/explanation';
 import { explainGround, groundName } from '@/explain/readings';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { useReading } from '@/state/readings/hooks';
 import { usePass } from '@/state/purchases/hooks';
 

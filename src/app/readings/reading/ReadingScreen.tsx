@@ -1,9 +1,9 @@
 import { getYear } from 'date-fns/getYear';
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { Screen } from '@/components/Screen/Screen';
+import { useTranslation } from '@/components/translation';
 import { dateParts } from '@/engine';
 import { suggestQuestions } from '@/explain/readings';
 import { languageOf } from '@/i18n/instance';

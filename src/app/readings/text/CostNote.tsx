@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice/Notice';
+import { useTranslation } from '@/components/translation';
 import { needsSlot, quotaOf } from '@/rules/quota';
 import { useEntitlements, usePass } from '@/state/purchases/hooks';
 import type { Target } from '@/types/contract';

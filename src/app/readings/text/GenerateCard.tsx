@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import type { Staleness } from '@/rules/texts';
 import { useGeneration } from '@/state/readings/hooks';
 import type { Target } from '@/types/target';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip/Chip';
 import { Stack } from '@/components/Stack/Stack';
+import { useTranslation } from '@/components/translation';
 import { quotaOf } from '@/rules/quota';
 import { useEntitlements } from '@/state/purchases/hooks';
 import type { WriterKind } from '@/types/contract';

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button/Button';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { Notice } from '@/components/Notice/Notice';
 import { Sheet } from '@/components/Sheet/Sheet';
+import { useTranslation } from '@/components/translation';
 import { copyText } from '@/services/sharing';
 import type { Report } from '@/types/contract';
 

@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
+import { View } from '@/components/primitives';
 import { Screen, type ScreenProps } from '@/components/Screen/Screen';
 import { Segmented } from '@/components/Segmented/Segmented';
+import { useTranslation } from '@/components/translation';
 import type { Staleness } from '@/rules/texts';
 import { useGeneration } from '@/state/readings/hooks';
 import type { Written } from '@/types/reading';

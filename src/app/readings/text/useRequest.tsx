@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/components/translation';
 import { languageOf } from '@/i18n/instance';
 import { ask, type Asking, generate } from '@/state/readings/request';
 import { useSession } from '@/state/session';

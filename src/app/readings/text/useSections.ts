@@ -1,5 +1,7 @@
 import { type RefObject, useRef, useState } from 'react';
-import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+
+import type { ViewProps } from '@/components/primitives';
 
 /** The section that stays at the top of the page, if there is one. */
 export const STICKY = 'sticky';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Icon } from '@/components/Icon/Icon';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { TextBox } from '@/components/TextBox/TextBox';
+import { useTranslation } from '@/components/translation';
 import { limits } from '@/config';
 import { concernOf } from '@/explain/referral';
 import { BackendError } from '@/services/backend';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
@@ -7,6 +6,7 @@ import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Notice/Notice';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { limits } from '@/config';
 import { usePass } from '@/state/purchases/hooks';
 import { useAnswering, useLastMessages, useThread } from '@/state/readings/hooks';

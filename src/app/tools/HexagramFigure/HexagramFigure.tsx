@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { View } from '@/components/primitives';
+import { useTranslation } from '@/components/translation';
 import type { LinePosition } from '@/engine';
 
 import { styles } from './HexagramFigure.styles';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { Chip } from '@/components/Chip/Chip';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { View } from '@/components/primitives';
 import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { useTextScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import { roleOf } from '@/engine';
 import { doubtText, favourReason } from '@/explain/chart';
 import { certaintyText, favourViews } from '@/explain/chart/favourViews';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { View } from '@/components/primitives';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { inked } from '@/components/Text/Text.styles';
+import { useTranslation } from '@/components/translation';
 import { ELEMENT_KEYS, elementCounts, ELEMENTS, roleOf } from '@/engine';
 import { missingText } from '@/explain/chart';
 import { tokens } from '@/tokens';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { View } from '@/components/primitives';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { type Judgement, SCORE_LIMITS } from '@/engine';
 
 import { styles } from './StrengthScale.styles';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { GlyphRun } from '@/components/GlyphRun/GlyphRun';
 import { Icon } from '@/components/Icon/Icon';
 import { NATURE_TONES } from '@/components/NaturePill/NaturePill';
+import { View } from '@/components/primitives';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import type { Branch, Nature, Stem } from '@/engine';

@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
+import { View } from '@/components/primitives';
 import { usePageWidth } from '@/components/Screen/pageWidth';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { useTextScale } from '@/components/Text/textScale';
+import { useTranslation } from '@/components/translation';
 import { languageOf } from '@/i18n/instance';
 import { tokens } from '@/tokens';
 

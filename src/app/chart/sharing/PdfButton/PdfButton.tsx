@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog/Dialog';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
+import { useTranslation } from '@/components/translation';
 import { chartPdf, sharePdf } from '@/services/pdf';
 import type { ChartedProfile } from '@/state/profiles';
 

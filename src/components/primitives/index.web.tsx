@@ -1,0 +1,26 @@
+/**
+ * react-native-web gives every view and text a dozen hooks, for gestures and measuring that few of
+ * them use. These draw the same elements with none.
+ */
+import type { ReactElement } from 'react';
+import { View as MeasuredView } from 'react-native';
+
+import { domProps } from './dom.web';
+import type { BareTextProps, ViewProps } from './types';
+
+export type * from './types';
+
+export function View(props: ViewProps): ReactElement {
+  return props.onLayout || props.ref ? (
+    <MeasuredView {...props} />
+  ) : (
+    <div {...domProps('view', props)} />
+  );
+}
+
+export function BareText({ numberOfLines, ...props }: BareTextProps): ReactElement {
+  const Tag = props.role === 'heading' ? 'h1' : 'span';
+  if (!numberOfLines) return <Tag {...domProps('text', props)} />;
+  const dom = domProps(numberOfLines === 1 ? 'text line' : 'text lines', props);
+  return <Tag {...dom} style={{ ...dom.style, WebkitLineClamp: numberOfLines }} />;
+}

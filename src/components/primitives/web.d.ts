@@ -1,0 +1,10 @@
+declare module '*.css';
+
+declare module 'react-native-web' {
+  import type { HTMLAttributes, ReactElement } from 'react';
+
+  export function unstable_createElement(
+    tag: string,
+    props: { style: unknown },
+  ): ReactElement<HTMLAttributes<HTMLElement>>;
+}
