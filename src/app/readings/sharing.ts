@@ -1,11 +1,12 @@
 import { ganzhiText, scoreBand } from '@/engine';
 import type { Translate } from '@/i18n/instance';
 import { birthSummary } from '@/i18n/profile';
+import { withoutBirthClues } from '@/rules/birthClues';
 import { namer, namesOf, replaceNames } from '@/rules/names';
-import { readingPdf } from '@/services/pdf/readingPdf';
+import { type PrintedReading, readingPdf } from '@/services/pdf/readingPdf';
 import type { ChartedProfile } from '@/state/profiles';
 import type { LivePairing } from '@/state/readings/hooks';
-import { PAIRING_PARTS } from '@/types/contract';
+import { PAIRING_PARTS, type Passage } from '@/types/contract';
 
 import type { ShareContent } from '../sharing/ShareButton';
 import type { CardContent, Wording } from './PassageCard/PassageCard';
@@ -13,7 +14,7 @@ import { pairingName, titled } from './wording';
 
 interface Manner {
   wording: Wording;
-  /** Leaves out names and births. The line of pillars goes too, since it gives the birth away. */
+  /** Leaves out names and births. The professional wording goes too, since it spells out the pillars. */
   isPrivate: boolean;
 }
 
@@ -24,10 +25,14 @@ export function readingToShare(
   { cards, wording, isPrivate }: Manner & { cards: CardContent[] },
 ): ShareContent {
   const veiled = (text: string): string =>
-    isPrivate ? replaceNames(text, new Map([[profile.name, t('reading.share.someone')]])) : text;
-  const sections = cards.flatMap(({ title, passage }) =>
-    passage ? { title, pro: veiled(passage.pro), plain: veiled(passage.plain) } : [],
-  );
+    replaceNames(
+      withoutBirthClues(text, [profile]),
+      new Map([[profile.name, t('reading.share.someone')]]),
+    );
+  const sections: PrintedReading['sections'] = cards.flatMap(({ title, passage }) => {
+    if (!passage) return [];
+    return isPrivate ? { title, plain: veiled(passage.plain) } : { ...passage, title };
+  });
   const title = isPrivate ? t('reading.title') : `${t('reading.title')} · ${profile.name}`;
   const pillars = chart.pillars.map((pillar) => (pillar ? ganzhiText(pillar) : '—')).join(' ');
   const facts = isPrivate ? [] : [birthSummary(t, profile), pillars];
@@ -35,7 +40,7 @@ export function readingToShare(
   return {
     text: [
       [title, ...facts].join('\n'),
-      ...sections.map((section) => titled(t, section.title, section[wording])),
+      ...sections.map((section) => titled(t, section.title, section[wording] ?? section.plain)),
     ].join('\n\n'),
     pdf: () => readingPdf(t, { title, facts, sections }),
   };
@@ -56,8 +61,11 @@ export function pairingToShare(
   const { score } = result;
   const verdict = `${t('pairing.scoreOutOf', { score })} · ${t(`pairing.bands.${scoreBand(score)}`)}`;
   const named = namer(pairing, names);
+  const births = [...partners, ...pairing.profileSnapshot].map(({ birth }) => birth);
+  const worded = (passage: Passage): string =>
+    isPrivate ? withoutBirthClues(passage.plain, births) : passage[wording];
   const parts = PAIRING_PARTS.map((part) =>
-    titled(t, t(`pairing.parts.${part}`), named(result[part][wording])),
+    titled(t, t(`pairing.parts.${part}`), named(worded(result[part]))),
   );
   return { text: [`${title}\n${verdict}`, ...parts].join('\n\n') };
 }

@@ -19,10 +19,10 @@ import {
 import { chartCaption } from '@/explain/chart/caption';
 import { certaintyText, favourLines } from '@/explain/chart/favourViews';
 import { pinyinOf } from '@/i18n/dates';
-import { languageOf, type Translate } from '@/i18n/instance';
+import type { Translate } from '@/i18n/instance';
 import { birthOf, type Profile } from '@/types/profile';
 
-import type { PdfDocument } from './document';
+import { pdfDocument, type PdfDocument } from './document';
 import { type Content, html, type Markup } from './html';
 import { pillarTable } from './pillars';
 import { STYLE } from './style';
@@ -117,25 +117,15 @@ function notes(t: Translate, chart: ChartCandidate): Content {
 export function chartPdf(t: Translate, chart: ChartCandidate, person?: Profile): PdfDocument {
   const caption = chartCaption(t, chart, person);
   const title = person ? t('pdf.title', { name: person.name }) : caption.title;
-  const page = html`<!doctype html>
-    <html lang="${languageOf(t)}">
-      <head>
-        <meta charset="utf-8" />
-        <title>${title}</title>
-        ${STYLE}
-      </head>
-      <body>
-        <header>
-          ${person && html`<div class="quiet kind">${t('pdf.heading')}</div>`}
-          <h1>${caption.title}</h1>
-          <p>${caption.lines.join(' · ')}</p>
-        </header>
-        <main>
-          ${pillarTable(t, chart)}${strength(t, chart)}${favour(t, chart)}
-          ${luck(t, chart, person)}${person && notes(t, chart)}
-        </main>
-        <footer>${t('common.disclaimer')}</footer>
-      </body>
-    </html>`;
-  return { title, html: page.markup };
+  const body = html`<header>
+      ${person && html`<div class="quiet kind">${t('pdf.heading')}</div>`}
+      <h1>${caption.title}</h1>
+      <p>${caption.lines.join(' · ')}</p>
+    </header>
+    <main>
+      ${pillarTable(t, chart)}${strength(t, chart)}${favour(t, chart)}
+      ${luck(t, chart, person)}${person && notes(t, chart)}
+    </main>
+    <footer>${t('common.disclaimer')}</footer>`;
+  return pdfDocument(t, title, STYLE, body);
 }

@@ -1,14 +1,13 @@
-import { languageOf, type Translate } from '@/i18n/instance';
-import type { Passage } from '@/types/contract';
+import type { Translate } from '@/i18n/instance';
 
-import type { PdfDocument } from './document';
+import { pdfDocument, type PdfDocument } from './document';
 import { html, type Markup } from './html';
 
 export interface PrintedReading {
   title: string;
   /** The lines under the title. */
   facts: string[];
-  sections: (Passage & { title: string })[];
+  sections: { title: string; plain: string; pro?: string }[];
 }
 
 /** Black on white in the system's fonts, flowing over as many A4 pages as it needs. */
@@ -30,35 +29,28 @@ footer { margin-top: 20px; padding-top: 5px; border-top: 1px solid; }
 const paragraphs = (text: string): Markup[] =>
   text.split(/\s*\n\s*/).map((line) => html`<p>${line}</p>`);
 
-/** A whole reading: each topic in plain words, with the professional ones beneath. */
+/** A whole reading: each topic in plain words, with any professional ones beneath. */
 export function readingPdf(t: Translate, { title, facts, sections }: PrintedReading): PdfDocument {
   const topics = sections.map(
     (section) =>
       html`<section>
         <h2>${section.title}</h2>
         ${paragraphs(section.plain)}
-        <aside>
-          <h3>${t('reading.wording.pro')}</h3>
-          ${paragraphs(section.pro)}
-        </aside>
+        ${
+          section.pro &&
+          html`<aside>
+            <h3>${t('reading.wording.pro')}</h3>
+            ${paragraphs(section.pro)}
+          </aside>`
+        }
       </section>`,
   );
-  const page = html`<!doctype html>
-    <html lang="${languageOf(t)}">
-      <head>
-        <meta charset="utf-8" />
-        <title>${title}</title>
-        ${STYLE}
-      </head>
-      <body>
-        <header>
-          <h1>${title}</h1>
-          ${facts.map(paragraphs)}
-          <div class="quiet">${t('common.disclaimer')}</div>
-        </header>
-        ${topics}
-        <footer class="quiet">${t('common.appName')} · ${t('common.disclaimer')}</footer>
-      </body>
-    </html>`;
-  return { title, html: page.markup };
+  const body = html`<header>
+      <h1>${title}</h1>
+      ${facts.map(paragraphs)}
+      <div class="quiet">${t('common.disclaimer')}</div>
+    </header>
+    ${topics}
+    <footer class="quiet">${t('common.appName')} · ${t('common.disclaimer')}</footer>`;
+  return pdfDocument(t, title, STYLE, body);
 }

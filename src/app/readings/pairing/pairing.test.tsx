@@ -55,7 +55,11 @@ test.each([
 ])(
   'a rename reaches a text of %s, and a share can leave names out',
   async (_, plain, rulesVersion) => {
-    await openResult({ advice: { pro: plain, plain }, rulesVersion });
+    await openResult({
+      advice: { pro: plain, plain },
+      strengths: { pro: '己巳', plain: 'One was born in 1990.' },
+      rulesVersion,
+    });
     expect(await screen.findByText('示例 should listen to 乙.')).toBeVisible();
     expect(screen.getByText('示例 and 乙 · Love')).toBeVisible();
 
@@ -64,7 +68,7 @@ test.each([
     await press('Copy text');
     const [copied] = setStringAsync.mock.lastCall;
     expect(copied).toMatch(/72 out of 100.*Person A should listen to Person B.*For entertainment/s);
-    expect(copied).not.toMatch(/示例|乙|Old name/);
+    expect(copied).not.toMatch(/示例|乙|Old name|1990/);
   },
 );
 

@@ -128,7 +128,11 @@ test('a card is copied with the disclaimer, and reported without its text', asyn
 });
 
 test('a reading is shared whole, with or without the name and birth', async () => {
-  const named = aspects.map((aspect) => ({ ...aspect, plain: `示例: ${aspect.plain}` }));
+  const named = aspects.map((aspect) => ({
+    ...aspect,
+    pro: '日主己土',
+    plain: `You are a Snake of 1990. 示例: ${aspect.plain}`,
+  }));
   await open('Reading', readingRecord(profile, { aspects: named }));
   await press('Share');
   await press('Copy text');
@@ -136,8 +140,11 @@ test('a reading is shared whole, with or without the name and birth', async () =
     /示例.*1990-02-03.*己巳 丁丑 己亥 己巳.*Plain trend.*For entertainment/s,
   );
 
+  await press('Close');
+  await press('Professional', 'radio');
+  await press('Share');
   fireEvent(screen.getByLabelText('Leave out names and birth data'), 'valueChange', true);
   await press('Copy text');
   expect(copied()).toContain('this person: Plain trend');
-  expect(copied()).not.toMatch(/示例|1990|己巳/);
+  expect(copied()).not.toMatch(/示例|1990|己|Snake/);
 });
