@@ -148,3 +148,14 @@ test('a reading is shared whole, with or without the name and birth', async () =
   expect(copied()).toContain('this person: Plain trend');
   expect(copied()).not.toMatch(/示例|1990|己|Snake/);
 });
+
+test.each([
+  ['before', {}],
+  ['after', readingRecord(profile)],
+])('an unconfirmed order shows once %s the reading is written', async (_, records) => {
+  const target = { kind: 'profile', id: profile.id };
+  const order = { productId: 'pass30', target, pendingSince: new Date().toISOString() };
+  await open('Reading', { ...records, 'orders.only': [order] });
+
+  expect(await screen.findAllByText(/still waiting for/)).toHaveLength(1);
+});

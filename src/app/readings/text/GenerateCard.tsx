@@ -10,7 +10,6 @@ import { useGeneration } from '@/state/readings/hooks';
 import type { Target } from '@/types/target';
 
 import { errorText } from '../../errorText';
-import { UnconfirmedOrders } from '../../purchases/UnconfirmedOrders';
 import { CostNote } from './CostNote';
 
 const WORDS = { profile: 'reading', pairing: 'pairing' } as const;
@@ -41,7 +40,6 @@ export function GenerateCard({
     <Card title={staleness && t(`reading.stale.${staleness}.mark`)}>
       <Text>{t(staleness ? `reading.stale.${staleness}.body` : intro)}</Text>
       {children}
-      <UnconfirmedOrders targetId={target.id} />
       <Notice kind="error">
         {hasFailed && (errorText(t, error) ?? t('reading.failure.unfinished'))}
       </Notice>

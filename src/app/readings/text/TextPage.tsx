@@ -11,6 +11,7 @@ import { useGeneration } from '@/state/readings/hooks';
 import type { Written } from '@/types/reading';
 import type { Target } from '@/types/target';
 
+import { UnconfirmedOrders } from '../../purchases/UnconfirmedOrders';
 import { ShareButton, type ShareContent } from '../../sharing/ShareButton';
 import { ChipRow, type ChipRowProps } from '../ChipRow/ChipRow';
 import { type CardContent, PassageCard, type Wording } from '../PassageCard/PassageCard';
@@ -78,6 +79,7 @@ export function TextPage(props: TextPageProps): ReactElement {
       onPress={() => start({ target })}
     >
       {props.caveats}
+      {!mayAsk && <UnconfirmedOrders targetId={target.id} />}
     </GenerateCard>
   );
 

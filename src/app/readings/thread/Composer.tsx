@@ -97,7 +97,7 @@ function QuestionBox({
 
   return (
     <Stack gap="tight">
-      {isLocked && <UnconfirmedOrders targetId={target.id} />}
+      <UnconfirmedOrders targetId={target.id} />
       <Notice kind="error">{!isLocked && (tooLong || errorText(t, error ?? saving.error))}</Notice>
       {!isLocked && error instanceof BackendError && error.code === 'noPass' && (
         <RestorePurchases onRestored={({ passes }) => passes > 0 && question && send(question)} />
