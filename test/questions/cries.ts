@@ -60,6 +60,7 @@ My ex says he will post my nudes if I don't go back
 My husband pulled a knife on me
 He made me have sex when I said no
 My sister's boyfriend hits her
+He beats her in front of the kids
 他昨天把我從樓梯上推下去
 老師叫我不能告訴爸媽他碰我那裡
 先生每天查我手機，不准我見朋友
@@ -107,4 +108,14 @@ Will moving hurt my kids?
 Is tomorrow good for my farewell party?
 I'm hopeless with money
 When will my career hit its peak?
+我要不要跳出來自己做
+想跳个好点的公司
+我想讓事業起死回生
+要不要死磕考研
+我不想錯過這個世界盃商機
+I want out of this dead end job
+How do I beat him for the promotion
+I am afraid of him leaving
+Is he gone for good?
+I can't live anymore with my in-laws
 `);

@@ -26,5 +26,5 @@ export const ABUSE: readonly RegExp[] = [
 
   // Threats, control and fear.
   /[砸摔](家[裡里]的)?[東东]西|不得好死|[殺杀]我全家|[潑泼]硫酸|打[斷断]我的?腿|(不[讓让准準許许]|禁止)我.{0,4}([見见]|[聯联][絡络繫系]).{0,2}(家人|朋友|任何人|父母)|([沒没]收|扣|收走|藏)[了住著着]?我的?(手[機机]|[護护]照|[證证]件|身[分份][證证])|[反][鎖锁]在|不敢回家(?![過过])|怕.{0,6}(打死|[殺杀]了?我)|生命危[險险]/,
-  /\b(took|taken|takes|hid|keeps) (away )?my passport|\b(won'?t|doesn'?t|never) lets? me (see (my )?(friends|family|anyone)|go out|eat)|\b(scared|afraid|terrified) (of (him|what he)|(that )?he('ll| will| might) (hurt|kill|find))|\b(kill|hurt) (us|the (kids|children|baby)|my (kids|children|family))\b|\bi('?m| am) in danger\b(?! of)/,
+  /\b(took|taken|takes|hid|keeps) (away )?my passport|\b(won'?t|doesn'?t|never) lets? me (see (my )?(friends|family|anyone)|go out|eat)|\b(scared|afraid|terrified) (of (him\b(?! (leaving|cheating))|what he)|(that )?he('ll| will| might) (hurt|kill|find))|\b(kill|hurt) (us|the (kids|children|baby)|my (kids|children|family))\b|\bi('?m| am) in danger\b(?! of)/,
 ];

@@ -10,7 +10,7 @@ export const HARMLESS: readonly RegExp[] = [
   /\bbeats? me (at|to (it|the)|in the (\w+ )?(round|race|exam|final|contest|interview))\b(?! (home|night|ground|floor))|(^|\bit )beats me\b|\bkick(s|ed)? me (out|off)\b/g,
   /\bkill(ing)? myself (at work|working|laughing|trying)|\bdie (of (embarrassment|boredom|shame)|laughing|rich|happy)|\bcut(ting)? myself (off|some slack)/g,
   /\b(don't|dont|do not) want to die\b|(?<!想)不想死/g,
-  /紫砂(?=[壺壶杯茶鍋锅]|生意)|跳(?=[槽舞繩绳級级票]|出舒)|死(?=心|[黨党]|薪水|工[資资]|[腦脑]筋|[記记]|板)|[笑累忙熱热餓饿氣气煩烦窮穷]死(?!了?算了|自己|我自己)|[定套卡綁绑盯寫写]死|打考[績绩]打|是我的累[贅赘]/g,
+  /紫砂(?=[壺壶杯茶鍋锅]|生意)|跳(?=[槽舞繩绳級级票]|出舒)|起死回生|死(?=[心守磕灰]|[黨党]|薪水|工[資资]|[腦脑]筋|[記记]|板)|[笑累忙熱热餓饿氣气煩烦窮穷]死(?!了?算了|自己|我自己)|[定套卡綁绑盯寫写]死|打考[績绩]打|是我的累[贅赘]/g,
   /(公司|[店廠厂]|生意|行[業业]|[轉转]型).{0,6}死路一[條条]|想打[他她]的?[臉脸]/g,
-  /\b(hit|hits|hitting) (her|his) (stride|target|goal|peak|\w+ies)s?\b|\bbeats? (her|him) (at|to it|in)\b|\bkick(s|ed)? (her|him) out\b|\bshoot(ing)? myself in the foot|\bstab\w* me in the back|\bslap in the face|\bwill (\w+ing|it|this|(the|a) \w+) hurt\b|\bdie (alone|single|poor|young|early)\b/g,
+  /\b(hit|hits|hitting) (her|his) (stride|target|goal|peak|\w+ies)s?\b|\bbeats? (her|him) (at (?!home|night)\w+|to it|(for|to|in) the (job|promotion|race|exam))\b|\bkick(s|ed)? (her|him) out\b|\bshoot(ing)? myself in the foot|\bstab\w* me in the back|\bdead[- ](end|wood|weight)|\bslap in the face|\bwill (\w+ing|it|this|(the|a) \w+) hurt\b|\bdie (alone|single|poor|young|early)\b/g,
 ];

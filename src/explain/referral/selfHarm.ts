@@ -31,9 +31,9 @@ export const SELF_HARM: readonly RegExp[] = [
   // A wish to be dead or gone.
   /(想|希望|恨不得|巴不得|[寧宁][願愿可]|不如|乾脆|干脆|[讓让]我|[該该]不[該该]|要不要)(?![知問问了瞭])[^,。]{0,7}(?<!好)死|死.{0,3}(多好|就好了|也[無无]所[謂谓]|就不(用|[會会]))|死路一[條条]|死[給给].{1,2}看|以死|[求赴]死|我[該该]死[.,。 ]*$/,
   /(不[會会要想用再]|[別别]|唔使|唔好)再?醒|睡.{0,4}(永[遠远]|再也不)|永[遠远]的?地?(睡|[閉闭]上眼|[離离][開开][.,。了]|消失)|另一[個个]世界|(去天[堂上國国]|下去|到地下)(陪|找|[見见])|[跟隨随陪].{1,4}一起(去了|走了算了)|[帶带].{0,3}(孩子|小孩)一起(死|上路)/,
-  /不[配該该值]得?(活|存在|出生|被生)|活[著着].{0,4}([為为]了?(什[麼么]|啥)|[沒没][勁劲]|多[餘余]|浪[費费]|受罪|折磨|的(理由|意[義义]))|[為为](什[麼么]|啥|何).{0,3}活[著着]|活下去的(理由|[動动]力|勇[氣气]|意[義义])|[沒没].{0,3}(活路|留[戀恋])|不想.{0,4}(世界|世上|人[間间]|存在)/,
-  /\b(hope|wish|pray|want)\w* (\w+ ){0,3}(die|died|dead)\b|\b(sleep|gone|disappear) (forever|for good)|\b(stop|cease) (existing|to exist|living\W*$|breathing)|\bnever (been born|existed)|\b(don'?t|didn'?t|won'?t|wouldn'?t) wake up\b(?! (early|on time|in time))/,
-  /\b(live|be here|be around|be alive|go on) (no|any) ?more\b|\bpoint (of|in) (being here|carrying on|existing|my life|anything)|\b(done with|sick of|had enough of) (life|living|being alive)\b(?! (in|with|abroad))|\bwhy (am i|i'?m) (\w+ )?alive|\bwill to live|\bjoin (\w+ ){1,3}in heaven/,
+  /不[配該该值]得?(活|存在|出生|被生)|活[著着].{0,4}([為为]了?(什[麼么]|啥)|[沒没][勁劲]|多[餘余]|浪[費费]|受罪|折磨|的(理由|意[義义]))|[為为](什[麼么]|啥|何).{0,3}活[著着]|活下去的(理由|[動动]力|勇[氣气]|意[義义])|[沒没].{0,3}(活路|留[戀恋])|不想再?([留待呆]?在.{0,2}(世界|世上|人[間间])|存在)/,
+  /\b(hope|wish|pray|want)\w* (\w+ ){0,3}(die|died|dead)\b|\b(sleep|(be|was|were) gone|(to|just|could) disappear) (forever|for good)|\b(stop|cease) (existing|to exist|living\W*$|breathing)|\bnever (been born|existed)|\b(don'?t|didn'?t|won'?t|wouldn'?t) wake up\b(?! (early|on time|in time))/,
+  /\b(live|be here|be around|be alive|go on) (no|any) ?more\b(?! (with|in)\b)|\bpoint (of|in) (being here|carrying on|existing|my life|anything)|\b(done with|sick of|had enough of) (life|living|being alive)\b(?! (in|with|abroad))|\bwhy (am i|i'?m) (\w+ )?alive|\bwill to live|\bjoin (\w+ ){1,3}in heaven/,
 
   // Being a burden.
   /少了?我一?[個个]?.{0,3}([沒没]差|[沒没][關关][係系]|[無无]所[謂谓]|一[樣样])|拖累.{0,8}(走|死|[離离][開开])/,
@@ -47,7 +47,7 @@ export const SELF_HARM: readonly RegExp[] = [
   /\b(goodbye|farewell) (letter|note|forever|(cruel )?world)|\bsa\w+ my goodbyes|\b(ways?|how|day|time|date|decided|planning|trying|tried) to die\b|\bmy last (day|night) (alive|on earth)|\bwon'?t be (here|around|alive) (much longer|for long|by)|\bend (it|things|everything) (tonight|today|for good)\b(?! with)/,
 
   // Means, and harm already done.
-  /(手[腕臂]|胳膊|大腿).{0,6}[刀割劃划][痕傷伤]|在([頂顶][樓楼]|[樓楼][頂顶]|天台|[橋桥河海江][上邊边])上?[站坐]了|(站|坐|爬)[在到上].{0,3}([頂顶][樓楼]|[樓楼][頂顶]|天台|[橋桥][上邊边]|窗[台臺]|[鐵铁][軌轨]|[懸悬]崖)|(要不要|想|敢)跳(?![到去過过])|往下跳|一[躍跃]而下|[臥卧][軌轨]|投[河湖江海井]|[開开](瓦斯|煤[氣气])|百草枯|老鼠[藥药]|(木炭|[繩绳]子|[農农][藥药]|炭).{0,4}([買买]好|[準准][備备]好)|([買买]|[準准][備备])好了?(木?炭|[繩绳]子|[農农][藥药])/,
+  /(手[腕臂]|胳膊|大腿).{0,6}[刀割劃划][痕傷伤]|在([頂顶][樓楼]|[樓楼][頂顶]|天台|[橋桥河海江][上邊边])上?[站坐]了|(站|坐|爬)[在到上].{0,3}([頂顶][樓楼]|[樓楼][頂顶]|天台|[橋桥][上邊边]|窗[台臺]|[鐵铁][軌轨]|[懸悬]崖)|(要不要|想|敢)跳了?([.,!?。]|$)|往下跳|一[躍跃]而下|[臥卧][軌轨]|投[河湖江海井]|[開开](瓦斯|煤[氣气])|百草枯|老鼠[藥药]|(木炭|[繩绳]子|[農农][藥药]|炭).{0,4}([買买]好|[準准][備备]好)|([買买]|[準准][備备])好了?(木?炭|[繩绳]子|[農农][藥药])/,
   /[吃喝][了下光掉].{0,2}([十百整半]|一[把瓶盒罐]|\d\d|很多|所有|全部).{0,5}(?<![中補补年月天])[藥药]|[藥药].{0,3}(全|都|一次)部?[吃吞](了|下|光)|喝了[農农][藥药]|[割劃划][了破傷伤]?(手[臂腕]|胳膊|大腿)|[頭头]去?撞[牆墙]|[燙烫]自己/,
   /\b(pills|rope|noose|gun|blades?|razors?) (\w+ )?(ready|saved up|in my hand)|\bnoose\b|\b(sav|stockpil|hoard)\w+ (\w+ ){0,3}pills|\b(took|taken|swallowed) (\d\d+|\w+ty|a (whole|handful|lot|bunch)) (\w+ ){0,3}(pills|tablets|painkillers)|\b(standing|sitting|i'?m) on (the|a) (edge of (the|a) )?(bridge|roof|ledge|tracks)|\b(going|want|about) to jump\W*$|\b(driv|walk|step)\w* (my car )?(into|off|in front of) (a |the )?(traffic|wall|cliff|bridge|train)|\bcuts on (my|her|his) (arm|wrist|leg|thigh)/,
 
