@@ -24,7 +24,7 @@ export async function tryOnce(model: Model, trial: Trial, signal: AbortSignal): 
     ...attempt,
     trial,
     seconds: (performance.now() - started) / 1000,
-    isGrounded: !!reply && faults.every((fault) => fault === 'language'),
+    isGrounded: !!reply && faults.every((fault) => fault === 'language' || fault === 'length'),
     isInLanguage: !!reply && !faults.includes('language'),
     isFitting: trial.label && !!reply && isFitting(reply as Answer, trial.label),
   };

@@ -138,6 +138,7 @@ test.each(
     'blank text': changeAnswer({ plain: ' ' }),
     'a false pillar': changeAnswer({ pro: '日柱為丁丑。' }),
     'the wrong script': changeAnswer({ plain: '事业运很顺。' }),
+    'a text stopped at its limit': changeAnswer({ plain: '好'.repeat(400) }),
     'a missing part': () => ({ content: {} }),
     'no JSON': () => ({ content: 'Certainly!' }),
     'its end cut off': () => ({ finishReason: 'length' }),

@@ -68,7 +68,11 @@ function passageShape(
 }
 
 function faultsIn({ pro, plain }: Passage, truth: Truth): Fault[] {
-  return [...new Set([pro, plain].flatMap(proseChecker(truth)))];
+  const faults = new Set([pro, plain].flatMap(proseChecker(truth)));
+  // A server closes a text that reaches its limit, in mid-sentence. Trimming may take one off.
+  const limit = STYLES[truth.language].characters - 1;
+  if (pro.length >= limit || plain.length >= limit) faults.add('length');
+  return [...faults];
 }
 
 /** A call for each card, so that each can be checked, shown and written again on its own. */

@@ -8,7 +8,7 @@ import { type Caught, type ClaimKind, CLAIMS, type IsGiven } from './claims';
 import { inEngineTerms } from './terms';
 import { hasPlaceholder, isInLanguage } from './wording';
 
-export type Fault = ClaimKind | 'language' | 'placeholder';
+export type Fault = ClaimKind | 'language' | 'placeholder' | 'length';
 
 /** What prose is held against. */
 export interface Truth {
