@@ -39,7 +39,7 @@ export function outlookAnswer(
   const { voice, judgement } = subject;
   const words = voice.words.answers;
   const last = periods.at(-1)!;
-  const { outlook, stance } = prospectIn(subject, area, last);
+  const { stance } = prospectIn(subject, area, last);
   const isAhead = !isPast(subject, last);
   const isOne = periods.length === 1;
   const [stirred] = stirredIn(subject, area, [last]);
