@@ -6,7 +6,7 @@ import { useIsCramped } from '@/components/Screen/pageWidth';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { useTranslation } from '@/components/translation';
-import { animalOf, buildChart, ganzhiText } from '@/engine';
+import { animalOf, pillarsOfBirth, ganzhiText } from '@/engine';
 import { birthSummary, groupName } from '@/i18n/profile';
 import { birthOf, type Profile } from '@/types/profile';
 
@@ -21,7 +21,7 @@ interface ProfileRowProps {
 export function ProfileRow({ profile, onOpen, onEdit }: ProfileRowProps): ReactElement {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
-  const { pillars, alternative } = useMemo(() => buildChart(birthOf(profile)), [profile]);
+  const [pillars, alternative] = useMemo(() => pillarsOfBirth(birthOf(profile)), [profile]);
   const facts = [
     pillars.flatMap((pillar) => (pillar ? ganzhiText(pillar) : [])).join(' '),
     alternative && t('profile.undecided'),

@@ -56,7 +56,8 @@ export function SwipeList<Item extends { id: string }>({
       onRowDidClose={(id) => setSwipedId((swiped) => (swiped === id ? undefined : swiped))}
       extraData={swipedId}
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
+      windowSize={3}
+      maxToRenderPerBatch={4}
       contentContainerStyle={styles.list}
       ListEmptyComponent={empty}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item, unlessSwiped)}</View>}

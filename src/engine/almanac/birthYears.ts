@@ -1,8 +1,8 @@
 import { checkYear, dateParts } from '../calendar/dates';
 import { isBeforeNewYear } from '../calendar/lunar';
-import { yearPlacesOf } from '../chart/build';
+import { pillarsOfBirth } from '../chart/build';
 import type { Birth } from '../chart/types';
-import { type Animal, animalOf, type Ganzhi, ganzhiAt, yearPlace } from '../cycle';
+import { type Animal, animalOf, type Ganzhi, ganzhiAt, placeOf, yearPlace } from '../cycle';
 
 /** Someone as the almanac needs to know them. */
 export type Born = { birth: Birth } | { birthYear: number };
@@ -38,7 +38,9 @@ export function birthYears(person: Born): BirthYears {
   const day = birthSolar.slice(5);
   const placeIf = (isBefore: boolean): number => yearPlace(isBefore ? date.year - 1 : date.year);
   const [place = placeIf(day < SPRING.from), otherSide = place] =
-    day >= SPRING.from && day <= SPRING.to ? yearPlacesOf(person.birth) : [];
+    day >= SPRING.from && day <= SPRING.to
+      ? pillarsOfBirth(person.birth).map((pillars) => pillars && placeOf(pillars[0]))
+      : [];
   const first = yearAt(place, 'spring');
   if (otherSide !== place) return [first, yearAt(otherSide, 'otherSide')];
   const byNewYear = placeIf(isBeforeNewYear(date));

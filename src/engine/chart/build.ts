@@ -1,3 +1,4 @@
+import { type Ganzhi, ganzhiAt } from '../cycle';
 import { likelierSide, termEdgeOf } from './edge';
 import { verdictsOn } from './judgement/judge';
 import { luckDirection, luckOf, luckPeriodsOf } from './luck';
@@ -6,7 +7,7 @@ import { type EdgeNote, notesOf } from './notes';
 import { extraPillarsOf, pillarsAt } from './pillars';
 import { placingOf } from './placing';
 import { starsOn } from './stars/place';
-import type { Birth, Chart, ChartCandidate, TermSide } from './types';
+import type { Birth, Chart, ChartCandidate, Four, TermSide } from './types';
 
 /** Raise it whenever a birth would give another chart, so that stored charts are rebuilt. */
 export const CHART_RULES_VERSION = 2;
@@ -29,7 +30,7 @@ function chartOn(side: TermSide, birth: Birth, moment: Moment, edge?: EdgeNote):
 }
 
 /** The side of its 節 that a chart takes, and then its alternative's. */
-function sidesOnEdge(birth: Birth, likelier: TermSide): [TermSide, ...TermSide[]] {
+function sidesOnEdge(birth: Birth, likelier: TermSide): [TermSide, TermSide?] {
   return birth.termSide ? [birth.termSide] : [likelier, likelier === 'after' ? 'before' : 'after'];
 }
 
@@ -47,10 +48,14 @@ export function buildChart(birth: Birth): Chart {
   return other ? { ...candidate(side), alternative: candidate(other) } : candidate(side);
 }
 
-/** The place of a chart's year pillar, and then its alternative's, without building either. */
-export function yearPlacesOf(birth: Birth): number[] {
+/** A chart's bare pillars, and then its alternative's, without building either. */
+export function pillarsOfBirth(birth: Birth): [Four<Ganzhi>, Four<Ganzhi>?] {
   const moment = momentOf(birth);
   const likelier = likelierSide(moment);
-  const sides = termEdgeOf(moment) ? sidesOnEdge(birth, likelier) : [likelier];
-  return sides.map((side) => placingOf(moment, side).places[0]);
+  const [side, other] = termEdgeOf(moment) ? sidesOnEdge(birth, likelier) : [likelier];
+  function pillarsOn(taken: TermSide): Four<Ganzhi> {
+    const [year, month, day, hour] = placingOf(moment, taken, birth.lateZi).places;
+    return [ganzhiAt(year), ganzhiAt(month), ganzhiAt(day), hour === null ? null : ganzhiAt(hour)];
+  }
+  return [pillarsOn(side), other && pillarsOn(other)];
 }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { born, chartOf, pillarsText } from '@test/births';
 
 import { twoDigits } from '../util';
+import { pillarsOfBirth } from './build';
 import { examineBirth } from './edge';
 
 const yearAndMonth = (chart) => pillarsText(chart).slice(0, 5);
@@ -120,4 +121,19 @@ test("an unknown hour's candidates are those of the day's first and last minutes
     }),
     { numRuns: 1000 },
   );
+});
+
+test('the bare pillars of a birth on 立春 are those of both sides, until one is chosen', () => {
+  const birth = { gender: 'M', birthSolar: '1990-02-04', birthHour: null };
+  const texts = (given) =>
+    pillarsOfBirth(given).map((pillars) => pillars?.map((one) => one && one.stem + one.branch));
+
+  expect(texts(birth)).toEqual([
+    ['庚午', '戊寅', '庚子', null],
+    ['己巳', '丁丑', '庚子', null],
+  ]);
+  expect(texts({ ...birth, termSide: 'before' })).toEqual([
+    ['己巳', '丁丑', '庚子', null],
+    undefined,
+  ]);
 });

@@ -1,5 +1,5 @@
 export { ADULT_AGE, type AgeGroup, ageGroupOn, type Ages, agesOn } from './ages';
-export { buildChart, CHART_RULES_VERSION } from './build';
+export { buildChart, CHART_RULES_VERSION, pillarsOfBirth } from './build';
 export { examineBirth } from './edge';
 export { findBirths, type FoundBirth } from './findBirths';
 export {

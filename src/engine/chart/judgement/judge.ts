@@ -15,7 +15,7 @@ import {
   workingOf,
 } from './strength';
 import { type StructureReason, structuresOf } from './structure';
-import { type Root, rootsOf, surveyOf } from './survey';
+import { type Root, rootsOf, type Survey, surveyOf } from './survey';
 import {
   type DayMasterStrength,
   ELEMENT_KEYS,
@@ -49,11 +49,28 @@ export interface Judgement extends Guidance, FavourView {
   readonly climateDiffers: boolean;
 }
 
+interface Study {
+  readonly survey: Survey;
+  readonly weighing: ReturnType<typeof weigh>;
+  readonly structures: readonly StructureReason[];
+}
+
+/** A chart is judged just after it is built, or several times by one screen, so the last is kept. */
+let lastStudy: Study | undefined;
+
+function studyOf(pillars: Four<Ganzhi>): Study {
+  if (lastStudy?.survey.pillars !== pillars) {
+    const survey = surveyOf(pillars);
+    const weighing = weigh(survey);
+    lastStudy = { survey, weighing, structures: structuresOf(survey, weighing) };
+  }
+  return lastStudy;
+}
+
 /** The verdicts that a chart carries. */
 export function verdictsOn(pillars: Four<Ganzhi>): Required<Verdicts> {
-  const survey = surveyOf(pillars);
-  const weights = weigh(survey);
-  const reason = structuresOf(survey, weights)[0]!;
+  const { survey, weighing: weights, structures } = studyOf(pillars);
+  const reason = structures[0]!;
   const strength = strengthOf(weights.score);
   const standing = { reason, strength, mayFollow: mayFollow(survey, weights) };
   const { view, doubt } = favourVerdict(survey, weights, standing);
@@ -80,15 +97,14 @@ const listOf = (shares: ElementStrength): number[] =>
  */
 export function judgementOf(chart: Verdicts & { readonly pillars: Four<Ganzhi> }): Judgement {
   const { score, structure, following, elementStrength: shares } = chart;
-  const survey = surveyOf(chart.pillars);
-  const weighing = weigh(survey);
+  const { survey, weighing, structures } = studyOf(chart.pillars);
   const stated: Weights = { points: listOf(shares), total: 100, score };
   const isByTheseRules =
     shownScore(weighing.score) === score &&
     listOf(elementShares(weighing)).every((share, slot) => share === stated.points[slot]);
   const weights = isByTheseRules ? weighing : stated;
 
-  const reasons = structuresOf(survey, weights);
+  const reasons = isByTheseRules ? structures : structuresOf(survey, weights);
   const reason = reasons.find((one) => one.structure === structure) ?? reasons[0]!;
   const standing = { reason, strength: chart.dayMasterStrength, mayFollow: following !== null };
   const verdict = favourVerdict(survey, weights, standing);

@@ -89,7 +89,8 @@ export function isSupport(role: Role): boolean {
 }
 
 function setAmong(all: readonly Branch[]): BranchSet | undefined {
-  const isFull = ({ branches }: BranchSet): boolean => branches.every((one) => all.includes(one));
+  const isFull = ({ branches }: BranchSet): boolean =>
+    all.includes(branches[0]!) && all.includes(branches[1]!) && all.includes(branches[2]!);
   // A set leaves out one pillar at most, so it holds the year's branch or the month's.
   return setsWith(all[0]!).find(isFull) ?? setsWith(all[1]!).find(isFull);
 }
@@ -115,7 +116,7 @@ export function surveyOf(pillars: Four<Ganzhi>): Survey {
       if (!isSupport(cast.roleOf[set.element])) harm = 'taken';
     } else if (isSupport(role) && element !== '土') {
       const clash = clashOf(branch);
-      if (all.some((other, m) => other === clash && Math.abs(m - n) === 1)) harm = 'clashed';
+      if ((n > 0 && all[n - 1] === clash) || all[n + 1] === clash) harm = 'clashed';
     }
     return { pillar: PILLAR_NAMES[n]!, branch, role, set, harm };
   });
@@ -134,10 +135,17 @@ export function isPresent({ shown, branches }: Survey, role: Role): boolean {
   return shown.includes(role) || branches.some((branch) => branch.role === role);
 }
 
+const hiddenOf = remembered((element: Element) =>
+  remembered(
+    (branch: Branch) => HIDDEN_STEMS[branch].find((stem) => elementOf(stem) === element) ?? null,
+  ),
+);
+
 /** The one list of roots, which the chart and every text share. */
 export function rootsOf({ own, branches }: Survey): Root[] {
+  const hiddenIn = hiddenOf(own);
   return branches.flatMap(({ pillar, branch, role, harm }) => {
-    const stem = HIDDEN_STEMS[branch].find((hidden) => elementOf(hidden) === own);
+    const stem = hiddenIn(branch);
     return stem ? { pillar, branch, stem, grade: role === 'peer' ? 'main' : 'slight', harm } : [];
   });
 }

@@ -31,30 +31,39 @@ interface Star {
 /** The stars that each of the sixty pillars would get. */
 type Index = readonly (readonly Star[])[];
 
+const positionsOf = remembered((on: string) =>
+  remembered((except: PillarName | undefined) => {
+    const landsOn: Position[] = PILLAR_NAMES.filter(
+      (name, n) => name !== except && on.includes('YMDH'.charAt(n)),
+    );
+    // An outside pillar takes every star but those of the day and the hour alone.
+    if (on.includes('M')) landsOn.push('outside');
+    return landsOn;
+  }),
+);
+
 function starOf(spirit: Spirit, reason: SpiritReason, except?: PillarName): Star {
-  const { on } = REGISTER[spirit];
-  const landsOn: Position[] = PILLAR_NAMES.filter(
-    (name, n) => name !== except && on.includes('YMDH'.charAt(n)),
-  );
-  // An outside pillar takes every star but those of the day and the hour alone.
-  if (on.includes('M')) landsOn.push('outside');
+  const landsOn = positionsOf(REGISTER[spirit].on)(except);
   return { spirit, reason: shared(reason), order: SPIRITS.indexOf(spirit), landsOn };
 }
 
-const placesWith = remembered((target: string) =>
-  SIXTY.filter((pillar) => ganzhiText(pillar).includes(target)).map(placeOf),
-);
+/** The places of the pillars that hold a target: a stem, a branch, or both. */
+const PLACES_WITH: Record<string, number[]> = {};
+SIXTY.forEach((pillar, place) => {
+  for (const target of [pillar.stem, pillar.branch, ganzhiText(pillar)])
+    (PLACES_WITH[target] ??= []).push(place);
+});
 
 function indexOf(basis: StarBasis, key: string, direction: LuckDirection): Index {
   const { pillar, skipsOwnPillar } = BASES[basis];
-  const index = SIXTY.map((): Star[] => []);
+  const index = new Array<readonly Star[]>(SIXTY.length).fill([]);
   for (const cell of cellsFor(basis, key, direction)) {
     const replaced = TRUE_FORMS[cell.spirit];
     for (const matched of cell.targets) {
       const star = starOf(cell.spirit, { ...cell, matched }, skipsOwnPillar && pillar);
-      for (const place of placesWith(matched)) {
+      for (const place of PLACES_WITH[matched] ?? []) {
         if (replaced) index[place] = index[place]!.filter(({ spirit }) => spirit !== replaced);
-        index[place]!.push(star);
+        index[place] = index[place]!.concat(star);
       }
     }
   }
