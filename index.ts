@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
+import '@/services/noEval';
+
 import { App } from '@/app/App';
 import { keepOnDevice } from '@/services/offline';
 

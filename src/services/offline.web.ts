@@ -4,8 +4,12 @@
  */
 export function keepOnDevice(): void {
   if (__DEV__) return;
-  void Promise.allSettled([
-    navigator.serviceWorker?.register('/sw.js'),
-    navigator.storage?.persist?.(),
-  ]);
+  addEventListener(
+    'load',
+    () =>
+      void Promise.allSettled([
+        navigator.serviceWorker?.register('/sw.js'),
+        navigator.storage?.persist?.(),
+      ]),
+  );
 }
