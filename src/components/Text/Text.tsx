@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 
+import { unbroken } from '@/i18n/unbroken';
 import { tokens } from '@/tokens';
 
 import { BareText, type BareTextProps } from '../primitives';
@@ -18,6 +19,12 @@ export interface TextProps extends BareTextProps {
   maxScale?: number;
 }
 
+function drawn(content: ReactNode): ReactNode {
+  if (typeof content === 'string') return unbroken(content);
+  const changes = Array.isArray(content) && content.some((part) => drawn(part) !== part);
+  return changes ? Children.map(content, drawn) : content;
+}
+
 export function Text({
   size = 'body',
   tone = 'text',
@@ -26,6 +33,7 @@ export function Text({
   serif,
   maxScale,
   style,
+  children,
   ...rest
 }: TextProps): ReactElement {
   const scale = Math.min(useAppScale(), maxScale ?? Infinity);
@@ -43,6 +51,8 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {drawn(children)}
+    </BareText>
   );
 }
