@@ -45,7 +45,10 @@ export const ROUTES = {
     path: 'good-days',
     params: z.object({ activity: activitySchema, from: date }).partial().optional(),
   },
-  Party: { path: 'good-days/people' },
+  Party: {
+    path: 'good-days/people',
+    params: z.object({ activity: activitySchema }).partial().optional(),
+  },
   TaiSui: { path: 'tools/tai-sui' },
   Converter: { path: 'tools/converter' },
   SolarTerms: { path: 'tools/solar-terms' },

@@ -1,6 +1,15 @@
 import { useMemo } from 'react';
 
-import { type Activity, type Attendee, type BirthYears, birthYears, type IsoDate } from '@/engine';
+import {
+  ACTIVITIES,
+  almanacWordsFor,
+  remembered,
+  type Activity,
+  type Attendee,
+  type BirthYears,
+  birthYears,
+  type IsoDate,
+} from '@/engine';
 import type { PartyMember, ShortListed, StoredParty } from '@/types/goodDays';
 import { birthOf, type Profile } from '@/types/profile';
 
@@ -50,22 +59,35 @@ export function useParty(): { activity: Activity; people: PartyPerson[] } | unde
   }, [stored, profiles]);
 }
 
+/** Two names for the same search, such as 嫁娶 and 結婚, share the everyday one's short list. */
+const listOwner = remembered(
+  (activity: Activity): Activity =>
+    ACTIVITIES.find((each) => almanacWordsFor(each).join() === activity) ?? activity,
+);
+
 export function toggleShortListed(
   db: Database,
   { activity, date }: Pick<ShortListed, 'activity' | 'date'>,
 ): Promise<void> {
-  const id = `${activity}.${date}`;
+  const owner = listOwner(activity);
+  const id = `${owner}.${date}`;
   return db.transact(async (tx) => {
     // The next search opens on this activity, so that its short list is found again.
     if ((await tx.get(partyTable, ONLY))?.activity !== activity)
       await putParty(tx, () => ({ activity }));
     if (await tx.get(shortListTable, id)) tx.remove(shortListTable, id);
-    else tx.put(shortListTable, id, { id, activity, date, createdAt: new Date().toISOString() });
+    else
+      tx.put(shortListTable, id, {
+        id,
+        activity: owner,
+        date,
+        createdAt: new Date().toISOString(),
+      });
   });
 }
 
 /** An activity's short list, by date. */
 export function useShortList(activity: Activity): IsoDate[] {
-  const { data } = useRecords(shortListTable, `${activity}.`);
+  const { data } = useRecords(shortListTable, `${listOwner(activity)}.`);
   return useMemo(() => data?.map(({ date }) => date) ?? [], [data]);
 }

@@ -170,6 +170,24 @@ test('a short list outlives the search, and is shared with or without names', as
   expect(setStringAsync.mock.lastCall[0]).not.toMatch(/Dad|Son/);
 });
 
+test('the almanac’s word and the everyday one share a short list', async () => {
+  await open('嫁娶', '2027-05-15');
+  await press('Best first');
+  await press('Short-list 15 May', 'checkbox');
+  await screen.findByText('Short list 1');
+
+  screen.unmount();
+  await open('結婚');
+  await press(/^Short list 1/, 'checkbox');
+  expect(shownDays()).toEqual(['Sat, 15 May 2027']);
+});
+
+test('the note on who is main follows an activity that a link opened', async () => {
+  await open('安葬');
+  await press(/^Add people/);
+  expect(await screen.findByText(/The main person is the deceased/)).toBeVisible();
+});
+
 test('a search for a doctor says not to wait for it', async () => {
   await open('看病');
   expect(await screen.findByText(/Never put off care/)).toBeVisible();

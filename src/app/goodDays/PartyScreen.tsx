@@ -19,9 +19,10 @@ import { SavedPeople } from './SavedPeople';
 /** A couple, or two householders. Whoever is added after them starts as family. */
 const MAIN_AT_FIRST = 2;
 
-export function PartyScreen({ navigation }: RouteProps<'Party'>): ReactElement {
+export function PartyScreen({ route, navigation }: RouteProps<'Party'>): ReactElement {
   const { t } = useTranslation();
-  const { activity, people = [] } = useParty() ?? {};
+  const { activity: remembered, people = [] } = useParty() ?? {};
+  const activity = route.params?.activity ?? remembered;
   const isFuneral = activity && activityKind(activity) === 'funeral';
   const saving = useChange(changeParty);
   const change = (edit: (members: PartyMember[]) => PartyMember[], onSuccess?: () => void): void =>

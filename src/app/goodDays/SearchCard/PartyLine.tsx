@@ -6,14 +6,14 @@ import { Stack } from '@/components/Stack/Stack';
 import { Tap } from '@/components/Tap/Tap';
 import { Text } from '@/components/Text/Text';
 import { useTranslation } from '@/components/translation';
-import type { PartyPerson } from '@/state/goodDays';
 import { tokens } from '@/tokens';
 
 import { useAppNavigation } from '../../routes';
+import type { Occasion } from '../search';
 import { styles } from './SearchCard.styles';
 
 /** Whom the search is for, and the way to change that. */
-export function PartyLine({ people }: { people: readonly PartyPerson[] }): ReactElement {
+export function PartyLine({ activity, people }: Occasion): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const groups = [
@@ -22,7 +22,10 @@ export function PartyLine({ people }: { people: readonly PartyPerson[] }): React
   ] as const;
 
   return (
-    <Tap onPress={() => navigation.navigate('Party')} style={[styles.party, styles.ruled]}>
+    <Tap
+      onPress={() => navigation.navigate('Party', { activity })}
+      style={[styles.party, styles.ruled]}
+    >
       <Stack wrap fill gap="tight">
         {people.length === 0 && (
           <Text tone="secondary" style={styles.label}>

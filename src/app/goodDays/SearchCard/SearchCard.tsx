@@ -63,7 +63,7 @@ export function SearchCard({ search, onActivity }: SearchCardProps): ReactElemen
           onPress={() => change({ isShortListOnly: !isShortListOnly })}
         />
       </View>
-      <PartyLine people={occasion.people} />
+      <PartyLine {...occasion} />
       {sheet === 'activity' && (
         <OptionSheet
           title={t('almanac.goodDays.activity')}
