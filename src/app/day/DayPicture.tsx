@@ -5,7 +5,6 @@ import { inks, styles as paper } from '@/components/PagedPaper/PagedPaper.styles
 import { View } from '@/components/primitives';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
-import { AppScale } from '@/components/Text/textScale';
 import { useTranslation } from '@/components/translation';
 import { dayAlmanac, type IsoDate } from '@/engine';
 import { activityName, avoidText, clashText, wordList } from '@/i18n/almanac';
@@ -20,7 +19,6 @@ interface DayPictureProps {
   festivals: readonly string[];
 }
 
-/** A day as a picture, which looks the same whatever text size its sender uses. */
 export function DayPicture({ date, festivals }: DayPictureProps): ReactElement {
   const { t } = useTranslation();
   const almanac = dayAlmanac(date);
@@ -30,7 +28,7 @@ export function DayPicture({ date, festivals }: DayPictureProps): ReactElement {
   ] as const;
 
   return (
-    <AppScale value={1}>
+    <>
       <View style={[paper.paper, leaf.paper]}>
         <Text center style={inks.faint}>
           {solarDateWithWeekday(t, date)}
@@ -63,6 +61,6 @@ export function DayPicture({ date, festivals }: DayPictureProps): ReactElement {
           {clashText(t, almanac)}
         </Text>
       </Card>
-    </AppScale>
+    </>
   );
 }

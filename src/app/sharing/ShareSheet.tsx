@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
@@ -9,6 +9,7 @@ import { Sheet } from '@/components/Sheet/Sheet';
 import { Stack } from '@/components/Stack/Stack';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { Text } from '@/components/Text/Text';
+import { AppScale } from '@/components/Text/textScale';
 import { useTranslation } from '@/components/translation';
 import { type PdfDocument, sharePdf } from '@/services/pdf';
 import { canShareText, copyText, sharePicture, shareText } from '@/services/sharing';
@@ -45,6 +46,7 @@ export function ShareSheet({
   onClose,
 }: Shareable & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [isPrivate, setIsPrivate] = useState(false);
   const preview = useRef<View>(null);
   const { text, picture, pdf } = content(isPrivate);
@@ -102,13 +104,14 @@ export function ShareSheet({
       </Notice>
       <View ref={preview} collapsable={false} style={styles.preview}>
         {picture ? (
-          <>
+          // It is for someone else's screen, so it keeps the designed text size.
+          <AppScale value={1 / fontScale}>
             {picture}
             {isFortune && <Disclaimer />}
             <Text size="small" tone="secondary" center>
               {t('common.appName')}
             </Text>
-          </>
+          </AppScale>
         ) : (
           <Text size="detail">{message}</Text>
         )}

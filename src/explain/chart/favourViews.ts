@@ -42,11 +42,15 @@ export function favourViews(t: Translate, judgement: Judgement): [FavourView, ..
   ];
 }
 
-/** A line for each view. */
+/** A line for each view, which ends with the element that is most needed. */
 export function favourLines(t: Translate, judgement: Judgement): string[] {
-  return favourViews(t, judgement).map(({ name, lists }) =>
-    [name, ...lists.map(({ line }) => line)].filter(Boolean).join(' · '),
-  );
+  return favourViews(t, judgement).map(({ name, lists }) => {
+    const [first] = lists[0].elements;
+    const needed =
+      first &&
+      t('common.labelled', { label: t('chart.favour.first'), value: t(`cycle.element.${first}`) });
+    return [name, ...lists.map(({ line }) => line), needed].filter(Boolean).join(' · ');
+  });
 }
 
 /** How sure the favourable elements are, in a word or two. */

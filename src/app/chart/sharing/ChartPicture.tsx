@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card/Card';
 import { natalColumns } from '@/components/PillarTable/columns';
 import { PillarTable } from '@/components/PillarTable/PillarTable';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
-import { AppScale } from '@/components/Text/textScale';
 import { useTranslation } from '@/components/translation';
 import type { ChartCandidate } from '@/engine';
 import { chartCaption } from '@/explain/chart/caption';
@@ -21,14 +19,12 @@ interface ChartPictureProps {
   person?: Profile;
 }
 
-/** It is for someone else's screen, so it keeps the designed text size. */
 export function ChartPicture({ chart, person }: ChartPictureProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const { title, lines } = chartCaption(t, chart, person);
 
   return (
-    <AppScale value={1 / fontScale}>
+    <>
       <Stack gap="none">
         <Text size="title" bold>
           {title}
@@ -43,6 +39,6 @@ export function ChartPicture({ chart, person }: ChartPictureProps): ReactElement
       <Card>
         <Text>{verdictLines(t, chart).join('\n')}</Text>
       </Card>
-    </AppScale>
+    </>
   );
 }

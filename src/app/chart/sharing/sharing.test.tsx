@@ -110,7 +110,7 @@ test('a chart is copied as short lines, with the disclaimer', async () => {
   expect(lines[0]).toBe('示例');
   expect(lines[1]).toContain('1990-02-03 10:00');
   expect(lines).toContain('Month: 丁丑 Dīng-Chǒu · Indirect Resource · Ravine Water');
-  expect(lines).toContain('Favourable: Water, Wood · Unfavourable: Earth');
+  expect(lines).toContain('Favourable: Water, Wood · Unfavourable: Earth · Most needed: Water');
   expect(lines).toContain('丙子 乙亥 甲戌 癸酉 壬申 辛未 庚午 己巳 戊辰 丁卯');
   expect(lines.at(-1)).toMatch(/^For entertainment and reference only/);
 });
