@@ -3,8 +3,8 @@ import { inCycle, type LunarDate, type SolarTerm } from '@/engine';
 import { lunarMonthName, monthName } from './dates';
 import { type Translate, wordLists } from './instance';
 
-export function monthTitle(t: Translate, year: number, month: number): string {
-  return t('calendar.month', { year, month: monthName(t, month) });
+export function monthTitle(t: Translate, year: number, month: number, word = monthName): string {
+  return t('calendar.month', { year, month: word(t, month) });
 }
 
 /** The lunar months in which a run of days begins and ends. */

@@ -45,6 +45,11 @@ export function monthName(t: Translate, month: number): string {
   return member(t('cycle.months'), month - 1);
 }
 
+export function shortMonthName(t: Translate, month: number): string {
+  const name = monthName(t, month);
+  return languageOf(t) === 'en' ? name.slice(0, 3) : name;
+}
+
 /** The Republic of China year, which only Traditional Chinese shows. */
 export function eraYear(t: Translate, year: number): string | undefined {
   if (languageOf(t) !== 'zh-Hant') return undefined;
@@ -70,7 +75,7 @@ export function solarDateText(t: Translate, date: IsoDate): string {
 /** Month and day alone: `2/4`, or `4 Feb` in English. */
 export function shortDateText(t: Translate, date: IsoDate): string {
   const { month, day } = partsOf(date);
-  const name = languageOf(t) === 'en' ? monthName(t, month).slice(0, 3) : month;
+  const name = languageOf(t) === 'en' ? shortMonthName(t, month) : month;
   return t('cycle.shortDate', { month: name, day });
 }
 

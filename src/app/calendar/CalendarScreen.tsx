@@ -3,10 +3,14 @@ import type { ScrollView } from 'react-native';
 
 import { Disclaimer } from '@/components/Disclaimer/Disclaimer';
 import { Notice } from '@/components/Notice/Notice';
+import { usePageWidth } from '@/components/Screen/pageWidth';
 import { Screen } from '@/components/Screen/Screen';
+import { BAR_MAX_SCALE } from '@/components/ScreenBar/ScreenBar';
+import { useTextScale } from '@/components/Text/textScale';
 import { useTranslation } from '@/components/translation';
 import { dateParts } from '@/engine';
 import { monthTitle } from '@/i18n/calendar';
+import { shortMonthName } from '@/i18n/dates';
 import { useToday } from '@/state/today';
 
 import { useAdBanner } from '../useAdBanner';
@@ -21,10 +25,14 @@ import { TodayCard } from './TodayCard/TodayCard';
 import { useMonth } from './useMonth';
 import { useYearSubtitle } from './useYearSubtitle';
 
+/** The longest English month beside the bar's buttons, in points of unenlarged text. */
+const ROOM_FOR_MONTH = 305;
+
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const adBanner = useAdBanner();
   const today = useToday();
+  const isNarrow = usePageWidth() / Math.min(useTextScale(), BAR_MAX_SCALE) < ROOM_FOR_MONTH;
   // Until a month is chosen the calendar follows today, also over midnight.
   const [chosen, setChosen] = useState<Month>();
   const [isJumping, setIsJumping] = useState(false);
@@ -40,7 +48,7 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <Screen
-      title={monthTitle(t, shown.year, shown.month)}
+      title={monthTitle(t, shown.year, shown.month, isNarrow ? shortMonthName : undefined)}
       subtitle={subtitle}
       onTitlePress={() => setIsJumping(true)}
       actions={<CalendarActions onToday={show} />}

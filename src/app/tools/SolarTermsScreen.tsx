@@ -6,12 +6,12 @@ import { Notice } from '@/components/Notice/Notice';
 import { Screen } from '@/components/Screen/Screen';
 import { Text } from '@/components/Text/Text';
 import { useTranslation } from '@/components/translation';
+import { YearStepper } from '@/components/YearSelect/YearStepper';
 import { dateParts, solarTerms } from '@/engine';
 import { shortDateText, solarDateWithWeekday } from '@/i18n/dates';
 import { useToday } from '@/state/today';
 
 import type { RouteProps } from '../routes';
-import { YearStepper } from './YearStepper';
 
 /** Past this year, forecasts of the Earth's rotation differ by enough to move a minute. */
 const LAST_SETTLED_YEAR = 2050;

@@ -7,12 +7,12 @@ import { Screen } from '@/components/Screen/Screen';
 import { Stack } from '@/components/Stack/Stack';
 import { Text } from '@/components/Text/Text';
 import { useTranslation } from '@/components/translation';
+import { YearStepper } from '@/components/YearSelect/YearStepper';
 import { dateParts, taiSuiYear } from '@/engine';
 import { ganzhiName, shortDateText } from '@/i18n/dates';
 import { useToday } from '@/state/today';
 
 import { TaiSuiLine, TaiSuiPeople } from './TaiSuiPeople';
-import { YearStepper } from './YearStepper';
 
 export function TaiSuiScreen(): ReactElement {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ export const styles = StyleSheet.create({
   },
   roomy: { paddingHorizontal: 12, paddingVertical: 7 },
   outlined: {
-    paddingHorizontal: 15,
+    paddingHorizontal: 11,
     paddingVertical: 6,
     borderWidth: 1,
     borderColor: tokens.color.accent,

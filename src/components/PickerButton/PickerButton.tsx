@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Icon } from '../Icon/Icon';
 import { Tap } from '../Tap/Tap';
-import { Text } from '../Text/Text';
+import { Text, type TextProps } from '../Text/Text';
 import { useTranslation } from '../translation';
 import { styles } from './PickerButton.styles';
 
-export interface PickerButtonProps {
+export interface PickerButtonProps extends Pick<TextProps, 'maxScale'> {
   /** Names the button, and stands in it until something is chosen. */
   label: string;
   chosen: string | undefined;
@@ -19,6 +19,7 @@ export function PickerButton({
   label,
   chosen,
   placeholder = label,
+  maxScale,
   onPress,
 }: PickerButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +30,11 @@ export function PickerButton({
       onPress={onPress}
       style={styles.field}
     >
-      <Text tone={chosen === undefined ? 'secondary' : 'text'} style={styles.text}>
+      <Text
+        tone={chosen === undefined ? 'secondary' : 'text'}
+        maxScale={maxScale}
+        style={styles.text}
+      >
         {chosen ?? placeholder}
       </Text>
       <Icon name="chevron-down" size={16} />

@@ -19,6 +19,8 @@ export const styles = StyleSheet.create({
     padding: 3,
     borderRadius: tokens.radius.pill + 2,
   },
+  third: { width: '33%' },
+  half: { width: '50%' },
   stacked: { width: '100%' },
   segment: {
     flexGrow: 1,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { tokens } from '@/tokens';
 
-import { View } from '../primitives';
+import { View, type ViewProps } from '../primitives';
 import { useCardWidth } from '../Screen/pageWidth';
 import { Tap } from '../Tap/Tap';
 import { Text } from '../Text/Text';
@@ -28,6 +28,16 @@ function widthOf(label: string, scale: number): number {
   return Math.max(...ems) * tokens.font.body * scale + PADDING;
 }
 
+/** How much of a row each option takes, unless they all fit in one. */
+function shareOf(widths: readonly number[], room: number): ViewProps['style'] {
+  if (widths.length > MOST_IN_A_ROW) {
+    const across = room / Math.max(...widths);
+    return across >= 3 ? styles.third : across >= 2 ? styles.half : styles.stacked;
+  }
+  const needed = widths.reduce((sum, width) => sum + Math.max(width, room * LEAST_SHARE), 0);
+  return needed > room && styles.stacked;
+}
+
 /** A few options stand in one row or, where they do not fit, one under another. Many form a grid. */
 export function Segmented<Value extends string>({
   label,
@@ -37,11 +47,10 @@ export function Segmented<Value extends string>({
 }: SegmentedProps<Value>): ReactElement {
   const scale = useTextScale();
   const room = useCardWidth();
-  const needed = options.reduce(
-    (sum, option) => sum + Math.max(widthOf(option.label, scale), room * LEAST_SHARE),
-    0,
+  const share = shareOf(
+    options.map((option) => widthOf(option.label, scale)),
+    room,
   );
-  const isStacked = needed > room && options.length <= MOST_IN_A_ROW;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -51,7 +60,7 @@ export function Segmented<Value extends string>({
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.target, isStacked && styles.stacked]}
+          style={[styles.target, share]}
         >
           <View style={[styles.segment, option.value === value && styles.selected]}>
             <Text center bold={option.value === value}>

@@ -14,6 +14,8 @@ export interface SelectProps<Value> extends Omit<
   placeholder?: string;
   /** What the field says, where that is more than the chosen option's label. */
   chosen?: string;
+  /** For a field with little room: the most that its text is enlarged. */
+  maxScale?: number;
 }
 
 /** A field that opens a list of options. */
@@ -21,6 +23,7 @@ export function Select<Value>({
   label,
   placeholder,
   chosen,
+  maxScale,
   options,
   ...sheet
 }: SelectProps<Value>): ReactElement {
@@ -32,6 +35,7 @@ export function Select<Value>({
       <PickerButton
         label={label}
         placeholder={placeholder}
+        maxScale={maxScale}
         chosen={chosen ?? listed.find(({ value }) => value === sheet.value)?.label}
         onPress={() => {
           Keyboard.dismiss();

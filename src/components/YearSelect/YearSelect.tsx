@@ -5,11 +5,11 @@ import { withEra } from '@/i18n/dates';
 
 import type { Option } from '../OptionSheet/OptionSheet';
 import { numberOptions } from '../Select/numberOptions';
-import { Select } from '../Select/Select';
+import { Select, type SelectProps } from '../Select/Select';
 import { useTranslation } from '../translation';
 import { useEraYear } from './era';
 
-export interface YearSelectProps {
+export interface YearSelectProps extends Pick<SelectProps<number>, 'maxScale'> {
   value: number | undefined;
   onChange: (year: number) => void;
   /** Where the list opens while no year is chosen. */
@@ -28,7 +28,13 @@ function findYears(years: readonly Option<number>[], query: string): Option<numb
   return [...new Set([...byEra, ...years.filter(({ label }) => label.includes(digits))])];
 }
 
-export function YearSelect({ value, onChange, startAt, isLunar }: YearSelectProps): ReactElement {
+export function YearSelect({
+  value,
+  onChange,
+  startAt,
+  isLunar,
+  maxScale,
+}: YearSelectProps): ReactElement {
   const { t } = useTranslation();
   const eraYear = useEraYear();
   const firstYear = isLunar ? FIRST_LUNAR_YEAR : FIRST_YEAR;
@@ -51,6 +57,7 @@ export function YearSelect({ value, onChange, startAt, isLunar }: YearSelectProp
       }}
       value={value}
       startAt={startAt}
+      maxScale={maxScale}
       onChange={onChange}
     />
   );

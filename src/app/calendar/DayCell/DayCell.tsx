@@ -32,7 +32,7 @@ export interface DayCellProps {
 }
 
 /** The user's own titles may be of any length, so they are sized as a short one, and cut. */
-const SHORT_TITLE = '媽媽';
+const shortTitleLike = (title: string): string => (/^\w/.test(title) ? 'Mum' : '媽媽');
 
 /** It draws with ready-made styles, not the app's Text, since a page's turn redraws 42 of it. */
 export function DayCell({ content, room, onPress }: DayCellProps): ReactElement {
@@ -54,7 +54,7 @@ export function DayCell({ content, room, onPress }: DayCellProps): ReactElement 
           key={place}
           allowFontScaling={false}
           numberOfLines={look === 'own' ? 1 : undefined}
-          style={[looks[look], room.fitted(look === 'own' ? SHORT_TITLE : text)]}
+          style={[looks[look], room.fitted(look === 'own' ? shortTitleLike(text) : text)]}
         >
           {text}
         </BareText>

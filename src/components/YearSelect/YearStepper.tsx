@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/IconButton/IconButton';
-import { Stack } from '@/components/Stack/Stack';
-import { useTranslation } from '@/components/translation';
-import { YearSelect } from '@/components/YearSelect/YearSelect';
 import { FIRST_YEAR, LAST_YEAR } from '@/engine';
+
+import { IconButton } from '../IconButton/IconButton';
+import { Stack } from '../Stack/Stack';
+import { useTranslation } from '../translation';
+import { YearSelect } from './YearSelect';
 
 interface YearStepperProps {
   year: number;
   onChange: (year: number) => void;
 }
+
+/** The year and its 民國 number still fit between the arrows on the narrowest page. */
+const MAX_SCALE = 1.25;
 
 export function YearStepper({ year, onChange }: YearStepperProps): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +27,7 @@ export function YearStepper({ year, onChange }: YearStepperProps): ReactElement 
         onPress={() => onChange(year - 1)}
       />
       <Stack fill>
-        <YearSelect value={year} onChange={onChange} />
+        <YearSelect value={year} onChange={onChange} maxScale={MAX_SCALE} />
       </Stack>
       <IconButton
         icon="chevron-forward"
