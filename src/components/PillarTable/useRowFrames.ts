@@ -16,6 +16,7 @@ type Heights = Partial<Record<Row, number>>;
 const RULED: readonly Row[] = ['tenGod', 'hiddenStem', 'lifeStage', 'spirit'];
 const LIST_PADDING = 11;
 const WHOLE: Heights = { stem: 60, branch: 60 };
+/** Lower than a thumb, so that the strips stay in view. With large text they scroll in any case. */
 const BRIEF: Heights = { head: 32, tenGod: ITEM_HEIGHT };
 
 /**
@@ -28,12 +29,13 @@ export function useRowFrames(
 ): FrameOf {
   const [heights, setHeights] = useState<Heights>({});
   const isAsDesigned = isCompact && scale <= 1;
+  const usuals = !isBrief ? WHOLE : scale <= 1 ? BRIEF : undefined;
   // The brief table keeps room for three, so that what stands below stays put as columns change.
   const hiddenStem = (isBrief ? 3 : mostHidden) * ITEM_HEIGHT + LIST_PADDING;
 
   return useCallback(
     (row, more) => {
-      const usual = row === 'hiddenStem' ? hiddenStem : (isBrief ? BRIEF : WHOLE)[row];
+      const usual = row === 'hiddenStem' ? hiddenStem : usuals?.[row];
       const least = Math.max(heights[row] ?? 0, usual ?? tokens.size.touch);
       const style = [atLeast(least), !isBrief && RULED.includes(row) && styles.ruled, more];
       if (row === 'spirit' || isAsDesigned) return { style };
@@ -47,6 +49,6 @@ export function useRowFrames(
         },
       };
     },
-    [heights, hiddenStem, isBrief, isAsDesigned],
+    [heights, usuals, hiddenStem, isBrief, isAsDesigned],
   );
 }

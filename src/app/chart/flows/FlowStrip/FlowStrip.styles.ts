@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
   card: { paddingBottom: tokens.space.gutter },
   head: { flexDirection: 'row', gap: tokens.space.tight, paddingHorizontal: tokens.space.gutter },
   title: { flex: 1, minHeight: 28, justifyContent: 'center' },
+  tallTitle: { minHeight: tokens.size.touch },
   strip: { flexGrow: 1, gap: GAP, paddingHorizontal: tokens.space.gutter },
   item: {
     flexGrow: 1,

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { View } from '@/components/primitives';
 import { usePageWidth } from '@/components/Screen/pageWidth';
@@ -30,6 +30,8 @@ export interface FlowStripProps {
 }
 
 const ITEM_WIDTH = { han: 52, latin: 98 };
+/** On a lower screen, titles a thumb high would push the months out of view. */
+const TALL_SCREEN = 900;
 
 /** Luck periods, years or months in a row that scrolls, each with its pillar and ten gods. */
 export function FlowStrip({
@@ -45,7 +47,9 @@ export function FlowStrip({
 }: FlowStripProps): ReactElement {
   const { t } = useTranslation();
   const strip = useRef<ScrollView>(null);
-  const width = ITEM_WIDTH[languageOf(t) === 'en' ? 'latin' : 'han'] * useTextScale();
+  const scale = useTextScale();
+  const hasTallTitle = useWindowDimensions().height >= TALL_SCREEN || scale > 1;
+  const width = ITEM_WIDTH[languageOf(t) === 'en' ? 'latin' : 'han'] * scale;
   const toMiddle = (usePageWidth() - width) / 2 - tokens.space.gutter;
   const x = Math.max(0, (selected ?? present ?? 0) * (width + GAP) - toMiddle);
   const centre = (): void => strip.current?.scrollTo({ x, animated: false });
@@ -55,7 +59,7 @@ export function FlowStrip({
   return (
     <>
       <View style={styles.head}>
-        <Tap onPress={onExplain} style={styles.title}>
+        <Tap onPress={onExplain} style={[styles.title, hasTallTitle && styles.tallTitle]}>
           <Text size="detail" tone="secondary">
             {summary ? `${title} · ${summary}` : title}
           </Text>
