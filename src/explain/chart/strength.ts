@@ -93,12 +93,9 @@ export function explainStrength(t: Translate, chart: ChartCandidate): Explanatio
   return {
     title: t(`terms.strength.${chart.dayMasterStrength}`),
     meaning: t('explain.judgement.about.strength'),
-    reason: sentences(
-      t,
-      strengthReason(t, chart),
-      ...strengthWorking(t, chart),
-      provisional(t, chart),
-    ),
+    reason: [strengthReason(t, chart), ...strengthWorking(t, chart), provisional(t, chart)]
+      .filter(Boolean)
+      .join('\n\n'),
   };
 }
 

@@ -41,7 +41,7 @@ export const common: Translation<typeof original> = {
     lunarIs: 'Lunar: {{date}}',
     lunarWithYear: 'Lunar {{year}}: {{date}}',
     typed: '{{label}}, typed',
-    typedHint: 'Type it, as 1990-02-03',
+    typedHint: 'Type, e.g. 1990-02-03',
     problem: {
       unreadable: 'That date cannot be read. Type the year, month and day, as 1990-02-03.',
       shortYear: 'A short year could be in either century, or an ROC year. Give all four digits.',

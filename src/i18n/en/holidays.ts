@@ -15,7 +15,7 @@ export const holidays: Translation<typeof original> = {
         'Taiwan’s official days off are listed from 2017. Earlier years show festivals only.',
     },
     CN: {
-      label: 'China',
+      label: 'Traditional',
       mark: 'C',
       switch: { label: 'China', detail: 'Traditional festivals of the lunar year' },
     },

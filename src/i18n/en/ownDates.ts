@@ -16,7 +16,7 @@ export const ownDates: Translation<typeof original> = {
   kindLabel: 'Kind',
   kind: { birthday: 'Birthday', memorial: 'Memorial', other: 'Other' },
   titleLabel: { birthday: 'Whose birthday', memorial: 'In memory of', other: 'Title' },
-  titleHint: { birthday: 'Such as Mum', memorial: 'Such as Grandpa', other: 'Such as Our wedding' },
+  titleHint: { birthday: 'e.g. Mum', memorial: 'e.g. Grandpa', other: 'e.g. Our wedding' },
   titleProblem: { empty: 'Enter a name.', tooLong: 'Use at most {{most}} characters.' },
   repeatLabel: 'Repeat',
   repeat: { once: 'Once', yearly: 'Yearly', monthly: 'Monthly' },
@@ -68,8 +68,7 @@ export const ownDates: Translation<typeof original> = {
   },
   file: {
     action: 'Export to a calendar app (.ics)',
-    detail:
-      '{{yearly}} years of yearly dates and {{monthly}} of monthly ones, with their reminders.',
+    detail: 'Covers {{yearly}} years ({{monthly}} for monthly dates), with reminders.',
     allPast: 'There is no coming date to export. Add one first.',
   },
 };

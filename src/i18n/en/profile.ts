@@ -45,7 +45,7 @@ export const profile: Translation<typeof original> = {
   notSure: 'Not sure',
   save: 'Build chart',
   searchAll: 'Search names and notes',
-  typedTime: 'Type it, as 10:30',
+  typedTime: 'Type, e.g. 10:30',
   group: {
     label: 'Group',
     own: 'Your own group',

@@ -14,7 +14,7 @@ export const tools: Translation<typeof original> = {
     title: 'Births from pillars',
     summary: 'Find the birth times that give four pillars',
     pillars: 'Four pillars',
-    hint: 'Type them, as 己巳 丁丑 己亥 己巳',
+    hint: 'e.g. 己巳 丁丑 己亥 己巳',
     incomplete: 'Give the year, month and day pillars, in that order. The hour is optional.',
     tooLong: 'Four pillars have eight characters. Remove the extra ones.',
     none: 'No birth from 1900 to 2100 has these pillars.',

@@ -40,7 +40,7 @@ export const common: Translation<typeof original> = {
     lunarIs: '农历 {{date}}',
     lunarWithYear: '农历 {{year}} {{date}}',
     typed: '直接输入{{label}}',
-    typedHint: '直接输入，如 19900203',
+    typedHint: '可输入，如 19900203',
     problem: {
       unreadable: '无法识别这个日期。请按年、月、日的顺序输入，如 1990/2/3。',
       shortYear: '分不清是哪一年。请写四位数的年份；民国纪年请在前面加上“民国”。',

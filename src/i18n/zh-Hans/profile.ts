@@ -39,7 +39,7 @@ export const profile: Translation<typeof original> = {
   notSure: '不确定',
   save: '排盘',
   searchAll: '搜索姓名或备注',
-  typedTime: '直接输入，如 10:30',
+  typedTime: '可输入，如 10:30',
   group: {
     label: '分组',
     own: '自定义分组',

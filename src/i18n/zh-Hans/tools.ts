@@ -14,7 +14,7 @@ export const tools: Translation<typeof original> = {
     title: '八字反查生日',
     summary: '由四柱找出可能的出生时间',
     pillars: '四柱',
-    hint: '直接输入，如 己巳 丁丑 己亥 己巳',
+    hint: '如 己巳 丁丑 己亥 己巳',
     incomplete: '请依次填入年、月、日三柱，时柱可以不填。',
     tooLong: '四柱只有八个字，请删去多余的字。',
     none: '1900 至 2100 年之间，没有这组四柱的出生时间。',

@@ -38,7 +38,7 @@ export const common = {
     lunarIs: '農曆 {{date}}',
     lunarWithYear: '農曆 {{year}} {{date}}',
     typed: '直接輸入{{label}}',
-    typedHint: '直接輸入，如 19900203',
+    typedHint: '可輸入，如 19900203',
     problem: {
       unreadable: '看不懂這個日期。請依年、月、日的順序輸入，如 1990/2/3 或民國79年2月3日。',
       shortYear: '分不出是民國還是西元。請寫四位數的西元年，或在前面加上「民國」。',

@@ -36,7 +36,7 @@ export const profile = {
   notSure: '不確定',
   save: '排盤',
   searchAll: '搜尋姓名或備註',
-  typedTime: '直接輸入，如 10:30',
+  typedTime: '可輸入，如 10:30',
   group: {
     label: '分組',
     own: '自訂分組',

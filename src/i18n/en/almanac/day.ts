@@ -29,7 +29,7 @@ export const day: Translation<typeof original> = {
     avoid:
       'What tradition would not begin on this day. It means formal undertakings, and not daily life.',
     clash:
-      'Each day stands opposite one animal, and custom keeps those people’s great matters off it. The ages, by the Chinese count, are of those it clashes with most directly. The evil direction is the one to avoid when digging or moving.',
+      'Each day stands opposite one animal, and by custom people of that animal hold no major event on it. The ages, by the Chinese count, are of those it clashes with most directly. The evil direction is the one to avoid when digging or moving.',
     duty: 'Twelve officers, from Establish to Close, take the days in turn. The day’s lists rest partly on them.',
     officer:
       'Twelve spirits take the days in turn: six of the lucky Yellow Path, and six of the Black Path.',
@@ -65,7 +65,7 @@ export const day: Translation<typeof original> = {
   previous: 'Previous day',
   next: 'Next day',
   addDate: 'Add a date on this day',
-  listed: { suitable: 'Good on this day', avoid: 'Avoided on this day' },
+  listed: { suitable: 'Good on this day', avoid: 'Avoid on this day' },
   findDays: 'Find good days for this',
   medical: 'If you are unwell, see a doctor now. Never put off care to wait for a good day.',
   ages: 'Ages {{young}} and {{old}}',

@@ -39,7 +39,7 @@ const lucky: Record<LuckySpirit, string> = {
   六儀: 'The spirit of good manners. Good for ceremonies, betrothals and planting.',
   玉堂: 'One of the six Yellow Path spirits, a fine palace. Good for moving in, placing a bed and paperwork.',
   解神: 'It loosens difficulties. Good for making peace, cleaning and clearing bad luck.',
-  鳴吠: 'A golden cock and a jade dog are said to call the departed to rest. It suits burials.',
+  鳴吠: 'A golden rooster and a jade dog are said to call the departed to rest. It suits burials.',
   母倉: 'The day’s element feeds the season’s. Good for planting, raising animals and saving.',
   陽德: 'The kindly spirit of yang. Good for opening shop, trade and betrothals.',
   五富: 'A spirit of plenty. Good for starting or doing business.',
@@ -52,7 +52,7 @@ const lucky: Record<LuckySpirit, string> = {
   聖心: 'A spirit of sincerity. Good for offerings, prayer and charity.',
   青龍: 'The first of the six Yellow Path spirits. By custom it favours everything.',
   益後: 'It blesses later generations. Good for weddings, praying for children and home repairs.',
-  明堂: 'One of the six Yellow Path spirits, a helpful patron. Good for calls and business.',
+  明堂: 'One of the six Yellow Path spirits, a helpful patron. Good for visits and business.',
   續世: 'It stands for a family that carries on. Good for weddings and honouring ancestors.',
   要安: 'A spirit of security. Good for setting up a shrine and mending a house.',
   玉宇: 'It stands for a fine house. Good for home repairs and having guests.',
@@ -61,9 +61,9 @@ const lucky: Record<LuckySpirit, string> = {
 };
 
 const OUT_OF_BALANCE =
-  'One of the rare days on which yin and yang are reckoned out of step. Custom avoids weddings and other great matters.';
+  'One of the rare days on which yin and yang are reckoned out of step. Custom avoids weddings and other major events.';
 const ONE_SIDED =
-  'A rare day that leans wholly to yin or to yang. Custom avoids weddings and other great matters.';
+  'A rare day that leans wholly to yin or to yang. Custom avoids weddings and other major events.';
 
 const baleful: Record<BalefulSpirit, string> = {
   五虛: 'The season’s strength runs low. Custom avoids opening stores and lending.',
@@ -73,7 +73,7 @@ const baleful: Record<BalefulSpirit, string> = {
   天刑: 'One of the six Black Path spirits, in charge of penalties. Custom avoids lawsuits.',
   遊禍: 'A wandering spirit. Custom leaves prayers for another day.',
   血支: 'Acupuncture was once avoided on this day. See a doctor as usual if you need one.',
-  重日: 'Snake and Pig days, on which things are said to recur. Funerals avoid them; happy events need not.',
+  重日: 'Snake and Pig days, on which things are said to recur. They are avoided for funerals, but fine for celebrations.',
   朱雀: 'One of the six Black Path spirits, linked with gossip. Custom avoids quarrels.',
   月建: 'The day’s branch is the month’s own, and too strong. Custom avoids breaking ground.',
   小時: 'Another name for the Month’s Ruler. Custom avoids starting building work.',
@@ -86,10 +86,10 @@ const baleful: Record<BalefulSpirit, string> = {
   大退: 'A spirit of folk almanacs, which place it differently. It stands for ebbing strength.',
   歸忌: 'Custom avoids moving house, or coming home from far away.',
   白虎: 'One of the six Black Path spirits. Custom avoids building work, weddings and moves.',
-  災煞: 'The day opposes the peak of the month’s trio. Custom avoids great matters; it foretells nothing.',
+  災煞: 'The day opposes the peak of the month’s trio. Custom avoids major events; it foretells nothing.',
   天火: 'It stands for heat. Custom avoids roofing a house.',
-  復日: 'The day’s stem repeats the month’s element. Funerals avoid it; happy events need not.',
-  河魁: 'The day is three places from the month’s branch. Custom avoids starting great matters.',
+  復日: 'The day’s stem repeats the month’s element. It is avoided for funerals, but fine for celebrations.',
+  河魁: 'The day is three places from the month’s branch. Custom avoids starting anything major.',
   死神: 'The name means only that the month’s strength fades, and says nothing of anyone’s life. Custom avoids planting.',
   月煞: 'The weakest point of the month’s trio. Custom avoids feasts and digging.',
   月虛: 'It stands for waste. Custom avoids large outlays.',
@@ -100,18 +100,18 @@ const baleful: Record<BalefulSpirit, string> = {
   九焦: 'It stands for drought. Custom avoids planting and casting metal.',
   月害: 'The day’s branch is at odds with the month’s. Custom avoids betrothals and gatherings.',
   大時: 'The month’s trio is unsteady. Custom avoids building work and betrothals.',
-  大敗: 'Another name for Greater Season, an unsteady phase. Custom avoids starting great matters.',
+  大敗: 'Another name for Greater Season, an unsteady phase. Custom avoids starting anything major.',
   咸池: 'It comes with Greater Season. Custom avoids boats and fishing.',
   小耗: 'It stands for small losses. Custom avoids opening shop and trading.',
   天牢: 'One of the six Black Path spirits, linked with being held up. Custom avoids journeys and lawsuits.',
-  月破: 'The day’s branch is opposite the month’s. Custom avoids great matters, though it suits demolition.',
+  月破: 'The day’s branch is opposite the month’s. Custom avoids major events, though it suits demolition.',
   大耗: 'It comes with the Month Breaker, and stands for waste. Custom avoids opening shop and lending.',
   四擊: 'The day opposes the season’s last month. Armies once avoided marching on it.',
   玄武: 'One of the six Black Path spirits, linked with losing things. Custom says to mind your belongings.',
   五離: 'Monkey and Rooster days, opposite the Five Unions. Custom avoids betrothals and contracts.',
   大煞: 'Armies once avoided marching on this day. It has little to do with daily life.',
   勾陳: 'One of the six Black Path spirits, linked with tangles and delay.',
-  天罡: 'The day opposite the River Chief. Custom avoids starting great matters.',
+  天罡: 'The day opposite the River Chief. Custom avoids starting anything major.',
   月刑: 'The month’s branch rubs against the day’s. Custom avoids betrothals and disputes.',
   天吏: 'It stands for an officer at the door. Custom avoids new posts, journeys and lawsuits.',
   致死: 'Another name for the Heavenly Bailiff. It marks the end of an element’s cycle, and says nothing of anyone’s life.',

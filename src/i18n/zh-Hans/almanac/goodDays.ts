@@ -42,7 +42,7 @@ export const goodDays: Translation<typeof original> = {
   hours: '吉时',
   noHours: '白天没有适合所有人的时辰',
   openDay: '查看这天的黄历',
-  none: '这段期间没有适合的日子',
+  none: '这段时间没有合适的日子',
   noneAdvice: '请换一段日期，或改选相近的事项。',
   searchOn: '再往后 {{most}} 天',
   shareTitle: '{{activity}}吉日',
