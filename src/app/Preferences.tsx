@@ -1,12 +1,12 @@
 import { useLocales } from 'expo-localization';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
 
 import { AppScale } from '@/components/Text/textScale';
-import { Translation } from '@/components/translation';
 import { EraShown } from '@/components/YearSelect/era';
 import { LARGE_TEXT_SCALE } from '@/config';
 import { languageForDevice } from '@/i18n/deviceLanguage';
-import { translator } from '@/i18n/instance';
+import { instanceIn } from '@/i18n/instance';
 import { declareLanguage } from '@/services/pageLanguage';
 import { useSettings } from '@/state/settings';
 import type { Settings } from '@/types/settings';
@@ -23,11 +23,11 @@ export function Preferences({ settings, children }: PreferencesProps): ReactElem
   useEffect(() => declareLanguage(language), [language]);
 
   return (
-    <Translation value={translator(language)}>
+    <I18nextProvider i18n={instanceIn(language)}>
       <AppScale value={settings.largeText ? LARGE_TEXT_SCALE : 1}>
         <EraShown value={settings.showTW}>{children}</EraShown>
       </AppScale>
-    </Translation>
+    </I18nextProvider>
   );
 }
 

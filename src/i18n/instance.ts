@@ -17,18 +17,19 @@ export type Translate = TFunction;
 
 export const wordLists = { 'zh-Hant': zhHant, 'zh-Hans': zhHans, en };
 
-const i18n = createInstance();
-
-void i18n.init({
-  resources: Object.fromEntries(
-    Object.entries(wordLists).map(([language, translation]) => [language, { translation }]),
-  ),
-  lng: 'zh-Hant',
-  load: 'currentOnly',
-  fallbackLng: false,
-  initAsync: false,
-  // React draws strings as text; whatever builds HTML escapes at that point.
-  interpolation: { escapeValue: false },
+/** Each language has an instance of its own, so that the backend can speak all three at once. */
+export const instanceIn = remembered((language: Language): Instance => {
+  const i18n = createInstance();
+  void i18n.init({
+    resources: { [language]: { translation: wordLists[language] } },
+    lng: language,
+    load: 'currentOnly',
+    fallbackLng: false,
+    initAsync: false,
+    // React draws strings as text; whatever builds HTML escapes at that point.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
 });
 
 type Slots = Record<string, unknown>;
@@ -42,6 +43,7 @@ const SLOT = /\{\{(\w+)\}\}/g;
  * so each is looked up once, and only its slots are filled afresh.
  */
 export const translator = remembered((language: Language): Translate => {
+  const i18n = instanceIn(language);
   const translate = i18n.getFixedT(language) as (key: string, slots?: Slots) => string;
   const textOf = remembered(
     (key: string): string => i18n.getResource(language, 'translation', key) ?? key,

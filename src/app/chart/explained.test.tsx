@@ -1,10 +1,10 @@
 import { exampleProfile } from '@test/profiles';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 
-import { Translation } from '@/components/translation';
 import { buildChart } from '@/engine';
 import { explain } from '@/explain/chart';
-import { translator, wordLists } from '@/i18n/instance';
+import { instanceIn, translator, wordLists } from '@/i18n/instance';
 import { birthOf } from '@/types/profile';
 
 import { ElementsView } from './elements/ElementsView';
@@ -32,11 +32,11 @@ describe.each(Object.keys(wordLists))(
       const props = { profile, chart, onExplain: jest.fn() };
       const onPick = jest.fn();
       render(
-        <Translation value={t}>
+        <I18nextProvider i18n={instanceIn(language)}>
           <NatalView {...props} />
           <ElementsView {...props} />
           <FlowsView {...props} pick={{ chart, span: 0, year: 1993, month: 3 }} onPick={onPick} />
-        </Translation>,
+        </I18nextProvider>,
       );
       const today = screen.getByRole('button', { name: t('chart.luck.today') });
       const buttons = screen.getAllByRole('button').filter((button) => button !== today);
