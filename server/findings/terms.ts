@@ -25,11 +25,11 @@ export function termOnChart({ voice, chart }: Subject, term: Term): Passage[] {
   const holds = holdsTerm(chart, term);
   const pillars = pillarsWith(chart, term);
   const topic = termTopic(chart, term);
-  // An explanation brackets the characters that the screen colours.
-  const reason = topic ? explain(voice.t, chart, topic).reason.replace(/[[\]]/g, '') : '';
+  const paragraphs = topic ? explain(voice.t, chart, topic).reason.split('\n\n') : [];
   const presence = pillars.length > 0 ? words.present : holds ? words.holds : words.absent;
   return [
     ...(holds === undefined ? [] : [say(presence, { pillars: voice.pillars(pillars) })]),
-    { pro: reason, plain: '' },
+    // An explanation brackets the characters that the screen colours.
+    ...paragraphs.map((text) => ({ pro: text.replace(/[[\]]/g, ''), plain: '' })),
   ];
 }
