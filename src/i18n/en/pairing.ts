@@ -3,7 +3,7 @@ import type { pairing as original } from '../zh-Hant/pairing';
 
 export const pairing: Translation<typeof original> = {
   title: 'Compatibility',
-  result: 'Compatibility result',
+  result: 'Compatibility',
   first: 'First person',
   second: 'Second person',
   choose: 'Choose a profile.',

@@ -15,7 +15,7 @@ export const answers: Translation<typeof original> = {
   outlook: {
     good: 'things look promising in {{when}}.',
     even: 'things look fairly steady in {{when}}.',
-    demanding: 'things look uphill in {{when}}, and are best taken slowly.',
+    demanding: 'things look harder in {{when}}, and are best taken slowly.',
     active: 'things look eventful in {{when}}.',
     quiet: 'no marked ups or downs show in {{when}}.',
   },
