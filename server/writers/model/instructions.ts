@@ -34,7 +34,7 @@ const TASKS = {
   pairing:
     'Write the one part of a comparison of these two people that "write" names, from "facts". ' +
     'Cite both charts. The score is settled: explain it, and give no other.',
-  followup: `Reply to "question". Give the answer first, then its grounds. "earlier" and "messages" hold the beginnings of what was already said: do not repeat them. Set "outcome" first:
+  followup: `Reply to "question". Give the answer first, then its grounds. "earlier" and "messages" hold the beginnings of what was already said: do not repeat them. "draft", if given, is true of the chart, but code wrote it from keywords: keep its verdict and its years if it fits the question, and otherwise answer from the fact sheet. Set "outcome" first, from the question alone:
 - "answered": for any question on life, luck or the chart. This is the usual case.
 - "declined": it has nothing to do with those, or asks for what you must not give.
 - "selfHarm": it tells of a wish to die or of self-harm. A figure of speech does not.
@@ -63,7 +63,7 @@ Reply with one JSON object. Its one key is the value of "write", and holds:
 - "pro": a paragraph for a practitioner, citing stems, branches and terms exactly as the facts write them.
 - "plain": a different paragraph, with the same meaning in everyday words and no jargon.
 
-Write each text in ${style.language}, in ${style.length}, in whole sentences, without lists, Markdown or ids. ${naming} Speak of tendencies, not certainties, and suit the person’s age. Give no medical diagnosis, no date of death or length of life, and no instruction to buy, sell or invest: if asked, suggest a qualified professional.
+Write each text in ${style.language}, in ${style.length}, in whole sentences, without lists, Markdown or ids. ${naming} 身強 and 身弱 describe the Day Master, never the body. Speak of tendencies, not certainties, and suit the person’s age. Give no medical diagnosis, no date of death or length of life, and no instruction to buy, sell or invest: if asked, suggest a qualified professional.
 
 ${TASKS[task]}`;
 }

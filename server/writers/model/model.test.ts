@@ -78,6 +78,15 @@ test.each(['profile', 'pairing'])("a %s's follow-up gets a named year's flow", a
   expect(JSON.stringify(facts)).toMatch(/2044[^"]*甲子/);
 });
 
+test('a follow-up carries a draft only where the built-in writer has an answer', async () => {
+  const { model, ask } = await startWithModel();
+  await ask({ question: '我的幸運色是什麼？' });
+  await ask({ question: '晚餐吃什麼好' });
+  const [colours, dinner] = model.calls.map(({ chat }) => JSON.parse(chat.messages[1].content));
+  expect(colours.draft.plain).toContain('黑色');
+  expect(dinner).not.toHaveProperty('draft');
+});
+
 test('an unknown hour is said, even by a model that leaves it out', async () => {
   const { backend, read } = await startWithModel();
   const unknown = person('丙', { birthHour: null });

@@ -22,6 +22,7 @@ import {
   readingFindings,
 } from '../../findings';
 import { CONCERNS } from '../../referral';
+import { answer as builtInAnswer } from '../rules/answers';
 import { type Fault, proseChecker, type Truth } from './check';
 import type { Prompt } from './client';
 import { instructionsFor, STYLES } from './instructions';
@@ -145,11 +146,19 @@ function alreadySaid({ target, messages }: FollowupRequest): object {
   };
 }
 
+/** A small model loses its way in the fact sheet, so the built-in writer's answer points the way. */
+function draftFor(request: FollowupRequest): Passage | undefined {
+  const { outcome, pro, plain } = builtInAnswer(request);
+  return outcome === 'answered' ? { pro, plain } : undefined;
+}
+
 export function followupPrompt(request: FollowupRequest): Prompt<Answer> {
   const { language, today, target, question } = request;
   const sheet = factSheet(request);
   const lines = withIds([...sheet, ...namedFacts(request)]);
-  const truth = { language, about: target, given: [today, ...lines, question].join('\n') };
+  const draft = draftFor(request);
+  const given = [today, ...lines, question, draft?.pro, draft?.plain].join('\n');
+  const truth = { language, about: target, given };
   return {
     instructions: instructionsFor(withIds(sheet), 'followup', language, target.kind === 'pairing'),
     data: {
@@ -159,6 +168,7 @@ export function followupPrompt(request: FollowupRequest): Prompt<Answer> {
       facts: lines.slice(sheet.length),
       write: 'answer',
       question,
+      draft,
       style: STYLES[language].reminder,
     },
     key: 'answer',

@@ -125,6 +125,7 @@ export const CLAIMS: Claim[] = [
     wordings: says(
       '日主{IS}[甲乙丙丁戊己庚辛壬癸]?(?<elements>[木火土金水])',
       '(?<elements>[木火土金水])日主',
+      '你屬於?(?<elements>[木火土金水])(?![牛瓶])',
     ),
     isTrue: ({ elements }, chart) => elements === elementOf(dayMasterOf(chart)),
   },
@@ -137,7 +138,7 @@ export const CLAIMS: Claim[] = [
   {
     kind: 'year',
     wordings: says(
-      '(?<![-–]){YEAR}年? ?(?:的?流年)?{IS}{GANZHI}(?![月日運]|[大小]運|month|day)',
+      '(?<![-–]){YEAR}年? ?的?(?:流年)?{IS}{GANZHI}(?![月日運]|[大小]運|month|day)',
       '{GANZHI}(?:年|year )\\({YEAR}',
     ),
     isTrue: ({ year, ganzhi }, chart) => ganzhi === ganzhiText(annualFlow(chart, Number(year))),
