@@ -13,7 +13,6 @@ test('the language and the switches outlive a restart, until all data is deleted
   await expect(text(page, 'For entertainment and reference only')).toBeVisible();
 
   await page.reload();
-  await button(page, 'Settings').click();
   await expect(page.getByRole('switch', { name: 'Japan' })).toBeChecked();
 
   await button(page, 'Delete all data').click();
