@@ -61,6 +61,7 @@ export function OptionSheet<Value>({
   const rowHeight = Math.round(
     options.some(({ detail }) => detail) ? 16 + 40 * scale : 26 + 22 * scale,
   );
+  const cellSize = { height: rowHeight, width: `${100 / columns}%` } as const;
   const chosenRow = Math.floor(
     shown.findIndex((option) => option.value === (value ?? startAt)) / columns,
   );
@@ -86,7 +87,7 @@ export function OptionSheet<Value>({
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={ROWS_IN_VIEW}
-        windowSize={5}
+        windowSize={3}
         initialScrollIndex={isLong && !isSearching ? Math.max(0, chosenRow - ROWS_ABOVE_CHOICE) : 0}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
         contentContainerStyle={styles.list}
@@ -99,7 +100,7 @@ export function OptionSheet<Value>({
               onClose();
               onChange(item.value);
             }}
-            style={[styles.target, { height: rowHeight, width: `${100 / columns}%` }]}
+            style={[styles.target, cellSize]}
           >
             <View
               style={[
