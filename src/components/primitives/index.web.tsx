@@ -10,9 +10,9 @@ import type { BareTextProps, ViewProps } from './types';
 
 export type * from './types';
 
-export function View(props: ViewProps): ReactElement {
-  return props.onLayout || props.ref ? (
-    <MeasuredView {...props} />
+export function View({ ref, ...props }: ViewProps): ReactElement {
+  return props.onLayout || ref ? (
+    <MeasuredView ref={ref} {...props} />
   ) : (
     <div {...domProps('view', props)} />
   );

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type * as Native from 'react-native';
+import type { TextProps, View, ViewProps as NativeProps } from 'react-native';
 
 type Shared =
   | 'children'
@@ -9,12 +9,12 @@ type Shared =
   | `aria-${'label' | 'hidden' | 'live' | 'checked' | 'expanded' | 'busy'}`;
 
 /** Only what both the phones and the web twin honour, so that the compiler refuses the rest. */
-export interface ViewProps extends Pick<Native.ViewProps, Shared | 'onLayout' | 'collapsable'> {
-  ref?: Ref<Native.View>;
+export interface ViewProps extends Pick<NativeProps, Shared | 'onLayout' | 'collapsable'> {
+  ref?: Ref<View>;
 }
 
 export type BareTextProps = Pick<
-  Native.TextProps,
+  TextProps,
   | Shared
   | 'numberOfLines'
   | 'selectable'
@@ -23,7 +23,7 @@ export type BareTextProps = Pick<
   | 'accessibilityLanguage'
 >;
 
-export interface TapProps extends Pick<Native.ViewProps, Shared | 'tabIndex'> {
+export interface TapProps extends Pick<NativeProps, Shared | 'tabIndex'> {
   onPress?: () => void;
   disabled?: boolean;
 }
