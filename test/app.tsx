@@ -1,5 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  getDefaultNormalizer,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
@@ -8,6 +14,7 @@ import { deviceStorage } from '@/services/storage';
 import { openDatabase } from '@/state/database';
 
 const wait = setTimeout;
+const tidy = getDefaultNormalizer();
 
 /** The tab navigator sets state again 32 ms after it shows a tab. */
 const tabBarSettled = () => act(() => new Promise((resolve) => wait(resolve, 40)));
@@ -22,6 +29,9 @@ export async function openApp(name, params) {
   await screen.findAllByRole('heading');
   await tabBarSettled();
 }
+
+/** Makes a query read text without the invisible joiners that keep a name on one line. */
+export const AS_SEEN = { normalizer: (drawn) => tidy(drawn.replaceAll('\u2060', '')) };
 
 export async function press(name, role = 'button') {
   const target = await screen.findByRole(role, { name });

@@ -1,4 +1,4 @@
-import { press, storedData } from '@test/app';
+import { AS_SEEN, press, storedData } from '@test/app';
 import { NO_HOUR, openChart, pillarsShown } from '@test/chart';
 import { screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
@@ -19,8 +19,10 @@ test('with the other chart in view, every action first says which it would use',
 
   for (const action of ['Share PDF', 'Reading', 'Compatibility']) {
     await press(action);
-    expect(screen.getByText(/^You are looking at “Before 10:14” \(己巳/)).toBeVisible();
-    expect(screen.getAllByText(/the likelier chart, “After 10:14” \(庚午/).at(-1)).toBeVisible();
+    expect(screen.getByText(/^You are looking at “Before 10:14” \(己巳/, AS_SEEN)).toBeVisible();
+    expect(
+      screen.getAllByText(/the likelier chart, “After 10:14” \(庚午/, AS_SEEN).at(-1),
+    ).toBeVisible();
     await press('Close');
   }
   expect(printToFileAsync).not.toHaveBeenCalled();

@@ -1,4 +1,4 @@
-import { openApp, press, storedData } from '@test/app';
+import { AS_SEEN, openApp, press, storedData } from '@test/app';
 import { exampleProfile } from '@test/profiles';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
@@ -9,7 +9,7 @@ import { changeSettings } from '@/state/settings';
 import { profilesTable } from '@/state/tables';
 
 const expectShown = (...texts) =>
-  texts.forEach((text) => expect(screen.getByText(text)).toBeVisible());
+  texts.forEach((text) => expect(screen.getByText(text, AS_SEEN)).toBeVisible());
 
 test('shows the dates, ganzhi, festival, almanac and disclaimer', async () => {
   await openApp('DayDetail', { date: '2024-02-10' });
@@ -94,7 +94,7 @@ test('names the family that a day clashes or agrees with, and nobody else', asyn
     '● Sister · Three Harmonies',
   ]);
   await press('Mum · Direct clash');
-  expect(screen.getByText(/year of birth is 戊戌.*this is a 甲辰/)).toBeOnTheScreen();
+  expect(screen.getByText(/year of birth is 戊戌.*this is a 甲辰/, AS_SEEN)).toBeOnTheScreen();
 });
 
 test('from 23:00 the present hour is on the next day', async () => {

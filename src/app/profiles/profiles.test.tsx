@@ -47,7 +47,10 @@ test('an ambiguous typed date names its cause, aloud too', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringContaining('Either number'),
   );
-  expect(screen.getByRole('switch').props.accessibilityLabel).toBe('True solar time');
+  expect(screen.getByLabelText('True solar time').props).toMatchObject({
+    accessibilityRole: 'switch',
+    accessibilityLabel: 'True solar time',
+  });
 });
 
 test('a quick chart needs no name, and is stored only on request', async () => {
