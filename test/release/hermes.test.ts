@@ -11,9 +11,12 @@ test(`the engine's results on ${runtime.name} equal Node's`, async () => {
   }
   await expect(checkSameOnHermes(runtime)).resolves.toEqual({
     chart: 3600,
+    'chart with judgement': 600,
     'chart with flows': 16,
+    'reverse lookup': 240,
     'month grid': 240,
     "day's almanac": 1600,
     '90-day search': 100,
+    '90-day search graded for six': 20,
   });
 }, 300_000);
