@@ -3,6 +3,8 @@ import { TUNING } from '@test/questions';
 import { followupRequest, newTarget, pairingRequest, person, readingRequest } from '@test/requests';
 import fc from 'fast-check';
 
+import { GLOSSARY, termName } from '@/explain/readings';
+import { translator } from '@/i18n/instance';
 import { PAIRING_TYPES } from '@/types/contract';
 import { LANGUAGES } from '@/types/language';
 
@@ -129,6 +131,16 @@ describe.each(LANGUAGES)("the built-in writer's prose in %s passes", (language) 
         request.target,
         label.target === 'profile' ? { person: people[n % people.length] } : pairAt(n),
       );
+      expectSound(followupPrompt(request), await rulesWriter.followup(request));
+    }
+  });
+
+  test('in the meaning of every term', async () => {
+    const t = translator(language);
+    for (const [n, term] of GLOSSARY.entries()) {
+      const question = t('questions.term', { term: termName(t, term) });
+      const request = followupRequest(newTarget('profile'), { language, question });
+      request.target.person = people[n % people.length];
       expectSound(followupPrompt(request), await rulesWriter.followup(request));
     }
   });

@@ -54,6 +54,8 @@ const PARTS: Record<string, string> = {
   ELEMENTS:
     '(?<elements>[木火土金水](?:(?:[、和與及]|(?:, )?(?:and|or)|,(?=.(?:,|and|or)))?[木火土金水])*)(?![錢融])',
   IS: '(?:[是為屬取:(]|屬於| ?(?:is|are|of)(?: an?| the)? ?)*',
+  // A heading or a definition of a term claims nothing.
+  CLAIMED: '(?!:|是?指|[說说]的是)',
   HAS: '(?:[見帶有坐]|帶有| ?(?:has|have|holds|carry|carries)(?: an?| the)?)',
 };
 
@@ -72,17 +74,19 @@ const isAmong = (term: string, terms: readonly unknown[] = []): boolean => terms
 
 const FLOW_WORDS = /流[年月]|[大小歲岁]運|[今明]年|\d{4}|year|month|period/i;
 const MONTH_WORDS = new RegExp(`[\\d流]月|${wordLists.en.cycle.months}`);
+/** The scale of strengths, or the meaning of a following structure. */
+const RULE_WORDS = /分以[上下][是為]|^Following \w+:/;
 const CLIMATE_WORDS = /調候|[冬夏寒暖燥]|climate|winter|summer/i;
 
 function strengthClaim(strength: DayMasterStrength, chinese: string): Claim {
   return {
     kind: 'strength',
     wordings: says(
-      // A heading or a definition of the term claims nothing.
-      `(?<!身強)${chinese}(?![:身]|是?指|[說说]的是)`,
+      `(?<!身強)${chinese}(?!身){CLAIMED}`,
       `(?:日主.{0,2}|chart )(?:is|counts as) (?:\\w+ly |very |rather |quite )?${strength}\\b(?! in)`,
       `\\b${strength}(?:.{0,2}日主| chart)`,
     ),
+    unless: RULE_WORDS,
     isTrue: (_, chart) => chart.dayMasterStrength === strength,
   };
 }
@@ -166,7 +170,7 @@ export const CLAIMS: Claim[] = [
   },
   {
     kind: 'ten god',
-    wordings: says('{STRUCTURE}', 'structure is{GOD}'),
+    wordings: says('{STRUCTURE}{CLAIMED}', 'structure is{GOD}'),
     isTrue: ({ structure, god }, chart) =>
       isAmong(structure || `${god}格`, [chart.structure, chart.following]),
   },
