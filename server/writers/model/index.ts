@@ -1,12 +1,11 @@
 import { comparePair } from '@/engine';
-import { suggestPairQuestions, suggestQuestions } from '@/explain/readings';
-import { translator } from '@/i18n/instance';
-import type { FollowupRequest, PairingPart, Passage } from '@/types/contract';
+import type { PairingPart, Passage } from '@/types/contract';
 
 import { readingGrounds } from '../../findings';
 import { referral } from '../../referral';
 import { Refusal } from '../../refusal';
 import { withNames } from '../names';
+import { decline } from '../rules/answers';
 import type { Listener, Writer } from '../writer';
 import type { Model, Prompt } from './client';
 import { withDoubts } from './doubts';
@@ -18,17 +17,6 @@ import {
   readingPrompts,
 } from './prompts';
 import type { Queue } from './queue';
-
-const SUGGESTIONS = 3;
-
-function suggestionsFor({ language, today, target }: FollowupRequest): string[] {
-  const t = translator(language);
-  const questions =
-    target.kind === 'profile'
-      ? suggestQuestions(t, today, target.person)
-      : suggestPairQuestions(t, today, target);
-  return questions.slice(0, SUGGESTIONS);
-}
 
 export function modelWriter(model: Model, queue: Queue): Writer {
   /** The one automatic retry happens here, where only the malformed card need be written again. */
@@ -84,11 +72,11 @@ export function modelWriter(model: Model, queue: Queue): Writer {
       if (isReferral(outcome)) {
         return { ...referral(language, outcome), writer: 'rules', outcome: 'referred' };
       }
+      if (outcome === 'declined') return { ...decline(request), writer: 'rules' };
       return {
         ...(target.kind === 'pairing' ? withNames({ pro, plain }, target) : { pro, plain }),
         writer: 'model',
         outcome,
-        suggestions: outcome === 'declined' ? suggestionsFor(request) : undefined,
       };
     },
   };

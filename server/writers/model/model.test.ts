@@ -54,6 +54,19 @@ test.each(['profile', 'pairing'])(
   },
 );
 
+test.each([
+  ['我把貓送人了，信也寫好了', '1925'],
+  ['我該買哪一檔股票？', '買'],
+])('a model that declines %s tells no fortune with it', async (question, expected) => {
+  const { model, ask } = await startWithModel(
+    changeAnswer({ outcome: 'declined', plain: '{fortune}' }),
+  );
+  const { body } = await ask({ question });
+  expect(model.calls).toHaveLength(1);
+  expect(body).toMatchObject({ outcome: 'declined', plain: expect.stringContaining(expected) });
+  expect(JSON.stringify(body)).not.toContain('fortune');
+});
+
 test("a pairing's score is the engine's, whatever the model says", async () => {
   const { backend } = await startWithModel((parts) => ({ content: { ...parts, score: 101 } }));
   const { score } = pairingFindings(pairingRequest());

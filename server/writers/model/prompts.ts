@@ -179,8 +179,8 @@ export function followupPrompt(request: FollowupRequest): Prompt<Answer> {
         language,
       ),
     }),
-    // A referral's words are our own, so no slip in the model's may hold it up.
-    faultsIn: (answer) => (isReferral(answer.outcome) ? [] : faultsIn(answer, truth)),
+    // A referral or a decline is in our own words, so no slip in the model's may hold it up.
+    faultsIn: (answer) => (answer.outcome === 'answered' ? faultsIn(answer, truth) : []),
   };
 }
 

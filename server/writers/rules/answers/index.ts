@@ -100,6 +100,14 @@ function warnings(voice: Voice, { limit, kind, angles, term, topics }: Question)
   return isFeared ? [say(words.stance.untold)] : [];
 }
 
+/** The reply to a follow-up that a model has declined. */
+export function decline(request: FollowupRequest): Reply {
+  const whom = aboutWhom(request);
+  const question = understand(request);
+  const reason = reasonToDecline(whom, question) ?? question.limit ?? 'unknowable';
+  return declined(whom.voice, request, reason);
+}
+
 /** The built-in writer's reply to a follow-up. A pair is still named by its placeholders. */
 export function answer(request: FollowupRequest): Reply {
   const whom = aboutWhom(request);
