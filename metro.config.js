@@ -8,6 +8,8 @@ function isUnused({ originModulePath }, name, platform) {
   return (
     // zod's messages in sixty languages, 0.4 MB of bytecode. The app words its own errors.
     (/\/locales\/index\.c?js$/.test(name) && isFrom('zod')) ||
+    // zod's tools for compiling, saving and loading schemas, which it only re-exports.
+    (/\/(compile|(de)?serialize|from-json-schema)\.c?js$/.test(name) && isFrom('zod')) ||
     // Gesture Handler works without Reanimated, whose 0.8 MB a browser has no need of.
     (platform === 'web' &&
       name === 'react-native-reanimated' &&
