@@ -12,7 +12,6 @@ export const questionSchema = typedText(limits.questionCharacters);
 
 /** Only `answered` uses one of the day's follow-ups. `referred` is to a help line. */
 export const OUTCOMES = ['answered', 'declined', 'referred'] as const;
-export type Outcome = (typeof OUTCOMES)[number];
 
 const sentMessageSchema = z.discriminatedUnion('role', [
   z.object({ role: z.literal('user'), text: questionSchema }),

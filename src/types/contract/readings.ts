@@ -23,7 +23,6 @@ export const readingRequestSchema = askingSchema.extend({ person: personSchema }
 export type ReadingRequest = z.infer<typeof readingRequestSchema>;
 
 export const readingReplySchema = z.object({ aspects: aspectsSchema, writer: writerKindSchema });
-export type ReadingReply = z.infer<typeof readingReplySchema>;
 
 /** The data of a `card` event: an aspect with what it rests on. */
 export const readingCardSchema = keyed.extend({
